@@ -1,0 +1,50 @@
+/**
+ * limits.js
+ * Every limit that the app, the editor and the relay must agree on.
+ */
+
+const SECOND = 1000;
+const MINUTE = 60 * SECOND;
+const HOUR = 60 * MINUTE;
+const DAY = 24 * HOUR;
+export const MEGABYTE = 1024 * 1024;
+
+// Boards
+export const MAX_GROUP_NAME_LENGTH = 40;
+export const MAX_LABEL_LENGTH = 24;
+export const MAX_NICKNAME_LENGTH = 24;
+export const MAX_SOUNDS = 48;
+export const MAX_SOUND_MS = 10 * SECOND;
+// Encoders pad the end, so a 10 s clip may decode a little longer.
+export const SOUND_PADDING_MS = 50;
+export const MAX_SOUND_BYTES = 2 * MEGABYTE;
+
+// Group files
+export const GROUP_FILE_FORMAT = 1;
+export const MAX_SHARED_FILE_BYTES = 15 * MEGABYTE;
+export const MAX_MANIFEST_BYTES = 256 * 1024;
+// Room for 48 sounds of the largest size.
+export const MAX_GROUP_FILE_BYTES = 100 * MEGABYTE;
+
+// Sending and receiving
+export const HOLD_MS = 400;
+export const SEND_INTERVAL_MS = 5 * SECOND;
+// A sound that arrives later than this has lost its moment, and stays silent.
+export const FRESH_BING_MS = 10 * MINUTE;
+export const ACTIVITY_LENGTH = 100;
+
+// Encryption: one plaintext size, so that length tells the relay nothing.
+export const KEY_BYTES = 32;
+export const NONCE_BYTES = 12;
+export const PLAINTEXT_BYTES = 256;
+export const CIPHER_BYTES = PLAINTEXT_BYTES + 16;
+
+// Relay protocol
+// Under the 60 s after which common proxies drop an idle connection.
+export const HEARTBEAT_MS = 45 * SECOND;
+export const KEPT_BINGS = 50;
+export const BING_LIFETIME_MS = 72 * HOUR;
+export const SUBSCRIPTION_LIFETIME_MS = 180 * DAY;
+export const MAX_REQUEST_BYTES = 2048;
+export const MAX_SUBSCRIPTIONS_PER_TOPIC = 256;
+export const MAX_TOPICS_PER_SUBSCRIPTION = 200;

@@ -1,0 +1,20 @@
+export default {
+  primary: "#006000",
+  primaryLight: "#008000",
+  primaryDark: "#004000",
+  primaryTint: "#E6F2E6",
+  text: "#141414",
+  secondary: "#353535",
+  muted: "#626262",
+  danger: "#E12504",
+  dangerText: "#B81D02", // `danger` is under 4.5:1 on the grey rows
+  dangerTint: "#FDECE8",
+  warningText: "#6B4700",
+  warningTint: "#FFF4D6",
+  surface: "#F5F5F5",
+  line: "#E0E0E0",
+  outline: "#8A8A8A",
+  scrim: "#00000099",
+  black: "#000000",
+  white: "#FFFFFF",
+};
