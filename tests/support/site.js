@@ -1,0 +1,41 @@
+/**
+ * site.js
+ * Runs the real server, with its own data folder, on a free port.
+ */
+
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { fileURLToPath } from "node:url";
+
+const COMMAND = fileURLToPath(
+  new URL("../../bin/group-soundboard.js", import.meta.url),
+);
+
+/** Gives `{url, port, stop}`. Starting again with the same PORT is a wiped relay. */
+export async function startSite({ env = {}, command = COMMAND } = {}) {
+  const dataDir = mkdtempSync(join(tmpdir(), "soundboard-"));
+  const server = spawn(process.execPath, [command], {
+    env: { ...process.env, PORT: "0", DATA_DIR: dataDir, ...env },
+    stdio: ["ignore", "pipe", "inherit"],
+  });
+  const exited = once(server, "exit");
+  const url = await new Promise((resolve, reject) => {
+    server.stdout.on("data", (chunk) => {
+      const address = /http:\/\/[\d.]+:\d+/.exec(chunk);
+      if (address) resolve(address[0]);
+    });
+    exited.then(([code]) => reject(new Error(`The server exited: ${code}`)));
+  });
+  return {
+    url,
+    port: new URL(url).port,
+    async stop() {
+      server.kill();
+      await exited;
+      rmSync(dataDir, { recursive: true, force: true });
+    },
+  };
+}
