@@ -1,0 +1,47 @@
+/**
+ * jest.config.js
+ * Runs tests/native/ as an iPhone and as an Android phone. A file named
+ * `x.ios.test.js` or `x.android.test.js` runs on that platform alone.
+ */
+
+const { readdirSync } = require("node:fs");
+const { join } = require("node:path");
+
+const FAKES = join(__dirname, "tests/native/fakes");
+
+// A file in fakes/ stands in for the package whose name is its path.
+const fakes = Object.fromEntries(
+  readdirSync(FAKES, { recursive: true })
+    .filter((file) => file.endsWith(".js"))
+    .map((file) => [`^${file.slice(0, -3)}$`, join(FAKES, file)]),
+);
+
+const NEEDS_BABEL = [
+  "@expo",
+  "@noble",
+  "@react-native",
+  "@react-navigation",
+  "@scure",
+  "expo",
+  "lucide-react-native",
+  "react-native",
+  "toastify-react-native",
+];
+
+const project = (platform, other) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  roots: ["<rootDir>/tests/native"],
+  testMatch: ["**/*.test.js", `!**/*.${other}.test.js`],
+  moduleNameMapper: fakes,
+  transformIgnorePatterns: [
+    `/node_modules/(?!${NEEDS_BABEL.join("|")})`,
+    "/node_modules/react-native-(reanimated|worklets)/plugin/",
+  ],
+  setupFilesAfterEnv: ["<rootDir>/tests/native/support/setup.js"],
+});
+
+module.exports = {
+  projects: [project("ios", "android"), project("android", "ios")],
+  testTimeout: 60000,
+};

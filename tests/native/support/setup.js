@@ -1,0 +1,6 @@
+/**
+ * setup.js
+ * Runs before every test file.
+ */
+
+import "react-native-gesture-handler/jestSetup";
