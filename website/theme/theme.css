@@ -1,0 +1,34 @@
+/* The app's look for web pages: its font, its tokens and a few defaults. */
+
+@import "@fontsource-variable/figtree/wght.css";
+
+:root {
+  @tokens;
+  --font: "Figtree Variable", system-ui, sans-serif;
+  color-scheme: only light;
+}
+
+*,
+*::before,
+*::after {
+  box-sizing: border-box;
+}
+
+body {
+  margin: 0;
+  background: var(--color-white);
+  color: var(--color-text);
+  font: var(--text-body) / 1.4 var(--font);
+  text-size-adjust: 100%;
+}
+
+button,
+input,
+select,
+textarea {
+  font: inherit;
+}
+
+[hidden] {
+  display: none !important;
+}
