@@ -1,0 +1,40 @@
+#!/usr/bin/env node
+/**
+ * group-soundboard.js
+ * The command that serves the website, the editor, the app and the relay.
+ */
+
+import { existsSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+import { ROOT, distDir } from "../server/paths.js";
+
+const HELP = `Usage: group-soundboard [--help] [--version]
+
+Serves the website, the sound editor, the web app and the relay on one port.
+`;
+
+function fail(message, status) {
+  console.error(message);
+  process.exit(status);
+}
+
+async function start() {
+  const root = distDir(process.env);
+  if (!existsSync(root)) {
+    fail(`There is no built site in ${root}. Run \`npm run build\` first.`, 1);
+  }
+  const { serve } = await import("../relay/serve.js");
+  const { default: staticSite } = await import("../server/staticSite.js");
+  await serve(process.env, (app) => app.register(staticSite, { root }));
+}
+
+const [option] = process.argv.slice(2);
+if (option === undefined) {
+  await start();
+} else if (option === "--help" || option === "-h") {
+  console.log(HELP);
+} else if (option === "--version" || option === "-v") {
+  console.log(JSON.parse(readFileSync(join(ROOT, "package.json"))).version);
+} else {
+  fail(`Unknown option ${option}. Try group-soundboard --help.`, 2);
+}
