@@ -30,7 +30,8 @@ export default function theme() {
     postcssPlugin: "tokens",
     AtRule: {
       tokens(rule) {
-        rule.parent.append(...TOKENS);
+        const { parent, source } = rule;
+        parent.append(TOKENS.map((token) => ({ ...token, source })));
         rule.remove();
       },
     },
