@@ -29,10 +29,9 @@ export default function theme() {
   const tokens = {
     postcssPlugin: "tokens",
     AtRule: {
-      tokens(rule) {
-        const { parent, source } = rule;
-        parent.append(TOKENS.map((token) => ({ ...token, source })));
-        rule.remove();
+      tokens(rule, { decl }) {
+        const { source } = rule;
+        rule.replaceWith(TOKENS.map((token) => decl({ ...token, source })));
       },
     },
   };
