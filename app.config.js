@@ -1,12 +1,85 @@
-export default {
+/**
+ * app.config.js
+ * What the native projects and the web build are generated from.
+ * APP_ID sets the package name and bundle identifier.
+ */
+
+const colors = require("./src/constants/colors.js").default;
+const { version } = require("./package.json");
+
+const APP_ID = process.env.APP_ID ?? "app.groupsoundboard";
+const ICONS = "./src/assets/icons";
+
+module.exports = {
   name: "Group Soundboard",
   slug: "group-soundboard",
-  version: "0.1.0",
+  version,
   scheme: "groupsoundboard",
   orientation: "portrait",
   userInterfaceStyle: "light",
-  ios: { supportsTablet: true, bundleIdentifier: "app.groupsoundboard" },
-  android: { package: "app.groupsoundboard" },
-  web: { bundler: "metro", output: "single" },
+  backgroundColor: colors.white,
+  icon: `${ICONS}/icon.png`,
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        "Only to reach your group’s relay, if it runs on this network.",
+    },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: `${ICONS}/adaptive-icon.png`,
+      monochromeImage: `${ICONS}/adaptive-icon.png`,
+      backgroundColor: colors.primary,
+    },
+  },
+  web: {
+    bundler: "metro",
+    output: "single",
+    favicon: `${ICONS}/favicon.png`,
+    themeColor: colors.primary,
+  },
   experiments: { baseUrl: "/app" },
+  plugins: [
+    // Expo runs the first plugin's changes last, and this one removes what the others add.
+    "./plugins/withLeastAccess",
+    "./plugins/withNoBackup",
+    "./plugins/withGroupFiles",
+    "./plugins/withSoundAccess",
+    "expo-background-task",
+    [
+      "expo-av",
+      {
+        microphonePermission:
+          "To record sounds for your buttons. They leave this phone only in group files that you share.",
+      },
+    ],
+    [
+      "expo-notifications",
+      { icon: `${ICONS}/notification-icon.png`, color: colors.primary },
+    ],
+    [
+      "expo-splash-screen",
+      {
+        image: `${ICONS}/splash.png`,
+        imageWidth: 200,
+        backgroundColor: colors.primary,
+      },
+    ],
+    [
+      "react-native-notify-kit",
+      {
+        android: {
+          foregroundService: {
+            // `dataSync` would be stopped after six hours.
+            types: ["specialUse"],
+            specialUseSubtype:
+              "Holds the connection on which friends’ sounds arrive, as the app uses no push service.",
+          },
+        },
+      },
+    ],
+  ],
 };
