@@ -20,6 +20,30 @@ export async function requestPermission() {
   return getPermission();
 }
 
+export const canPrompt = async () => (await getPermission()) === "undetermined";
+
+function open(groupId) {
+  if (groupId) openListeners.forEach((listener) => listener(groupId));
+}
+
+async function showThroughWorker(title, options) {
+  const { serviceWorker } = navigator;
+  serviceWorker.onmessage = ({ data }) => open(data.openedGroupId);
+  await serviceWorker.register(
+    `${process.env.EXPO_BASE_URL}/notification-worker.js`,
+  );
+  await (await serviceWorker.ready).showNotification(title, options);
+}
+
+function showFromPage(title, options) {
+  const notification = new Notification(title, options);
+  notification.onclick = () => {
+    window.focus();
+    notification.close();
+    open(options.data);
+  };
+}
+
 export async function showNotification({
   groupId,
   title,
@@ -28,15 +52,17 @@ export async function showNotification({
   silent,
 }) {
   if ((await getPermission()) !== "granted") return;
-  const notification = new Notification(title, {
+  const options = {
     body: subtitle ? `${body}\n${subtitle}` : body,
     silent: Boolean(silent),
-  });
-  notification.onclick = () => {
-    window.focus();
-    notification.close();
-    if (groupId) openListeners.forEach((listener) => listener(groupId));
+    data: groupId,
   };
+  try {
+    showFromPage(title, options);
+  } catch {
+    // Chrome on Android has the constructor, and throws from it.
+    await showThroughWorker(title, options);
+  }
 }
 
 export function onNotificationOpened(listener) {
@@ -45,3 +71,5 @@ export function onNotificationOpened(listener) {
 }
 
 export async function syncNotificationSounds() {}
+
+export async function dismissNotifications() {}

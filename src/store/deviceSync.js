@@ -4,13 +4,16 @@
  * the background, the permission and the screen lock.
  */
 
+import { shallow } from "zustand/shallow";
 import {
   keepScreenAwake,
   listenInBackground,
   watchLifecycle,
 } from "../device/lifecycle";
 import {
+  canPrompt,
   getPermission,
+  openSystemSettings,
   requestPermission,
   syncNotificationSounds,
 } from "../device/notifications";
@@ -18,19 +21,30 @@ import { useAppStore } from "./appStore";
 import { pauseConnections, resumeConnections } from "./connections";
 import { updateDevice } from "./records";
 
+const storedPermission = () =>
+  useAppStore.getState().device.notificationPermission;
+
 async function storePermission(notificationPermission) {
-  const { device } = useAppStore.getState();
-  if (device.notificationPermission !== notificationPermission) {
+  if (notificationPermission !== storedPermission()) {
     await updateDevice({ notificationPermission });
   }
   return notificationPermission;
 }
 
-const readPermission = async () => storePermission(await getPermission());
+function readPermission() {
+  getPermission(storedPermission()).then(storePermission).catch(console.warn);
+}
 
 /** Shows the system's prompt, if it still has one to show, and gives the answer. */
 export const askForPermission = async () =>
   storePermission(await requestPermission());
+
+/** Prompts, or opens the settings once the system will not. False where neither can be done. */
+export async function fixPermission() {
+  const fix = (await canPrompt()) ? askForPermission : openSystemSettings;
+  await fix?.();
+  return Boolean(fix);
+}
 
 /** Calls `apply` now, and again whenever the selected value changes. */
 function follow(select, apply) {
@@ -38,11 +52,20 @@ function follow(select, apply) {
   apply(value);
   useAppStore.subscribe((state) => {
     const next = select(state);
-    if (next !== value) apply((value = next));
+    if (!shallow(next, value)) apply((value = next));
   });
 }
 
 const someGroup = (state, test) => Object.values(state.groups).some(test);
+
+// Not the whole group, which changes with every sound that arrives.
+const boards = (state) =>
+  Object.values(state.groups).flatMap(({ id, name, emoji, sounds }) => [
+    id,
+    name,
+    emoji,
+    sounds,
+  ]);
 
 export function startDeviceSync() {
   watchLifecycle({
@@ -51,7 +74,7 @@ export function startDeviceSync() {
     onReturn: readPermission,
   });
   readPermission();
-  follow((state) => state.groups, syncNotificationSounds);
+  follow(boards, () => syncNotificationSounds(useAppStore.getState().groups));
   follow(
     (state) => someGroup(state, (group) => group.shared),
     listenInBackground,
