@@ -85,13 +85,9 @@ export function planNotifications(results, { now, mayPlay }) {
       more: arrivals.length - 1,
     }))
     .sort((a, b) => a.entry.at - b.entry.at);
-  const audible = newest
-    .filter(
-      ({ group, entry }) => mayPlay(group) && now - entry.at < FRESH_BING_MS,
-    )
-    .pop();
-  return newest.map((item) => ({
-    ...describeArrival(item.group, item.entry, item.more),
-    silent: item !== audible,
+  return newest.map(({ group, entry, more }, index) => ({
+    ...describeArrival(group, entry, more),
+    silent:
+      !mayPlay || index < newest.length - 1 || now - entry.at >= FRESH_BING_MS,
   }));
 }

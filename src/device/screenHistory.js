@@ -1,0 +1,6 @@
+/**
+ * screenHistory.js
+ * A phone has no address bar for screens to appear in.
+ */
+
+export const screenHistory = undefined;

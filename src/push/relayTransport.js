@@ -1,0 +1,51 @@
+/**
+ * relayTransport.js
+ * The PushTransport that talks to a relay. Every PushTransport has:
+ *  - registerTopic(topicId, subscriptionId, card?)
+ *  - unregisterTopic(topicId, subscriptionId)
+ *  - send({topicId, nonceB64, cipherB64})
+ *    These three give `{status, ...answer}`, and reject on a network error.
+ *  - listen({getCursors, onState, onCards, onReady, onBing}), which gives
+ *    `{reconnect, close}`: see relayStream.js.
+ */
+
+import { openRelayStream } from "./relayStream.js";
+
+// Past this, a person has stopped waiting and should be offered a retry.
+const REQUEST_DEADLINE_MS = 8000;
+
+export function createRelayTransport({ relay, secret, timing }) {
+  async function request(method, path, body) {
+    const abort = new AbortController();
+    const deadline = setTimeout(() => abort.abort(), REQUEST_DEADLINE_MS);
+    try {
+      const response = await fetch(`${relay}/v1${path}`, {
+        method,
+        headers: {
+          Authorization: `Bearer ${secret}`,
+          ...(body && { "Content-Type": "application/json" }),
+        },
+        body: body && JSON.stringify(body),
+        credentials: "omit",
+        signal: abort.signal,
+      });
+      // A captive portal's 200 is not JSON, and so counts as a network error.
+      return { ...(await response.json()), status: response.status };
+    } finally {
+      clearTimeout(deadline);
+    }
+  }
+
+  const subscription = (topicId, subscriptionId) =>
+    `/topics/${topicId}/subscriptions/${subscriptionId}`;
+
+  return {
+    registerTopic: (topicId, subscriptionId, card = {}) =>
+      request("PUT", subscription(topicId, subscriptionId), card),
+    unregisterTopic: (topicId, subscriptionId) =>
+      request("DELETE", subscription(topicId, subscriptionId)),
+    send: ({ topicId, nonceB64, cipherB64 }) =>
+      request("POST", "/send", { topicId, nonceB64, cipherB64 }),
+    listen: (listener) => openRelayStream({ relay, secret, timing }, listener),
+  };
+}

@@ -1,0 +1,48 @@
+/**
+ * appStore.js
+ * All state that screens read. records.js alone sets the stored part.
+ */
+
+import { create } from "zustand";
+
+export const useAppStore = create(() => ({
+  // Stored
+  loaded: false,
+  loadError: null,
+  device: null,
+  groups: {},
+  unreadableKeys: [],
+
+  // Connections
+  online: true,
+  relayStates: {},
+  registrationProblems: {},
+
+  // Sending and playing
+  outgoing: null,
+  topicBusyUntil: {},
+  playing: null,
+  unplayable: {},
+
+  // A file or link that waits on the Import screen
+  incoming: null,
+}));
+
+export const getGroup = (groupId) => useAppStore.getState().groups[groupId];
+
+export const allGroups = () => Object.values(useAppStore.getState().groups);
+
+export const getDevice = () => useAppStore.getState().device;
+
+export const groupOnTopic = (topicId) =>
+  allGroups().find((group) => group.topicId === topicId);
+
+/** Sets one entry of a table in the store, such as `relayStates`. */
+export function setEntry(table, key, value) {
+  const entries = useAppStore.getState()[table];
+  if (entries[key] === value) return;
+  const { [key]: old, ...others } = entries;
+  useAppStore.setState({
+    [table]: value === undefined ? others : { ...entries, [key]: value },
+  });
+}

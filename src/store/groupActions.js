@@ -1,0 +1,108 @@
+/**
+ * groupActions.js
+ * What a user can do to a group and to its list of devices.
+ */
+
+import { createBoard, renameBoard } from "../../core/board";
+import { createGroup, freshTopicState } from "../../core/group";
+import { newTopic, newUuid } from "../../core/identity";
+import { withMember } from "../../core/members";
+import { builtInRelay } from "../device/links";
+import { randomBytes } from "../device/random";
+import { askToKeepStorage } from "../device/storage";
+import { allGroups, getDevice, getGroup } from "./appStore";
+import { changeBoard, editBoard, readGroupAudio } from "./boardChanges";
+import { updateDevice, updateGroup } from "./records";
+
+export const defaultRelay = (device = getDevice()) =>
+  device.defaultRelay ?? builtInRelay;
+
+/** Stores contents as a new group, after `finish(group)`. Gives the group's ID. */
+export async function addGroup({ board, audio }, options = {}) {
+  const { isDemo, source, finish = (group) => group } = options;
+  const id = newUuid(randomBytes);
+  const sources = Object.fromEntries(
+    board.sounds.map((sound) => [sound.id, source ?? sound.source]),
+  );
+  const group = finish(createGroup(board, { id, isDemo, now: Date.now() }));
+  await changeBoard(id, () => group, { audio, sources });
+  askToKeepStorage();
+  return id;
+}
+
+/** The same sounds under a new topic and key, with no members. */
+export function addPrivateGroup({ board, audio }, options) {
+  const identity = { ...newTopic(randomBytes), relay: defaultRelay() };
+  return addGroup({ board: { ...board, ...identity }, audio }, options);
+}
+
+export const addEmptyGroup = ({ name, emoji }) =>
+  addPrivateGroup({ board: createBoard({ name, emoji }) });
+
+export async function copyGroupPrivately(groupId) {
+  const group = getGroup(groupId);
+  return addPrivateGroup({ board: group, audio: await readGroupAudio(group) });
+}
+
+export const renameGroup = (groupId, names) =>
+  editBoard(groupId, (group) => renameBoard(group, names));
+
+export const patchGroup = (groupId, patch) =>
+  updateGroup(groupId, (group) => ({ ...group, ...patch }));
+
+/** Mutes for `durationMs`, or with null until turned on again. */
+export const muteGroup = (groupId, durationMs) =>
+  patchGroup(groupId, {
+    muted: true,
+    mutedUntil: durationMs && new Date(Date.now() + durationMs).toISOString(),
+  });
+
+export const unmuteGroup = (groupId) =>
+  patchGroup(groupId, { muted: false, mutedUntil: null });
+
+export const patchMember = (groupId, deviceTag, patch) =>
+  updateGroup(groupId, (group) =>
+    withMember(group, deviceTag, patch, Date.now()),
+  );
+
+export const clearMissed = (groupId) =>
+  updateGroup(groupId, (group) => ({
+    ...group,
+    activity: group.activity.map((entry) => ({ ...entry, missed: false })),
+  }));
+
+/** Noted first, so that the relay is told even if the app is killed or offline. */
+async function noteDeparture({ relay, topicId }) {
+  await updateDevice(({ departures }) => ({
+    departures: [
+      ...departures.filter((other) => other.topicId !== topicId),
+      { relay, topicId },
+    ],
+  }));
+}
+
+/** Keeps the sounds, as a solo board under a new topic and key. */
+export async function leaveGroup(groupId) {
+  await noteDeparture(getGroup(groupId));
+  await patchGroup(groupId, {
+    ...freshTopicState(),
+    ...newTopic(randomBytes),
+    relay: defaultRelay(),
+    playHere: false,
+  });
+}
+
+export async function deleteGroup(groupId) {
+  // Deleting must work on a full disk. The stream then shows the stray topic.
+  await noteDeparture(getGroup(groupId)).catch(() => {});
+  await changeBoard(groupId, () => null);
+}
+
+/** Groups made while no relay was set take the first one that is. */
+export async function setDefaultRelay(relay) {
+  await updateDevice({ defaultRelay: relay });
+  if (!defaultRelay()) return;
+  for (const { id } of allGroups().filter((group) => !group.relay)) {
+    await patchGroup(id, { relay: defaultRelay(), registration: null });
+  }
+}

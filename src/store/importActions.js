@@ -1,0 +1,87 @@
+/**
+ * importActions.js
+ * The ways to take in a group file's contents. Each is all or nothing, and
+ * gives the ID of the group to open.
+ */
+
+import { Asset } from "expo-asset";
+
+import { putSound } from "../../core/board";
+import { UserError } from "../../core/errors";
+import { isPack, readGroupFile } from "../../core/groupFile";
+import { newUuid } from "../../core/identity";
+import { MAX_GROUP_FILE_BYTES } from "../../core/limits";
+import { applyFileMembers } from "../../core/members";
+import { mergeBoards } from "../../core/merge";
+import { hashAudio } from "../device/audioFiles";
+import { readFile } from "../device/files";
+import { randomBytes } from "../device/random";
+import { getDevice, groupOnTopic } from "./appStore";
+import { editBoard } from "./boardChanges";
+import { addGroup, addPrivateGroup, defaultRelay } from "./groupActions";
+import { prepareToReceive } from "./sharing";
+
+const sourceOf = (board) => (isPack(board) ? "pack" : "imported");
+
+function joined(group, { members }, needsFile) {
+  const context = { deviceTag: getDevice().deviceTag, now: Date.now() };
+  return {
+    ...applyFileMembers(group, members, context),
+    shared: true,
+    needsFile,
+  };
+}
+
+/** A pack, or a topic that is here already, becomes a private group instead. */
+export async function joinAsNewGroup(contents, { isLink = false } = {}) {
+  const { board, audio } = contents;
+  const source = sourceOf(board);
+  if (isPack(board) || groupOnTopic(board.topicId)) {
+    return addPrivateGroup(contents, { source });
+  }
+  const relay = board.relay ?? defaultRelay();
+  const groupId = await addGroup(
+    { board: { ...board, relay }, audio },
+    { source, finish: (group) => joined(group, board, isLink) },
+  );
+  prepareToReceive();
+  return groupId;
+}
+
+/** Brings the group on the file's topic up to date. */
+export async function mergeSameTopic(groupId, { board, audio }) {
+  await editBoard(
+    groupId,
+    (group) => {
+      if (group.topicId !== board.topicId || group.keyB64 !== board.keyB64) {
+        throw new UserError("This file belongs to another group.");
+      }
+      return joined(mergeBoards(group, board), board, false);
+    },
+    { audio },
+  );
+  prepareToReceive();
+  return groupId;
+}
+
+/** Copies the chosen sounds into another group, under new IDs. */
+export async function copySounds(groupId, { board, audio }, sounds) {
+  const copies = sounds.map((sound) => ({
+    ...sound,
+    id: newUuid(randomBytes),
+  }));
+  const names = new Set(copies.map((sound) => sound.audio));
+  await editBoard(groupId, (group) => copies.reduce(putSound, group), {
+    audio: [...audio].filter(([name]) => names.has(name)),
+    sources: Object.fromEntries(copies.map(({ id }) => [id, sourceOf(board)])),
+  });
+  return groupId;
+}
+
+export async function addDemoGroup() {
+  const asset = Asset.fromModule(require("../assets/demo.bingbong"));
+  const { localUri } = await asset.downloadAsync();
+  const bytes = await readFile(localUri, { maxBytes: MAX_GROUP_FILE_BYTES });
+  const contents = await readGroupFile(bytes, { hashAudio });
+  return addPrivateGroup(contents, { isDemo: true, source: "pack" });
+}

@@ -1,0 +1,88 @@
+/**
+ * receiving.js
+ * The one path from a relay's frames to a notification. It needs no screen.
+ */
+
+import { SEND_INTERVAL_MS } from "../../core/limits";
+import { applyCards } from "../../core/members";
+import { isQuietTime } from "../../core/quietHours";
+import { planNotifications, receiveBings } from "../../core/receive";
+import { playsInPage, showNotification } from "../device/notifications";
+import { showArrival } from "../utils/toasts";
+import { getDevice, getGroup, groupOnTopic, setEntry } from "./appStore";
+import { playSound } from "./playback";
+import { noteOnTopic } from "./records";
+
+// Backlogs from several relays arrive together, and share one sound.
+const BACKLOG_SOUND_GAP_MS = 3000;
+let lastBacklogSoundAt = 0;
+
+/** A relay speaks only for the groups that use it. */
+function listenedGroup(relay, topicId) {
+  const group = groupOnTopic(topicId);
+  return group?.relay === relay ? group : null;
+}
+
+export async function receiveCards(relay, topicId, cards) {
+  const group = listenedGroup(relay, topicId);
+  if (!group) return;
+  const context = { deviceTag: getDevice().deviceTag, now: Date.now() };
+  await noteOnTopic(group, (stored) => applyCards(stored, cards, context));
+}
+
+/** On a phone the notification makes the sound, so Do Not Disturb decides. */
+async function present(notification) {
+  const { groupId, sound, silent } = notification;
+  const inPage = playsInPage && !silent && sound && getGroup(groupId)?.playHere;
+  if (inPage) await playSound(sound);
+  if (playsInPage) showArrival(notification);
+  await showNotification({
+    ...notification,
+    silent: Boolean(silent || inPage),
+  });
+}
+
+async function record(group, frames, context) {
+  let result = { group, arrivals: [] };
+  await noteOnTopic(group, (stored) => {
+    result = receiveBings(stored, frames, context);
+    return result.group;
+  });
+  return result;
+}
+
+function startCountdown(group, frames, { now, relayNow }) {
+  const age = Math.max(0, relayNow - frames[frames.length - 1].at);
+  if (age >= SEND_INTERVAL_MS) return;
+  setEntry("topicBusyUntil", group.id, now + SEND_INTERVAL_MS - age);
+}
+
+/** Takes one live frame, or a whole backlog. */
+export async function receiveFrames(relay, frames, { relayNow, backlog }) {
+  const now = Date.now();
+  const { deviceTag, quietHours } = getDevice();
+  const quiet = isQuietTime(quietHours, now);
+  const context = { deviceTag, now, relayNow, backlog, quiet };
+  const byGroup = new Map();
+  for (const frame of frames) {
+    const group = listenedGroup(relay, frame.topicId);
+    if (group && !byGroup.has(group)) byGroup.set(group, []);
+    byGroup.get(group)?.push(frame);
+  }
+  const results = [];
+  for (const [group, own] of byGroup) {
+    results.push(await record(group, own, context));
+  }
+  const crowded =
+    backlog && Math.abs(now - lastBacklogSoundAt) < BACKLOG_SOUND_GAP_MS;
+  const notifications = planNotifications(results, {
+    now,
+    mayPlay: !quiet && !crowded,
+  });
+  if (backlog && notifications.some(({ silent }) => !silent)) {
+    lastBacklogSoundAt = now;
+  }
+  // One that the system refuses must not cost the others.
+  await Promise.allSettled(notifications.map(present));
+  for (const [group, own] of byGroup) startCountdown(group, own, context);
+}

@@ -1,0 +1,124 @@
+/**
+ * relayLink.js
+ * This device's dealings with one relay: its stream, and its registrations.
+ */
+
+import { isTopicId, newRelayIdentity } from "../../core/identity";
+import { randomBytes } from "../device/random";
+import { backoffMs } from "../push/backoff";
+import { createLocalHub } from "../push/localTransport";
+import { createRelayTransport } from "../push/relayTransport";
+import { createQueue } from "../utils/queue";
+import { getDevice, setEntry } from "./appStore";
+import { receiveCards, receiveFrames } from "./receiving";
+import { updateDevice } from "./records";
+import { compareWithRelay, groupsOn, syncRegistrations } from "./registrations";
+
+async function openTransport(relay) {
+  if (!getDevice().relays[relay]) {
+    await updateDevice(({ relays }) => ({
+      relays: { [relay]: newRelayIdentity(randomBytes), ...relays },
+    }));
+  }
+  const { secret, pushSubscriptionId } = getDevice().relays[relay];
+  const transport = relay
+    ? createRelayTransport({ relay, secret })
+    : createLocalHub().transportFor(pushSubscriptionId);
+  return { relay, transport, subscriptionId: pushSubscriptionId };
+}
+
+const cursorsOn = (relay) =>
+  Object.fromEntries(
+    groupsOn(relay)
+      .filter(({ cursor }) => cursor !== null)
+      .map(({ topicId, cursor }) => [topicId, cursor]),
+  );
+
+/** `relay` is null for groups made while no relay is set. */
+export async function createRelayLink(relay) {
+  const link = await openTransport(relay);
+  const inFrameOrder = createQueue();
+  const inCallOrder = createQueue();
+  let waiters = [];
+  let stream = null;
+  let state;
+  let active = false;
+  let syncQueued = false;
+  let failures = 0;
+  let retryTimer = null;
+
+  const handle = (job) => inFrameOrder(job).catch(console.warn);
+
+  function syncNow() {
+    clearTimeout(retryTimer);
+    retryTimer = null;
+    syncQueued = true;
+    return inCallOrder(async () => {
+      syncQueued = false;
+      if (!active) return;
+      const complete = await syncRegistrations(
+        link,
+        state === "connected",
+      ).catch(() => false);
+      clearTimeout(retryTimer);
+      retryTimer = complete ? null : setTimeout(syncNow, backoffMs(failures));
+      failures = complete ? 0 : failures + 1;
+    });
+  }
+
+  function setState(next) {
+    state = next;
+    setEntry("relayStates", relay, next);
+    if (next === "connecting") return;
+    if (next === "connected") syncNow();
+    waiters.forEach((wake) => wake());
+    waiters = [];
+  }
+
+  const listener = {
+    getCursors: () => cursorsOn(relay),
+    // In turn with the frames, so that "connected" means that they are stored.
+    onState: (next) => handle(() => setState(stream ? next : undefined)),
+    onCards: (topicId, cards) =>
+      handle(() => receiveCards(relay, topicId, cards)),
+    onBing: (frame, relayNow) =>
+      handle(() => receiveFrames(relay, [frame], { relayNow, backlog: false })),
+    onReady({ topics, backlog, relayNow }) {
+      handle(() => receiveFrames(relay, backlog, { relayNow, backlog: true }));
+      handle(() => compareWithRelay(relay, topics.filter(isTopicId)));
+    },
+  };
+
+  return {
+    send: link.transport.send,
+    syncNow,
+
+    /** `active` allows calls to the relay; the stream opens for shared groups. */
+    update(options) {
+      active = options.active;
+      const listening = active && groupsOn(relay).some(({ shared }) => shared);
+      if (listening && !stream) stream = link.transport.listen(listener);
+      if (!listening && stream) {
+        stream.close();
+        stream = null;
+        listener.onState();
+      }
+      if (active && !syncQueued && !retryTimer) syncNow();
+    },
+
+    reconnect() {
+      stream?.reconnect();
+      if (retryTimer) syncNow();
+    },
+
+    /** Waits for the backlog and registrations. Says whether the relay answered. */
+    async caughtUp() {
+      await handle(() => {});
+      if (state === "connecting")
+        await new Promise((wake) => waiters.push(wake));
+      await inCallOrder(() => {});
+      await handle(() => {});
+      return state === "connected";
+    },
+  };
+}

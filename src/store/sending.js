@@ -1,0 +1,139 @@
+/**
+ * sending.js
+ * What a completed hold does. The store's `outgoing` follows its state.
+ */
+
+import { activeMembers, withoutRegistration } from "../../core/members";
+import { sealBing } from "../../core/messages";
+import { describeArrival, withActivity } from "../../core/receive";
+import { blockedUntil, settleBing, startBing } from "../../core/send";
+import { hapticTick } from "../device/haptics";
+import { randomBytes } from "../device/random";
+import { hideToast, showArrival, showProblem } from "../utils/toasts";
+import { getDevice, getGroup, setEntry, useAppStore } from "./appStore";
+import { linkTo } from "./connections";
+import { playSound } from "./playback";
+import { noteOnTopic, updateDevice } from "./records";
+
+const setOutgoing = (outgoing) => useAppStore.setState({ outgoing });
+
+export const selectBlockedUntil = (state, groupId) =>
+  blockedUntil(
+    Object.values(state.groups),
+    state.topicBusyUntil[groupId],
+    Date.now(),
+  );
+
+const hasOthers = (group) => activeMembers(group).length > 0;
+
+/** Whether a hold would do something now, and so should fill the button. */
+export function canHold(groupId) {
+  const state = useAppStore.getState();
+  if (!state.groups[groupId].shared) return true;
+  return (
+    state.online &&
+    state.outgoing?.state !== "pending" &&
+    !(hasOthers(state.groups[groupId]) && selectBlockedUntil(state, groupId))
+  );
+}
+
+function playAlone(group, sound) {
+  setOutgoing(null);
+  playSound(sound);
+  if (!group.isDemo || group.shared) return;
+  const { deviceTag, nickname } = getDevice();
+  const bing = { soundId: sound.id, senderTag: deviceTag };
+  const notification = describeArrival(group, bing);
+  showArrival(
+    { ...notification, subtitle: nickname ?? notification.subtitle },
+    "Friends would see and hear:",
+  );
+}
+
+/** A 403 means that the relay has forgotten us, which one registration mends. */
+async function post(group, envelope) {
+  const link = await linkTo(group.relay);
+  const answer = await link.send(envelope);
+  if (answer.status !== 403) return answer;
+  await noteOnTopic(group, withoutRegistration);
+  await link.syncNow();
+  return link.send(envelope);
+}
+
+/** A friend may have joined while we were away, so ask before deciding. */
+async function isSolo(group) {
+  const link = await linkTo(group.relay);
+  if (useAppStore.getState().relayStates[group.relay] === "unreachable") {
+    link.reconnect();
+  }
+  if (!(await link.caughtUp())) throw new Error("The relay did not answer.");
+  return !hasOthers(getGroup(group.id));
+}
+
+function recordSent(group, sound, { nonceB64 }) {
+  const now = Date.now();
+  const entry = {
+    id: nonceB64,
+    soundId: sound.id,
+    senderTag: getDevice().deviceTag,
+    at: now,
+    missed: false,
+  };
+  return noteOnTopic(group, (stored) => ({
+    ...withActivity(stored, entry),
+    lastSentAt: new Date(now).toISOString(),
+  }));
+}
+
+async function deliver(group, sound, envelope) {
+  const state = useAppStore.getState();
+  if (state.outgoing?.state === "pending") return;
+  const bing = startBing({
+    groupId: group.id,
+    soundId: sound.id,
+    blocked: hasOthers(group) && selectBlockedUntil(state, group.id) > 0,
+    now: Date.now(),
+  });
+  setOutgoing(bing);
+  if (bing.state !== "pending") return;
+
+  let answer = null;
+  try {
+    if (!hasOthers(group) && (await isSolo(group))) {
+      return playAlone(group, sound);
+    }
+    answer = await post(group, envelope);
+    if (answer.status === 200) await recordSent(group, sound, envelope);
+  } catch {
+    // With no answer the bing settles as failed.
+  }
+  if (answer?.status === 429) {
+    setEntry("topicBusyUntil", group.id, Date.now() + answer.retryAfterMs);
+  }
+  const settled = settleBing(bing, answer);
+  setOutgoing(settled);
+  if (settled.state !== "failed") return;
+  showProblem("Couldn't send", {
+    detail: answer?.message
+      ? String(answer.message)
+      : "The relay did not answer.",
+    // The same bytes again: if the first try did arrive, nobody hears it twice.
+    action: { label: "Retry", run: () => deliver(group, sound, envelope) },
+  });
+}
+
+export async function holdSound(sound) {
+  const group = getGroup(sound.groupId);
+  const { deviceTag, hasHeld } = getDevice();
+  if (canHold(group.id)) {
+    hapticTick();
+    hideToast();
+  }
+  if (!group.shared) {
+    playAlone(group, sound);
+  } else if (useAppStore.getState().online) {
+    const bing = { soundId: sound.id, senderTag: deviceTag, now: Date.now() };
+    await deliver(group, sound, sealBing(group, bing, randomBytes));
+  }
+  if (!hasHeld) await updateDevice({ hasHeld: true }).catch(() => {});
+}

@@ -1,0 +1,44 @@
+/**
+ * sharing.js
+ * Turning a group into files for friends.
+ */
+
+import {
+  groupFileName,
+  splitForSharing,
+  writeGroupFile,
+} from "../../core/groupFile";
+import { activeMembers } from "../../core/members";
+import { shareFile } from "../device/files";
+import { getDevice, getGroup } from "./appStore";
+import { readGroupAudio } from "./boardChanges";
+import { askForPermission } from "./deviceSync";
+import { patchGroup } from "./groupActions";
+
+/** The system's prompt comes now, when its purpose is plain, and holds nothing up. */
+export function prepareToReceive() {
+  if (getDevice().notificationPermission !== "undetermined") return;
+  askForPermission().catch(() => {});
+}
+
+/** From now on the group is listened to. */
+export async function markShared(groupId) {
+  if (getGroup(groupId).shared) return;
+  await patchGroup(groupId, { shared: true });
+  prepareToReceive();
+}
+
+/** The group as file contents: one, or several parts if it is too large. */
+export async function prepareParts(groupId) {
+  const group = getGroup(groupId);
+  const members = [getDevice(), ...activeMembers(group)];
+  const audio = await readGroupAudio(group);
+  return splitForSharing({ board: { ...group, members }, audio });
+}
+
+export async function sharePart(contents) {
+  await shareFile(
+    groupFileName(contents.board),
+    await writeGroupFile(contents),
+  );
+}

@@ -1,0 +1,48 @@
+/**
+ * soundActions.js
+ * What a user can do to one sound.
+ */
+
+import { audioName } from "../../core/audioName";
+import { findSound, moveSound, putSound, removeSound } from "../../core/board";
+import { newUuid } from "../../core/identity";
+import { hashAudio } from "../device/audioFiles";
+import { randomBytes } from "../device/random";
+import { editBoard } from "./boardChanges";
+import { updateGroup } from "./records";
+
+/** With no `id` it adds a sound; with no `clip` it keeps the audio. Gives the ID. */
+export async function saveSound(groupId, { id, label, emoji, colour, clip }) {
+  const soundId = id ?? newUuid(randomBytes);
+  const audio = clip && (await audioName(clip.bytes, clip.format, hashAudio));
+  const fields = {
+    id: soundId,
+    label,
+    emoji,
+    colour,
+    ...(clip && { audio, durationMs: clip.durationMs }),
+  };
+  await editBoard(
+    groupId,
+    (group) => putSound(group, { ...findSound(group, soundId), ...fields }),
+    clip && {
+      audio: [[audio, clip.bytes]],
+      sources: { [soundId]: clip.source },
+    },
+  );
+  return soundId;
+}
+
+export const deleteSound = (groupId, soundId) =>
+  editBoard(groupId, (group) => removeSound(group, soundId));
+
+export const placeSound = (groupId, soundId, place) =>
+  editBoard(groupId, (group) => moveSound(group, soundId, place));
+
+export const muteSound = (groupId, soundId, muted) =>
+  updateGroup(groupId, (group) => ({
+    ...group,
+    sounds: group.sounds.map((sound) =>
+      sound.id === soundId ? { ...sound, muted } : sound,
+    ),
+  }));

@@ -1,0 +1,23 @@
+/**
+ * describeError.js
+ * Words for any failure: `{message, detail}`.
+ */
+
+import { UserError } from "../../core/errors";
+
+// As browsers, SQLite, Android and iOS each say it.
+const FULL_DISK =
+  /quota|SQLITE_FULL|disk is full|ENOSPC|(no|enough|out of) space/i;
+
+export function describeError(error) {
+  if (error instanceof UserError) {
+    return { message: error.message, detail: error.detail };
+  }
+  if (FULL_DISK.test(`${error?.name} ${error?.message}`)) {
+    return {
+      message: "This device's storage is full.",
+      detail: "Nothing was changed. Free some space and try again.",
+    };
+  }
+  return { message: "That didn't work.", detail: error?.message };
+}

@@ -1,0 +1,35 @@
+/**
+ * toasts.js
+ * Short messages over the screen. ToastHost draws them.
+ */
+
+import { Toast } from "toastify-react-native";
+
+import { describeError } from "./describeError";
+
+const READING_MS = 5000;
+const DECIDING_MS = 15000;
+
+function show(props) {
+  const visibilityTime = props.action ? DECIDING_MS : READING_MS;
+  Toast.show({ type: "card", props, visibilityTime });
+}
+
+export const hideToast = () => Toast.hide();
+
+export const showNews = (title, { detail } = {}) =>
+  show({ tone: "news", title, detail });
+
+/** `action` is `{label, run}`. */
+export const showProblem = (title, { detail, action } = {}) =>
+  show({ tone: "problem", title, detail, action });
+
+/** Shows a failure. Fit to pass to `.catch`. */
+export function showError(error) {
+  const { message, detail } = describeError(error);
+  showProblem(message, { detail });
+}
+
+/** A notification's text, in the page. */
+export const showArrival = ({ title, body, subtitle }, lead) =>
+  show({ tone: "news", lead, title, detail: body, aside: subtitle });
