@@ -1,0 +1,34 @@
+/**
+ * audioDecoder.js
+ * Turns an MP3 or m4a into samples on phones, in native code.
+ */
+
+let library;
+// The native side reads these on another thread without holding on to them.
+const beingRead = new Set();
+
+/** Loading it starts an audio engine, which most launches never need. */
+function loadLibrary() {
+  if (!library) {
+    library = require("react-native-audio-api");
+    // expo-av owns the audio session.
+    library.AudioManager.disableSessionManagement();
+  }
+  return library;
+}
+
+/** Gives `{sampleRate, channels: Float32Array[]}`, resampled to `sampleRate`. */
+export async function decodeAudio(bytes, sampleRate) {
+  // A copy, since it reads a whole buffer and not a view of one.
+  const { buffer } = new Uint8Array(bytes);
+  beingRead.add(buffer);
+  try {
+    const decoded = await loadLibrary().decodeAudioData(buffer, sampleRate);
+    const channels = Array.from({ length: decoded.numberOfChannels }, (_, i) =>
+      decoded.getChannelData(i),
+    );
+    return { sampleRate: decoded.sampleRate, channels };
+  } finally {
+    beingRead.delete(buffer);
+  }
+}
