@@ -48,7 +48,9 @@ module.exports = {
     "./plugins/withNoBackup",
     "./plugins/withGroupFiles",
     "./plugins/withSoundAccess",
+    "./plugins/withStorageRoom",
     "expo-background-task",
+    ["expo-dev-client", { addGeneratedScheme: false }],
     [
       "expo-av",
       {

@@ -5,5 +5,9 @@
 
 import { registerRootComponent } from "expo";
 import App from "./App";
+import { registerBackgroundWork } from "./src/device/lifecycle";
+import { whenCaughtUp } from "./src/store/connections";
+import { startApp } from "./src/store/startApp";
 
+registerBackgroundWork({ start: startApp, whenCaughtUp });
 registerRootComponent(App);

@@ -8,7 +8,7 @@ const { CodeGenerator, withMainApplication } = require("expo/config-plugins");
 
 const GRANT = `    grantUriPermission(
       "com.android.systemui",
-      android.net.Uri.parse("content://$packageName.FileSystemFileProvider/expo_files/audio"),
+      android.net.Uri.parse("content://$packageName.FileSystemFileProvider/expo_files/sounds"),
       android.content.Intent.FLAG_GRANT_READ_URI_PERMISSION or
         android.content.Intent.FLAG_GRANT_PREFIX_URI_PERMISSION
     )`;
