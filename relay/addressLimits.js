@@ -1,0 +1,104 @@
+/**
+ * addressLimits.js
+ * What one network address may use. There are no accounts, so this is all
+ * that stands between one machine and everybody's relay.
+ */
+
+import { clientNetwork, networkOf, peerOf } from "./clientAddress.js";
+import { Refusal } from "./errors.js";
+import RecentMap from "./RecentMap.js";
+
+/** Sized for a school of a thousand behind one address, all arriving at once. */
+export const ADDRESS_LIMITS = {
+  requests: { burst: 4000, perSecond: 50 },
+  // These two use storage, so they refill slowly.
+  subscriptions: { burst: 3000, perSecond: 0.05 },
+  sends: { burst: 2000, perSecond: 4 },
+  sockets: 2000,
+  // A browser opens six for a page, beside its socket.
+  connections: 8000,
+};
+
+// Bounds the memory that a crowd of addresses can take.
+const MAX_TRACKED = 100_000;
+const SOCKET_RETRY_MS = 30_000;
+
+export const limited = (retryAfterMs) =>
+  new Refusal("address_limited", { retryAfterMs });
+
+/** A token bucket for each network, kept as the time at which it is full again. */
+class Allowance {
+  constructor({ burst, perSecond }, factor) {
+    this.costMs = 1000 / (perSecond * factor);
+    this.depthMs = (1000 * burst) / perSecond;
+    this.fullAt = new RecentMap(this.depthMs, MAX_TRACKED);
+  }
+
+  /** Takes one token and gives 0, or gives the milliseconds until there is one. */
+  take(network) {
+    const now = performance.now();
+    const owedMs = Math.max((this.fullAt.get(network) ?? 0) - now, 0);
+    const waitMs = owedMs + this.costMs - this.depthMs;
+    if (waitMs > 0) return waitMs;
+    this.fullAt.set(network, now + owedMs + this.costMs, now);
+    return 0;
+  }
+
+  /** Takes one token, or throws the refusal. */
+  spend(network) {
+    const waitMs = this.take(network);
+    if (waitMs) throw limited(waitMs);
+  }
+
+  giveBack(network) {
+    const fullAt = this.fullAt.get(network) ?? 0;
+    this.fullAt.set(network, fullAt - this.costMs, performance.now());
+  }
+}
+
+/** Counts the open sockets of each network. */
+class Occupancy {
+  #open = new Map();
+
+  constructor(most) {
+    this.most = most;
+  }
+
+  /** Counts `socket` until it closes, unless the network has too many. */
+  admit(network, socket) {
+    const open = this.#open.get(network) ?? this.#track(network);
+    if (open.count >= this.most) return false;
+    open.count += 1;
+    socket.on("close", open.release);
+    return true;
+  }
+
+  #track(network) {
+    const release = () => --open.count || this.#open.delete(network);
+    const open = { count: 0, release };
+    this.#open.set(network, open);
+    return open;
+  }
+}
+
+/** With IP_LIMITS=off the factor is Infinity, and nothing ever runs out. */
+export function createAddressLimits({ ipLimitFactor, trustProxy }, changes) {
+  const sizes = { ...ADDRESS_LIMITS, ...changes };
+  const sockets = new Occupancy(sizes.sockets * ipLimitFactor);
+  const connections = new Occupancy(sizes.connections * ipLimitFactor);
+  return {
+    networkOf: (request) => clientNetwork(request, trustProxy),
+    requests: new Allowance(sizes.requests, ipLimitFactor),
+    subscriptions: new Allowance(sizes.subscriptions, ipLimitFactor),
+    sends: new Allowance(sizes.sends, ipLimitFactor),
+    admitSocket(network, socket) {
+      if (!sockets.admit(network, socket)) throw limited(SOCKET_RETRY_MS);
+    },
+    admitConnection(socket) {
+      // Behind a proxy every connection is the proxy's.
+      if (trustProxy) return;
+      const network = networkOf(peerOf(socket));
+      if (!connections.admit(network, socket)) socket.destroy();
+    },
+  };
+}

@@ -1,0 +1,59 @@
+/**
+ * queries.js
+ * Every statement of the SQLite store, prepared once.
+ */
+
+const SEALED = "nonce AS nonceB64, cipher AS cipherB64, at";
+
+export function prepareQueries(db) {
+  const rows = (sql) => db.prepare(sql);
+  const values = (sql) => db.prepare(sql).pluck();
+  return {
+    addDevice: rows("INSERT OR IGNORE INTO devices VALUES (?, ?)"),
+    seenAt: values("SELECT seen_at FROM devices WHERE id = ?"),
+    see: rows("UPDATE devices SET seen_at = ? WHERE id = ?"),
+    unseenSince: values("SELECT id FROM devices WHERE seen_at < ? LIMIT ?"),
+    deleteDevice: rows("DELETE FROM devices WHERE id = ?"),
+
+    membersOf: values("SELECT device FROM subscriptions WHERE topic = ?"),
+    topicsOf: values("SELECT topic FROM subscriptions WHERE device = ?"),
+    startOf: values(
+      "SELECT start FROM subscriptions WHERE topic = ? AND device = ?",
+    ),
+    latestStart: values("SELECT max(start) FROM subscriptions WHERE topic = ?"),
+    subscribe: rows("INSERT INTO subscriptions VALUES (?, ?, ?)"),
+    unsubscribe: rows(
+      "DELETE FROM subscriptions WHERE topic = ? AND device = ?",
+    ),
+
+    cardsOf: rows(
+      `SELECT device AS subscriptionId, ${SEALED} FROM cards WHERE topic = ?`,
+    ),
+    putCard: rows(
+      `INSERT INTO cards VALUES (?, ?, ?, ?, ?)
+       ON CONFLICT DO UPDATE SET
+         at = max(excluded.at, at + 1), nonce = excluded.nonce, cipher = excluded.cipher
+       WHERE nonce <> excluded.nonce OR cipher <> excluded.cipher`,
+    ),
+    deleteCard: rows("DELETE FROM cards WHERE topic = ? AND device = ?"),
+
+    // Gives [count, oldest time, newest time, time of the bing with this nonce].
+    history: rows(
+      `SELECT count(*), min(at), max(at), max(at) FILTER (WHERE nonce = ?)
+       FROM bings WHERE topic = ?`,
+    ).raw(),
+    newestAt: values("SELECT max(at) FROM bings WHERE topic = ?"),
+    addBing: rows("INSERT INTO bings VALUES (NULL, ?, ?, ?, ?, ?)"),
+    bingsAfter: rows(
+      `SELECT topic AS topicId, ${SEALED} FROM bings
+       WHERE topic = ? AND at > ? AND sender <> ? ORDER BY at`,
+    ),
+    latestBings: rows("SELECT topic, sender, at FROM bings ORDER BY id DESC"),
+    deleteBing: rows("DELETE FROM bings WHERE topic = ? AND at = ?"),
+    deleteBings: rows("DELETE FROM bings WHERE topic = ?"),
+    endOfBatch: values(
+      "SELECT max(id) FROM (SELECT id FROM bings WHERE id > ? ORDER BY id LIMIT ?)",
+    ),
+    expireBings: rows("DELETE FROM bings WHERE id > ? AND id <= ? AND at <= ?"),
+  };
+}

@@ -1,0 +1,69 @@
+/**
+ * Replay.js
+ * Brings a new socket up to date: cards, missed bings, then `ready`. Live bings
+ * wait until then, so that a cursor never passes a bing that was not delivered.
+ */
+
+import { bingFrame, cardsFrame, readyFrame } from "./frames.js";
+
+// Few enough that a device that stops reading ties up little memory.
+const TOPICS_AT_ONCE = 5;
+const MAX_WAITING_BINGS = 1000;
+
+export default class Replay {
+  finished = false;
+  /** Topics whose cards changed while the replay ran. */
+  changedTopics = new Set();
+  /** The last `at` replayed in each topic. Its live copy may still be on the way. */
+  replayedUpTo = new Map();
+  #waiting = [];
+
+  constructor(session) {
+    this.session = session;
+  }
+
+  /** Gives the number of bings replayed. */
+  async run(store, cursorOf) {
+    const { session } = this;
+    const { subscriptionId } = session;
+    const { now, topicIds } = await store.connect(subscriptionId);
+    const subscribed = [];
+    let count = 0;
+
+    for (let i = 0; i < topicIds.length; i += TOPICS_AT_ONCE) {
+      if (!session.isOpen) return count;
+      const some = topicIds.slice(i, i + TOPICS_AT_ONCE);
+      const backlogs = await Promise.all(
+        some.map((topicId) =>
+          store.catchUp({ topicId, subscriptionId }, cursorOf(topicId)),
+        ),
+      );
+      const frames = [];
+      for (const { topicId, cards, bings } of backlogs.filter(Boolean)) {
+        subscribed.push(topicId);
+        frames.push(cardsFrame(topicId, cards, subscriptionId));
+        frames.push(...bings.map(bingFrame));
+        if (bings.length > 0) this.replayedUpTo.set(topicId, bings.at(-1).at);
+        count += bings.length;
+      }
+      await session.writeAndWait(Buffer.concat(frames));
+    }
+
+    session.write(readyFrame(now, subscribed));
+    this.finished = true;
+    for (const { bing, frame } of this.#waiting.splice(0)) {
+      this.pass(bing, frame);
+    }
+    return count;
+  }
+
+  /** Delivers a live bing when its turn comes, unless the replay held it. */
+  pass(bing, frame) {
+    if (this.finished) {
+      const replayed = bing.at <= this.replayedUpTo.get(bing.topicId);
+      if (!replayed) this.session.write(frame);
+    } else if (this.#waiting.push({ bing, frame }) > MAX_WAITING_BINGS) {
+      this.session.drop("too_slow");
+    }
+  }
+}

@@ -1,0 +1,36 @@
+/**
+ * frames.js
+ * What the relay says on a stream, as finished WebSocket frames: a bing is
+ * framed once, however many devices get it.
+ */
+
+import { Sender } from "ws";
+
+const TEXT = { fin: true, opcode: 1, mask: false, readOnly: true, rsv1: false };
+const CONTROL_PING = { ...TEXT, opcode: 9 };
+
+const frame = (text, kind = TEXT) =>
+  Buffer.concat(Sender.frame(Buffer.from(text, "latin1"), kind));
+
+// IDs and base64 were checked on the way in, and need no escaping.
+export const bingFrame = ({ topicId, nonceB64, cipherB64, at }) =>
+  frame(
+    `{"type":"bing","topicId":"${topicId}","nonceB64":"${nonceB64}","cipherB64":"${cipherB64}","at":${at}}`,
+  );
+
+/** The cards of everyone but the reader, with no word of whose they are. */
+export function cardsFrame(topicId, allCards, readerId) {
+  const cards = allCards
+    .filter((card) => card.subscriptionId !== readerId)
+    .map(({ nonceB64, cipherB64, at }) => ({ nonceB64, cipherB64, at }));
+  return frame(JSON.stringify({ type: "cards", topicId, cards }));
+}
+
+export const readyFrame = (now, topics) =>
+  frame(JSON.stringify({ type: "ready", now, topics }));
+
+/** Apps cannot see a WebSocket ping, so a JSON one travels with it. */
+export const HEARTBEAT_FRAMES = Buffer.concat([
+  frame('{"type":"ping"}'),
+  frame("", CONTROL_PING),
+]);
