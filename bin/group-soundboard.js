@@ -11,7 +11,18 @@ import { ROOT, distDir } from "../server/paths.js";
 const HELP = `Usage: group-soundboard [--help] [--version]
 
 Serves the website, the sound editor, the web app and the relay on one port.
-`;
+
+Settings are environment variables:
+  PORT         The port to listen on (8080; 0 takes any free one)
+  HOST         The address to listen on (127.0.0.1; 0.0.0.0 for all)
+  DATA_DIR     The folder for the relay's database
+               (on Linux, ~/.local/share/group-soundboard)
+  REDIS_URL    Keep the data in Redis instead, so that relays can share it
+  TRUST_PROXY  The number of reverse proxies in front, or their addresses
+  DIST_DIR     The built site to serve (the package's own)
+
+docs/relay.md has the other settings, and docs/hosting.md sets up HTTPS.
+Both are in ${ROOT}`;
 
 function fail(message, status) {
   console.error(message);
