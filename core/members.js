@@ -8,6 +8,7 @@
 
 import { boardDigest } from "./board.js";
 import { openCard } from "./messages.js";
+import { counted } from "./text.js";
 
 // Fixed for good: every device must pick the same animal for a tag.
 const ANIMALS = (
@@ -30,6 +31,10 @@ export function memberName(group, deviceTag) {
 
 export const activeMembers = (group) =>
   group.members.filter(({ status }) => status === "active");
+
+/** Counts this device too, as people would. */
+export const describeMembership = (group) =>
+  counted(activeMembers(group).length + 1, "member");
 
 /** Changes a member, adding it first if it is new. */
 export function withMember(group, deviceTag, changes, now) {

@@ -22,3 +22,7 @@ export function normaliseRelay(text) {
 }
 
 export const relayHost = (relay) => relay.split("/")[2];
+
+/** Whether only this very machine can reach it. */
+export const isLoopback = (relay) =>
+  /^(localhost|127(\.\d+){3}|\[::1])(:|$)/.test(relayHost(relay));

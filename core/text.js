@@ -44,6 +44,12 @@ export const labelProblem = (text) =>
 export const nicknameProblem = (text) =>
   lengthProblem(text, "nickname", MAX_NICKNAME_LENGTH);
 
+/** Reads a nickname that may be left empty, giving `{nickname, problem}`. */
+export function optionalNickname(text) {
+  const nickname = tidyText(text) || null;
+  return { nickname, problem: nickname && nicknameProblem(nickname) };
+}
+
 export const emojiProblem = (text) =>
   lengthProblem(text, "emoji", 1) && "The emoji must be a single character.";
 

@@ -4,44 +4,60 @@
  * lets only a tab that was touched play sound.
  */
 
-const LOCK = "group-soundboard-sockets";
+const NAME = "group-soundboard-sockets";
 
-export function watchSocketOwnership(listener) {
-  // Plain HTTP has no locks. Each tab then listens, and the stored nonces
-  // still keep a bing from playing twice.
-  if (!navigator.locks) return listener(true);
-
+/** A lock passes on even when its tab crashes, and keeps that tab from being frozen. */
+function ownByLock(setOwner) {
   let queued = null;
-  let claimed = false;
 
   function hold() {
-    claimed = true;
-    listener(true);
+    setOwner(true);
     return new Promise(() => {});
   }
 
-  function onTaken() {
-    claimed = false;
-    listener(false);
-    queue();
-  }
-
   function queue() {
+    setOwner(false);
     const { signal } = (queued = new AbortController());
     navigator.locks
-      .request(LOCK, { signal }, hold)
-      .catch(() => signal.aborted || onTaken());
+      .request(NAME, { signal }, hold)
+      .catch(() => signal.aborted || queue());
   }
 
-  function take() {
-    if (claimed || document.hidden) return;
-    claimed = true;
-    queued.abort();
-    navigator.locks.request(LOCK, { steal: true }, hold).catch(onTaken);
-  }
-
-  for (const type of ["pointerdown", "keydown", "visibilitychange"]) {
-    document.addEventListener(type, take, { capture: true });
-  }
   queue();
+  return () => {
+    queued.abort();
+    navigator.locks.request(NAME, { steal: true }, hold).catch(queue);
+  };
+}
+
+/** Pages on plain HTTP, as on a home network, have no locks: the latest claim wins. */
+function ownByClaim(setOwner) {
+  const tabs = new BroadcastChannel(NAME);
+  let claimedAt = 0;
+
+  function claim() {
+    claimedAt = Date.now() + Math.random();
+    tabs.postMessage(claimedAt);
+    setOwner(true);
+  }
+
+  tabs.onmessage = ({ data }) => {
+    if (data === "closed") claim();
+    else if (data > claimedAt) setOwner(false);
+  };
+  window.addEventListener("pagehide", () => tabs.postMessage("closed"));
+  claim();
+  return claim;
+}
+
+export function watchSocketOwnership(listener) {
+  let owner = false;
+  const take = (navigator.locks ? ownByLock : ownByClaim)((owns) =>
+    listener((owner = owns)),
+  );
+  for (const type of ["pointerdown", "keydown", "visibilitychange"]) {
+    document.addEventListener(type, () => owner || document.hidden || take(), {
+      capture: true,
+    });
+  }
 }

@@ -37,6 +37,17 @@ export const getDevice = () => useAppStore.getState().device;
 export const groupOnTopic = (topicId) =>
   allGroups().find((group) => group.topicId === topicId);
 
+/** Oldest first, so that a group stays where the thumb has learnt to find it. */
+export function useSortedGroups() {
+  const groups = useAppStore((state) => state.groups);
+  return Object.values(groups).sort((a, b) =>
+    a.createdAt < b.createdAt ? -1 : 1,
+  );
+}
+
+export const useGroup = (groupId) =>
+  useAppStore((state) => state.groups[groupId]);
+
 /** Sets one entry of a table in the store, such as `relayStates`. */
 export function setEntry(table, key, value) {
   const entries = useAppStore.getState()[table];

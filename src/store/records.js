@@ -95,7 +95,7 @@ function followOtherTab(key) {
     const text = await readStored(key);
     if (text !== null || key !== DEVICE_KEY)
       publish(key, text, decode(key, text));
-  }).catch((error) => useAppStore.setState({ loadError: error }));
+  }).catch(console.warn);
 }
 
 /** A group that cannot be read is listed in `unreadableKeys` and left alone. */

@@ -10,6 +10,7 @@ import {
 } from "../../core/groupFile";
 import { activeMembers } from "../../core/members";
 import { shareFile } from "../device/files";
+import { showError } from "../utils/toasts";
 import { getDevice, getGroup } from "./appStore";
 import { readGroupAudio } from "./boardChanges";
 import { askForPermission } from "./deviceSync";
@@ -37,8 +38,7 @@ export async function prepareParts(groupId) {
 }
 
 export async function sharePart(contents) {
-  await shareFile(
-    groupFileName(contents.board),
-    await writeGroupFile(contents),
-  );
+  const bytes = await writeGroupFile(contents);
+  // Not awaited: on iOS the share sheet may never say that it has closed.
+  shareFile(groupFileName(contents.board), bytes).catch(showError);
 }

@@ -1,0 +1,121 @@
+/**
+ * App.js
+ * The app's root: it loads what is stored, and declares every screen.
+ */
+
+import "@expo/metro-runtime";
+import { Figtree_400Regular } from "@expo-google-fonts/figtree/400Regular";
+import { Figtree_700Bold } from "@expo-google-fonts/figtree/700Bold";
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useFonts } from "expo-font";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useState } from "react";
+import { StyleSheet } from "react-native";
+import ErrorBoundary from "react-native-error-boundary";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+import FailurePage from "./src/components/FailurePage";
+import GroupsHeader from "./src/components/GroupsHeader";
+import ScreenFrame from "./src/components/ScreenFrame";
+import ToastHost from "./src/components/ToastHost";
+import colors from "./src/constants/colors";
+import typography from "./src/constants/typography";
+import { screenHistory } from "./src/device/screenHistory";
+import ActivityScreen from "./src/screens/ActivityScreen";
+import BoardScreen from "./src/screens/BoardScreen";
+import GroupSettingsScreen from "./src/screens/GroupSettingsScreen";
+import GroupsScreen from "./src/screens/GroupsScreen";
+import ImportScreen from "./src/screens/ImportScreen";
+import NewGroupScreen from "./src/screens/NewGroupScreen";
+import ReachabilityScreen from "./src/screens/ReachabilityScreen";
+import RenameGroupScreen from "./src/screens/RenameGroupScreen";
+import SettingsScreen from "./src/screens/SettingsScreen";
+import ShareGroupScreen from "./src/screens/ShareGroupScreen";
+import SoundEditorScreen from "./src/screens/SoundEditorScreen";
+import { useAppStore } from "./src/store/appStore";
+import { startApp, tidyUp } from "./src/store/startApp";
+import { followOpenings, navigationRef } from "./src/utils/navigation";
+
+const Stack = createNativeStackNavigator();
+
+const screenOptions = {
+  headerStyle: { backgroundColor: colors.primary },
+  headerTintColor: colors.white,
+  headerTitleStyle: { ...typography.title, fontWeight: "normal" },
+  headerBackButtonDisplayMode: "minimal",
+  headerShadowVisible: false,
+  contentStyle: { backgroundColor: colors.white },
+};
+
+// A group's name stays out of the browser's history.
+const documentTitle = { formatter: () => "Group Soundboard" };
+
+function Screens() {
+  const [ready, setReady] = useState(false);
+  useEffect(() => {
+    if (!ready) return;
+    tidyUp();
+    return followOpenings();
+  }, [ready]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={screenHistory}
+      documentTitle={documentTitle}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator
+        screenOptions={screenOptions}
+        screenLayout={(props) => <ScreenFrame {...props} />}
+      >
+        <Stack.Screen
+          name="Groups"
+          component={GroupsScreen}
+          options={{ header: (props) => <GroupsHeader {...props} /> }}
+        />
+        <Stack.Screen name="New group" component={NewGroupScreen} />
+        <Stack.Screen name="Board" component={BoardScreen} />
+        <Stack.Screen name="Sound editor" component={SoundEditorScreen} />
+        <Stack.Screen name="Share group" component={ShareGroupScreen} />
+        <Stack.Screen name="Activity" component={ActivityScreen} />
+        <Stack.Screen name="Group settings" component={GroupSettingsScreen} />
+        <Stack.Screen name="Rename group" component={RenameGroupScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Can I be reached?" component={ReachabilityScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+export default function App() {
+  const [fontsLoaded, fontError] = useFonts({
+    Figtree_400Regular,
+    Figtree_700Bold,
+  });
+  const loaded = useAppStore((state) => state.loaded);
+  const loadError = useAppStore((state) => state.loadError);
+  useEffect(() => void startApp(), []);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <StatusBar style={loadError ? "dark" : "light"} />
+        {loadError && <FailurePage error={loadError} resetError={startApp} />}
+        {loaded && (fontsLoaded || fontError) && (
+          <ErrorBoundary FallbackComponent={FailurePage}>
+            <Screens />
+          </ErrorBoundary>
+        )}
+        <ToastHost />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.white },
+});

@@ -1,0 +1,47 @@
+/**
+ * ActivityRow.js
+ * One sound that was sent, which a tap replays.
+ * Props:
+ *  - group, entry
+ */
+
+import Play from "lucide-react-native/icons/play";
+
+import { findSound } from "../../core/board";
+import { describeSound } from "../../core/group";
+import { memberName } from "../../core/members";
+import colors from "../constants/colors";
+import { getDevice } from "../store/appStore";
+import { playSound } from "../store/playback";
+import { formatMoment } from "../utils/formatMoment";
+import EmojiBadge from "./EmojiBadge";
+import Row from "./Row";
+
+export default function ActivityRow({
+  group,
+  entry: { soundId, senderTag, at },
+}) {
+  const sound = findSound(group, soundId);
+  const sender =
+    senderTag === getDevice().deviceTag ? "You" : memberName(group, senderTag);
+  const detail = `${sender} · ${formatMoment(at)}`;
+  if (!sound) {
+    return (
+      <Row
+        leading={<EmojiBadge emoji="❔" />}
+        label={describeSound(group, soundId)}
+        detail={detail}
+      />
+    );
+  }
+  return (
+    <Row
+      leading={<EmojiBadge emoji={sound.emoji} colour={sound.colour} />}
+      label={sound.label}
+      detail={detail}
+      name={`Replay ${sound.label}, ${detail}`}
+      trailing={<Play aria-hidden size={20} color={colors.primary} />}
+      onPress={() => playSound(sound)}
+    />
+  );
+}

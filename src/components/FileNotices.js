@@ -1,0 +1,67 @@
+/**
+ * FileNotices.js
+ * Says when boards differ. Sounds travel only in files, so someone must share one.
+ * Props:
+ *  - group, onShare
+ */
+
+import FileDown from "lucide-react-native/icons/file-down";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import { useMemo } from "react";
+
+import { waitingSounds } from "../../core/board";
+import { MAX_SOUNDS } from "../../core/limits";
+import { compareBoards, memberName } from "../../core/members";
+import { counted } from "../../core/text";
+import { pickGroupFile } from "../store/incoming";
+import Notice from "./Notice";
+
+/** "Ana is", or "Ana and 2 others are". */
+function subject(group, members, one, many) {
+  const first = memberName(group, members[0].deviceTag);
+  if (members.length === 1) return `${first} ${one}`;
+  return `${first} and ${counted(members.length - 1, "other")} ${many}`;
+}
+
+export default function FileNotices({ group, onShare }) {
+  const { needsFile, waiting, differing } = useMemo(
+    () => compareBoards(group),
+    [group],
+  );
+  const offBoard = waitingSounds(group).length;
+  const share = { label: "Send the file", onPress: onShare };
+  return (
+    <>
+      {needsFile && (
+        <Notice
+          icon={FileDown}
+          title="Ask a member for the group file"
+          detail="A link carries no sounds. The others can see that you are waiting."
+          action={{ label: "Import file", onPress: pickGroupFile }}
+        />
+      )}
+      {waiting.length > 0 && (
+        <Notice
+          icon={FileDown}
+          title={`${subject(group, waiting, "is", "are")} waiting for the group file`}
+          action={share}
+        />
+      )}
+      {differing.length > 0 && (
+        <Notice
+          icon={RefreshCw}
+          title={`${subject(group, differing, "has", "have")} different sounds`}
+          detail="Swap group files so that everyone has the latest."
+          action={share}
+        />
+      )}
+      {offBoard > 0 && (
+        <Notice
+          tone="warning"
+          title={`${counted(offBoard, "sound")} waiting off the board`}
+          detail={`A board shows ${MAX_SOUNDS}. Delete a sound to make room.`}
+        />
+      )}
+    </>
+  );
+}

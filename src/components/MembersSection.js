@@ -1,0 +1,59 @@
+/**
+ * MembersSection.js
+ * The devices of a group, by nickname.
+ * Props:
+ *  - group
+ */
+
+import BellOff from "lucide-react-native/icons/bell-off";
+import Smartphone from "lucide-react-native/icons/smartphone";
+import { useState } from "react";
+
+import {
+  activeMembers,
+  animalName,
+  findMember,
+  memberName,
+} from "../../core/members";
+import { useAppStore } from "../store/appStore";
+import { formatMoment } from "../utils/formatMoment";
+import MemberDialog from "./MemberDialog";
+import Row from "./Row";
+import Section from "./Section";
+
+export default function MembersSection({ group }) {
+  const { nickname, deviceTag } = useAppStore(({ device }) => device);
+  const [openTag, setOpenTag] = useState(null);
+  const members = activeMembers(group);
+  const open = findMember(group, openTag);
+  return (
+    <>
+      <Section
+        title="Members"
+        note={members.length === 0 ? "Nobody else has joined yet." : null}
+      >
+        <Row
+          icon={Smartphone}
+          label={nickname ?? animalName(deviceTag)}
+          detail="This device"
+        />
+        {members.map((member) => (
+          <Row
+            key={member.deviceTag}
+            icon={member.muted ? BellOff : Smartphone}
+            label={memberName(group, member.deviceTag)}
+            detail={`${member.muted ? "Muted · " : ""}Last seen ${formatMoment(member.lastSeenAt)}`}
+            onPress={() => setOpenTag(member.deviceTag)}
+          />
+        ))}
+      </Section>
+      {open && (
+        <MemberDialog
+          group={group}
+          member={open}
+          onClose={() => setOpenTag(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+/**
+ * MergePreview.js
+ * What merging a file would add, change and remove.
+ * Props:
+ *  - group: as it is now
+ *  - board: from the file
+ */
+
+import { useMemo } from "react";
+
+import { waitingSounds } from "../../core/board";
+import { groupTitle } from "../../core/group";
+import { MAX_SOUNDS } from "../../core/limits";
+import { describeChanges, mergeBoards } from "../../core/merge";
+import { counted } from "../../core/text";
+import Notice from "./Notice";
+import SoundList from "./SoundList";
+
+export default function MergePreview({ group, board }) {
+  const merged = useMemo(() => mergeBoards(group, board), [group, board]);
+  const { added, changed, removed, renamed, reordered } = describeChanges(
+    group,
+    merged,
+  );
+  const offBoard = waitingSounds(merged);
+  const news = [
+    renamed && `It will be called ${groupTitle(merged)}.`,
+    reordered && "Its sounds will change order.",
+    added.length + changed.length + removed.length === 0 &&
+      !renamed &&
+      !reordered &&
+      "This file has nothing that you lack.",
+  ];
+  return (
+    <>
+      <Notice
+        title="You already have this group"
+        detail={
+          news.filter(Boolean).join(" ") || "Merging brings it up to date."
+        }
+      />
+      <SoundList
+        title={`Adds ${counted(added.length, "sound")}`}
+        sounds={added}
+      />
+      <SoundList
+        title={`Changes ${counted(changed.length, "sound")}`}
+        sounds={changed}
+      />
+      <SoundList
+        title={`Removes ${counted(removed.length, "sound")}`}
+        sounds={removed}
+      />
+      {offBoard.length > 0 && (
+        <Notice
+          tone="warning"
+          title={`A board shows ${MAX_SOUNDS} sounds`}
+          detail={`Kept off the board until there is room: ${offBoard.map(({ label }) => label).join(", ")}.`}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+/**
+ * NicknamePrompt.js
+ * Asks for a nickname until one is given or skipped, and blocks nothing meanwhile.
+ */
+
+import { useIsFocused } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import colors from "../constants/colors";
+import layout from "../constants/layout";
+import { useAppStore } from "../store/appStore";
+import { updateDevice } from "../store/records";
+import ActionButton from "./ActionButton";
+import NicknameForm from "./NicknameForm";
+
+export default function NicknamePrompt() {
+  const asked = useAppStore(({ device }) => device.nicknameAsked);
+  const focused = useIsFocused();
+  if (asked || !focused) return null;
+  return (
+    <View style={styles.card}>
+      <NicknameForm label="Your nickname (optional)">
+        <ActionButton
+          kind="plain"
+          label="Skip"
+          onPress={() => updateDevice({ nicknameAsked: true })}
+        />
+      </NicknameForm>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    padding: layout.margin,
+    borderRadius: layout.radiusLarge,
+    backgroundColor: colors.primaryTint,
+  },
+});

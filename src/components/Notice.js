@@ -1,0 +1,86 @@
+/**
+ * Notice.js
+ * A tinted strip with something that the user should know.
+ * Props:
+ *  - title, detail
+ *  - tone: "news", "warning" or "problem"
+ *  - icon: a lucide component, in place of the tone's own
+ *  - action: {label, onPress}
+ *  - children: shown below the text
+ */
+
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Info from "lucide-react-native/icons/info";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { StyleSheet, View } from "react-native";
+
+import colors from "../constants/colors";
+import layout from "../constants/layout";
+import ActionButton from "./ActionButton";
+import AppText from "./AppText";
+
+const TONES = {
+  news: { ink: "primary", icon: Info },
+  warning: { ink: "warningText", icon: TriangleAlert },
+  problem: { ink: "dangerText", icon: CircleAlert },
+};
+
+export default function Notice({
+  title,
+  detail,
+  tone = "news",
+  icon,
+  action,
+  children,
+}) {
+  const { ink } = TONES[tone];
+  const Icon = icon ?? TONES[tone].icon;
+  return (
+    <View
+      role={tone === "problem" ? "alert" : undefined}
+      style={[styles.notice, styles[tone]]}
+    >
+      <View style={styles.line}>
+        <View style={styles.message}>
+          <Icon aria-hidden size={20} color={colors[ink]} />
+          <View style={styles.text}>
+            <AppText variant="strong" tone={ink}>
+              {title}
+            </AppText>
+            {detail && (
+              <AppText variant="caption" tone="secondary">
+                {detail}
+              </AppText>
+            )}
+          </View>
+        </View>
+        {action && <ActionButton kind="plain" {...action} />}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingLeft: 12, paddingRight: 4, borderRadius: layout.radius },
+  news: { backgroundColor: colors.primaryTint },
+  warning: { backgroundColor: colors.warningTint },
+  problem: { backgroundColor: colors.dangerTint },
+  // With large text the action drops to a line of its own.
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+  },
+  message: {
+    flexDirection: "row",
+    flexGrow: 1,
+    flexBasis: 190,
+    alignItems: "center",
+    gap: layout.gap,
+    paddingVertical: layout.gap,
+    paddingRight: 8,
+  },
+  text: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,55 @@
+/**
+ * Page.js
+ * A screen's body: it scrolls, stays clear of the keyboard, and is centred when wide.
+ * Props:
+ *  - children
+ *  - footer: stays in view below them, for the main action
+ */
+
+import { HeaderHeightContext } from "@react-navigation/elements";
+import { useContext } from "react";
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+
+import colors from "../constants/colors";
+import layout from "../constants/layout";
+
+export default function Page({ children, footer }) {
+  const headerHeight = useContext(HeaderHeightContext) ?? 0;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={headerHeight}
+      style={styles.page}
+    >
+      <SafeAreaView edges={["bottom", "left", "right"]} style={styles.page}>
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <View style={[styles.column, styles.content]}>{children}</View>
+        </ScrollView>
+        {footer && (
+          <View style={styles.footer}>
+            <View style={[styles.column, styles.actions]}>{footer}</View>
+          </View>
+        )}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.white },
+  column: {
+    width: "100%",
+    maxWidth: layout.pageWidth,
+    alignSelf: "center",
+    paddingHorizontal: layout.margin,
+  },
+  content: { gap: 20, paddingVertical: layout.margin },
+  footer: { borderTopWidth: 1, borderColor: colors.line },
+  actions: { gap: layout.gap, paddingVertical: layout.gap },
+});

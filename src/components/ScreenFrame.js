@@ -1,0 +1,40 @@
+/**
+ * ScreenFrame.js
+ * What every screen has round it: the offline banner, and a check that its group exists.
+ * Props:
+ *  - route, navigation, children
+ */
+
+import { StyleSheet, View } from "react-native";
+
+import { useAppStore } from "../store/appStore";
+import ActionButton from "./ActionButton";
+import EmptyState from "./EmptyState";
+import OfflineBanner from "./OfflineBanner";
+import Page from "./Page";
+
+export default function ScreenFrame({ route, navigation, children }) {
+  const groupId = route.params?.groupId;
+  const gone = useAppStore(
+    ({ groups }) => groupId && !Object.hasOwn(groups, groupId),
+  );
+  return (
+    <View role="main" style={styles.frame}>
+      <OfflineBanner />
+      {gone ? (
+        <Page>
+          <EmptyState emoji="🫥" title="This group is not on this device">
+            <ActionButton
+              label="Back to your groups"
+              onPress={() => navigation.popToTop()}
+            />
+          </EmptyState>
+        </Page>
+      ) : (
+        children
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1 } });

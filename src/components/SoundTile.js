@@ -1,0 +1,71 @@
+/**
+ * SoundTile.js
+ * The face of a sound button.
+ * Props:
+ *  - label, emoji, colour
+ *  - muted, damaged, playing
+ *  - children: drawn behind the emoji and label
+ */
+
+import BellOff from "lucide-react-native/icons/bell-off";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import Volume2 from "lucide-react-native/icons/volume-2";
+import { StyleSheet, View } from "react-native";
+
+import { labelColourOn } from "../../core/colours";
+import colors from "../constants/colors";
+import layout from "../constants/layout";
+import AppText from "./AppText";
+
+export default function SoundTile({
+  label,
+  emoji,
+  colour,
+  muted,
+  damaged,
+  playing,
+  style,
+  children,
+}) {
+  const backgroundColor = muted ? colors.line : colour;
+  const color = muted ? colors.secondary : labelColourOn(colour);
+  return (
+    <View style={[styles.tile, { backgroundColor }, style]}>
+      {children}
+      <AppText
+        allowFontScaling={false}
+        style={[styles.emoji, muted && styles.faded]}
+      >
+        {emoji}
+      </AppText>
+      <AppText variant="strong" centred style={[styles.label, { color }]}>
+        {label}
+      </AppText>
+      {(damaged || muted || playing) && (
+        <View style={styles.marks}>
+          {damaged && <TriangleAlert aria-hidden size={18} color={color} />}
+          {muted && <BellOff aria-hidden size={18} color={color} />}
+          {playing && <Volume2 aria-hidden size={18} color={color} />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    minHeight: 116,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 4,
+    paddingHorizontal: 6,
+    paddingVertical: layout.gap,
+    overflow: "hidden",
+    borderRadius: layout.radiusLarge,
+  },
+  emoji: { fontSize: 40 },
+  faded: { opacity: 0.4 },
+  label: { alignSelf: "stretch" },
+  marks: { position: "absolute", top: 8, left: 8, gap: 4 },
+});

@@ -1,0 +1,52 @@
+/**
+ * SwitchRow.js
+ * A Row that is a switch as a whole. Other props go to Row.
+ * Props:
+ *  - label, value, onChange
+ */
+
+import { StyleSheet, View } from "react-native";
+
+import colors from "../constants/colors";
+import Row from "./Row";
+
+export default function SwitchRow({
+  label,
+  name = label,
+  value,
+  onChange,
+  ...rest
+}) {
+  return (
+    <Row
+      role="switch"
+      aria-checked={value}
+      accessibilityHint={rest.detail}
+      label={label}
+      name={name}
+      onPress={() => onChange(!value)}
+      trailing={
+        <View style={[styles.track, value && styles.on]}>
+          <View style={styles.thumb} />
+        </View>
+      }
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    width: 46,
+    padding: 3,
+    borderRadius: 14,
+    backgroundColor: colors.outline,
+  },
+  on: { alignItems: "flex-end", backgroundColor: colors.primaryLight },
+  thumb: {
+    width: 22,
+    height: 22,
+    borderRadius: 11,
+    backgroundColor: colors.white,
+  },
+});

@@ -1,0 +1,25 @@
+/**
+ * ToastHost.js
+ * Where toasts appear: low on the screen, clear of the bar at its foot.
+ */
+
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import ToastManager from "toastify-react-native";
+
+import ToastCard from "./ToastCard";
+
+const FOOT_HEIGHT = 84;
+const config = { card: ({ props }) => <ToastCard {...props} /> };
+
+export default function ToastHost() {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <ToastManager
+      config={config}
+      position="bottom"
+      bottomOffset={bottom + FOOT_HEIGHT}
+      showProgressBar={false}
+      useModal={false}
+    />
+  );
+}
