@@ -1,0 +1,214 @@
+/**
+ * RedisStore.js
+ * The store that any number of relays share. openStore.js describes its methods.
+ * A device and a topic may be on different nodes, so each call is a few atomic
+ * steps, in an order that is safe to interrupt and to interleave.
+ */
+
+import { EventEmitter } from "node:events";
+import { Refusal } from "../../errors.js";
+import { SHARDS } from "./keys.js";
+import LinkKeeper from "./LinkKeeper.js";
+
+const SWEEP_BATCH = 50;
+
+function parseSealed(text) {
+  const [at, nonceB64, cipherB64, sender] = text.split(" ");
+  return { at: Number(at), nonceB64, cipherB64, sender };
+}
+
+/** Reads a hash's fields and values, which come as one flat list. */
+function parseCards(list) {
+  const cards = [];
+  for (let i = 0; i < list.length; i += 2) {
+    cards.push({ ...parseSealed(list[i + 1]), subscriptionId: list[i] });
+  }
+  return cards;
+}
+
+export default class RedisStore extends EventEmitter {
+  #connected = new Set();
+  #keeper;
+  #sendIntervalMs;
+
+  static async open({ redisUrl }, options) {
+    const store = new RedisStore(redisUrl, options);
+    await store.#keeper.start();
+    return store;
+  }
+
+  constructor(url, options) {
+    super();
+    this.#sendIntervalMs = options.sendIntervalMs;
+    this.#keeper = new LinkKeeper(url, options, {
+      message: (text) => this.#hear(text),
+      wiped: () => this.#connected.forEach((id) => this.emit("moved", id)),
+      lost: () => {
+        this.#connected.clear();
+        this.emit("lost");
+      },
+    });
+  }
+
+  async register({ topicId, subscriptionId }, card, mayCreate) {
+    const { run } = this.#keeper;
+    const [room, link] = await run.addTopic(
+      subscriptionId,
+      topicId,
+      mayCreate ? "checked" : "existing",
+    );
+    if (room !== "ok") throw new Refusal(room);
+    const cardText = card ? `${card.nonceB64} ${card.cipherB64}` : "";
+    const outcome = await run.register(
+      topicId,
+      subscriptionId,
+      cardText,
+      mayCreate,
+      link,
+    );
+    if (outcome === "topic_full") {
+      await run.removeTopic(subscriptionId, topicId);
+      throw new Refusal(outcome);
+    }
+    if (outcome === "created")
+      await run.addTopic(subscriptionId, topicId, "again");
+    return outcome;
+  }
+
+  // This and register each repeat their first step. However the two interleave,
+  // no topic is then left with a member whose own list lacks it.
+  async unregister({ topicId, subscriptionId }) {
+    const { run } = this.#keeper;
+    await run.unregister(topicId, subscriptionId);
+    await run.removeTopic(subscriptionId, topicId);
+    await run.unregister(topicId, subscriptionId);
+  }
+
+  /** Takes the device's window first, and gives it back unless the topic takes the bing. */
+  async send(sender, { topicId, nonceB64, cipherB64 }) {
+    const { run } = this.#keeper;
+    const interval = this.#sendIntervalMs;
+    const [window, waitMs, takenAt] = await run.takeWindow(
+      sender,
+      topicId,
+      nonceB64,
+      interval,
+    );
+    if (window === "not_subscribed") throw new Refusal(window);
+    let spent = false;
+    try {
+      const [outcome, ...answer] = await run.send(
+        topicId,
+        sender,
+        nonceB64,
+        cipherB64,
+        interval,
+        waitMs,
+      );
+      if (outcome === "not_subscribed") throw new Refusal(outcome);
+      if (outcome === "rate_limited")
+        throw new Refusal(outcome, { retryAfterMs: answer[0] });
+      const [recipients, online, heldAt] = answer;
+      // A repeat spends the window only if its twin got in after it was taken.
+      spent = outcome === "sent" || heldAt >= takenAt;
+      return { recipients, online };
+    } finally {
+      if (window === "taken" && !spent) {
+        await run.giveBackWindow(sender, topicId, nonceB64, takenAt);
+      }
+    }
+  }
+
+  async connect(subscriptionId) {
+    const { run } = this.#keeper;
+    this.#connected.add(subscriptionId);
+    const [now, topicIds] = await run.connect(subscriptionId);
+    return { now, topicIds };
+  }
+
+  async catchUp({ topicId, subscriptionId }, cursor) {
+    const found = await this.#keeper.run.catchUp(
+      topicId,
+      subscriptionId,
+      cursor,
+    );
+    if (!found) return null;
+    const bings = found[1]
+      .map((text) => ({ ...parseSealed(text), topicId }))
+      .filter((bing) => bing.sender !== subscriptionId);
+    return { topicId, cards: parseCards(found[0]), bings };
+  }
+
+  async confirm(subscriptionId) {
+    return this.#keeper.run.confirm(subscriptionId);
+  }
+
+  async disconnect(subscriptionId) {
+    if (!this.#connected.delete(subscriptionId)) return;
+    const { run } = this.#keeper;
+    const topicIds = await run.disconnect(subscriptionId);
+    if (this.#connected.has(subscriptionId)) return;
+    await Promise.all(
+      topicIds.map((topicId) => run.stopListening(topicId, subscriptionId)),
+    );
+  }
+
+  async readTopic(topicId) {
+    const [memberIds, cards] = await this.#keeper.run.readTopic(topicId);
+    return { memberIds, cards: parseCards(cards) };
+  }
+
+  /** Every relay sweeps. Two at once only repeat each other's work. */
+  async sweep() {
+    const { run } = this.#keeper;
+    for (const shard of SHARDS) {
+      let more = true;
+      while (more) {
+        const [devices, topics] = await run.due(shard, SWEEP_BATCH);
+        await Promise.all([
+          ...topics.map((topicId) => run.expireBings(topicId)),
+          ...devices.map((id) => this.#expireDevice(id)),
+        ]);
+        more = Math.max(devices.length, topics.length) === SWEEP_BATCH;
+      }
+    }
+  }
+
+  async check() {
+    const { run } = this.#keeper;
+    await run.checkWritable(SHARDS[Math.floor(Math.random() * SHARDS.length)]);
+  }
+
+  async close() {
+    this.#connected.clear();
+    this.#keeper.close();
+  }
+
+  async #expireDevice(subscriptionId) {
+    for (const topicId of await this.#keeper.run.lapsedTopics(subscriptionId)) {
+      await this.unregister({ topicId, subscriptionId });
+    }
+  }
+
+  /** Reads "moved <device>", "cards <topic> <to>" or "bing <topic> <at> <nonce> <cipher> <to>". */
+  #hear(text) {
+    const words = text.split(" ");
+    const [kind, id, at, nonceB64, cipherB64] = words;
+    if (kind === "moved") return this.emit(kind, id);
+    const to = words.at(-1).split(",");
+    const subject =
+      kind === "bing"
+        ? { topicId: id, nonceB64, cipherB64, at: Number(at) }
+        : id;
+    this.emit(kind, subject, to);
+    // A registration that crossed with a disconnect leaves a listener behind.
+    for (const device of to) {
+      if (!this.#connected.has(device))
+        this.#forgetListener(id, device).catch(() => {});
+    }
+  }
+
+  async #forgetListener(topicId, subscriptionId) {
+    await this.#keeper.run.stopListening(topicId, subscriptionId);
+  }
+}
