@@ -1,0 +1,27 @@
+/**
+ * reachability.ios.js
+ * What, beyond the permission and the relay, decides whether sounds get through.
+ */
+
+import { getPermissionsAsync } from "expo-notifications";
+import { openSystemSettings } from "./notifications";
+
+export const REACH = {
+  when: "only while the app is open",
+  title: "A closed iPhone cannot be woken",
+  detail:
+    "Only Apple’s push service can wake an app that is closed or locked, and this app uses none. Sounds wait for up to 3 days, and show when you open it. Now and then iOS lets it check sooner, if Background App Refresh is on.",
+};
+
+export async function readDeviceChecks() {
+  const { status, ios } = await getPermissionsAsync();
+  if (status !== "granted" || ios.allowsSound) return [];
+  return [
+    {
+      ok: false,
+      title: "Notifications may not make a sound",
+      detail: "Turn on Sounds under Notifications.",
+      action: { label: "Open settings", onPress: openSystemSettings },
+    },
+  ];
+}
