@@ -1,0 +1,271 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { test } from "node:test";
+
+import { removeSound } from "../../core/board.js";
+import { seal } from "../../core/encryption.js";
+import { createGroup, withLocalSounds } from "../../core/group.js";
+import { newTopic } from "../../core/identity.js";
+import {
+  activeMembers,
+  applyCards,
+  applyFileMembers,
+  compareBoards,
+  memberName,
+  withMember,
+  withoutRegistration,
+} from "../../core/members.js";
+import { memberCard, sealBing } from "../../core/messages.js";
+import { planNotifications, receiveBings } from "../../core/receive.js";
+import {
+  blockedUntil,
+  describeReach,
+  settleBing,
+  startBing,
+} from "../../core/send.js";
+import { makeContents, randomBytes } from "../support/boards.js";
+
+const [ME, FOX, PANDA] = ["ff", "00", "01"].map((start) =>
+  start.padEnd(16, "a"),
+);
+const now = Date.UTC(2027, 0, 6);
+const MINUTE = 60000;
+const self = { deviceTag: ME, now };
+
+async function makeGroup(name) {
+  const { board } = await makeContents(["Dinner", "Hurry"], { name });
+  return withLocalSounds(createGroup(board, { id: randomUUID(), now }), null, {
+    now,
+  });
+}
+
+const family = await makeGroup("Family");
+const [dinner, hurry] = family.sounds;
+const frame = (soundId, { group = family, senderTag = FOX, age = 0 } = {}) => ({
+  ...sealBing(group, { soundId, senderTag, now }, randomBytes),
+  at: now - age,
+});
+const receive = (group, frames, context) =>
+  receiveBings(group, frames, {
+    ...self,
+    relayNow: now,
+    backlog: false,
+    quiet: false,
+    ...context,
+  });
+const plan = (...results) => planNotifications(results, { now, mayPlay: true });
+
+test("a bing gives the group's title, the sound's label and its sender", () => {
+  const result = receive(family, [frame(dinner.id)]);
+  assert.deepEqual(plan(result), [
+    {
+      groupId: family.id,
+      title: "🏠 Family",
+      body: "🔔 Dinner",
+      subtitle: "🦊 Fox",
+      sound: dinner,
+      silent: false,
+    },
+  ]);
+  assert.deepEqual(
+    [
+      result.group.unread,
+      result.group.cursor,
+      activeMembers(result.group).length,
+    ],
+    [true, now, 1],
+  );
+});
+
+test("our own, repeated and foreign bings show nothing, but move the cursor", () => {
+  const first = frame(dinner.id);
+  const { group } = receive(family, [first]);
+  const frames = [
+    first,
+    frame(dinner.id, { senderTag: ME }),
+    frame(dinner.id, { group: { ...family, ...newTopic(randomBytes) } }),
+    { nonceB64: 1, at: now + 9 },
+  ];
+  const result = receive(JSON.parse(JSON.stringify(group)), frames);
+  assert.deepEqual(
+    [result.arrivals, result.group.activity.length, result.group.cursor],
+    [[], 1, now + 9],
+  );
+});
+
+test("a muted group, sound or device is not shown or listed", () => {
+  const heard = (group) =>
+    receive(group, [
+      frame(dinner.id),
+      frame(hurry.id, { senderTag: PANDA }),
+    ]).group.activity.map(({ soundId }) => soundId);
+  const until = (time) => ({
+    ...family,
+    muted: true,
+    mutedUntil: new Date(time).toISOString(),
+  });
+  assert.deepEqual(heard({ ...family, muted: true }), []);
+  assert.deepEqual(heard(until(now + 1)), []);
+  assert.deepEqual(heard(until(now)), [hurry.id, dinner.id]);
+  assert.deepEqual(
+    heard({ ...family, sounds: [{ ...dinner, muted: true }, hurry] }),
+    [hurry.id],
+  );
+  assert.deepEqual(heard(withMember(family, PANDA, { muted: true }, now)), [
+    dinner.id,
+  ]);
+});
+
+test("an unknown or removed sound is named as such, with the default tone", () => {
+  const told = (soundId) =>
+    plan(receive(removeSound(family, hurry.id), [frame(soundId)])).map(
+      ({ body, sound, silent }) => [body, sound, silent],
+    );
+  assert.deepEqual(told(randomUUID()), [
+    ["New sound — ask for the updated group file", null, false],
+  ]);
+  assert.deepEqual(told(hurry.id), [["Removed sound", null, false]]);
+});
+
+test("a backlog gives one notification a group, and one sound at most", async () => {
+  const trip = await makeGroup("Trip");
+  const backlog = (group, ages, context) =>
+    receive(
+      group,
+      ages.map((age, index) =>
+        frame(group.sounds[index % 2].id, { group, age: age * MINUTE }),
+      ),
+      { backlog: true, ...context },
+    );
+  const told = (...results) =>
+    plan(...results).map(({ title, body, silent }) => [title, body, silent]);
+  assert.deepEqual(told(backlog(family, [50, 9, 8, 1]), backlog(trip, [2])), [
+    ["🏠 Trip", "🔔 Dinner", true],
+    ["🏠 Family", "🔔 Hurry +3 more", false],
+  ]);
+  assert.deepEqual(told(backlog(family, [10])), [
+    ["🏠 Family", "🔔 Dinner", true],
+  ]);
+  // Age is by the relay's clock, however wrong this device's is.
+  assert.equal(
+    told(backlog(family, [-60], { relayNow: now + 75 * MINUTE }))[0][2],
+    true,
+  );
+  assert.equal(
+    told(backlog(family, [60], { relayNow: now - 59 * MINUTE }))[0][2],
+    false,
+  );
+});
+
+test("Activity keeps the last 100", () => {
+  const frames = Array.from({ length: 120 }, () => frame(dinner.id));
+  const { activity } = receive(family, frames).group;
+  assert.deepEqual(
+    [activity.length, activity[0].id],
+    [100, frames.at(-1).nonceB64],
+  );
+});
+
+const card = (tag, group = family) =>
+  seal(memberCard(group, tag), family.keyB64, randomBytes);
+const tags = (group) => activeMembers(group).map(({ deviceTag }) => deviceTag);
+
+test("a member goes with its card, unless the relay forgot us too", () => {
+  const [fox, panda] = [card(FOX), card(PANDA)];
+  const both = applyCards(family, [fox, panda, card(ME), {}], self);
+  assert.deepEqual(tags(both), [FOX, PANDA]);
+  assert.deepEqual(tags(applyCards(withoutRegistration(both), [], self)), [
+    FOX,
+    PANDA,
+  ]);
+  const left = applyCards(both, [panda], self);
+  assert.deepEqual(tags(left), [PANDA]);
+  assert.deepEqual(
+    tags(applyFileMembers(left, [{ deviceTag: FOX, nickname: null }], self)),
+    [PANDA],
+  );
+  assert.deepEqual(
+    tags(receive(left, [frame(dinner.id)], { backlog: true }).group),
+    [PANDA],
+  );
+  assert.deepEqual(tags(applyCards(left, [fox, panda], self)), [FOX, PANDA]);
+});
+
+test("a removed device stays hidden until a new bing or a newer card", () => {
+  const fox = card(FOX);
+  const removed = withMember(
+    applyCards(family, [fox], self),
+    FOX,
+    { status: "removed" },
+    now,
+  );
+  assert.deepEqual(tags(applyCards(removed, [fox], self)), []);
+  assert.deepEqual(tags(applyCards(removed, [card(FOX)], self)), [FOX]);
+  assert.deepEqual(tags(receive(removed, [frame(dinner.id)]).group), [FOX]);
+});
+
+test("a device's own file updates its nickname, and a local name beats both", () => {
+  const named = (group, ...members) =>
+    applyFileMembers(
+      group,
+      members.map(([deviceTag, nickname]) => ({ deviceTag, nickname })),
+      self,
+    );
+  const first = named(family, [FOX, "Ana"], [PANDA, "Bo"], [ME, "Me"]);
+  const second = named(first, [PANDA, "Bob"], [FOX, "Stale"]);
+  assert.deepEqual(
+    tags(second).map((tag) => memberName(second, tag)),
+    ["Ana", "Bob"],
+  );
+  assert.equal(
+    memberName(withMember(second, FOX, { localName: "Mum" }, now), FOX),
+    "Mum",
+  );
+});
+
+test("cards show who waits for the file, and whose board differs", () => {
+  const byLink = { ...family, sounds: [], needsFile: true };
+  const compared = (group, cards) => {
+    const { needsFile, waiting, differing } = compareBoards(
+      applyCards(group, cards, self),
+    );
+    return [needsFile, waiting.length, differing.length];
+  };
+  assert.deepEqual(compared(family, [card(FOX)]), [false, 0, 0]);
+  assert.deepEqual(
+    compared(family, [
+      card(FOX, byLink),
+      card(PANDA, removeSound(family, hurry.id)),
+    ]),
+    [false, 1, 1],
+  );
+  assert.deepEqual(compared(byLink, [card(FOX)]), [true, 0, 0]);
+});
+
+test("a send in any group blocks the device for 5 s, even if the clock is set back", () => {
+  const groups = [
+    family,
+    { ...family, lastSentAt: new Date(now).toISOString() },
+  ];
+  assert.equal(blockedUntil(groups, undefined, now + 4999), now + 5000);
+  assert.equal(blockedUntil(groups, undefined, now + 5000), 0);
+  assert.equal(blockedUntil(groups, now + 7000, now + 3000), now + 7000);
+  assert.equal(blockedUntil(groups, now + 7000, now - 60 * MINUTE), 0);
+});
+
+test("a pending bing settles as sent, rateLimited or failed", () => {
+  const pending = startBing({ groupId: family.id, soundId: dinner.id, now });
+  const answers = [{ status: 200 }, { status: 429 }, { status: 503 }, null];
+  assert.deepEqual(
+    answers.map((answer) => settleBing(pending, answer).state),
+    ["sent", "rateLimited", "failed", "failed"],
+  );
+  assert.equal(
+    settleBing(startBing({ blocked: true, now }), answers[0]).state,
+    "rateLimited",
+  );
+  assert.equal(
+    describeReach({ recipients: 2, online: 1 }),
+    "1 reached now, 1 when they open the app",
+  );
+});

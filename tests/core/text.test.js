@@ -1,0 +1,124 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import fc from "fast-check";
+
+import {
+  contrast,
+  labelColourOn,
+  normaliseColour,
+  SWATCHES,
+} from "../../core/colours.js";
+import { newTopic } from "../../core/identity.js";
+import {
+  joinLink,
+  readJoinLink,
+  writeJoinFragment,
+} from "../../core/joinLink.js";
+import { isQuietTime } from "../../core/quietHours.js";
+import { normaliseRelay } from "../../core/relayAddress.js";
+import {
+  fileStem,
+  groupNameProblem,
+  labelProblem,
+  tidyText,
+} from "../../core/text.js";
+import { randomBytes } from "../support/boards.js";
+
+test("characters are counted as people see them", () => {
+  assert.equal(labelProblem("👍🏽".repeat(24)), null);
+  assert.equal(groupNameProblem("👨‍👩‍👧‍👦".repeat(40)), null);
+  assert.match(labelProblem("👍🏽".repeat(25)), /at most 24/);
+  assert.match(labelProblem(`a${"\u0301".repeat(1000)}`), /at most 24/);
+  assert.match(labelProblem(" \n "), /empty/);
+});
+
+test("no name becomes a path or an overlong file name", () => {
+  assert.equal(fileStem("../../Mum & Dad: 家族?"), "Mum & Dad 家族");
+  assert.equal(fileStem("..."), "Sounds");
+  assert(Buffer.byteLength(fileStem("👨‍👩‍👧‍👦".repeat(40))) < 200);
+});
+
+test("a label keeps 4.5:1 on the 12 swatches, and on any colour from a file", () => {
+  assert.equal(new Set(SWATCHES.map(({ hex }) => hex)).size, 12);
+  const anyColour = fc
+    .nat(0xffffff)
+    .map((n) => `#${n.toString(16).padStart(6, "0")}`);
+  fc.assert(
+    fc.property(anyColour, (hex) => contrast(hex, labelColourOn(hex)) >= 4.5),
+    { seed: 1, numRuns: 2000, examples: SWATCHES.map(({ hex }) => [hex]) },
+  );
+  assert.equal(normaliseColour("#f80"), "#FF8800");
+  assert.equal(normaliseColour("url(x)"), null);
+});
+
+test("a relay has one spelling", () => {
+  assert.equal(
+    normaliseRelay(" Sounds.Example.org/ "),
+    "https://sounds.example.org",
+  );
+  assert.equal(
+    normaliseRelay("HTTPS://a.example:443/relay/"),
+    "https://a.example/relay",
+  );
+  assert.equal(normaliseRelay("http://[::1]:8080"), "http://[::1]:8080");
+  for (const bad of [
+    "",
+    "ftp://a",
+    "https://good.example@bad.example",
+    "http://a:99999",
+    "a b",
+    null,
+  ]) {
+    assert.equal(normaliseRelay(bad), null, bad);
+  }
+});
+
+test("quiet hours may span midnight", () => {
+  const at = (hour, minute) => new Date(2027, 0, 6, hour, minute).getTime();
+  const night = { enabled: true, from: 22 * 60, to: 7 * 60 };
+  const times = [at(21, 59), at(22, 0), at(3, 0), at(6, 59), at(7, 0)];
+  assert.deepEqual(
+    times.map((time) => isQuietTime(night, time)),
+    [false, true, true, true, false],
+  );
+  assert.equal(isQuietTime({ ...night, enabled: false }, at(3, 0)), false);
+  assert.equal(
+    isQuietTime({ enabled: true, from: 60, to: 120 }, at(3, 0)),
+    false,
+  );
+});
+
+const invitation = {
+  ...newTopic(randomBytes),
+  relay: "https://sounds.example.org",
+  name: "Mum & Dad #1",
+  emoji: "👨‍👩‍👧‍👦",
+};
+
+test("a join link carries any name, all in its fragment", () => {
+  const names = fc
+    .string({ unit: "grapheme", minLength: 1, maxLength: 40 })
+    .map(tidyText)
+    .filter((name) => !groupNameProblem(name));
+  fc.assert(
+    fc.property(names, (name) => {
+      const link = joinLink("https://site.example", { ...invitation, name });
+      assert.equal(link.split("#")[0], "https://site.example/join");
+      assert.deepEqual(readJoinLink(` ${link}).`), { ...invitation, name });
+    }),
+    { seed: 2 },
+  );
+});
+
+test("a join link that was cut or changed anywhere is refused", () => {
+  const fragment = writeJoinFragment(invitation);
+  for (let at = 1; at < fragment.length; at++) {
+    const changed =
+      fragment.slice(0, at) +
+      (fragment[at] === "a" ? "b" : "a") +
+      fragment.slice(at + 1);
+    assert.throws(() => readJoinLink(changed), /damaged/);
+    assert.throws(() => readJoinLink(fragment.slice(0, at)), /damaged/);
+  }
+  assert.throws(() => readJoinLink(`2${fragment.slice(1)}`), /newer version/);
+});
