@@ -1,0 +1,50 @@
+/**
+ * PreviewButton.js
+ * Plays the very clip that Save would store. Trimming or leaving stops it.
+ * Props:
+ *  - source, range
+ *  - playing, onPlaying(isPlaying)
+ */
+
+import Square from "lucide-react-native/icons/square";
+import Play from "lucide-react-native/icons/play";
+import { useEffect, useRef } from "react";
+
+import { cutClip } from "../device/clips";
+import { playClip, stopAudio } from "../device/player";
+import ActionButton from "./ActionButton";
+
+export default function PreviewButton({ source, range, playing, onPlaying }) {
+  // The preview that is wanted, while it is being cut or is playing.
+  const wanted = useRef(null);
+
+  useEffect(
+    () => () => {
+      if (wanted.current) stopAudio();
+      wanted.current = null;
+    },
+    [source, range],
+  );
+
+  async function play() {
+    const preview = (wanted.current = {});
+    const clip = await cutClip(source, range);
+    if (wanted.current !== preview) return;
+    await playClip(clip, {
+      onEnd() {
+        wanted.current = null;
+        onPlaying(false);
+      },
+    });
+    if (wanted.current === preview) onPlaying(true);
+  }
+
+  return (
+    <ActionButton
+      kind="plain"
+      icon={playing ? Square : Play}
+      label={playing ? "End preview" : "Preview"}
+      onPress={playing ? stopAudio : play}
+    />
+  );
+}

@@ -1,0 +1,126 @@
+/**
+ * SoundEditorScreen.js
+ * Makes a sound or, with a `soundId`, changes or deletes one.
+ */
+
+import Trash from "lucide-react-native/icons/trash";
+import { useLayoutEffect, useRef, useState } from "react";
+
+import { findSound } from "../../core/board";
+import { SWATCHES } from "../../core/colours";
+import { labelProblem } from "../../core/text";
+import { isTooLong } from "../../core/trimRange";
+import ActionButton from "../components/ActionButton";
+import AudioPanel from "../components/AudioPanel";
+import ConfirmDialog from "../components/ConfirmDialog";
+import IconButton from "../components/IconButton";
+import Page from "../components/Page";
+import SoundLookForm from "../components/SoundLookForm";
+import { getGroup } from "../store/appStore";
+import { deleteSound, saveSound } from "../store/soundActions";
+import useDiscardGuard from "../utils/useDiscardGuard";
+import useSoundDraft from "../utils/useSoundDraft";
+
+// Steps through all twelve swatches so that neighbours differ clearly.
+const SWATCH_STRIDE = 7;
+
+function firstLook(group, sound) {
+  const swatch =
+    SWATCHES[(group.sounds.length * SWATCH_STRIDE) % SWATCHES.length];
+  const { label = "", emoji = "🔔", colour = swatch.hex } = sound ?? {};
+  return { label, emoji, colour };
+}
+
+export default function SoundEditorScreen({ navigation, route }) {
+  const { groupId, soundId } = route.params;
+  const [sound] = useState(() => findSound(getGroup(groupId), soundId));
+  const [initial] = useState(() => firstLook(getGroup(groupId), sound));
+  const [look, setLook] = useState(initial);
+  const audio = useSoundDraft(sound);
+  const [recording, setRecording] = useState(false);
+  const [tried, setTried] = useState(false);
+  const [deleting, setDeleting] = useState(false);
+  const labelRef = useRef(null);
+
+  const restyled = Object.keys(look).some((key) => look[key] !== initial[key]);
+  const unsaved = restyled || audio.changed || recording;
+  const guard = useDiscardGuard(unsaved);
+  const problem = labelProblem(look.label);
+  // A stored sound whose audio is damaged can still be renamed.
+  const hasAudio = audio.draft ? !isTooLong(audio.draft.range) : Boolean(sound);
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      title: sound ? "Edit sound" : "New sound",
+      // On an iPhone, dragging the start handle would swipe the screen away.
+      gestureEnabled: false,
+      headerRight: () =>
+        sound && (
+          <IconButton
+            label="Delete sound"
+            icon={Trash}
+            tone="white"
+            onPress={() => setDeleting(true)}
+          />
+        ),
+    });
+  }, [navigation, sound]);
+
+  function leave() {
+    guard.allowLeaving();
+    // Back may have been pressed while the change was being stored.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  async function save() {
+    setTried(true);
+    if (problem) return labelRef.current.focus();
+    if (unsaved) {
+      const clip = await audio.makeClip();
+      await saveSound(groupId, { id: sound?.id, ...look, clip });
+    }
+    leave();
+  }
+
+  async function remove() {
+    await deleteSound(groupId, sound.id).finally(() => setDeleting(false));
+    leave();
+  }
+
+  return (
+    <Page
+      footer={
+        <ActionButton
+          label="Save"
+          disabled={recording || !hasAudio}
+          onPress={save}
+        />
+      }
+    >
+      <AudioPanel
+        audio={audio}
+        damaged={Boolean(sound) && !audio.loading}
+        onRecording={setRecording}
+      />
+      <SoundLookForm
+        look={look}
+        onChange={setLook}
+        labelError={tried || look.label.trim() ? problem : null}
+        labelRef={labelRef}
+      />
+      <ConfirmDialog
+        {...guard.dialog}
+        message="This sound has not been saved."
+      />
+      <ConfirmDialog
+        visible={deleting}
+        title={`Delete "${initial.label}"?`}
+        message="Other members lose it too, once they open your group file."
+        confirmLabel="Delete"
+        danger
+        onConfirm={remove}
+        onCancel={() => setDeleting(false)}
+      />
+    </Page>
+  );
+}
