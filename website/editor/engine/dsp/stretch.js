@@ -1,0 +1,99 @@
+/**
+ * stretch.js
+ * Changes a sound's length and not its pitch, by waveform-similarity overlap
+ * and add: each piece is taken from where it best continues the one before.
+ * It keeps voices and attacks crisp, which a phase vocoder smears.
+ */
+
+import { copyFrames, mixInto, silence } from "../audio.js";
+
+const HOP_SECONDS = 0.018;
+// Either way, so the search spans one period of anything above 45 Hz.
+const SEARCH_SECONDS = 0.011;
+const COARSE_RATE = 5500;
+
+/** The start, from `first` to `last`, whose shape is most like `wanted`'s. */
+function bestMatch(guide, wanted, frames, first, last, stride) {
+  let best = first;
+  let bestScore = -Infinity;
+  const middle = (first + last) / 2;
+  for (let start = first; start <= last; start++) {
+    let product = 0;
+    let energy = 1e-12;
+    for (let i = 0; i < frames; i += stride) {
+      const sample = guide[start + i];
+      product += sample * guide[wanted + i];
+      energy += sample * sample;
+    }
+    // The tiny pull to the middle decides ties, as in silence.
+    const score = product / Math.sqrt(energy) - 1e-9 * Math.abs(start - middle);
+    if (score > bestScore) [best, bestScore] = [start, score];
+  }
+  return best;
+}
+
+function decimate(samples, factor) {
+  const coarse = new Float32Array(Math.ceil(samples.length / factor) + 1);
+  for (let i = 0; i < samples.length; i++)
+    coarse[(i / factor) | 0] += samples[i];
+  return coarse;
+}
+
+/** Searches a thinned-out mono copy first, then the full one nearby. */
+function createMatcher(channels, sampleRate) {
+  const mono = silence(1, channels[0].length);
+  for (const samples of channels) mixInto(mono, [samples], 0);
+  const factor = Math.max(1, Math.round(sampleRate / COARSE_RATE));
+  const coarse = decimate(mono[0], factor);
+  const thin = (frames) => Math.round(frames / factor);
+  return (wanted, frames, first, last) => {
+    const near =
+      factor *
+      bestMatch(coarse, thin(wanted), thin(frames), thin(first), thin(last), 1);
+    const from = Math.max(first, near - factor);
+    return bestMatch(
+      mono[0],
+      wanted,
+      frames,
+      from,
+      Math.min(last, near + factor),
+      3,
+    );
+  };
+}
+
+/** The same sound lasting exactly `frames`. */
+export function stretch(channels, frames, sampleRate) {
+  const inputFrames = channels[0].length;
+  const hop = Math.floor(Math.min(HOP_SECONDS * sampleRate, inputFrames / 3));
+  const output = copyFrames(channels, 0, frames);
+  if (hop < 1) return output;
+  const search = Math.round(SEARCH_SECONDS * sampleRate);
+  const match = createMatcher(channels, sampleRate);
+  const blend = Float32Array.from(
+    { length: hop },
+    (_, i) => Math.sin((Math.PI * (i + 0.5)) / (2 * hop)) ** 2,
+  );
+
+  let next = hop;
+  for (let at = hop; at < frames; at += hop) {
+    const count = Math.min(hop, frames - at);
+    // A piece sounds for two hops, and must not run off the input's end.
+    const latest = inputFrames - Math.min(2 * hop, frames - at);
+    const due = Math.round(((at + hop) * inputFrames) / frames) - hop;
+    const last = Math.min(latest, Math.max(0, due) + search);
+    const first = Math.max(0, last - 2 * search);
+    // Carrying straight on needs no splice, so it wins whenever it is on time.
+    const start =
+      next >= first && next <= last ? next : match(next, count, first, last);
+    channels.forEach((samples, index) => {
+      const target = output[index];
+      for (let i = 0; i < count; i++) {
+        const old = samples[next + i];
+        target[at + i] = old + (samples[start + i] - old) * blend[i];
+      }
+    });
+    next = start + hop;
+  }
+  return output;
+}

@@ -1,0 +1,8 @@
+/**
+ * reverse.js
+ * Plays a sound backwards.
+ */
+
+export default function reverse(channels) {
+  return channels.map((samples) => samples.slice().reverse());
+}

@@ -1,0 +1,17 @@
+/**
+ * ringMod.js
+ * Ring modulation: multiplies by a sine, moving each partial up and down by it.
+ */
+
+import { SAMPLE_RATE } from "../../model/frames.js";
+import { applyGains } from "../audio.js";
+
+export default function ringMod(channels, { frequency, mix }, firstFrame) {
+  const turn = (2 * Math.PI * frequency) / SAMPLE_RATE;
+  const wet = mix / 100;
+  const gains = new Float32Array(channels[0].length);
+  for (let i = 0; i < gains.length; i++) {
+    gains[i] = 1 - wet + wet * Math.cos(turn * (firstFrame + i));
+  }
+  applyGains(channels, gains);
+}

@@ -1,0 +1,59 @@
+/**
+ * findSounding.js
+ * "Trim silence" for a clip of any length: it reads inwards from both ends and
+ * stops at the first sound.
+ */
+
+import { SAMPLE_RATE, toFrames } from "../model/frames.js";
+import { clipDuration } from "../model/timing.js";
+import {
+  blockLevels,
+  LEVEL_BLOCK,
+  silenceThreshold,
+  soundingFrames,
+} from "./effects/trimSilence.js";
+import { playClip } from "./playClip.js";
+
+// About 15 s.
+const CHUNK_BLOCKS = 3000;
+
+export async function findSounding(readSource, source, clip) {
+  const frames = toFrames(clipDuration(clip));
+  const levels = new Float32Array(Math.ceil(frames / LEVEL_BLOCK));
+  // Played as on a tape the timing is the same, and nothing needs stretching.
+  const taped = { ...clip, pitch: 12 * Math.log2(clip.speed) };
+
+  async function measure(chunk) {
+    const from = chunk * CHUNK_BLOCKS * LEVEL_BLOCK;
+    const to = Math.min(frames, from + CHUNK_BLOCKS * LEVEL_BLOCK);
+    const part = blockLevels(
+      await playClip(readSource, source, taped, from, to),
+    );
+    levels.set(part, chunk * CHUNK_BLOCKS);
+    return part;
+  }
+
+  const unread = Array.from(
+    { length: Math.ceil(levels.length / CHUNK_BLOCKS) },
+    (_, chunk) => chunk,
+  );
+  const atEdge = { shift: null, pop: null };
+  // A louder find at one end can show that the other end was only noise.
+  const silentEnd = () => {
+    const threshold = silenceThreshold(levels);
+    return Object.keys(atEdge).find(
+      (end) => !atEdge[end]?.some((level) => level > threshold),
+    );
+  };
+  for (let end = silentEnd(); end && unread.length > 0; end = silentEnd()) {
+    atEdge[end] = await measure(unread[end]());
+  }
+
+  const found = soundingFrames(levels);
+  return (
+    found && {
+      start: clip.start + found.from / SAMPLE_RATE,
+      end: clip.start + Math.min(clipDuration(clip), found.to / SAMPLE_RATE),
+    }
+  );
+}

@@ -1,0 +1,106 @@
+/**
+ * arrange.js
+ * Edits that turn clips into more clips: split, duplicate, copy and paste, and
+ * cutting a range out.
+ */
+
+import { patchClip } from "./changes.js";
+import { deleteClips, insertClips } from "./clips.js";
+import { SAMPLE_RATE, toFrames } from "./frames.js";
+import { addSource } from "./project.js";
+import { partOf } from "./reshape.js";
+import { clipDuration, clipEnd, INSTANT, MIN_CLIP } from "./timing.js";
+import { trackIndex } from "./tracks.js";
+
+const chosen = (project, ids) =>
+  project.clips.filter((clip) => ids.includes(clip.id));
+const before = (clip, time) => partOf({ ...clip, fadeOut: 0 }, 0, time);
+const after = (clip, time) =>
+  partOf({ ...clip, fadeIn: 0 }, time, clipDuration(clip));
+
+/** Keeps the first piece under the clip's ID and adds the rest. */
+function replaceClip(project, id, [first, ...rest]) {
+  if (!first) return deleteClips(project, [id]);
+  return insertClips(
+    patchClip(project, id, () => first),
+    rest,
+  );
+}
+
+export function splitClips(project, ids, time) {
+  return chosen(project, ids).reduce((split, clip) => {
+    // On a whole frame, so that the halves join without a sample lost.
+    const at = toFrames(time - clip.start) / SAMPLE_RATE;
+    if (at < MIN_CLIP || at > clipDuration(clip) - MIN_CLIP) return split;
+    return replaceClip(split, clip.id, [before(clip, at), after(clip, at)]);
+  }, project);
+}
+
+/** The clips with their sources, placed relative to the first and highest. */
+export function copyClips(project, ids) {
+  const clips = chosen(project, ids);
+  const rows = clips.map((clip) => trackIndex(project, clip.trackId));
+  const earliest = Math.min(...clips.map((clip) => clip.start));
+  const topRow = clips.length > 0 ? Math.min(...rows) : 0;
+  return {
+    topRow,
+    items: clips.map((clip, index) => ({
+      clip: { ...clip, start: clip.start - earliest },
+      row: rows[index] - topRow,
+      source: project.sources[clip.sourceId],
+    })),
+  };
+}
+
+/** Pastes at `time`, from `trackId` down or else on the tracks copied from. */
+export function pasteClips(project, { topRow, items }, time, trackId) {
+  const lastRow = project.tracks.length - 1;
+  const asked = trackIndex(project, trackId);
+  const height = Math.max(0, ...items.map((item) => item.row));
+  const top = Math.max(
+    0,
+    Math.min(asked < 0 ? topRow : asked, lastRow - height),
+  );
+  return insertClips(
+    items.map((item) => item.source).reduce(addSource, project),
+    items.map(({ clip, row }) => ({
+      ...clip,
+      start: Math.max(0, time) + clip.start,
+      trackId: project.tracks[Math.min(top + row, lastRow)].id,
+    })),
+  );
+}
+
+/** Puts copies straight after the clips. */
+export function duplicateClips(project, ids) {
+  const end = Math.max(0, ...chosen(project, ids).map(clipEnd));
+  return pasteClips(project, copyClips(project, ids), end);
+}
+
+/** Removes a stretch of time. With `ripple`, what follows closes the gap. */
+export function cutRange(
+  project,
+  start,
+  end,
+  { trackIds, ripple = true } = {},
+) {
+  const [from, to] = [Math.max(0, Math.min(start, end)), Math.max(start, end)];
+  if (to - from < INSTANT) return project;
+  const shift = (clip) =>
+    ripple ? { ...clip, start: Math.max(0, clip.start - (to - from)) } : clip;
+
+  function remains(clip) {
+    if (clipEnd(clip) <= from + INSTANT) return [clip];
+    if (clip.start >= to - INSTANT) return [shift(clip)];
+    const pieces = [];
+    if (from - clip.start >= MIN_CLIP)
+      pieces.push(before(clip, from - clip.start));
+    if (clipEnd(clip) - to >= MIN_CLIP)
+      pieces.push(shift(after(clip, to - clip.start)));
+    return pieces;
+  }
+
+  return project.clips
+    .filter((clip) => !trackIds || trackIds.includes(clip.trackId))
+    .reduce((cut, clip) => replaceClip(cut, clip.id, remains(clip)), project);
+}

@@ -1,0 +1,66 @@
+/**
+ * tracks.js
+ * Adding, removing and setting tracks, and which of them are heard.
+ */
+
+import { dropItems, patchItem } from "./changes.js";
+import { clampParam, slider } from "./params.js";
+import { clipEnd, INSTANT } from "./timing.js";
+
+export const MAX_TRACKS = 24;
+export const TRACK_VOLUME = slider("volume", "Volume", [-48, 0, 12], "dB");
+
+export function addTrack(project) {
+  if (project.tracks.length >= MAX_TRACKS) return project;
+  const taken = new Set(project.tracks.map((track) => track.name));
+  let number = project.tracks.length + 1;
+  while (taken.has(`Track ${number}`)) number += 1;
+  const track = {
+    id: `t${project.nextId}`,
+    name: `Track ${number}`,
+    volume: 0,
+    muted: false,
+    solo: false,
+  };
+  return {
+    ...project,
+    nextId: project.nextId + 1,
+    tracks: [...project.tracks, track],
+  };
+}
+
+/** Removes a track with its clips. The only track stays. */
+export function removeTrack(project, id) {
+  if (project.tracks.length === 1) return project;
+  const emptied = dropItems(project, "clips", (clip) => clip.trackId === id);
+  return dropItems(emptied, "tracks", (track) => track.id === id);
+}
+
+export function updateTrack(project, id, { name, volume, muted, solo }) {
+  return patchItem(project, "tracks", id, (track) => ({
+    name,
+    volume: clampParam(TRACK_VOLUME, volume, track.volume),
+    muted,
+    solo,
+  }));
+}
+
+export function trackIndex(project, id) {
+  return project.tracks.findIndex((track) => track.id === id);
+}
+
+/** With any track soloed only those are heard. Mute wins over solo. */
+export function audibleTracks({ tracks }) {
+  const soloing = tracks.some((track) => track.solo);
+  return tracks.filter((track) => !track.muted && (track.solo || !soloing));
+}
+
+/** Where a new clip goes: an empty track, else one with room, else the last. */
+export function freeTrackId({ tracks, clips }, start, end) {
+  const without = (blocking) =>
+    tracks.find((track) => !blocking.some((clip) => clip.trackId === track.id));
+  const inTheWay = clips.filter(
+    (clip) => clip.start < end - INSTANT && clipEnd(clip) > start + INSTANT,
+  );
+  return (without(clips) ?? without(inTheWay) ?? tracks.at(-1)).id;
+}
