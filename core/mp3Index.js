@@ -8,7 +8,7 @@ import { UserError } from "./errors.js";
 import { MEGABYTE } from "./limits.js";
 import { describeFrame, frameKind, frameSize } from "./mp3Frames.js";
 import { readLengthHeader } from "./mp3Header.js";
-import { otherFormat, tagSize } from "./mp3Tags.js";
+import { otherFormat, tagSize, withoutLastTag } from "./mp3Tags.js";
 
 // Pictures hold bytes that look like one header, but not like several in a row.
 const CONVINCING_RUN = 4;
@@ -98,7 +98,7 @@ export function indexMp3(bytes) {
   const format = otherFormat(bytes);
   if (format) throw new UserError(`This is ${format}, not an MP3. ${CONVERT}`);
 
-  const offsets = findFrames(bytes);
+  const offsets = findFrames(withoutLastTag(bytes));
   if (offsets.length === 0) throw new UserError(whyUnreadable(bytes));
   const { sampleRate, channels, samplesPerFrame } = describeFrame(
     bytes,

@@ -12,6 +12,7 @@ export function spells(bytes, at, text) {
 }
 
 const APE_HEADER_SIZE = 32;
+const ID3V1_SIZE = 128;
 
 function id3v2Size(bytes, at) {
   const digits = bytes.subarray(at + 6, at + 10);
@@ -32,9 +33,15 @@ function apeSize(bytes, at) {
 export function tagSize(bytes, at) {
   if (spells(bytes, at, "ID3")) return id3v2Size(bytes, at);
   if (spells(bytes, at, "APETAGEX")) return apeSize(bytes, at);
-  if (spells(bytes, at, "TAG")) return 128;
+  if (spells(bytes, at, "TAG")) return ID3V1_SIZE;
   return 0;
 }
+
+/** Leaves out a final ID3v1 tag, which can just fill a frame that was cut short. */
+export const withoutLastTag = (bytes) =>
+  spells(bytes, bytes.length - ID3V1_SIZE, "TAG")
+    ? bytes.subarray(0, -ID3V1_SIZE)
+    : bytes;
 
 /** The name of the format, if the file starts like one that is not MP3. */
 export function otherFormat(bytes) {

@@ -6,6 +6,7 @@
 
 import { UserError } from "../../core/errors";
 import { MAX_SOUND_MS } from "../../core/limits";
+import { createQueue } from "../utils/queue";
 import { openSound } from "./clips";
 import { openMicrophone } from "./microphone";
 import { stopAudio } from "./player";
@@ -14,7 +15,7 @@ import { stopAudio } from "./player";
 const MIN_TAKE_MS = 400;
 
 // A take waits for the one before to let go of the microphone.
-let previousTake = Promise.resolve();
+const inTurn = createQueue();
 
 async function capture(ending, end, onProgress) {
   stopAudio();
@@ -48,7 +49,6 @@ async function capture(ending, end, onProgress) {
 export function startRecording({ onProgress }) {
   let end;
   const ending = new Promise((resolve) => (end = resolve));
-  const result = previousTake.then(() => capture(ending, end, onProgress));
-  previousTake = result.catch(() => {});
+  const result = inTurn(() => capture(ending, end, onProgress));
   return { stop: () => end("stop"), cancel: () => end("cancel"), result };
 }

@@ -3,6 +3,7 @@
  * Makes and decodes audio for tests, with a decoder that is not ours.
  */
 
+import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
@@ -67,4 +68,11 @@ export function toneSeconds({ sampleRate, channels: [samples] }, seconds) {
   }
   const span = (crossings.at(-1) - crossings[0]) / sampleRate;
   return ((crossings.length - 1) / span - 200) / 10;
+}
+
+export function assertNear(actual, expected, tolerance) {
+  assert(
+    Math.abs(actual - expected) <= tolerance,
+    `${actual} is not within ${tolerance} of ${expected}`,
+  );
 }
