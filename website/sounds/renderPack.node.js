@@ -1,0 +1,57 @@
+/**
+ * renderPack.node.js
+ * Renders a pack's recipes to MP3s and a `.bingbong` file. The same recipes
+ * always give the same bytes.
+ */
+
+import { readFile } from "node:fs/promises";
+import { createRequire } from "node:module";
+
+import { sha256 } from "@noble/hashes/sha2.js";
+
+import { audioName } from "../../core/audioName.js";
+import { createBoard, PACK_IDENTITY, putSound } from "../../core/board.js";
+import { SWATCHES } from "../../core/colours.js";
+import { writeGroupFile } from "../../core/groupFile.js";
+import { newUuid } from "../../core/identity.js";
+import { createMp3Encoder } from "../editor/engine/encode/mp3.js";
+import { renderRecipe } from "./renderRecipe.js";
+import { creditFor, loadSample } from "./samples.node.js";
+
+export async function loadMp3Encoder() {
+  const wasm = createRequire(import.meta.url).resolve(
+    "wasm-media-encoders/wasm/mp3",
+  );
+  return createMp3Encoder(await readFile(wasm));
+}
+
+const uuidFor = (text) =>
+  newUuid((length) => sha256(new TextEncoder().encode(text)).slice(0, length));
+
+/** `{file, sounds}`, each sound with its `bytes` and its `credit`. */
+export async function renderPack({ slug, name, emoji, sounds: recipes }) {
+  const encode = await loadMp3Encoder();
+  const sounds = [];
+  for (const recipe of recipes) {
+    const { audio, samples } = await renderRecipe(recipe, loadSample);
+    const { bytes, durationMs } = await encode(audio);
+    sounds.push({
+      id: uuidFor(`${slug}/${recipe.label}`),
+      label: recipe.label,
+      emoji: recipe.emoji,
+      colour: SWATCHES.find((swatch) => swatch.name === recipe.colour).hex,
+      durationMs,
+      audio: await audioName(bytes, "mp3"),
+      bytes,
+      credit: creditFor(samples),
+    });
+  }
+  const file = await writeGroupFile({
+    board: sounds.reduce(
+      putSound,
+      createBoard({ name, emoji, ...PACK_IDENTITY }),
+    ),
+    audio: new Map(sounds.map((sound) => [sound.audio, sound.bytes])),
+  });
+  return { file, sounds };
+}
