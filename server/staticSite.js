@@ -28,7 +28,6 @@ export default async function staticSite(app, { root }) {
 
   app.get("/*", async (request, reply) => {
     const path = `/${request.params["*"]}`;
-    if (path.startsWith("/v1/")) return reply.callNotFound();
     reply.headers(securityHeaders(path));
 
     if (!UNSAFE.test(path)) {

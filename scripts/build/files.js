@@ -18,8 +18,8 @@ export function listFiles(root, path = "") {
 }
 
 /** Goes by content, since git and npm set file times as they please. */
-export function fingerprint(root, paths, settings = {}) {
-  const hash = createHash("sha256").update(JSON.stringify(settings));
+export function fingerprint(root, paths) {
+  const hash = createHash("sha256");
   for (const file of paths.flatMap((path) => listFiles(root, path))) {
     const bytes = readFileSync(join(root, file));
     hash.update(`${file}\0${bytes.length}\0`).update(bytes);

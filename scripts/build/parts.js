@@ -4,11 +4,12 @@
  * fills a folder that is laid out like dist/.
  */
 
-import { mkdirSync } from "node:fs";
+import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { ROOT } from "../../server/paths.js";
 import { run } from "../run.js";
 import { fingerprint } from "./files.js";
+import { writeNotices } from "./notices.js";
 
 const TOOLS = ["package.json", "package-lock.json", "scripts/build"];
 const BUNDLER_SETTINGS = [
@@ -17,43 +18,52 @@ const BUNDLER_SETTINGS = [
   "metro.config.js",
 ];
 
-// Expo writes these into the bundle.
-const publicSettings = Object.entries(process.env)
-  .filter(([name]) => name.startsWith("EXPO_PUBLIC_"))
-  .sort();
-
 const runNode = (args, env) =>
   run(process.execPath, args, {
     env: { NODE_ENV: "production", ...env },
     quiet: true,
   });
 
-const runVite = (config, outDir) =>
-  runNode([
+async function runVite(config, outDir) {
+  await runNode([
     "node_modules/vite/bin/vite.js",
     "build",
     `--config=${config}`,
     `--outDir=${outDir}`,
+    "--sourcemap=hidden",
   ]);
+  // Source maps leave out the font, which a style sheet brings.
+  writeNotices(outDir, ["node_modules/@fontsource-variable/figtree"]);
+}
 
-function exportApp(folder) {
+/**
+ * The hash in an Expo bundle's name leaves out the names of the chunks that it
+ * loads, so a cached bundle could ask for a chunk that an upgrade has removed.
+ */
+function versionScripts(app) {
+  const page = join(app, "index.html");
+  const version = fingerprint(app, ["_expo"]);
+  const html = readFileSync(page, "utf8");
+  writeFileSync(page, html.replace(/<script src="[^"]+/g, `$&?v=${version}`));
+}
+
+async function exportApp(app) {
   // Metro keeps its cache under TMPDIR, and misses changes to these.
-  const key = fingerprint(
-    ROOT,
-    ["package-lock.json", ...BUNDLER_SETTINGS],
-    publicSettings,
-  );
+  const key = fingerprint(ROOT, ["package-lock.json", ...BUNDLER_SETTINGS]);
   const cache = join(ROOT, "node_modules/.cache/metro", key);
   mkdirSync(cache, { recursive: true });
-  return runNode(
+  await runNode(
     [
       "node_modules/expo/bin/cli",
       "export",
       "--platform=web",
-      `--output-dir=${join(folder, "app")}`,
+      "--source-maps",
+      `--output-dir=${app}`,
     ],
     { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", TMPDIR: cache },
   );
+  writeNotices(app);
+  versionScripts(app);
 }
 
 export const PARTS = [
@@ -68,8 +78,7 @@ export const PARTS = [
       "public",
       "src",
     ],
-    settings: publicSettings,
-    build: exportApp,
+    build: (folder) => exportApp(join(folder, "app")),
   },
   {
     name: "editor",

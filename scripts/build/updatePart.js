@@ -29,13 +29,13 @@ function writeRecord(path, record) {
 }
 
 /**
- * `part` is `{name, sources, settings?, build(folder)}`, with sources relative
+ * `part` is `{name, sources, build(folder)}`, with sources relative
  * to `root`. Tells whether it had to be built.
  */
 export async function updatePart(part, { root, dist, onStart }) {
   const workshop = join(dist, ".build");
   const recordPath = join(workshop, `${part.name}.json`);
-  const sources = fingerprint(root, part.sources, part.settings);
+  const sources = fingerprint(root, part.sources);
   const previous = readRecord(recordPath);
   const isThere = (file) => fs.existsSync(join(dist, file));
   if (previous.sources === sources && previous.files.every(isThere)) {
