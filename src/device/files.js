@@ -12,6 +12,7 @@ import { MEGABYTE } from "../../core/limits";
 import { refuseOver, unreadable } from "./fileErrors";
 import {
   discard,
+  explainWriteFailure,
   pathOf,
   scratchFile,
   uniqueName,
@@ -68,7 +69,9 @@ export async function readFile(uri, { maxBytes }) {
     if (extra) refuseOver(maxBytes, maxBytes + 1);
     // expo-file-system opens only the app's own files.
     copy = scratchFile(uniqueName(""));
-    await copyFile(pathOf(uri), pathOf(copy.uri));
+    await copyFile(pathOf(uri), pathOf(copy.uri)).catch((error) => {
+      throw explainWriteFailure(error, 0);
+    });
     refuseOver(maxBytes, copy.size);
     const bytes = await readInChunks(copy);
     clearFromInbox(uri);

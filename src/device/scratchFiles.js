@@ -6,6 +6,10 @@
 import { Directory, File, Paths } from "expo-file-system";
 
 import { UserError } from "../../core/errors";
+import { MEGABYTE } from "../../core/limits";
+
+// A disk refuses writes a little before it counts as full.
+const SPARE_BYTES = MEGABYTE;
 
 let folder;
 let count = 0;
@@ -33,6 +37,15 @@ export function scratchFile(name) {
 
 export const uniqueName = (extension) => `${count++}${extension}`;
 
+/** The libraries word a full disk in many ways, so this asks the disk. */
+export const explainWriteFailure = (error, size) =>
+  Paths.availableDiskSpace < size + SPARE_BYTES
+    ? new UserError(
+        "There isn't enough free space on this phone.",
+        "Nothing was changed. Free some space and try again.",
+      )
+    : error;
+
 export function writeScratchFile(name, bytes) {
   let file;
   try {
@@ -43,9 +56,6 @@ export function writeScratchFile(name, bytes) {
     return file;
   } catch (error) {
     if (file) discard(file);
-    throw new UserError(
-      "There isn't enough free space on this phone.",
-      error.message,
-    );
+    throw explainWriteFailure(error, bytes.length);
   }
 }

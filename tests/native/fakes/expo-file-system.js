@@ -129,6 +129,9 @@ export class File extends Entry {
 }
 
 export const Paths = {
+  get availableDiskSpace() {
+    return disk.freeBytes;
+  },
   get document() {
     return new Directory(toUri(storage.DOCUMENTS));
   },
