@@ -25,8 +25,8 @@ const AUTHORS = {
   drum_tom_mid_hard: "menegass",
   drum_roll: "Heigh-hoo",
   misc_burp: "anas76",
-  misc_cineboom: "Northern_Monkey",
   perc_till: "Zott820",
+  vinyl_backspin: "il112",
   vinyl_scratch: "hello_flowers",
 };
 
