@@ -19,9 +19,9 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import FailurePage from "./src/components/FailurePage";
 import GroupsHeader from "./src/components/GroupsHeader";
 import ScreenFrame from "./src/components/ScreenFrame";
+import ScreenHeader from "./src/components/ScreenHeader";
 import ToastHost from "./src/components/ToastHost";
 import colors from "./src/constants/colors";
-import typography from "./src/constants/typography";
 import { screenHistory } from "./src/device/screenHistory";
 import ActivityScreen from "./src/screens/ActivityScreen";
 import BoardScreen from "./src/screens/BoardScreen";
@@ -41,11 +41,7 @@ import { followOpenings, navigationRef } from "./src/utils/navigation";
 const Stack = createNativeStackNavigator();
 
 const screenOptions = {
-  headerStyle: { backgroundColor: colors.primary },
-  headerTintColor: colors.white,
-  headerTitleStyle: { ...typography.title, fontWeight: "normal" },
-  headerBackButtonDisplayMode: "minimal",
-  headerShadowVisible: false,
+  header: (props) => <ScreenHeader {...props} />,
   contentStyle: { backgroundColor: colors.white },
 };
 

@@ -19,8 +19,6 @@ import Animated, {
 
 import { labelColourOn } from "../../core/colours";
 import colors from "../constants/colors";
-import layout from "../constants/layout";
-import IconButton from "./IconButton";
 import SoundTile from "./SoundTile";
 import Touchable from "./Touchable";
 
@@ -73,12 +71,15 @@ export default function ArrangeTile({
       </Touchable>
       <GestureDetector gesture={drag}>
         <View collapsable={false} style={styles.corner}>
-          <IconButton
-            label={`Move ${sound.label}`}
-            icon={Move}
+          <Touchable
+            aria-label={`Move ${sound.label}`}
             onPress={() => dragged.current || onLift()}
             style={styles.handle}
-          />
+          >
+            <View style={styles.knob}>
+              <Move aria-hidden size={18} color={colors.primary} />
+            </View>
+          </Touchable>
         </View>
       </GestureDetector>
     </Animated.View>
@@ -91,10 +92,6 @@ const styles = StyleSheet.create({
   lifted: { outlineWidth: 3, outlineStyle: "solid", outlineColor: colors.text },
   pencil: { position: "absolute", top: 12, left: 12 },
   corner: { position: "absolute", top: 0, right: 0 },
-  handle: {
-    borderWidth: 1,
-    borderColor: colors.line,
-    borderRadius: layout.radiusLarge,
-    backgroundColor: colors.white,
-  },
+  handle: { alignItems: "center", justifyContent: "center" },
+  knob: { padding: 6, borderRadius: 15, backgroundColor: colors.white },
 });

@@ -7,7 +7,7 @@
  */
 
 import Plus from "lucide-react-native/icons/plus";
-import Square from "lucide-react-native/icons/square";
+import VolumeX from "lucide-react-native/icons/volume-x";
 import { StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
@@ -27,7 +27,7 @@ export default function BoardDock({ group, instruction, onAdd }) {
         {playing && (
           <IconButton
             label="Stop playing"
-            icon={Square}
+            icon={VolumeX}
             onPress={stopSound}
             style={[styles.round, styles.stop]}
           />

@@ -18,7 +18,7 @@ import IconButton from "./IconButton";
 export default function GroupsHeader({ navigation }) {
   return (
     <LinearGradient colors={[colors.primaryLight, colors.primaryDark]}>
-      <SafeAreaView edges={["top", "left", "right"]}>
+      <SafeAreaView role="banner" edges={["top", "left", "right"]}>
         <View style={styles.bar}>
           <AppText
             role="heading"

@@ -17,8 +17,8 @@ import SwitchRow from "./SwitchRow";
 
 const HOUR_MS = 60 * 60 * 1000;
 const TIMED = [
-  { label: "For 1 hour", durationMs: HOUR_MS },
-  { label: "For 8 hours", durationMs: 8 * HOUR_MS },
+  { label: "Mute for 1 hour", durationMs: HOUR_MS },
+  { label: "Mute for 8 hours", durationMs: 8 * HOUR_MS },
 ];
 
 export default function MuteSection({ group }) {
@@ -39,7 +39,7 @@ export default function MuteSection({ group }) {
           key={label}
           icon={Clock}
           label={label}
-          name={`Mute ${label.toLowerCase()}`}
+
           trailing={null}
           onPress={() => muteGroup(group.id, durationMs)}
         />

@@ -110,8 +110,10 @@ export default function BoardScreen({ navigation, route }) {
           <EmptyState
             emoji="🎙️"
             title="No sounds yet"
-            message="Press + to record one, or to cut one from an MP3."
-          />
+            message="Say something, or cut the best bit from an MP3."
+          >
+            <ActionButton label="Make the first sound" onPress={addSound} />
+          </EmptyState>
         )}
         {editing ? (
           <ArrangeGrid
@@ -149,6 +151,11 @@ const styles = StyleSheet.create({
     padding: layout.margin,
   },
   row: { flexDirection: "row", alignItems: "center" },
-  tools: { flexWrap: "wrap", marginVertical: -6, marginRight: -layout.gap },
+  tools: {
+    minHeight: layout.touchTarget,
+    flexWrap: "wrap",
+    marginVertical: -6,
+    marginRight: -layout.gap,
+  },
   members: { flexGrow: 1 },
 });

@@ -48,7 +48,7 @@ export class AppTab {
   press = (name) => this.button(name).click();
   text = (text) => this.page.getByText(text).filter({ visible: true }).first();
   sees = (text) => this.text(text).waitFor();
-  back = () => this.page.getByLabel(/back$/i).filter({ visible: true }).click();
+  back = () => this.press("Back");
   sends = () => this.requests.filter((one) => one.url().endsWith("/v1/send"));
   notified = () => this.page.evaluate(() => window.notified);
 

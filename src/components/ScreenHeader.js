@@ -1,0 +1,60 @@
+/**
+ * ScreenHeader.js
+ * The green header. The stock one lets a long name run under its buttons in a
+ * browser, and has a Back too small for a thumb.
+ * Props come from the navigator:
+ *  - navigation, route, back
+ *  - options: its `title` and `headerRight` are used
+ */
+
+import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import { StyleSheet, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+
+import colors from "../constants/colors";
+import AppText from "./AppText";
+import IconButton from "./IconButton";
+
+export default function ScreenHeader({ navigation, route, options, back }) {
+  return (
+    <SafeAreaView
+      role="banner"
+      edges={["top", "left", "right"]}
+      style={styles.header}
+    >
+      <View style={styles.bar}>
+        {back && (
+          <IconButton
+            label="Back"
+            icon={ArrowLeft}
+            tone="white"
+            onPress={() => navigation.goBack()}
+          />
+        )}
+        <AppText
+          role="heading"
+          variant="title"
+          tone="white"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
+          {options.title ?? route.name}
+        </AppText>
+        {options.headerRight?.({ tintColor: colors.white })}
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { backgroundColor: colors.primary },
+  bar: {
+    minHeight: 56,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+    paddingHorizontal: 4,
+  },
+  title: { flex: 1 },
+});
