@@ -1,0 +1,74 @@
+/**
+ * App.jsx
+ * The editor's page: header, timeline, side panel, dialogs and notices.
+ */
+
+import { lazy, useEffect } from "react";
+
+import { listenForKeys } from "./actions/keyboard.js";
+import styles from "./App.module.css";
+import FileDrop from "./components/FileDrop.jsx";
+import Header from "./components/Header.jsx";
+import LoadBoundary from "./components/LoadBoundary.jsx";
+import Notices from "./components/Notices.jsx";
+import Toolbar from "./components/Toolbar.jsx";
+import Transport from "./components/Transport.jsx";
+import Welcome from "./components/Welcome.jsx";
+import RecordDialog from "./dialogs/RecordDialog.jsx";
+import SidePanel from "./panels/SidePanel.jsx";
+import { useEditor } from "./store/editorStore.js";
+import Timeline from "./timeline/Timeline.jsx";
+
+const DIALOGS = {
+  record: RecordDialog,
+  entry: lazy(() => import("./dialogs/EntryDialog.jsx")),
+  projects: lazy(() => import("./dialogs/ProjectsDialog.jsx")),
+  shortcuts: lazy(() => import("./dialogs/ShortcutsDialog.jsx")),
+  track: lazy(() => import("./dialogs/TrackDialog.jsx")),
+};
+
+export default function App() {
+  const loaded = useEditor((state) => state.loaded);
+  const hasClips = useEditor(({ project }) => project.clips.length > 0);
+  const panel = useEditor((state) => state.panel);
+  const dialog = useEditor((state) => state.dialog);
+  const OpenDialog = DIALOGS[dialog?.name];
+  // With no clips, only the panels that can supply one are of any use.
+  const supplying = panel === "sounds" || panel === "board";
+  const shownPanel = hasClips ? (panel ?? "voices") : supplying ? panel : null;
+
+  useEffect(listenForKeys, []);
+
+  return (
+    <div className={styles.page}>
+      <Header />
+      {loaded && (
+        <main
+          className={styles.main}
+          data-panel={shownPanel}
+          data-empty={!hasClips}
+        >
+          <div className={styles.stage}>
+            {hasClips ? (
+              <>
+                <Toolbar />
+                <Timeline />
+                <Transport />
+              </>
+            ) : (
+              <Welcome compact={supplying} />
+            )}
+          </div>
+          {shownPanel && <SidePanel panel={shownPanel} />}
+        </main>
+      )}
+      {OpenDialog && (
+        <LoadBoundary>
+          <OpenDialog {...dialog} />
+        </LoadBoundary>
+      )}
+      <Notices />
+      <FileDrop />
+    </div>
+  );
+}

@@ -1,0 +1,100 @@
+/**
+ * adding.js
+ * Puts sounds on the timeline: files, recordings, and what the engine has made.
+ */
+
+import { openSource } from "../audio/sources.js";
+import { checkSize, MAX_FILE_BYTES, MIN_RECORDING_SECONDS } from "../limits.js";
+import { addClip, moveClips, replaceClipAudio } from "../model/clips.js";
+import { MAX_EXPORT } from "../model/exportWindow.js";
+import { addedClipIds, addSource } from "../model/project.js";
+import { clipDuration, clipEnd } from "../model/timing.js";
+import { storeFile } from "../storage/files.js";
+import { edit, openPanel, select, useEditor } from "../store/editorStore.js";
+import { notify, runTask } from "../store/notices.js";
+import { fitExport } from "../store/viewStore.js";
+import { newId } from "../utils/random.js";
+import { filesWorker } from "../workers/clients.js";
+
+const MAX_NAME_LENGTH = 60;
+
+/** Opens encoded audio as a source, which is not yet in the project. */
+export async function sourceFrom(file, name) {
+  checkSize(file, MAX_FILE_BYTES);
+  const id = newId();
+  const [facts, copy] = await Promise.all([
+    openSource(id, file, file.name),
+    // A picked file is only a pointer to the disk, where it may be moved or changed.
+    file instanceof File ? new Response(file.stream()).blob() : file,
+  ]);
+  storeFile(id, copy);
+  return { id, name: [...name].slice(0, MAX_NAME_LENGTH).join(""), ...facts };
+}
+
+/** A source for audio that the engine has made, stored without loss. */
+export const sourceOfAudio = async (audio, name) =>
+  sourceFrom(await filesWorker("encodeWav", audio, { float: true }), name);
+
+/** Applies an edit that adds clips, and selects them. */
+export function editAndSelect(label, change) {
+  const before = useEditor.getState().project;
+  edit(label, change);
+  const added = addedClipIds(before, useEditor.getState().project);
+  if (added.length > 0) select(added);
+}
+
+/** Adds a clip at the playhead if that is in the export window, else at the window's start. */
+export function placeSource(source) {
+  const { project, playhead, panel } = useEditor.getState();
+  const { start: from, length } = project.window;
+  const inWindow = playhead > from && playhead < from + length;
+  const first = project.clips.length === 0;
+  const start = inWindow && !first ? playhead : from;
+  editAndSelect(`Add ${source.name}`, (before) =>
+    addClip(addSource(before, source), { sourceId: source.id, start }),
+  );
+  if (first) useEditor.setState({ playhead: start });
+  if (!panel) openPanel("voices");
+  fitExport();
+}
+
+export function addRecording({ file, seconds }) {
+  if (seconds < MIN_RECORDING_SECONDS) {
+    return notify("That recording was too short.", {
+      detail: "Press Record, make your sound, then press Stop.",
+    });
+  }
+  const { sources } = useEditor.getState().project;
+  const takes = Object.values(sources).filter(({ name }) =>
+    name.startsWith("Recording"),
+  );
+  const name = takes.length > 0 ? `Recording ${takes.length + 1}` : "Recording";
+  runTask(
+    "Opening the recording",
+    async () => placeSource(await sourceFrom(file, name)),
+    "The recording could not be opened.",
+  );
+}
+
+/** Puts a remix in its clip's place. Of a long clip, that is the part in the export window. */
+export const keepRemix = (clip, makeAudio, label) =>
+  runTask(`Keeping ${label}`, async () => {
+    const name = `${clip.name.replace(/ \(.*\)$/, "")} (${label.toLowerCase()})`;
+    const source = await sourceOfAudio(await makeAudio(), name);
+    edit(label, (before) => {
+      const { start } = before.window;
+      const long = clipDuration(clip) > MAX_EXPORT && start < clipEnd(clip);
+      const later = long ? Math.max(0, start - clip.start) : 0;
+      const replaced = replaceClipAudio(
+        addSource(before, source),
+        clip.id,
+        source.id,
+      );
+      return moveClips(replaced, [clip.id], later);
+    });
+    openPanel("voices");
+    fitExport();
+    notify("The remix is now a clip like any other.", {
+      detail: "Undo brings the original back.",
+    });
+  });

@@ -1,0 +1,102 @@
+/**
+ * board.js
+ * Turns the finished sound into a button, and the board into a group file.
+ */
+
+import { UserError } from "../../../core/errors.js";
+import { putEntry } from "../model/boardEntries.js";
+import { deleteClips } from "../model/clips.js";
+import { MAX_EXPORT, resizeWindow } from "../model/exportWindow.js";
+import {
+  filesOf,
+  groupAudioIds,
+  storedFile,
+  storeFile,
+} from "../storage/files.js";
+import { edit, openPanel, useEditor } from "../store/editorStore.js";
+import { notify, runTask } from "../store/notices.js";
+import { download, linkTo } from "../utils/files.js";
+import { filesWorker } from "../workers/clients.js";
+import { placeSource, sourceFrom } from "./adding.js";
+import { finishedSound } from "./exporting.js";
+
+/** Gives the finished sound to the button `{id, label, emoji, colour}`, new or not. Resolves to true if it did. */
+export const putMixOnBoard = (entry) =>
+  runTask(`Making ${entry.label}`, async () => {
+    const audio = await finishedSound(useEditor.getState().project);
+    const { file, audioId, durationMs } = await filesWorker("encodeMp3", audio);
+    storeFile(audioId, file);
+    edit(`Put ${entry.label} on the board`, (project) =>
+      putEntry(project, { ...entry, audioId, durationMs }),
+    );
+    return true;
+  });
+
+export function entryAudio({ audioId }) {
+  const file = storedFile(audioId);
+  if (!file)
+    throw new UserError(
+      "Can't play this sound.",
+      "Its audio is damaged or missing.",
+    );
+  return file;
+}
+
+export const addEntryToTimeline = (entry) =>
+  runTask(`Opening ${entry.label}`, async () => {
+    placeSource(await sourceFrom(entryAudio(entry), entry.label));
+    openPanel("voices");
+  });
+
+/** Makes room for the next sound. The board stays. */
+export function clearTimeline() {
+  edit("Clear the timeline", (project) => {
+    const empty = deleteClips(
+      project,
+      project.clips.map(({ id }) => id),
+    );
+    return resizeWindow(empty, { start: 0, end: MAX_EXPORT });
+  });
+  useEditor.setState({ playhead: 0, range: null, entryId: null, panel: null });
+}
+
+async function writeBoard({ asPack = false, whole = false }) {
+  const { project, group } = useEditor.getState();
+  const ids = project.board.entries.map(({ audioId }) => audioId);
+  const target = asPack ? null : group;
+  const files = filesOf([...ids, ...groupAudioIds(target)]);
+  const written = await filesWorker(
+    "archive",
+    "writeBoard",
+    project.board,
+    target,
+    files,
+    { whole },
+  );
+  // The next save must be a newer revision still, even after an undo.
+  if (target && useEditor.getState().group === target) {
+    useEditor.setState({ group: written.group });
+  }
+  return written.parts;
+}
+
+export const saveBoard = ({ asPack }) =>
+  runTask("Saving the board", async () => {
+    const parts = await writeBoard({ asPack });
+    for (const { name, file } of parts) download(name, file);
+    notify(`Saved ${parts.map(({ name }) => name).join(" and ")}.`, {
+      detail: "Open it with the app, or send it to a friend.",
+    });
+  });
+
+export const openBoardInApp = () =>
+  runTask("Saving the board", async () => {
+    const [{ file }] = await writeBoard({ whole: true });
+    const address = `../app/#file=${encodeURIComponent(linkTo(file))}`;
+    const openApp = () => window.open(address, "_blank");
+    if (openApp()) return;
+    notify("The browser held back the app's tab.", {
+      action: { label: "Open it now", run: openApp },
+      fault: true,
+    });
+  });

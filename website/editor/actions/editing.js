@@ -1,0 +1,179 @@
+/**
+ * editing.js
+ * Edits to whatever is selected: a range if there is one, or else clips.
+ */
+
+import { callOnProject } from "../audio/engine.js";
+import { play, playPosition, seek } from "../audio/player.js";
+import {
+  copyClips,
+  cutRange,
+  duplicateClips,
+  pasteClips,
+  splitClips,
+} from "../model/arrange.js";
+import { deleteClips, loopClip, trimClip, updateClip } from "../model/clips.js";
+import { MAX_EXPORT, resizeWindow } from "../model/exportWindow.js";
+import { findClip, projectEnd } from "../model/project.js";
+import { clipDuration, clipEnd } from "../model/timing.js";
+import {
+  currentClip,
+  edit,
+  select,
+  targetIds,
+  useEditor,
+} from "../store/editorStore.js";
+import { notify, runTask } from "../store/notices.js";
+import { fitExport, reveal } from "../store/viewStore.js";
+import { editAndSelect } from "./adding.js";
+
+const state = () => useEditor.getState();
+const idsOf = (clips) => clips.map(({ id }) => id);
+
+export const cursor = () => playPosition() ?? state().playhead;
+
+/** Plays from the clip's start, so that a change to it is heard at once. */
+export function hearClip(id) {
+  const { project, range } = state();
+  const clip = findClip(project, id);
+  const { start, length } = project.window;
+  const inWindow = clip.start < start + length && clipEnd(clip) > start;
+  play(range?.start ?? (inWindow ? Math.max(start, clip.start) : clip.start));
+}
+
+export function split() {
+  const { project, range } = state();
+  const times = range ? [range.end, range.start] : [cursor()];
+  const crossing = (clips, time) =>
+    clips.filter((clip) => clip.start < time && time < clipEnd(clip));
+  const chosen = crossing(project.clips, times[0]).filter(({ id }) =>
+    state().selection.includes(id),
+  );
+  editAndSelect("Split", (before) =>
+    times.reduce((next, time) => {
+      const clips =
+        !range && chosen.length > 0 ? chosen : crossing(next.clips, time);
+      return splitClips(next, idsOf(clips), time);
+    }, before),
+  );
+  if (state().project === project) {
+    notify("To split a clip, first put the playhead inside it.");
+  }
+}
+
+export function remove({ ripple = true } = {}) {
+  const { range } = state();
+  if (!range)
+    return edit("Delete", (project) =>
+      deleteClips(project, targetIds(state())),
+    );
+  useEditor.setState({ range: null, playhead: range.start });
+  edit(ripple ? "Cut out range" : "Silence range", (project) =>
+    cutRange(project, range.start, range.end, { ripple }),
+  );
+}
+
+/** The project with nothing left outside `range`. */
+function cropped(project, { start, end }) {
+  const head = cutRange(project, end, projectEnd(project), { ripple: false });
+  return cutRange(head, 0, start, { ripple: false });
+}
+
+export const cropToRange = () =>
+  edit("Keep only range", (project) => cropped(project, state().range));
+
+function copied() {
+  const { project, range } = state();
+  if (!range) return copyClips(project, targetIds(state()));
+  const part = cropped(project, range);
+  return copyClips(part, idsOf(part.clips));
+}
+
+export const copy = () => useEditor.setState({ clipboard: copied() });
+
+export function cut() {
+  copy();
+  remove();
+}
+
+export function paste() {
+  const { clipboard, trackId } = state();
+  editAndSelect("Paste", (project) =>
+    pasteClips(project, clipboard, cursor(), trackId ?? undefined),
+  );
+}
+
+export function duplicate() {
+  const { range } = state();
+  editAndSelect("Duplicate", (project) =>
+    range
+      ? pasteClips(project, copied(), range.end)
+      : duplicateClips(project, targetIds(state())),
+  );
+  const clip = currentClip(state());
+  if (clip) reveal(clip.start);
+}
+
+export const selectAll = () => select(idsOf(state().project.clips));
+
+const editEach = (label, change) =>
+  edit(label, (project) =>
+    targetIds(state()).reduce(
+      (next, id) => change(next, findClip(next, id)),
+      project,
+    ),
+  );
+
+export const toggleLoop = () =>
+  editEach("Loop clip", (project, clip) =>
+    loopClip(project, clip.id, clip.loop ? null : 2 * clipDuration(clip)),
+  );
+
+export const toggleReverse = () =>
+  editEach("Reverse", (project, { id, reverse }) =>
+    updateClip(project, id, { reverse: !reverse }),
+  );
+
+/** `edge` is "start" or "end". */
+export const trimToCursor = (edge) =>
+  editEach("Trim", (project, { id }) =>
+    trimClip(project, id, { [edge]: cursor() }),
+  );
+
+export const trimSilence = () =>
+  runTask("Finding the sound", async () => {
+    const { project } = state();
+    const clip = currentClip(state());
+    const sound = await callOnProject("findSound", project, clip.id);
+    if (findClip(state().project, clip.id) !== clip) return;
+    if (!sound) return notify("This clip is silent all through.");
+    edit("Trim silence", (before) => trimClip(before, clip.id, sound));
+    if (state().project === project) notify("There is no silence at its ends.");
+  });
+
+/** Marks one end of the range at the playhead. The other stays, or is an end of the project. */
+export function markRange(edge) {
+  const whole = { start: 0, end: projectEnd(state().project) };
+  const range = [state().range, whole]
+    .map((old) => old && { ...old, [edge]: cursor() })
+    .find((next) => next && next.start < next.end);
+  if (range) useEditor.setState({ range });
+}
+
+/** Puts the export window on the range, or starts it at the playhead. */
+export function exportFromHere() {
+  const { range } = state();
+  const start = range?.start ?? cursor();
+  const end = range?.end ?? start + MAX_EXPORT;
+  useEditor.setState({ range: null });
+  edit("Move export window", (project) =>
+    resizeWindow(project, { start, end }),
+  );
+  goTo(start);
+  fitExport();
+}
+
+export function goTo(time) {
+  seek(time);
+  reveal(state().playhead);
+}

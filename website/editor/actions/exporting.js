@@ -1,0 +1,58 @@
+/**
+ * exporting.js
+ * Downloads the finished sound, and the project as a file.
+ */
+
+import { UserError } from "../../../core/errors.js";
+import { fileStem } from "../../../core/text.js";
+import { mixOf } from "../audio/preview.js";
+import { durationOf } from "../engine/audio.js";
+import { dropUnusedSources, storedIds } from "../model/project.js";
+import { filesOf } from "../storage/files.js";
+import { useEditor } from "../store/editorStore.js";
+import { notify, runTask } from "../store/notices.js";
+import { download } from "../utils/files.js";
+import { formatLength } from "../utils/format.js";
+import { titleOf } from "../utils/projectTitle.js";
+import { filesWorker } from "../workers/clients.js";
+
+/** The audio that Play plays in the export window. */
+export async function finishedSound(project) {
+  const mix = await mixOf(project);
+  if (mix?.mixPeak > 0) return mix.audio;
+  throw new UserError(
+    "There is no sound in the export window.",
+    "Move the window over a clip, and check that its track is not muted.",
+  );
+}
+
+function exportAs(extension, encode) {
+  const { project } = useEditor.getState();
+  const name = `${fileStem(titleOf(project))}.${extension}`;
+  return runTask(`Exporting ${name}`, async () => {
+    const audio = await finishedSound(project);
+    download(name, await encode(audio));
+    notify(`Exported ${name}, ${formatLength(durationOf(audio))}.`);
+  });
+}
+
+export const exportMp3 = () =>
+  exportAs(
+    "mp3",
+    async (audio) => (await filesWorker("encodeMp3", audio)).file,
+  );
+
+export const exportWav = () =>
+  exportAs("wav", (audio) => filesWorker("encodeWav", audio));
+
+export function saveProjectFile() {
+  const project = dropUnusedSources(useEditor.getState().project);
+  const name = `${fileStem(titleOf(project))}.bingmix`;
+  return runTask(`Saving ${name}`, async () => {
+    const files = filesOf(storedIds(project));
+    download(
+      name,
+      await filesWorker("archive", "writeProject", project, files),
+    );
+  });
+}

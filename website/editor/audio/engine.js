@@ -1,0 +1,18 @@
+/**
+ * engine.js
+ * Calls the engine in the audio worker.
+ */
+
+import { storedFile } from "../storage/files.js";
+import { audioWorker } from "../workers/clients.js";
+import { openSource } from "./sources.js";
+
+export const callEngine = (method, ...args) =>
+  audioWorker("engine", method, ...args);
+
+/** Calls it with a project, once the worker has all that the clips play. */
+export async function callOnProject(method, project, ...args) {
+  const ids = new Set(project.clips.map(({ sourceId }) => sourceId));
+  await Promise.all([...ids].map((id) => openSource(id, storedFile(id))));
+  return callEngine(method, project, ...args);
+}

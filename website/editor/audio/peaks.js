@@ -1,0 +1,88 @@
+/**
+ * peaks.js
+ * The outline of a sound: its lowest and highest sample in each short stretch,
+ * at several scales, so that drawing costs the same at any zoom.
+ */
+
+const SCALE_STEP = 16;
+const SCALES = 3;
+const FULL = 32767;
+// Keeps the outline of any source within a few megabytes.
+const MAX_BUCKETS = 2 ** 20;
+
+export function createPeaks(frameCount, sampleRate) {
+  let size = 8;
+  while (frameCount / size > MAX_BUCKETS) size *= 2;
+  const scales = Array.from({ length: SCALES }, (_, number) => {
+    const frames = size * SCALE_STEP ** number;
+    return {
+      frames,
+      pairs: new Int16Array(2 * Math.ceil(frameCount / frames)),
+    };
+  });
+  return { sampleRate, scales };
+}
+
+function fillFinest({ frames, pairs }, samples, firstFrame) {
+  let at = (2 * firstFrame) / frames;
+  for (let start = 0; start < samples.length; start += frames, at += 2) {
+    const end = Math.min(start + frames, samples.length);
+    let low = 0;
+    let high = 0;
+    for (let frame = start; frame < end; frame++) {
+      const sample = samples[frame];
+      if (sample < low) low = sample;
+      if (sample > high) high = sample;
+    }
+    pairs[at] = Math.min(pairs[at], Math.max(low, -1) * FULL);
+    pairs[at + 1] = Math.max(pairs[at + 1], Math.min(high, 1) * FULL);
+  }
+}
+
+function fillCoarser(finer, { pairs }, firstFrame, frameCount) {
+  const first = firstFrame / finer.frames;
+  const end = Math.min(
+    first + frameCount / finer.frames,
+    finer.pairs.length / 2,
+  );
+  for (let bucket = first; bucket < end; bucket++) {
+    const at = 2 * Math.floor(bucket / SCALE_STEP);
+    pairs[at] = Math.min(pairs[at], finer.pairs[2 * bucket]);
+    pairs[at + 1] = Math.max(pairs[at + 1], finer.pairs[2 * bucket + 1]);
+  }
+}
+
+/** Adds a chunk, which must start at a multiple of the chunk size. */
+export function fillPeaks({ scales }, channels, firstFrame) {
+  for (const samples of channels) fillFinest(scales[0], samples, firstFrame);
+  for (let number = 1; number < SCALES; number++) {
+    const frameCount = channels[0].length;
+    fillCoarser(scales[number - 1], scales[number], firstFrame, frameCount);
+  }
+}
+
+export function peaksOf({ sampleRate, channels }) {
+  const peaks = createPeaks(channels[0].length, sampleRate);
+  fillPeaks(peaks, channels, 0);
+  return peaks;
+}
+
+/** `[lowest, highest]` between two times, given in either order. */
+export function extremesBetween({ sampleRate, scales }, timeA, timeB) {
+  const from = Math.min(timeA, timeB) * sampleRate;
+  const to = Math.max(timeA, timeB) * sampleRate;
+  const { frames, pairs } =
+    scales.findLast((scale) => scale.frames * 2 <= to - from) ?? scales[0];
+  const first = Math.max(0, Math.floor(from / frames));
+  const end = Math.min(
+    Math.max(first + 1, Math.round(to / frames)),
+    pairs.length / 2,
+  );
+  let low = 0;
+  let high = 0;
+  for (let bucket = first; bucket < end; bucket++) {
+    low = Math.min(low, pairs[2 * bucket]);
+    high = Math.max(high, pairs[2 * bucket + 1]);
+  }
+  return [low / FULL, high / FULL];
+}

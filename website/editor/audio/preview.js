@@ -1,0 +1,53 @@
+/**
+ * preview.js
+ * Keeps the finished sound rendered. Playback, the export lane and every
+ * export take this one result, so what is heard is what is saved.
+ */
+
+import { create } from "zustand";
+
+import { useEditor } from "../store/editorStore.js";
+import { showError } from "../store/notices.js";
+import { filesWorker, warmUp } from "../workers/clients.js";
+import { callOnProject } from "./engine.js";
+
+/** `mix` is the renderer's latest export, or null; `busy` while a newer one is made. */
+export const usePreview = create(() => ({ mix: null, busy: false }));
+
+let latest = null;
+let working = false;
+
+export const soundsAlike = (a, b) =>
+  a.clips === b.clips && a.tracks === b.tracks && a.window === b.window;
+
+/** The finished sound of a project, or null if its window is empty. */
+export function mixOf(project) {
+  if (project.clips.length === 0) return Promise.resolve(null);
+  if (!latest || !soundsAlike(latest.project, project)) {
+    latest = { project, mix: callOnProject("renderExport", project) };
+    latest.mix.catch(() => (latest = null));
+  }
+  return latest.mix;
+}
+
+// One render at a time: edits made meanwhile are taken together in the next.
+async function catchUp() {
+  if (working) return;
+  working = true;
+  usePreview.setState({ busy: true });
+  let project;
+  do {
+    project = useEditor.getState().project;
+    const mix = await mixOf(project).catch(showError);
+    usePreview.setState({ mix: mix ?? null });
+    if (mix) warmUp(filesWorker);
+  } while (!soundsAlike(project, useEditor.getState().project));
+  usePreview.setState({ busy: false });
+  working = false;
+}
+
+export function startPreview() {
+  useEditor.subscribe((now, before) => {
+    if (!soundsAlike(now.project, before.project)) catchUp();
+  });
+}

@@ -1,0 +1,65 @@
+/**
+ * Header.jsx
+ * The project's menu, name and save state, undo and redo, and export.
+ */
+
+import { Check, Menu as MenuIcon, TriangleAlert } from "lucide-react";
+
+import { redoLabel, undoLabel } from "../model/history.js";
+import { useAutosave } from "../storage/autosave.js";
+import { useEditor } from "../store/editorStore.js";
+import { titleOf } from "../utils/projectTitle.js";
+import CommandButton from "./CommandButton.jsx";
+import styles from "./Header.module.css";
+import Menu from "./Menu.jsx";
+
+const MENU = [
+  ["newProject", "projects", "openFile", "saveProject"],
+  ["exportWav"],
+  ["shortcuts", "home"],
+];
+const STATUS = {
+  saving: { text: "Saving…" },
+  saved: { text: "Saved", icon: Check },
+  failed: { text: "Not saved", icon: TriangleAlert },
+};
+
+export default function Header() {
+  const title = useEditor(({ project }) => titleOf(project));
+  const toUndo = useEditor(({ history }) => undoLabel(history));
+  const toRedo = useEditor(({ history }) => redoLabel(history));
+  const status = STATUS[useAutosave((state) => state.status)];
+
+  return (
+    <header className={styles.header}>
+      <Menu label="Project menu" icon={MenuIcon} groups={MENU} />
+      <div className={styles.titles}>
+        <h1>Sound editor</h1>
+        {status && (
+          <p>
+            <span className={styles.project}>{title}</span>
+            <span className={styles.status}>
+              {status.icon && <status.icon size={14} aria-hidden />}
+              {status.text}
+            </span>
+          </p>
+        )}
+      </div>
+      <CommandButton id="undo" hint={toUndo && `Undo: ${toUndo}`} />
+      <CommandButton id="redo" hint={toRedo && `Redo: ${toRedo}`} />
+      <CommandButton id="shortcuts" className={styles.wideOnly} />
+      <CommandButton
+        id="exportWav"
+        text="always"
+        icon={null}
+        className={styles.wideOnly}
+      />
+      <CommandButton
+        id="exportMp3"
+        look="light"
+        text="always"
+        className={styles.export}
+      />
+    </header>
+  );
+}

@@ -1,0 +1,47 @@
+/**
+ * NameField.jsx
+ * A name in the project. Each valid spelling is saved as it is typed, and all
+ * the typing is one step of undo.
+ * Props: label, value, problemOf(text), change(project, name), and any of TextField's.
+ */
+
+import { useState } from "react";
+
+import { groupNameProblem, tidyText } from "../../../core/text.js";
+import { edit, endGesture } from "../store/editorStore.js";
+import TextField from "./TextField.jsx";
+
+const nameProblem = (text) =>
+  groupNameProblem(text)?.replace("group name", "name");
+
+export default function NameField({
+  label,
+  value,
+  problemOf = nameProblem,
+  change,
+  ...rest
+}) {
+  const [typed, setTyped] = useState(null);
+
+  function onChange(text) {
+    setTyped(text);
+    if (problemOf(text)) return;
+    edit("Rename", (project) => change(project, tidyText(text)), label);
+  }
+
+  function onBlur() {
+    setTyped(null);
+    endGesture();
+  }
+
+  return (
+    <TextField
+      label={label}
+      value={typed ?? value}
+      problem={typed !== null && problemOf(typed)}
+      onChange={onChange}
+      onBlur={onBlur}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+.notices {
+  position: fixed;
+  top: calc(64px + env(safe-area-inset-top));
+  left: 50%;
+  z-index: 20;
+  display: grid;
+  gap: 6px;
+  width: min(480px, 100vw - 2 * var(--gap));
+  translate: -50%;
+  pointer-events: none;
+}
+
+.notice {
+  display: flex;
+  align-items: center;
+  gap: var(--gap);
+  min-height: var(--touch-target);
+  padding-left: var(--margin);
+  border: 1px solid;
+  border-radius: var(--radius);
+  background: var(--color-primary-tint);
+  color: var(--color-primary-dark);
+  font-size: var(--text-caption);
+}
+
+.notice button {
+  pointer-events: auto;
+}
+
+.fault {
+  background: var(--color-warning-tint);
+  color: var(--color-warning-text);
+  pointer-events: auto;
+}
+
+.words {
+  display: grid;
+  flex: 1;
+  justify-items: start;
+  gap: 6px;
+  padding: var(--gap) 0;
+  overflow-wrap: anywhere;
+}
+
+/* Work that is over in a blink is never shown. */
+.task {
+  animation: appear 0s 0.2s backwards;
+}
+
+.task svg {
+  animation: spin 1s linear infinite;
+}
+
+@keyframes appear {
+  from {
+    visibility: hidden;
+  }
+}
+
+@keyframes spin {
+  to {
+    rotate: 1turn;
+  }
+}
+
+@media (width >= 900px) {
+  .notices {
+    top: auto;
+    bottom: 124px;
+    left: calc(50% - 200px);
+  }
+}

@@ -1,0 +1,73 @@
+.transport {
+  position: relative;
+  display: flex;
+  align-items: center;
+  gap: var(--margin);
+  padding: 8px var(--gap);
+  border-top: 1px solid var(--color-line);
+}
+
+.sources,
+.buttons {
+  display: flex;
+  align-items: center;
+  gap: 5px;
+}
+
+.sources {
+  margin-right: auto;
+}
+
+.record svg {
+  color: var(--color-danger);
+}
+
+.transport .play {
+  width: 48px;
+  height: 48px;
+  border-radius: 50%;
+}
+
+.play svg {
+  fill: currentColor;
+}
+
+.times {
+  display: grid;
+  min-width: 8.5rem;
+  margin-right: auto;
+  color: var(--color-muted);
+  font-size: var(--text-small);
+  font-variant-numeric: tabular-nums;
+  line-height: 1.2;
+  white-space: nowrap;
+}
+
+.clock {
+  color: var(--color-text);
+  font-size: var(--text-title);
+  font-weight: 700;
+}
+
+@media (width < 600px) {
+  .transport {
+    flex-wrap: wrap;
+    gap: 0 4px;
+    padding: 10px 6px 4px;
+    border-top: 0;
+  }
+
+  .buttons {
+    gap: 0;
+  }
+
+  .sources {
+    gap: 4px;
+  }
+
+  .times {
+    min-width: 0;
+    margin: 0 0 0 auto;
+    text-align: right;
+  }
+}

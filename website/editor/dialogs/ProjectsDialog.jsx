@@ -1,0 +1,103 @@
+/**
+ * ProjectsDialog.jsx
+ * The projects saved in this browser: rename this one, open or delete another.
+ */
+
+import { Trash2 } from "lucide-react";
+import { useEffect, useState } from "react";
+
+import Button from "../components/Button.jsx";
+import CommandButton from "../components/CommandButton.jsx";
+import Dialog from "../components/Dialog.jsx";
+import NameField from "../components/NameField.jsx";
+import { renameProject } from "../model/project.js";
+import panel from "../panels/panel.module.css";
+import { resumeDraft, saveNow, useAutosave } from "../storage/autosave.js";
+import { deleteDraft, listDrafts } from "../storage/drafts.js";
+import { closeDialog, useEditor } from "../store/editorStore.js";
+import { runTask } from "../store/notices.js";
+import { titleOf } from "../utils/projectTitle.js";
+
+const WHEN = new Intl.DateTimeFormat("en", {
+  dateStyle: "medium",
+  timeStyle: "short",
+});
+
+function DraftRow({ draft: { id, title, savedAt }, onDeleted }) {
+  const [asking, setAsking] = useState(false);
+
+  function open() {
+    closeDialog();
+    runTask(
+      `Opening ${title}`,
+      () => resumeDraft(id),
+      `“${title}” could not be opened.`,
+    );
+  }
+
+  async function remove() {
+    await runTask(`Deleting ${title}`, () => deleteDraft(id));
+    onDeleted();
+    // There may be room now for what could not be saved.
+    saveNow();
+  }
+
+  return asking ? (
+    <li key="asking" className={panel.row}>
+      <p className={panel.rowText}>Delete “{title}” for good?</p>
+      <Button label="Keep" autoFocus onClick={() => setAsking(false)} />
+      <Button
+        label="Delete"
+        look="quiet"
+        className={panel.danger}
+        onClick={remove}
+      />
+    </li>
+  ) : (
+    <li className={panel.row}>
+      <button type="button" className={panel.rowText} onClick={open}>
+        <strong>{title}</strong> <small>{WHEN.format(savedAt)}</small>
+      </button>
+      <Button
+        label={`Delete ${title}`}
+        icon={Trash2}
+        look="quiet"
+        text="never"
+        onClick={() => setAsking(true)}
+      />
+    </li>
+  );
+}
+
+export default function ProjectsDialog() {
+  const title = useEditor(({ project }) => titleOf(project));
+  const draftId = useAutosave((state) => state.draftId);
+  const [drafts, setDrafts] = useState(null);
+  const others = drafts?.filter(({ id }) => id !== draftId);
+  const load = () => listDrafts().then(setDrafts, () => setDrafts([]));
+  useEffect(() => void load(), []);
+
+  return (
+    <Dialog title="Your projects">
+      <NameField
+        label="This project's name"
+        value={title}
+        change={renameProject}
+      />
+      <CommandButton id="saveProject" look="outline" text="always" />
+      <h3>Also saved in this browser</h3>
+      {others?.length === 0 && (
+        <p className={panel.note}>
+          Nothing yet. When you start a new project, this one is kept here.
+        </p>
+      )}
+      {others?.length > 0 && (
+        <ul className={panel.rows}>
+          {others.map((draft) => (
+            <DraftRow key={draft.id} draft={draft} onDeleted={load} />
+          ))}
+        </ul>
+      )}
+    </Dialog>
+  );
+}

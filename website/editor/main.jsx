@@ -1,0 +1,30 @@
+/**
+ * main.jsx
+ * Starts the editor.
+ */
+
+import "../theme/theme.css";
+import "./base.css";
+
+import { createRoot } from "react-dom/client";
+
+import { openLinkedPack } from "./actions/opening.js";
+import App from "./App.jsx";
+import { startPreview } from "./audio/preview.js";
+import { startAutosave } from "./storage/autosave.js";
+
+// Long enough for the first sound to be opened before the rest is fetched.
+const OFFLINE_DELAY_MS = 1500;
+
+createRoot(document.getElementById("editor")).render(<App />);
+startPreview();
+startAutosave().then(() => {
+  openLinkedPack();
+  addEventListener("hashchange", openLinkedPack);
+});
+
+// Browsers have no service workers on plain HTTP, and may refuse one in private.
+setTimeout(
+  () => navigator.serviceWorker?.register("./sw.js").catch(() => {}),
+  OFFLINE_DELAY_MS,
+);

@@ -1,0 +1,22 @@
+/**
+ * AuditionButton.jsx
+ * Plays, and stops, a sound that is not on the timeline.
+ * Props: id (unique to the sound), makeAudio, loop, and any of Button's.
+ */
+
+import { Play, Square } from "lucide-react";
+
+import { toggleAudition, useAudition } from "../audio/audition.js";
+import Button from "../components/Button.jsx";
+
+export default function AuditionButton({ id, makeAudio, loop, ...rest }) {
+  const playing = useAudition(({ key }) => key === id);
+  return (
+    <Button
+      icon={playing ? Square : Play}
+      aria-pressed={playing}
+      onClick={() => toggleAudition(id, makeAudio, { loop })}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+/**
+ * SidePanel.jsx
+ * The tabs, and the open panel.
+ * Props: panel (its ID).
+ */
+
+import LoadBoundary from "../components/LoadBoundary.jsx";
+import {
+  currentClip,
+  openPanel,
+  select,
+  useEditor,
+} from "../store/editorStore.js";
+import { formatTime } from "../utils/format.js";
+import shared from "./panel.module.css";
+import { focusPanel, PANELS, tabIdOf } from "./panels.js";
+import styles from "./SidePanel.module.css";
+
+function ClipChooser() {
+  const clips = useEditor(({ project }) => project.clips);
+  return (
+    <div className={shared.body}>
+      <h2>Which clip?</h2>
+      <p className={shared.note}>Select one on the timeline, or here.</p>
+      <ul className={shared.rows}>
+        {clips.map(({ id, name, start }) => (
+          <li key={id} className={shared.row}>
+            <button
+              type="button"
+              className={shared.rowText}
+              onClick={() => select([id])}
+            >
+              <strong>{name}</strong> <small>from {formatTime(start)}</small>
+            </button>
+          </li>
+        ))}
+      </ul>
+    </div>
+  );
+}
+
+export default function SidePanel({ panel }) {
+  const hasClips = useEditor(({ project }) => project.clips.length > 0);
+  const { Content, needsClip } = PANELS.find(({ id }) => id === panel);
+  const clip = useEditor((state) => (needsClip ? currentClip(state) : null));
+  const usable = PANELS.filter((other) => hasClips || !other.needsClip);
+
+  function onKeyDown(event) {
+    const at = usable.findIndex(({ id }) => id === panel);
+    const to = { ArrowRight: at + 1, ArrowLeft: at - 1, Home: 0, End: -1 }[
+      event.key
+    ];
+    if (to === undefined) return;
+    event.preventDefault();
+    focusPanel(usable.at(to % usable.length).id);
+  }
+
+  return (
+    <aside aria-label="Panels" className={styles.side}>
+      <div
+        role="tablist"
+        aria-label="Panels"
+        className={styles.tabs}
+        onKeyDown={onKeyDown}
+      >
+        {usable.map(({ id, label, icon: Icon }) => (
+          <button
+            key={id}
+            id={tabIdOf(id)}
+            type="button"
+            role="tab"
+            aria-selected={id === panel}
+            tabIndex={id === panel ? 0 : -1}
+            onClick={() => openPanel(id)}
+          >
+            <Icon size={20} aria-hidden />
+            {label}
+          </button>
+        ))}
+      </div>
+      <div
+        key={panel}
+        role="tabpanel"
+        aria-labelledby={tabIdOf(panel)}
+        className={styles.content}
+      >
+        <LoadBoundary>
+          {needsClip && !clip ? <ClipChooser /> : <Content clip={clip} />}
+        </LoadBoundary>
+      </div>
+    </aside>
+  );
+}

@@ -1,0 +1,63 @@
+.side {
+  display: flex;
+  flex-direction: column;
+  min-height: 0;
+  border-left: 1px solid var(--color-line);
+}
+
+.tabs {
+  display: flex;
+  flex: none;
+  border-bottom: 1px solid var(--color-line);
+}
+
+.tabs button {
+  display: grid;
+  flex: 1;
+  place-content: center;
+  justify-items: center;
+  gap: 1px;
+  min-height: 52px;
+  border: solid transparent;
+  border-width: 3px 0;
+  color: var(--color-muted);
+  font-size: var(--text-small);
+  font-weight: 700;
+  outline-offset: -4px;
+}
+
+.tabs button[aria-selected="true"] {
+  border-bottom-color: currentColor;
+  color: var(--color-primary);
+}
+
+.content {
+  position: relative;
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-height: 0;
+  overflow: hidden auto;
+  overscroll-behavior: contain;
+  /* What takes the focus must not hide under a panel's footer. */
+  scroll-padding-bottom: 130px;
+  scrollbar-width: thin;
+}
+
+@media (width < 640px), (width < 900px) and (height >= 500px) {
+  .side {
+    flex-direction: column-reverse;
+    border-top: 1px solid var(--color-line);
+    border-left: 0;
+  }
+
+  .tabs {
+    padding-bottom: env(safe-area-inset-bottom);
+    border-top: 1px solid var(--color-line);
+    border-bottom: 0;
+  }
+
+  .tabs button[aria-selected="true"] {
+    border-color: currentColor transparent transparent;
+  }
+}

@@ -1,0 +1,77 @@
+/**
+ * VoicesPanel.jsx
+ * One-click voices for the selected clips, heard as soon as they are chosen.
+ * Props: clip.
+ */
+
+import { LayoutGrid } from "lucide-react";
+
+import { hearClip } from "../actions/editing.js";
+import Button from "../components/Button.jsx";
+import CommandButton from "../components/CommandButton.jsx";
+import { applyVoice } from "../model/clipEffects.js";
+import { findClip } from "../model/project.js";
+import { clipEnd } from "../model/timing.js";
+import { VOICES } from "../model/voices.js";
+import { edit, openPanel, targetIds, useEditor } from "../store/editorStore.js";
+import { fitExport, useView } from "../store/viewStore.js";
+import { nthSwatch, paintedIn } from "../utils/swatches.js";
+import panel from "./panel.module.css";
+import styles from "./VoicesPanel.module.css";
+
+const CHOICES = [{ id: null, label: "Plain", emoji: "🙂" }, ...VOICES];
+
+function choose(clip, voice) {
+  const ids = targetIds(useEditor.getState());
+  edit(`${voice.label} voice`, (project) =>
+    ids.reduce((next, id) => applyVoice(next, id, voice.id), project),
+  );
+  const { start, seconds } = useView.getState();
+  const changed = findClip(useEditor.getState().project, clip.id);
+  if (clipEnd(clip) <= start + seconds && clipEnd(changed) > start + seconds)
+    fitExport();
+  hearClip(clip.id);
+}
+
+export default function VoicesPanel({ clip }) {
+  const plain =
+    clip.pitch === 0 &&
+    clip.speed === 1 &&
+    Object.keys(clip.effects).length === 0;
+  return (
+    <>
+      <div className={panel.body}>
+        <h2 className={styles.title}>Give “{clip.name}” a voice</h2>
+        <div className={styles.voices}>
+          {CHOICES.map((voice, index) => (
+            <button
+              key={voice.label}
+              type="button"
+              aria-pressed={voice.id ? voice.id === clip.voice : plain}
+              className={styles.voice}
+              style={paintedIn(nthSwatch(index))}
+              onClick={() => choose(clip, voice)}
+            >
+              <span aria-hidden>{voice.emoji}</span>
+              {voice.label}
+            </button>
+          ))}
+        </div>
+        <p className={panel.note}>
+          A voice is a set of effects. Adjust any of them under Effects.
+        </p>
+      </div>
+      <div className={panel.footer}>
+        <div className={panel.buttons}>
+          <CommandButton id="trimSilence" look="outline" text="always" />
+          <Button
+            label="Make a button"
+            icon={LayoutGrid}
+            look="primary"
+            onClick={() => openPanel("board")}
+          />
+        </div>
+      </div>
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+.form {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: var(--gap);
+  margin-bottom: var(--gap);
+}
+
+.done {
+  display: flex;
+  align-items: center;
+  gap: var(--gap);
+  padding: 8px 8px 8px var(--margin);
+  border-radius: var(--radius);
+  background: var(--color-primary-tint);
+  color: var(--color-primary-dark);
+  font-size: var(--text-caption);
+  font-weight: 600;
+}
+
+.done p {
+  flex: 1;
+  overflow-wrap: anywhere;
+}
+
+.buttons {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(6.25rem, 1fr));
+  gap: var(--gap);
+}
+
+.button {
+  border-radius: var(--radius-large);
+}
+
+.button[aria-pressed="true"] {
+  outline: 3px solid var(--color-primary);
+  outline-offset: 2px;
+}
+
+.button:focus-visible {
+  outline-color: var(--color-text);
+}

@@ -1,0 +1,29 @@
+/**
+ * files.js
+ * The encoded audio that this tab's project and its undo history refer to.
+ */
+
+const files = new Map();
+
+export const storedFile = (id) => files.get(id);
+
+export const storeFile = (id, blob) => files.set(id, blob);
+
+export function storeFiles(map) {
+  for (const [id, blob] of map) storeFile(id, blob);
+}
+
+/** A Map of those of `ids` that are here. */
+export const filesOf = (ids) =>
+  new Map(ids.filter((id) => files.has(id)).map((id) => [id, files.get(id)]));
+
+/** The IDs of a group's audio, which includes sounds that wait off its board. */
+export const groupAudioIds = (group) =>
+  group?.board.sounds.map(({ audio }) => audio) ?? [];
+
+/** Forgets every file but those of `ids`, and gives the IDs that went. */
+export function keepOnly(ids) {
+  const gone = [...files.keys()].filter((id) => !ids.includes(id));
+  for (const id of gone) files.delete(id);
+  return gone;
+}

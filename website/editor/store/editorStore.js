@@ -1,0 +1,96 @@
+/**
+ * editorStore.js
+ * The project with its undo history, and what is selected and open around it.
+ */
+
+import { create } from "zustand";
+
+import * as history from "../model/history.js";
+import { createProject, findClip } from "../model/project.js";
+
+/** The state in which a project is opened. `group` is the opened group, if any. */
+export const opened = ({
+  project = createProject(),
+  group = null,
+  remix = null,
+}) => ({
+  project,
+  history: history.createHistory(project),
+  group,
+  remix,
+  selection: project.clips.slice(0, 1).map(({ id }) => id),
+  trackId: null,
+  entryId: null,
+  range: null,
+  playhead: project.window.start,
+  clipboard: null,
+  panel:
+    project.clips.length > 0
+      ? "voices"
+      : project.board.entries.length > 0
+        ? "board"
+        : null,
+});
+
+export const useEditor = create(() => ({
+  ...opened({}),
+  loaded: false,
+  playing: false,
+  looping: false,
+  snapping: true,
+  tool: "move",
+  dialog: null,
+}));
+
+function changeHistory(change) {
+  const before = useEditor.getState();
+  const next = change(before.history);
+  if (next === before.history) return;
+  const project = next.present;
+  const kept = before.selection.filter((id) => findClip(project, id));
+  useEditor.setState({
+    history: next,
+    project,
+    selection: kept.length < before.selection.length ? kept : before.selection,
+  });
+}
+
+/**
+ * Applies `change(project)` as one step of undo, named by `label`. Edits in a
+ * row with the same `gesture` key are one step, until `endGesture`.
+ */
+export const edit = (label, change, gesture) =>
+  changeHistory((steps) =>
+    history.record(steps, change(steps.present), { label, gesture }),
+  );
+
+export const endGesture = () => changeHistory(history.endGesture);
+export const cancelGesture = () => changeHistory(history.cancelGesture);
+export const undo = () => changeHistory(history.undo);
+export const redo = () => changeHistory(history.redo);
+
+/** The clip that the panels work on: the one selected last, or the only one. */
+export const currentClip = ({ project, selection }) =>
+  findClip(project, selection.at(-1)) ??
+  (project.clips.length === 1 ? project.clips[0] : null);
+
+/** The clips that commands work on. */
+export function targetIds(state) {
+  const clip = currentClip(state);
+  return state.selection.length > 0 || !clip ? state.selection : [clip.id];
+}
+
+export function select(ids) {
+  const { project, trackId } = useEditor.getState();
+  useEditor.setState({
+    selection: ids,
+    range: null,
+    trackId: findClip(project, ids.at(-1))?.trackId ?? trackId,
+  });
+}
+
+export const openPanel = (panel) => useEditor.setState({ panel });
+
+/** `dialog` is `{name, ...its props}`, or null to close it. */
+export const openDialog = (dialog) => useEditor.setState({ dialog });
+export const closeDialog = () => openDialog(null);

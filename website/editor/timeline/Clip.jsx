@@ -1,0 +1,171 @@
+/**
+ * Clip.jsx
+ * One clip on the timeline, with its trim and fade handles.
+ * Props: clip, row, trackName, heard, selected, tool, view, and fadeIn and
+ * fadeOut as they are heard.
+ */
+
+import { memo, useEffect, useRef } from "react";
+
+import { cursor } from "../actions/editing.js";
+import { moveClips, trimClip } from "../model/clips.js";
+import { clipEnd, clipTail } from "../model/timing.js";
+import { VOICES } from "../model/voices.js";
+import { edit, select, useEditor } from "../store/editorStore.js";
+import { pixelsPerSecond, reveal } from "../store/viewStore.js";
+import classes from "../utils/classes.js";
+import { formatTime } from "../utils/format.js";
+import { inkOf, nthSwatch, paintedIn } from "../utils/swatches.js";
+import arrowKeys from "./arrowKeys.js";
+import styles from "./Clip.module.css";
+import ClipWave from "./ClipWave.jsx";
+import Envelope, { addPoint, pressEnvelope } from "./Envelope.jsx";
+import { boxOf, xOf } from "./geometry.js";
+import { pressClip, pressFade, pressTrim, toggleSelected } from "./gestures.js";
+
+function nudge(clip, seconds, rows, { altKey }) {
+  if (!useEditor.getState().selection.includes(clip.id)) select([clip.id]);
+  const { selection } = useEditor.getState();
+  if (altKey)
+    edit(
+      "Trim",
+      (project) => trimClip(project, clip.id, { end: clipEnd(clip) + seconds }),
+      "nudge-end",
+    );
+  else
+    edit(
+      "Move",
+      (project) => moveClips(project, selection, seconds, rows),
+      "nudge",
+    );
+}
+
+function badgesOf({ voice, effects, pitch, speed, reverse, loop }) {
+  const changed = Object.keys(effects).length > 0 || pitch !== 0 || speed !== 1;
+  const face =
+    VOICES.find(({ id }) => id === voice)?.label ?? (changed && "Effects");
+  return [face, reverse && "Reversed", loop && "Looped"]
+    .filter(Boolean)
+    .join(", ");
+}
+
+function Clip({
+  clip,
+  row,
+  trackName,
+  heard,
+  selected,
+  tool,
+  view,
+  fadeIn,
+  fadeOut,
+}) {
+  const element = useRef();
+  const [start, end] = [clip.start, clipEnd(clip)];
+  const box = boxOf(view, start, end);
+  const swatch = nthSwatch(row);
+  const badges = badgesOf(clip);
+  const at = (time) => ({ "--x": `${xOf(view, time) - box.left}px` });
+
+  useEffect(() => {
+    if (selected) element.current.scrollIntoView({ block: "nearest" });
+  }, [selected]);
+
+  function onPress(press) {
+    if (tool === "envelope")
+      pressEnvelope(press, clip, element.current.querySelector("canvas"));
+    else pressClip(press, clip, element.current.offsetHeight);
+  }
+
+  function onEnter(event) {
+    if (tool === "envelope") addPoint(clip, cursor());
+    else if (event.shiftKey) toggleSelected(clip.id);
+    else select([clip.id]);
+  }
+
+  return (
+    <div
+      ref={element}
+      className={classes(
+        styles.clip,
+        selected && styles.selected,
+        !heard && styles.unheard,
+      )}
+      style={{
+        ...box.style,
+        ...paintedIn(swatch),
+        "--number": row,
+        "--tail": `${boxOf(view, end, end + clipTail(clip)).width}px`,
+      }}
+    >
+      <div
+        role="button"
+        tabIndex={0}
+        aria-roledescription="clip"
+        aria-pressed={selected}
+        aria-label={`${clip.name}, ${badges && `${badges}, `}${trackName}, ${formatTime(start)} to ${formatTime(end)}`}
+        className={classes(
+          styles.face,
+          tool !== "range" && (selected || tool === "envelope") && styles.held,
+        )}
+        onPointerDown={onPress}
+        // A screen reader's press is a click with no pointer behind it.
+        onClick={(event) => event.detail === 0 && onEnter(event)}
+        onFocus={() => box.width === 0 && reveal(start)}
+        {...arrowKeys(0.01, (...step) => nudge(clip, ...step), {
+          Enter: onEnter,
+        })}
+      >
+        <span data-name className={styles.name}>
+          {clip.name} <em>{badges}</em>
+        </span>
+        {box.width > 0 && (
+          <ClipWave
+            clip={clip}
+            fadeIn={fadeIn}
+            fadeOut={fadeOut}
+            from={box.skipped}
+            width={box.width}
+            scale={pixelsPerSecond(view)}
+            ink={inkOf(swatch)}
+            showsEnvelope={tool === "envelope"}
+            className={styles.wave}
+          />
+        )}
+      </div>
+      {tool === "move" && box.width > 0 && (
+        <>
+          <i
+            className={styles.trimStart}
+            title="Trim the start"
+            onPointerDown={(press) => pressTrim(press, clip, "start")}
+          />
+          <i
+            className={styles.trimEnd}
+            title="Trim the end"
+            onPointerDown={(press) => pressTrim(press, clip, "end")}
+          />
+          <i
+            className={styles.fadeIn}
+            title="Fade in"
+            style={at(start + fadeIn)}
+            onPointerDown={(press) => pressFade(press, clip, "fadeIn", fadeIn)}
+          />
+          <i
+            className={styles.fadeOut}
+            title="Fade out"
+            style={at(end - fadeOut)}
+            onPointerDown={(press) =>
+              pressFade(press, clip, "fadeOut", fadeOut)
+            }
+          />
+        </>
+      )}
+      {tool === "envelope" && (
+        <Envelope clip={clip} placeOf={(time) => at(start + time)} />
+      )}
+    </div>
+  );
+}
+
+export default memo(Clip);

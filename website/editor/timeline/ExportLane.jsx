@@ -1,0 +1,117 @@
+/**
+ * ExportLane.jsx
+ * The finished sound, drawn where it lies on the timeline, with a handle at
+ * each end. Exactly what is between the handles is exported.
+ */
+
+import { Download } from "lucide-react";
+import { useLayoutEffect, useMemo, useRef } from "react";
+
+import colors from "../../../src/constants/colors.js";
+import { extremesBetween, peaksOf } from "../audio/peaks.js";
+import { usePreview } from "../audio/preview.js";
+import { exportRange, resizeWindow } from "../model/exportWindow.js";
+import { edit, useEditor } from "../store/editorStore.js";
+import {
+  pixelsPerSecond,
+  reveal,
+  timelineEnd,
+  useView,
+} from "../store/viewStore.js";
+import classes from "../utils/classes.js";
+import { drawWave, freshContext } from "../utils/drawing.js";
+import { formatLength, formatTime } from "../utils/format.js";
+import arrowKeys from "./arrowKeys.js";
+import styles from "./ExportLane.module.css";
+import { boxOf, xOf } from "./geometry.js";
+import { pan, pressWindow, pressWindowEdge } from "./gestures.js";
+
+const WAVE_HEIGHT = 36;
+
+function MixWave({ view }) {
+  const canvas = useRef();
+  const mix = usePreview((state) => state.mix);
+  const peaks = useMemo(() => mix && peaksOf(mix.audio), [mix]);
+
+  useLayoutEffect(() => {
+    const context = freshContext(canvas.current, view.width, WAVE_HEIGHT);
+    if (!mix) return;
+    const { left, width, skipped } = boxOf(view, mix.start, mix.end);
+    const step = 1 / pixelsPerSecond(view);
+    context.fillStyle = colors.white;
+    context.translate(Math.round(left), 0);
+    drawWave(context, width, WAVE_HEIGHT, (x) =>
+      extremesBetween(peaks, skipped + x * step, skipped + (x + 1) * step),
+    );
+  }, [view, mix, peaks]);
+
+  return <canvas ref={canvas} className={styles.wave} aria-hidden />;
+}
+
+function Handle({ edge, time, max, view }) {
+  function step(seconds) {
+    edit(
+      "Resize export window",
+      (project) => resizeWindow(project, { [edge]: time + seconds }),
+      edge,
+    );
+    reveal(time + seconds);
+  }
+  return (
+    <div
+      role="slider"
+      tabIndex={0}
+      aria-label={`Export ${edge}`}
+      aria-valuemin={0}
+      aria-valuemax={max}
+      aria-valuenow={time}
+      aria-valuetext={formatTime(time)}
+      className={classes(styles.handle, styles[edge])}
+      style={{ "--left": `${xOf(view, time)}px` }}
+      onFocus={() => reveal(time)}
+      onPointerDown={(press) => pressWindowEdge(press, edge, time)}
+      {...arrowKeys(0.05, (seconds, rows) => step(seconds - rows / 100))}
+    />
+  );
+}
+
+export default function ExportLane() {
+  const project = useEditor((state) => state.project);
+  const busy = usePreview((state) => state.busy);
+  const view = useView();
+  const window = {
+    ...project.window,
+    end: project.window.start + project.window.length,
+  };
+  const exported = exportRange(project);
+  const { start, end } = exported ?? window;
+
+  return (
+    <>
+      <p className={styles.label}>
+        <Download size={16} aria-hidden />
+        <strong>Export</strong>
+        <span>{formatLength(exported ? end - start : 0)}</span>
+      </p>
+      <div
+        role="group"
+        aria-label="Finished sound"
+        aria-busy={busy}
+        className={styles.lane}
+        onPointerDown={pan}
+      >
+        <div
+          className={styles.window}
+          style={boxOf(view, window.start, window.end).style}
+          onPointerDown={pressWindow}
+        />
+        {exported && (
+          <div className={styles.sound} style={boxOf(view, start, end).style} />
+        )}
+        <MixWave view={view} />
+        <Handle edge="start" time={start} max={end} view={view} />
+        <Handle edge="end" time={end} max={timelineEnd(project)} view={view} />
+      </div>
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+.lanes {
+  position: relative;
+  grid-area: 1 / 2;
+  overflow: clip;
+  background: linear-gradient(to right, var(--color-line) 1px, transparent 1px)
+    var(--grid-start) 0 / var(--grid) 100%;
+  touch-action: pan-y;
+}
+
+.lanes[data-tool="range"] {
+  --clip-cursor: text;
+  cursor: text;
+}
+
+.lanes[data-tool="envelope"] {
+  --clip-cursor: crosshair;
+}
+
+.lane {
+  height: var(--row);
+  border-bottom: 1px solid var(--color-line);
+}

@@ -1,0 +1,165 @@
+/**
+ * Overview.jsx
+ * The whole project at a glance, with the export window on it. In a long song,
+ * dragging here picks the part; where everything fits the window, it scrolls.
+ */
+
+import { useLayoutEffect, useRef } from "react";
+
+import colors from "../../../src/constants/colors.js";
+import { extremesBetween } from "../audio/peaks.js";
+import { useWaveforms } from "../audio/sources.js";
+import { MAX_EXPORT, moveWindow } from "../model/exportWindow.js";
+import { clamp } from "../model/params.js";
+import { projectEnd } from "../model/project.js";
+import { clipEnd, sourceTimeAt } from "../model/timing.js";
+import { edit, useEditor } from "../store/editorStore.js";
+import {
+  fitExport,
+  showStretch,
+  timelineEnd,
+  useView,
+} from "../store/viewStore.js";
+import { drawWave, freshContext } from "../utils/drawing.js";
+import { formatTime } from "../utils/format.js";
+import useWidth from "../utils/useWidth.js";
+import arrowKeys from "./arrowKeys.js";
+import { startDrag } from "./drag.js";
+import { followWindow } from "./gestures.js";
+import styles from "./Overview.module.css";
+
+const HEIGHT = 36;
+const GRAB_PIXELS = 12;
+
+function draw(canvas, width, seconds, clips, waveforms) {
+  const step = seconds / width;
+  const heights = new Float32Array(width);
+  for (const clip of clips) {
+    const peaks = waveforms[clip.sourceId]?.peaks;
+    const last = peaks ? Math.min(width, clipEnd(clip) / step) : 0;
+    for (let x = Math.ceil(clip.start / step); x < last; x++) {
+      const from = sourceTimeAt(clip, x * step - clip.start);
+      const [low, high] = extremesBetween(
+        peaks,
+        from,
+        from + step * clip.speed * (clip.reverse ? -1 : 1),
+      );
+      heights[x] = Math.max(heights[x], (high - low) / 2);
+    }
+  }
+  const scale = 0.85 / Math.max(0.05, ...heights);
+  const context = freshContext(canvas, width, HEIGHT);
+  context.fillStyle = colors.outline;
+  drawWave(context, width, HEIGHT, (x) => [
+    -heights[x] * scale,
+    heights[x] * scale,
+  ]);
+}
+
+function placeWindow(start) {
+  const latest = ({ window, ...project }) =>
+    Math.max(0, projectEnd(project) - window.length);
+  edit(
+    "Move export window",
+    (project) => moveWindow(project, clamp(start, 0, latest(project))),
+    "window",
+  );
+  fitExport();
+}
+
+function onPress(press, seconds) {
+  const { project } = useEditor.getState();
+  const { start, length } = project.window;
+  const { left, width } = press.currentTarget.getBoundingClientRect();
+  const timeOf = ({ clientX }) => ((clientX - left) / width) * seconds;
+  const reach = (GRAB_PIXELS / width) * seconds;
+  const into = timeOf(press) - start;
+  const grip = into > -reach && into < length + reach ? into : length / 2;
+  const picks = start > 0 || projectEnd(project) > length;
+  const done = () => picks && followWindow();
+
+  function follow(event) {
+    if (picks) placeWindow(timeOf(event) - grip);
+    else showStretch(timeOf(event) - useView.getState().seconds / 2);
+  }
+
+  startDrag(press, {
+    scrolls: false,
+    onMove: ({ event }) => follow(event),
+    onEnd: done,
+    onTap(event) {
+      follow(event);
+      done();
+    },
+  });
+}
+
+const spanning = (start, length, seconds) => ({
+  "--left": `${(start / seconds) * 100}%`,
+  "--width": `${(length / seconds) * 100}%`,
+});
+
+export default function Overview() {
+  const canvas = useRef();
+  const width = useWidth(canvas);
+  const project = useEditor((state) => state.project);
+  const waveforms = useWaveforms();
+  const view = useView();
+  const { clips, window } = project;
+  const end = projectEnd(project);
+  const seconds = Math.max(MAX_EXPORT, timelineEnd(project));
+  const progress = Math.min(
+    1,
+    ...clips.map(({ sourceId }) => waveforms[sourceId]?.progress ?? 0),
+  );
+
+  useLayoutEffect(
+    () => draw(canvas.current, width, seconds, clips, waveforms),
+    [width, seconds, clips, waveforms],
+  );
+
+  function moveTo(start) {
+    placeWindow(start);
+    followWindow();
+  }
+
+  return (
+    <div className={styles.overview}>
+      <p className={styles.label}>
+        <strong>Whole project</strong> {formatTime(end, end < 60 ? 2 : 0)}
+      </p>
+      <div
+        role="slider"
+        tabIndex={0}
+        aria-label="Export window"
+        aria-valuemin={0}
+        aria-valuemax={Math.max(window.start, end - window.length)}
+        aria-valuenow={window.start}
+        aria-valuetext={`From ${formatTime(window.start)}`}
+        className={styles.strip}
+        onPointerDown={(press) => onPress(press, seconds)}
+        {...arrowKeys(1, (by, rows) => moveTo(window.start + by - rows / 10), {
+          Home: () => moveTo(0),
+          End: () => moveTo(end),
+        })}
+      >
+        <canvas ref={canvas} />
+        <i
+          className={styles.view}
+          style={spanning(view.start, view.seconds, seconds)}
+        />
+        <i
+          className={styles.window}
+          style={spanning(window.start, window.length, seconds)}
+        />
+      </div>
+      {progress < 1 && (
+        <progress
+          aria-label="Drawing the waveform"
+          className={styles.progress}
+          value={progress}
+        />
+      )}
+    </div>
+  );
+}

@@ -1,0 +1,37 @@
+.hint,
+.actions {
+  display: var(--timeline-parts, flex);
+  align-items: center;
+  justify-content: center;
+  background: var(--color-primary-tint);
+  color: var(--color-primary-dark);
+  font-size: var(--text-caption);
+}
+
+.hint {
+  padding: 5px var(--gap);
+}
+
+.actions {
+  flex-wrap: wrap;
+}
+
+.actions strong {
+  padding: 0 var(--gap);
+  font-variant-numeric: tabular-nums;
+  font-weight: 400;
+}
+
+@media (width < 600px) {
+  .hint {
+    font-size: var(--text-small);
+  }
+
+  .actions {
+    justify-content: space-between;
+  }
+
+  .actions button {
+    padding: 0 4px;
+  }
+}

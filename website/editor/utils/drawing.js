@@ -1,0 +1,26 @@
+/**
+ * drawing.js
+ * What every waveform canvas needs.
+ */
+
+/** Sizes and clears a canvas, and gives its context, which counts in CSS pixels. */
+export function freshContext(canvas, width, height) {
+  const ratio = Math.min(2, devicePixelRatio);
+  canvas.width = Math.max(1, Math.round(width * ratio));
+  canvas.height = Math.round(height * ratio);
+  const context = canvas.getContext("2d");
+  context.scale(ratio, ratio);
+  return context;
+}
+
+/** Draws one column per pixel. `extremesAt(x)` gives `[lowest, highest]`, full scale being 1. */
+export function drawWave(context, width, height, extremesAt) {
+  const middle = height / 2;
+  const reach = middle - 1;
+  for (let x = 0; x < width; x++) {
+    const [low, high] = extremesAt(x);
+    const top = Math.min(1, high) * reach;
+    const bottom = Math.min(1, -low) * reach;
+    context.fillRect(x, middle - top - 0.5, 1, top + bottom + 1);
+  }
+}

@@ -1,0 +1,38 @@
+/**
+ * swatches.js
+ * The sound buttons' colours, as used for tracks and pads.
+ */
+
+import { labelColourOn, SWATCHES } from "../../../core/colours.js";
+import colors from "../../../src/constants/colors.js";
+
+// Neighbours differ in lightness as well as in hue.
+const ORDER = [
+  "Green",
+  "Orange",
+  "Blue",
+  "Pink",
+  "Purple",
+  "Teal",
+  "Red",
+  "Yellow",
+  "Slate",
+  "Sky",
+  "Brown",
+  "Lime",
+];
+
+export const nthSwatch = (index) =>
+  SWATCHES.find(({ name }) => name === ORDER[index % ORDER.length]).hex;
+
+/** CSS variables for something painted in a swatch, with text on it. */
+export const paintedIn = (hex) => ({
+  "--swatch": hex,
+  "--on-swatch": labelColourOn(hex),
+});
+
+/** The swatch, dark enough to draw a waveform on its own tint. */
+export const inkOf = (hex) =>
+  labelColourOn(hex) === colors.white
+    ? hex
+    : `color-mix(in srgb, ${hex} 72%, ${colors.black})`;

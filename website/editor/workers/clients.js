@@ -1,0 +1,24 @@
+/**
+ * clients.js
+ * The page's two workers. Files have their own, so that saving one never
+ * delays what is heard.
+ */
+
+import { connect } from "./rpc.js";
+
+export const audioWorker = connect(
+  () =>
+    new Worker(new URL("./audio.worker.js", import.meta.url), {
+      type: "module",
+    }),
+);
+
+export const filesWorker = connect(
+  () =>
+    new Worker(new URL("./files.worker.js", import.meta.url), {
+      type: "module",
+    }),
+);
+
+/** Loads a worker's code ahead of need. A failure shows when it is really used. */
+export const warmUp = (worker) => void worker("prepare").catch(() => {});

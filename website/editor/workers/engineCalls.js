@@ -1,0 +1,52 @@
+/**
+ * engineCalls.js
+ * What the page may ask of the engine, inside the audio worker.
+ */
+
+import { generate } from "../engine/generators/index.js";
+import { renderPattern } from "../engine/remix/sequencer.js";
+import {
+  cutSlice,
+  sliceAtOnsets,
+  sliceEvenly,
+} from "../engine/remix/slices.js";
+import { surprise } from "../engine/remix/surprise.js";
+import { transform } from "../engine/remix/transform.js";
+import { createRenderer } from "../engine/renderer.js";
+import { readSource } from "./sourceShelf.js";
+
+const renderer = createRenderer({ readSource });
+
+async function sliceClip(project, clipId, { mode, count, sensitivity }) {
+  const audio = await renderer.renderClip(project, clipId);
+  const slices =
+    mode === "even"
+      ? sliceEvenly(audio, count)
+      : sliceAtOnsets(audio, { sensitivity });
+  return { audio, slices };
+}
+
+export default {
+  generate,
+  render: (project, range) => renderer.render(project, range),
+  renderExport: (project) => renderer.renderExport(project),
+  findSound: (project, clipId) => renderer.findSound(project, clipId),
+
+  async slice(project, clipId, slicing) {
+    const { audio, slices } = await sliceClip(project, clipId, slicing);
+    return slices.map((slice) => cutSlice(audio, slice));
+  },
+
+  async sequence(project, clipId, slicing, pattern) {
+    const { audio, slices } = await sliceClip(project, clipId, slicing);
+    return renderPattern(audio, slices, pattern);
+  },
+
+  async transform(project, clipId, id, values) {
+    return transform(await renderer.renderClip(project, clipId), id, values);
+  },
+
+  async surprise(project, clipId, seed) {
+    return surprise(await renderer.renderClip(project, clipId), seed);
+  },
+};

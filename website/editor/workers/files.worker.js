@@ -1,0 +1,40 @@
+/**
+ * files.worker.js
+ * Encodes sounds, and reads and writes the editor's two kinds of archive.
+ */
+
+import mp3Wasm from "wasm-media-encoders/wasm/mp3?url";
+
+import { audioName } from "../../../core/audioName.js";
+import { createMp3Encoder } from "../engine/encode/mp3.js";
+import { encodeWav } from "../engine/encode/wav.js";
+import { serve } from "./rpc.js";
+
+let encoder;
+
+function loadEncoder() {
+  encoder ??= createMp3Encoder(mp3Wasm).catch((error) => {
+    encoder = null;
+    throw error;
+  });
+  return encoder;
+}
+
+serve({
+  prepare: async () => void (await loadEncoder()),
+
+  async encodeMp3(audio) {
+    const { bytes, durationMs } = await (await loadEncoder())(audio);
+    return {
+      file: new Blob([bytes], { type: "audio/mpeg" }),
+      audioId: await audioName(bytes, "mp3"),
+      durationMs,
+    };
+  },
+
+  encodeWav: (audio, options) =>
+    new Blob([encodeWav(audio, options)], { type: "audio/wav" }),
+
+  archive: async (method, ...args) =>
+    (await import("./archiveCalls.js"))[method](...args),
+});
