@@ -8,7 +8,7 @@ import * as BackgroundTask from "expo-background-task";
 import * as TaskManager from "expo-task-manager";
 import { AppState } from "react-native";
 import { createQueue } from "../utils/queue";
-import { whenNotificationsPosted } from "./notifications";
+import { whenNotificationsSettled } from "./notifications";
 
 const CATCH_UP = "catch-up";
 const MINUTES_BETWEEN_CATCH_UPS = 15;
@@ -55,7 +55,7 @@ export function registerBackgroundWork({ start, whenCaughtUp }) {
     ]);
     clearTimeout(timer);
     if (AppState.currentState === "background") await connections.onSuspend();
-    await whenNotificationsPosted();
+    await whenNotificationsSettled();
     return BackgroundTask.BackgroundTaskResult.Success;
   });
 }

@@ -103,7 +103,9 @@ async function post({ groupId, title, body, subtitle, sound, silent }) {
 export const showNotification = (notification) =>
   inPostOrder(() => post(notification));
 
-export const whenNotificationsPosted = () => inPostOrder(() => {});
+/** For an app about to be suspended: waits for all that has been asked of this module. */
+export const whenNotificationsSettled = () =>
+  Promise.all([inPostOrder(() => {}), inSyncOrder(() => {})]);
 
 export function onNotificationOpened(listener) {
   function open(response) {

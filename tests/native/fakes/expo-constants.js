@@ -1,0 +1,5 @@
+/** expo-constants: the config that a build would embed. */
+
+import expoConfig from "../../../app.config";
+
+export default { expoConfig };

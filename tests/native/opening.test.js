@@ -1,0 +1,101 @@
+import { writeJoinFragment } from "../../core/joinLink";
+import { DOCUMENTS, toUri } from "./support/disk";
+import Phone from "./support/Phone";
+import { createFriend, relayForTests } from "./support/relay";
+import { openScreens } from "./support/screens";
+import { isAndroid } from "./support/system";
+import { until } from "./support/until";
+
+const relay = relayForTests({ quick: true });
+let mia, phone;
+
+beforeEach(async () => {
+  mia = await createFriend(relay);
+  phone = await new Phone().open();
+});
+
+/** The URL with which a messenger opens the app on a file. */
+function handOver(bytes) {
+  if (isAndroid) {
+    const uri = "content://chat.provider/item/4f2a";
+    phone.disk.provided.set(uri, bytes);
+    return uri;
+  }
+  const path = `${DOCUMENTS}/Inbox/Família 100%.bingbong`;
+  phone.app.storage.makeFolder(`${DOCUMENTS}/Inbox`);
+  phone.app.storage.writeBytes(path, bytes);
+  return toUri(`/private${path}`);
+}
+
+const keptForBackup = () =>
+  [...phone.disk.files.keys()].filter((path) => path.includes("/Inbox/"));
+
+test("a group file opens the closed app, joins, and leaves no copy of its key behind", async () => {
+  const screens = await openScreens(phone, { url: handOver(mia.file) });
+  await screens.press("Join as new group");
+  await screens.onBoard();
+  await until(() => screens.button("Dinner"));
+
+  expect(phone.app.allGroups()[0].topicId).toBe(mia.board.topicId);
+  expect(keptForBackup()).toEqual([]);
+});
+
+test("acceptance check 9: a renamed text file, opened while the app runs, is refused", async () => {
+  const screens = await openScreens(phone);
+  await until(() => phone.process.events.listenerCount("url"));
+  phone.process.events.emit("url", { url: handOver(Buffer.from("Hello")) });
+  await screens.sees("This file isn't a valid group file.");
+
+  expect(phone.app.allGroups()).toEqual([]);
+});
+
+test("a join link opens the closed app, and nothing contacts its relay before joining", async () => {
+  const url = `groupsoundboard://join#${writeJoinFragment(mia.board)}`;
+  const screens = await openScreens(phone, { url });
+  await screens.sees("A link carries no sounds");
+  expect(phone.requests).toEqual([]);
+
+  await screens.press("Join as new group");
+  await until(async () => (await mia.send("Hello")).recipients === 1);
+  await phone.hasShown(1);
+  expect(phone.shown).toEqual(["New sound — ask for the updated group file"]);
+});
+
+test("a tap on a notification opens its Board, from a closed app and a running one, and only once", async () => {
+  const noor = await createFriend(relay, {
+    name: "Friends",
+    sounds: [{ label: "Cheers", emoji: "🥂", seconds: 1 }],
+  });
+  await phone.join(mia.file);
+  await phone.join(noor.file);
+  await noor.send("Cheers");
+  await phone.hasShown(1);
+  phone.kill();
+  phone.tapNotification();
+  const screens = await openScreens(phone);
+  await until(() => screens.button("Cheers"));
+
+  await mia.send("Dinner");
+  await phone.hasShown(2);
+  phone.tapNotification();
+  await until(() => screens.button("Dinner"));
+  expect(screens.button("Cheers")).toBeNull();
+  expect(phone.system.lastTap).toBeNull();
+});
+
+test("acceptance checks 1 and 12: it starts empty, and the bundled demo group plays and can be deleted", async () => {
+  const screens = await openScreens(phone);
+  await until(() => screens.button("Create group"));
+  expect(phone.app.allGroups()).toEqual([]);
+  await screens.press("Add demo group");
+  await screens.onBoard();
+  const [{ id, sounds }] = phone.app.allGroups();
+  await screens.touch(sounds[0].id, 100);
+  await until(() => phone.parts.get("audio").played.length);
+
+  await phone.app.deleteGroup(id);
+  await phone.settled();
+  await screens.press("Back to your groups");
+  await until(() => screens.button("Add demo group"));
+  expect([...phone.disk.files.keys()].join()).not.toMatch(/\.(mp3|wav)/);
+});

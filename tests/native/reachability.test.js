@@ -1,0 +1,59 @@
+import { heardSeconds } from "./support/hearing";
+import Phone from "./support/Phone";
+import { createFriend, relayForTests } from "./support/relay";
+import { openScreens } from "./support/screens";
+import { DEFAULT_TONE, isAndroid } from "./support/system";
+import { until } from "./support/until";
+
+const relay = relayForTests();
+const TEST = "Raise a test notification";
+
+async function openChecks({ joined }) {
+  const phone = await new Phone().open();
+  if (joined) await phone.join((await createFriend(relay)).file);
+  const screens = await openScreens(phone);
+  await screens.press("Settings");
+  await screens.press(/Can I be reached\?/);
+  return { phone, screens };
+}
+
+test("before any group, the test asks for the permission and plays the default tone", async () => {
+  const { phone, screens } = await openChecks({ joined: false });
+  await screens.sees("Not yet");
+  await screens.sees("Notifications are off");
+  await screens.press(TEST);
+  await phone.hasShown(1);
+  await screens.sees("Notifications are allowed");
+
+  expect(phone.system.heard).toEqual([DEFAULT_TONE]);
+});
+
+test("it names what is in the way until that is put right, and tests with a real sound", async () => {
+  const { phone, screens } = await openChecks({ joined: true });
+  function changeInSettings(changes) {
+    phone.leaveApp();
+    Object.assign(phone.system, changes);
+    phone.returnToApp();
+  }
+  if (isAndroid) {
+    await screens.sees("You may miss sounds");
+    await screens.press("Open battery settings");
+    expect(phone.system.settingsOpened).toEqual(["battery"]);
+    changeInSettings({ batteryOptimised: false, doNotDisturb: true });
+    await screens.sees("Do Not Disturb is on");
+    changeInSettings({ doNotDisturb: false });
+    await screens.sees("Sounds reach you even when the app is closed.");
+  } else {
+    await screens.sees("A closed iPhone cannot be woken");
+    changeInSettings({ allowsSound: false });
+    await screens.sees("Notifications may not make a sound");
+    changeInSettings({ allowsSound: true });
+    await screens.sees("Sounds reach you only while the app is open.");
+  }
+  await screens.press(TEST);
+  await phone.hasShown(1);
+  expect(heardSeconds(phone)).toEqual([1]);
+
+  phone.changeNetwork({ isConnected: false, type: "none" });
+  await until(() => screens.text("Not right now"));
+});

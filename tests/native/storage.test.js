@@ -1,0 +1,118 @@
+import { readGroupFile } from "../../core/groupFile";
+import Phone from "./support/Phone";
+import { clip, createFriend, relayForTests } from "./support/relay";
+
+const relay = relayForTests();
+let mia, phone;
+
+beforeAll(async () => {
+  mia = await createFriend(relay);
+});
+beforeEach(async () => {
+  phone = await new Phone().open();
+});
+
+/** What the owner would find: each sound's label, and the size of its audio. */
+async function boardsOn({ app }) {
+  const sounds = app.allGroups().flatMap((group) => group.sounds);
+  return Promise.all(
+    sounds.map(async ({ label, filePath }) => [
+      label,
+      (await app.readAudio(filePath)).length,
+    ]),
+  );
+}
+
+const size = (...args) => clip(...args).bytes.length;
+const imported = () => [
+  ["Hello", size(1)],
+  ["Dinner", size(2, "m4a")],
+];
+const edited = () => [["Hi", size(3)], imported()[1]];
+
+const importFile = async ({ app }) =>
+  app.joinAsNewGroup(await readGroupFile(mia.file));
+
+function editHello({ app }) {
+  const [{ id, sounds }] = app.allGroups();
+  return app.saveSound(id, { ...sounds[0], label: "Hi", clip: clip(3) });
+}
+
+/** The phone as a kill would leave it after each write that `job` makes. */
+async function killedAtEachStep(job) {
+  const { disk } = phone;
+  const texts = phone.parts.get("storage");
+  const remains = [];
+  function keep() {
+    const files = new Map(disk.files);
+    const copy = { ...disk, files, folders: new Set(disk.folders) };
+    remains.push(new Map().set("disk", copy).set("storage", new Map(texts)));
+  }
+  for (const store of [disk.files, texts]) {
+    for (const method of ["set", "delete"]) {
+      store[method] = (...args) => {
+        keep();
+        return Map.prototype[method].apply(store, args);
+      };
+    }
+  }
+  await job(phone);
+  keep();
+  phone.kill();
+  const found = new Set();
+  for (const parts of remains.splice(0)) {
+    const restarted = new Phone(parts);
+    await restarted.launch().startApp();
+    found.add(JSON.stringify(await boardsOn(restarted)));
+    restarted.kill();
+  }
+  return [...found].map((text) => JSON.parse(text));
+}
+
+test("groups, audio and the device are there after a restart", async () => {
+  const groupId = await phone.join(mia.file);
+  await phone.app.muteSound(groupId, mia.idOf("Hello"), true);
+  const { groups, device } = phone.app.useAppStore.getState();
+  await phone.open();
+
+  expect(phone.app.getDevice()).toEqual(device);
+  expect(phone.app.getGroup(groupId).sounds).toEqual(groups[groupId].sounds);
+  expect(await boardsOn(phone)).toEqual(imported());
+});
+
+test("a kill during an import leaves no group or the whole group", async () => {
+  expect(await killedAtEachStep(importFile)).toEqual([[], imported()]);
+});
+
+test("a kill during a save leaves the old sound or the new one", async () => {
+  await phone.join(mia.file);
+  expect(await killedAtEachStep(editHello)).toEqual([imported(), edited()]);
+});
+
+describe.each([
+  ["at once", () => 0],
+  ["in the middle of the audio", () => 5000],
+  ["after the audio", (audioBytes) => audioBytes + 10],
+])("a disk that fills %s", (_, room) => {
+  async function expectNothingChanged(job, audioBytes) {
+    const before = [await boardsOn(phone), await phone.app.listAudio()];
+    phone.disk.freeBytes = room(audioBytes);
+    const failure = await job(phone).then(() => null, phone.app.describeError);
+    expect(failure.message).toMatch(/free space|storage is full/);
+
+    expect([await boardsOn(phone), await phone.app.listAudio()]).toEqual(
+      before,
+    );
+    await phone.open();
+    expect(await boardsOn(phone)).toEqual(before[0]);
+  }
+
+  test("refuses an import, says why, and stores none of it", async () => {
+    await expectNothingChanged(importFile, size(1) + size(2, "m4a"));
+  });
+
+  test("refuses a save, says why, and keeps the old sound", async () => {
+    await phone.join(mia.file);
+    await expectNothingChanged(editHello, size(3));
+  });
+});

@@ -1,0 +1,127 @@
+/**
+ * Phone.js
+ * A phone with the app installed: what its owner and its system can do to it.
+ */
+
+import { readGroupFile } from "../../../core/groupFile";
+import { mayStartService, startService } from "./androidService";
+import createProcess from "./createProcess";
+import launch from "./launch";
+import { isAndroid } from "./system";
+import { until } from "./until";
+
+const phones = new Set();
+afterEach(() => {
+  phones.forEach((phone) => phone.kill());
+  phones.clear();
+});
+
+export default class Phone {
+  /** `parts` is all that outlives the app's process (phoneState.js). */
+  constructor(parts = new Map()) {
+    this.parts = parts;
+    phones.add(this);
+  }
+
+  get system() {
+    return this.parts.get("system");
+  }
+
+  get disk() {
+    return this.parts.get("disk");
+  }
+
+  /** The text of every notification so far. */
+  get shown() {
+    return this.system.posted.map(({ request }) => request.content.body);
+  }
+
+  get requests() {
+    return this.process.requests;
+  }
+
+  launch({ screen = false, ...options } = {}) {
+    this.kill();
+    this.process = createProcess(options);
+    this.app = launch(this.parts, this.process, { screen });
+    return this.app;
+  }
+
+  /** Starts the app as its root component would, and mounts nothing. */
+  async open() {
+    await this.launch().startApp();
+    await this.settled();
+    return this;
+  }
+
+  /** Waits until the backlog is shown, and the system's sounds are in step. */
+  async settled() {
+    const { app } = this;
+    await app.whenCaughtUp();
+    await app.whenNotificationsSettled();
+    await new Promise(setImmediate);
+  }
+
+  /** Gives the new group's ID. */
+  async join(file) {
+    const groupId = await this.app.joinAsNewGroup(await readGroupFile(file));
+    await until(() => this.app.getGroup(groupId).registration);
+    await this.settled();
+    return groupId;
+  }
+
+  async hasShown(count) {
+    await until(() => this.shown.length >= count);
+    await this.settled();
+  }
+
+  leaveApp() {
+    this.process.setAppState("background");
+  }
+
+  returnToApp() {
+    this.process.setAppState("active");
+  }
+
+  kill() {
+    this.process?.kill();
+    if (this.system) this.system.service = null;
+  }
+
+  reboot() {
+    this.kill();
+    this.system.tray = [];
+  }
+
+  /** What the system does for the app every quarter of an hour, at best. */
+  async grantTime() {
+    const { system } = this;
+    const wake = () =>
+      this.process.alive || this.launch({ appState: "background" });
+    if (isAndroid) {
+      for (const notification of system.triggers.values()) {
+        if (!mayStartService(system, this.process.alive && this.process))
+          return;
+        wake();
+        startService(system, this.process, notification);
+      }
+      return;
+    }
+    for (const name of system.backgroundTasks.keys()) {
+      wake();
+      await this.process.runTask(this.process.handlers[name]);
+    }
+  }
+
+  changeNetwork(network) {
+    this.process.loseSockets();
+    Object.assign(this.parts.get("network"), network);
+    this.process.events.emit("network");
+  }
+
+  /** Taps the newest notification, whether or not the app is running. */
+  tapNotification() {
+    this.system.lastTap = { notification: this.system.tray.pop() };
+    this.process.events.emit("tap", this.system.lastTap);
+  }
+}

@@ -1,0 +1,8 @@
+/**
+ * appProcess.js
+ * The process that this copy of the fakes belongs to.
+ */
+
+import createProcess from "./createProcess";
+
+export default globalThis.launchingProcess ?? createProcess();

@@ -1,0 +1,58 @@
+/**
+ * screens.js
+ * Mounts the whole app on a Phone, and uses it as a person would.
+ */
+
+import { act, fireEvent, render } from "@testing-library/react-native";
+import { State } from "react-native-gesture-handler";
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from "react-native-gesture-handler/jest-utils";
+import { until } from "./until";
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+// State arrives from real sockets, at moments that no act() can enclose.
+beforeEach(() => (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+
+/** Launches the app with its screens, and gives the queries for them. */
+export async function openScreens(phone, options) {
+  const { Root } = phone.launch({ screen: true, ...options });
+  const view = render(<Root />);
+  const button = (name) => view.queryByRole("button", { name });
+  const screens = {
+    view,
+    button,
+    text: (text) => view.queryAllByText(text)[0],
+    sees: (text) => until(() => screens.text(text)),
+    press: async (name) => fireEvent.press(await until(() => button(name))),
+    onBoard: () => until(() => button("Add sound")),
+
+    async openGroup(name) {
+      await screens.press(new RegExp(name));
+      await screens.onBoard();
+    },
+
+    /** Keeps a finger on a sound for `ms`. The system's recognisers decide what that was. */
+    async touch(soundId, ms) {
+      const hold = getByGestureTestId(`hold-${soundId}`);
+      const tap = getByGestureTestId(`tap-${soundId}`);
+      const isHold = ms >= hold.config.minDurationMs;
+      // A tap that does not wait for the hold to fail would fire as well.
+      const tapWaits = tap.config.requireToFail?.includes(hold);
+      await act(async () => {
+        if (isHold) fireGestureHandler(hold);
+        if (ms <= tap.config.maxDurationMs && !(isHold && tapWaits)) {
+          fireGestureHandler(tap, [{ state: State.END }]);
+        }
+      });
+    },
+  };
+  await until(() => phone.app.useAppStore.getState().loaded);
+  await phone.settled();
+  return screens;
+}

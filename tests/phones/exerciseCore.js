@@ -1,0 +1,78 @@
+/**
+ * exerciseCore.js
+ * Puts core/ through its main jobs. hermes.test.js
+ * runs it on both Hermes and Node.
+ */
+
+import { base64, hex } from "@scure/base";
+import { audioName } from "../../core/audioName.js";
+import { probeAudio } from "../../core/audioProbe.js";
+import { boardDigest, createBoard, putSound } from "../../core/board.js";
+import { createGroup } from "../../core/group.js";
+import { readGroupFile, writeGroupFile } from "../../core/groupFile.js";
+import { newDeviceTag, newTopic, newUuid } from "../../core/identity.js";
+import { joinLink, readJoinLink } from "../../core/joinLink.js";
+import { mergeBoards } from "../../core/merge.js";
+import { sealBing } from "../../core/messages.js";
+import { cutMp3 } from "../../core/mp3Cut.js";
+import { indexMp3 } from "../../core/mp3Index.js";
+import { planNotifications, receiveBings } from "../../core/receive.js";
+import { countCharacters } from "../../core/text.js";
+
+export async function exerciseCore(mp3B64) {
+  let seed = 1;
+  const random = (count) =>
+    new Uint8Array(count).map(() => (seed = (seed * 75 + 74) % 65537));
+  const now = Date.UTC(2030, 0, 1);
+
+  const clip = cutMp3(indexMp3(base64.decode(mp3B64)), 500, 1500).bytes;
+  const audio = await audioName(clip, "mp3");
+  const add = (board, label) =>
+    putSound(board, {
+      id: newUuid(random),
+      label,
+      emoji: "👨‍👩‍👧",
+      colour: "#E53935",
+      durationMs: 1000,
+      audio,
+    });
+  const start = createBoard({
+    ...newTopic(random),
+    relay: "https://relay.example",
+    name: "Família 家",
+    emoji: "🇧🇷",
+  });
+  const board = add(start, "Dîner");
+  const file = await writeGroupFile({
+    board: { ...board, members: [] },
+    audio: new Map([[audio, clip]]),
+  });
+  const read = await readGroupFile(file);
+
+  const group = createGroup(read.board, { id: newUuid(random), now });
+  const sealed = sealBing(
+    group,
+    { soundId: board.sounds[0].id, senderTag: newDeviceTag(random), now },
+    random,
+  );
+  const received = receiveBings(
+    { ...group, members: [] },
+    [{ ...sealed, at: now }],
+    { deviceTag: newDeviceTag(random), now, relayNow: now },
+  );
+  const [notification] = planNotifications([received], {
+    now,
+    mayPlay: () => true,
+  });
+
+  return {
+    sealed,
+    notification: [notification.title, notification.body],
+    clip: probeAudio(read.audio.get(audio)),
+    file: hex.encode(file),
+    merged: boardDigest(mergeBoards(board, add(start, "Lunch"))),
+    invitation: readJoinLink(joinLink("https://site.example", board)),
+    characters: countCharacters("👨‍👩‍👧🇧🇷é"),
+    refusal: await readGroupFile(random(300)).catch(({ message }) => message),
+  };
+}

@@ -1,0 +1,49 @@
+import assert from "node:assert/strict";
+import { readFileSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { test } from "node:test";
+import { ROOT } from "../../server/paths.js";
+import { exerciseCore } from "./exerciseCore.js";
+import { expo, hasHermes, run, temporaryFolder } from "./expo.js";
+
+const HERMES = join(
+  ROOT,
+  "node_modules/hermes-engine-cli",
+  { linux: "linux64-bin", darwin: "osx-bin", win32: "win64-bin" }[
+    process.platform
+  ],
+  "hermes",
+);
+
+test(
+  "core/ gives the same results on the Hermes VM as on Node",
+  { skip: !hasHermes && "Hermes has no build for this processor" },
+  async () => {
+    const { stdout: mp3 } = await run(
+      "ffmpeg",
+      ["-f", "lavfi", "-i", "sine=duration=2", "-f", "mp3", "-"],
+      { encoding: "base64" },
+    );
+    const bundle = join(temporaryFolder(), "core.js");
+    await expo([
+      "export:embed",
+      "--platform=android",
+      "--dev=false",
+      "--minify=false",
+      `--entry-file=${join(ROOT, "tests/phones/hermesEntry.js")}`,
+      `--bundle-output=${bundle}`,
+    ]);
+    writeFileSync(
+      bundle,
+      `var MP3_BASE64 = "${mp3}";\n${readFileSync(bundle)}`,
+    );
+
+    const onHermes = JSON.parse((await run(HERMES, ["-w", bundle])).stdout);
+
+    assert.deepEqual(onHermes, await exerciseCore(mp3));
+    assert.deepEqual(onHermes.notification, ["🇧🇷 Família 家", "👨‍👩‍👧 Dîner"]);
+    assert(Math.abs(onHermes.clip.durationMs - 1000) < 100);
+    assert.equal(onHermes.characters, 3);
+    assert.equal(onHermes.refusal, "This file isn't a valid group file.");
+  },
+);
