@@ -7,9 +7,9 @@
  *  - onRecording(isRecording)
  */
 
+import CircleStop from "lucide-react-native/icons/circle-stop";
 import FileMusic from "lucide-react-native/icons/file-music";
 import Mic from "lucide-react-native/icons/mic";
-import Square from "lucide-react-native/icons/square";
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -72,7 +72,7 @@ export default function AudioPanel({ audio, damaged, onRecording }) {
       <View style={styles.buttons}>
         <ActionButton
           kind={recording ? "danger" : draft ? "secondary" : "primary"}
-          icon={recording ? Square : Mic}
+          icon={recording ? CircleStop : Mic}
           label={recording ? "Stop" : "Record"}
           onPress={recording ? recorder.stop : record}
           style={styles.button}
@@ -83,7 +83,7 @@ export default function AudioPanel({ audio, damaged, onRecording }) {
           label="Import MP3"
           disabled={recording}
           onPress={() => importFrom(() => pickFile({ ...LIMIT, kind: "mp3" }))}
-          style={styles.button}
+          style={[styles.button, styles.wide]}
         />
       </View>
       {problem && (
@@ -119,6 +119,7 @@ export default function AudioPanel({ audio, damaged, onRecording }) {
 
 const styles = StyleSheet.create({
   panel: { gap: layout.gap },
-  buttons: { flexDirection: "row", flexWrap: "wrap", gap: layout.gap },
-  button: { flexGrow: 1, flexBasis: 140 },
+  buttons: { flexDirection: "row", gap: layout.gap },
+  button: { flex: 1 },
+  wide: { minWidth: 156 },
 });

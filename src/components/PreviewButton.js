@@ -6,7 +6,7 @@
  *  - playing, onPlaying(isPlaying)
  */
 
-import Square from "lucide-react-native/icons/square";
+import CircleStop from "lucide-react-native/icons/circle-stop";
 import Play from "lucide-react-native/icons/play";
 import { useEffect, useRef } from "react";
 
@@ -42,8 +42,9 @@ export default function PreviewButton({ source, range, playing, onPlaying }) {
   return (
     <ActionButton
       kind="plain"
-      icon={playing ? Square : Play}
-      label={playing ? "End preview" : "Preview"}
+      icon={playing ? CircleStop : Play}
+      label={playing ? "Stop" : "Preview"}
+      name={playing ? "Stop preview" : "Preview"}
       onPress={playing ? stopAudio : play}
     />
   );

@@ -86,7 +86,7 @@ export default function TrimTrack({
   );
 
   return (
-    <View style={styles.track}>
+    <View testID="track" style={styles.track}>
       <View style={styles.wave}>
         <Waveform
           levels={levels}

@@ -21,6 +21,9 @@ const M4A_SAMPLE_RATE = 44100;
 const MAX_DECODED_MS = 30_000;
 const SLICE_MS = 200;
 const SAMPLES_PER_BAR = 400;
+const WAVEFORM_BARS = 64;
+
+const sketches = new WeakMap();
 
 /** Throws a UserError that names the cause, if this is no MP3 that can be used. */
 export function openMp3(bytes) {
@@ -63,41 +66,50 @@ export async function checkPlayable(source, clip) {
   }
 }
 
+/** Gives no channels where the audio is damaged, which is drawn flat. */
 async function decodeRange({ index, bytes }, { startMs, endMs }) {
   // An m4a is always a single sound, so its view is the whole of it.
-  const { channels } = index
-    ? await decodeAudio(cutMp3(index, startMs, endMs).bytes, index.sampleRate)
-    : await decodeAudio(bytes, M4A_SAMPLE_RATE);
-  return channels;
+  const decoding = index
+    ? decodeAudio(cutMp3(index, startMs, endMs).bytes, index.sampleRate)
+    : decodeAudio(bytes, M4A_SAMPLE_RATE);
+  return decoding.then(
+    ({ channels }) => channels,
+    () => [],
+  );
 }
 
 /** The RMS level of the loudest channel in one of `parts` equal parts. */
 function levelOf(channels, part, parts) {
-  const size = channels[0].length / parts;
-  const stride = Math.max(1, size / SAMPLES_PER_BAR);
   const levels = channels.map((samples) => {
+    const size = samples.length / parts;
+    const stride = Math.max(1, size / SAMPLES_PER_BAR);
     let sum = 0;
     for (let at = part * size; at < (part + 1) * size - 1; at += stride) {
       sum += samples[Math.floor(at)] ** 2;
     }
     return Math.sqrt((sum * stride) / size);
   });
-  return Math.max(...levels);
+  return Math.max(0, ...levels);
 }
 
-/** The levels of `bars` equal parts of `view`. What cannot be decoded is flat. */
-export async function readLevels(source, view, bars) {
-  const numbers = Array.from({ length: bars }, (_, bar) => bar);
-  const decode = (range) => decodeRange(source, range).catch(() => null);
-  if (lengthOf(view) <= MAX_DECODED_MS) {
-    const channels = await decode(view);
-    return numbers.map((bar) => (channels ? levelOf(channels, bar, bars) : 0));
+const eachBar = (level) =>
+  Array.from({ length: WAVEFORM_BARS }, (_, bar) => level(bar));
+
+function sketchWhole(source) {
+  const levels = eachBar(async (bar) => {
+    const startMs = (source.durationMs * (bar + 0.25)) / WAVEFORM_BARS;
+    const slice = { startMs, endMs: startMs + SLICE_MS };
+    return levelOf(await decodeRange(source, slice), 0, 1);
+  });
+  return Promise.all(levels);
+}
+
+/** The levels of equal parts of `view`, which is short or else the whole source. */
+export async function readLevels(source, view) {
+  if (lengthOf(view) > MAX_DECODED_MS) {
+    if (!sketches.has(source)) sketches.set(source, sketchWhole(source));
+    return sketches.get(source);
   }
-  return Promise.all(
-    numbers.map(async (bar) => {
-      const startMs = view.startMs + (lengthOf(view) * (bar + 0.25)) / bars;
-      const channels = await decode({ startMs, endMs: startMs + SLICE_MS });
-      return channels ? levelOf(channels, 0, 1) : 0;
-    }),
-  );
+  const channels = await decodeRange(source, view);
+  return eachBar((bar) => levelOf(channels, bar, WAVEFORM_BARS));
 }

@@ -42,6 +42,9 @@ async function start(onStatus) {
   }
 }
 
+/** A phone has nothing to fetch. */
+export const prepareMicrophone = () => {};
+
 /** Gives `{close({keep})}`, which gives the file's bytes, or null if there are none. */
 export async function openMicrophone({ onProgress, onInterrupted }) {
   const { granted } = await Audio.requestPermissionsAsync();

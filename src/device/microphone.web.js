@@ -36,10 +36,15 @@ async function openStream() {
   }
 }
 
-/** Fetched only now, since it is as large as the rest of the editor. */
+// Large, so it is kept out of the app's start-up.
+const fetchEncoder = () => import("wasm-media-encoders");
+
+/** Makes Record start sooner. If this fails, Record tries again. */
+export const prepareMicrophone = () => void fetchEncoder().catch(() => {});
+
 async function loadEncoder() {
   try {
-    const { createMp3Encoder } = await import("wasm-media-encoders");
+    const { createMp3Encoder } = await fetchEncoder();
     return await createMp3Encoder();
   } catch {
     throw new UserError(
@@ -60,7 +65,8 @@ async function toMp3(blob, encoder) {
 
 function watchLevel(stream, onProgress) {
   const context = new AudioContext();
-  const analyser = new AnalyserNode(context);
+  // Its window is longer than the wait between looks, so no clap is missed.
+  const analyser = new AnalyserNode(context, { fftSize: 4096 });
   context.createMediaStreamSource(stream).connect(analyser);
   const samples = new Float32Array(analyser.fftSize);
   const startedAt = performance.now();

@@ -33,8 +33,10 @@ function firstLook(group, sound) {
 
 export default function SoundEditorScreen({ navigation, route }) {
   const { groupId, soundId } = route.params;
-  const [sound] = useState(() => findSound(getGroup(groupId), soundId));
-  const [initial] = useState(() => firstLook(getGroup(groupId), sound));
+  // The form starts from the group as it is on opening, whatever is merged later.
+  const [group] = useState(() => getGroup(groupId));
+  const sound = findSound(group, soundId);
+  const initial = firstLook(group, sound);
   const [look, setLook] = useState(initial);
   const audio = useSoundDraft(sound);
   const [recording, setRecording] = useState(false);
@@ -115,7 +117,11 @@ export default function SoundEditorScreen({ navigation, route }) {
       <ConfirmDialog
         visible={deleting}
         title={`Delete "${initial.label}"?`}
-        message="Other members lose it too, once they open your group file."
+        message={
+          group.shared
+            ? "This can't be undone. Other members lose it too, once they open your group file."
+            : "This can't be undone."
+        }
         confirmLabel="Delete"
         danger
         onConfirm={remove}

@@ -8,7 +8,6 @@ import { useEffect, useState } from "react";
 import { readLevels } from "../device/clips";
 import { createQueue } from "./queue";
 
-export const WAVEFORM_BARS = 64;
 // Quiet audio is drawn larger, but not so that silence looks like sound.
 const QUIETEST_PEAK = 0.02;
 
@@ -25,7 +24,7 @@ export default function useLevels(source, { startMs, endMs }) {
     inTurn(async () => {
       if (!wanted) return;
       const view = { startMs, endMs };
-      const levels = await readLevels(source, view, WAVEFORM_BARS);
+      const levels = await readLevels(source, view);
       const peak = Math.max(QUIETEST_PEAK, ...levels);
       setRead({ source, ...view, heights: levels.map((one) => one / peak) });
     });

@@ -6,6 +6,7 @@
 import { useEffect, useRef, useState } from "react";
 
 import { MAX_SOUND_MS } from "../../core/limits";
+import { prepareMicrophone } from "../device/microphone";
 import { startRecording } from "../device/recorder";
 
 export const METER_BARS = 50;
@@ -25,7 +26,10 @@ function withLevel({ levels }, { elapsedMs, level }) {
 export default function useRecorder() {
   const take = useRef(null);
   const [progress, setProgress] = useState(null);
-  useEffect(() => () => take.current?.cancel(), []);
+  useEffect(() => {
+    prepareMicrophone();
+    return () => take.current?.cancel();
+  }, []);
 
   async function record() {
     if (take.current) return null;

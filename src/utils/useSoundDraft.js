@@ -11,7 +11,7 @@ import { readAudio } from "../device/audioFiles";
 import { checkPlayable, cutClip, openSound } from "../device/clips";
 
 export default function useSoundDraft(sound) {
-  const [{ filePath, source: storedOrigin }] = useState(sound ?? {});
+  const filePath = sound?.filePath;
   const [draft, setDraft] = useState(null);
   const [loading, setLoading] = useState(Boolean(filePath));
 
@@ -51,7 +51,7 @@ export default function useSoundDraft(sound) {
     if (!changed) return undefined;
     const clip = await cutClip(draft.source, draft.range);
     await checkPlayable(draft.source, clip);
-    return { ...clip, source: draft.origin ?? storedOrigin };
+    return { ...clip, source: draft.origin ?? sound.source };
   }
 
   const trim = (range) => setDraft((old) => ({ ...old, range }));

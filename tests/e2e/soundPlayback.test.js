@@ -1,0 +1,75 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { MEGABYTE } from "../../core/limits.js";
+import { until } from "../support/app.js";
+import { appSuite } from "../support/appSuite.js";
+import { makeFile, numbered, padded, tone } from "../support/boards.js";
+
+const suite = appSuite();
+
+/** Runs in the page: follows decoded audio without keeping it, and counts what sounds. */
+function watchPlayers() {
+  Object.assign(window, { decoded: [], sounding: 0, mostAtOnce: 0 });
+  const { decodeAudioData } = BaseAudioContext.prototype;
+  BaseAudioContext.prototype.decodeAudioData = async function (data) {
+    const buffer = await decodeAudioData.call(this, data);
+    window.decoded.push(new WeakRef(buffer));
+    return buffer;
+  };
+  const source = AudioBufferSourceNode.prototype;
+  const { start, stop } = source;
+  source.start = function () {
+    window.mostAtOnce = Math.max(window.mostAtOnce, ++window.sounding);
+    start.call(this);
+  };
+  source.stop = function () {
+    window.sounding--;
+    stop.call(this);
+  };
+}
+
+test("200 taps on 48 long sounds keep memory bounded, and leaving frees it", async (t) => {
+  const app = await suite.device(t, {
+    viewport: { width: 1000, height: 1600 },
+  });
+  const { page } = app;
+  async function megabytesHeld() {
+    await page.requestGC();
+    const samples = await page.evaluate(() =>
+      window.decoded
+        .map((reference) => reference.deref())
+        .reduce(
+          (sum, one) => sum + (one ? one.length * one.numberOfChannels : 0),
+          0,
+        ),
+    );
+    return (4 * samples) / MEGABYTE;
+  }
+  await page.evaluate(watchPlayers);
+  // Decoded, these come to over 160 MB.
+  const audioOf = () => padded(tone(0, 10, "-ac 2 -b:a 32k"), 50);
+  await app.join(await makeFile(numbered(48), { audioOf }));
+  await app.button("Sound 48").click({ trial: true });
+  const boxes = await page
+    .getByTestId("sound")
+    .evaluateAll((all) =>
+      all.map((one) => one.getBoundingClientRect().toJSON()),
+    );
+
+  for (let tap = 0; tap < 200; tap++) {
+    const { x, y } = boxes[(tap * 7) % 48];
+    await page.mouse.click(x + 40, y + 40);
+  }
+  await until(() => page.evaluate(() => window.sounding === 1));
+  const { length } = await app.played();
+  await app.tap("Sound 1");
+  await app.hasPlayed(length + 1);
+  assert.equal(await page.evaluate(() => window.mostAtOnce), 1);
+  assert(await page.evaluate(() => window.decoded.length >= 48));
+  await until(async () => (await megabytesHeld()) <= 96);
+
+  await app.back();
+  await until(async () => (await megabytesHeld()) === 0);
+  assert.equal(await page.evaluate(() => window.sounding), 0);
+});

@@ -1,0 +1,154 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { until } from "../support/app.js";
+import { appSuite } from "../support/appSuite.js";
+import { assertAccessible } from "../support/browser.js";
+import {
+  assertNear,
+  decode,
+  rawDurationMs,
+  risingTone,
+} from "../support/ffmpeg.js";
+import { soundEditor } from "../support/soundEditor.js";
+
+const suite = appSuite();
+
+/** Runs in the page: keeps every microphone track that the app opens. */
+function watchMicrophone() {
+  window.tracks = [];
+  const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+  navigator.mediaDevices.getUserMedia = async (constraints) => {
+    const stream = await open(constraints);
+    window.tracks.push(...stream.getTracks());
+    return stream;
+  };
+}
+
+async function newSound(t, options) {
+  const app = await suite.device(t, options);
+  await app.page.evaluate(watchMicrophone);
+  await app.createGroup("Family");
+  const editor = soundEditor(app);
+  await editor.open();
+  const microphoneIsFree = () =>
+    until(() =>
+      app.page.evaluate(() =>
+        window.tracks.every(({ readyState }) => readyState === "ended"),
+      ),
+    );
+  return { app, editor, microphoneIsFree };
+}
+
+test("acceptance 2: a recorded sound gets a button in its colour, and a tap plays it", async (t) => {
+  const { app, editor, microphoneIsFree } = await newSound(t);
+  assert(await app.button("Save").isDisabled());
+  await assertAccessible(app.page);
+
+  await app.press("Record");
+  const meter = app.role("meter", "Microphone level");
+  await until(async () => (await meter.getAttribute("aria-valuenow")) > 50);
+  await editor.hasRecorded(3);
+  await app.press("Stop");
+  await editor.slider("Trim end").waitFor();
+  await microphoneIsFree();
+
+  const [, shownMs] = await editor.range();
+  assert(shownMs > 2700 && shownMs < 6000, `${shownMs} ms`);
+  await app.role("radio", "Purple").click();
+  await app.role("radio", "🎉").click();
+  await assertAccessible(app.page);
+  await editor.save("Hooray");
+
+  const face = app.button("Hooray").getByText("🎉").locator("..");
+  const colour = await face.evaluate(
+    (tile) => getComputedStyle(tile).backgroundColor,
+  );
+  assert.equal(colour, "rgb(123, 63, 209)");
+  await app.tap("Hooray");
+  const [{ sound }] = await app.hasPlayed(1);
+  assert(Number(sound.split(":")[1]) > 0, "it is not silence");
+  assert.deepEqual(app.sends(), []);
+
+  const [stored] = (await editor.exported()).sounds;
+  assert.match(stored.file, /\.mp3$/);
+  assert.equal(stored.durationMs, shownMs);
+  assertNear(decode(stored.bytes).durationMs, shownMs, 1);
+});
+
+test("a take stops by itself at 10 s, and can be saved as it is", async (t) => {
+  const { app, editor, microphoneIsFree } = await newSound(t);
+  await app.press("Record");
+  await editor.hasRecorded(0.5);
+  await assertAccessible(app.page);
+  await editor.slider("Trim end").waitFor();
+  await microphoneIsFree();
+  await editor.save("Speech");
+  const [{ bytes, durationMs }] = (await editor.exported()).sounds;
+  assert(durationMs > 9000 && durationMs <= 10000, `${durationMs} ms`);
+  assert(rawDurationMs(bytes) <= 10050);
+});
+
+test("takes that are stopped at once are too short, and block nothing", async (t) => {
+  const { app, editor, microphoneIsFree } = await newSound(t);
+  for (let take = 0; take < 5; take++) {
+    // Timed in the page, so that a busy machine cannot make the take longer.
+    await app.button("Record").evaluate(async (button) => {
+      button.click();
+      await new Promise((resolve) => setTimeout(resolve, 60));
+      button.click();
+    });
+    await app.sees("That recording was too short.");
+    await microphoneIsFree();
+  }
+  await editor.record(1);
+  await editor.drag("Trim start", 60);
+  const [startMs, endMs] = await editor.range();
+  assert(startMs > 0);
+  await editor.save("At last");
+  const [stored] = (await editor.exported()).sounds;
+  assert.equal(stored.durationMs, endMs - startMs);
+});
+
+test("without the microphone there is a message, and import still works", async (t) => {
+  const { app, editor } = await newSound(t, { permissions: [] });
+  await app.press("Record");
+  await app.sees("The microphone is blocked.");
+  await app.sees(/site settings/);
+  await assertAccessible(app.page);
+  await editor.importMp3(risingTone(2));
+  await editor.save("Tone");
+  assert.deepEqual(await app.soundNames(), ["Tone"]);
+});
+
+test("leaving asks first, and lets go of the microphone", async (t) => {
+  const { app, editor, microphoneIsFree } = await newSound(t);
+  await editor.record(0.6);
+  await app.back();
+  await app.press("Keep editing");
+  await editor.slider("Trim end").waitFor();
+
+  await app.press("Record");
+  await editor.hasRecorded(0.2);
+  await app.back();
+  await app.press("Discard");
+  await app.onBoard();
+  await microphoneIsFree();
+  assert.deepEqual(await app.soundNames(), []);
+});
+
+test("the encoder is fetched by the editor alone, and again if that fails", async (t) => {
+  const app = await suite.device(t);
+  await app.createGroup("Family");
+  const scripts = app.requests.filter((one) => one.resourceType() === "script");
+  assert.equal(scripts.length, 1);
+
+  const editor = soundEditor(app);
+  await app.context.setOffline(true);
+  await editor.open();
+  await app.press("Record");
+  await app.sees("Couldn't load the recorder.");
+  await app.context.setOffline(false);
+  await editor.record(0.6);
+  await editor.save("Back again");
+});

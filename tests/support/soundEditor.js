@@ -1,0 +1,106 @@
+/**
+ * soundEditor.js
+ * Drives the Sound editor in an AppTab (see app.js).
+ */
+
+import JSZip from "jszip";
+
+import { until } from "./app.js";
+
+export function soundEditor(app) {
+  const { page } = app;
+  const slider = (name) => app.role("slider", name);
+  const valueOf = async (name) =>
+    Number(await slider(name).getAttribute("aria-valuenow"));
+
+  async function chooseFile(file) {
+    const choosing = page.waitForEvent("filechooser");
+    await app.press("Import MP3");
+    await (await choosing).setFiles(file);
+  }
+
+  const pick = (bytes, name = "song.mp3") =>
+    chooseFile({ name, mimeType: "audio/mpeg", buffer: Buffer.from(bytes) });
+
+  async function pointer([x, y], [toX, toY]) {
+    if (!app.touch) {
+      await page.mouse.move(x, y);
+      await page.mouse.down();
+      await page.mouse.move(toX, toY, { steps: 6 });
+      return page.mouse.up();
+    }
+    const devtools = await app.context.newCDPSession(page);
+    const send = (type, touchPoints) =>
+      devtools.send("Input.dispatchTouchEvent", { type, touchPoints });
+    await send("touchStart", [{ x, y }]);
+    for (const share of [0.2, 0.5, 0.8, 1]) {
+      const point = { x: x + share * (toX - x), y: y + share * (toY - y) };
+      await send("touchMove", [point]);
+    }
+    await send("touchEnd", []);
+  }
+
+  return {
+    slider,
+    chooseFile,
+    pick,
+    open: () => app.press("Add sound"),
+
+    /** `[startMs, endMs]`, as a screen reader is told. */
+    range: async () => [await valueOf("Trim start"), await valueOf("Trim end")],
+
+    /** The start, end and length, as they are shown. */
+    shownTimes: () =>
+      Promise.all(
+        ["Start", "End", "Length"].map((id) =>
+          page.getByTestId(id).innerText(),
+        ),
+      ),
+
+    async importMp3(bytes, name = "song.mp3") {
+      await pick(bytes, name);
+      await app.sees(name);
+      await slider("Trim end").waitFor();
+    },
+
+    async hasRecorded(seconds) {
+      const clock = page.getByTestId("duration");
+      await until(async () => {
+        const text = await clock.innerText();
+        return text.includes("of") && parseFloat(text) >= seconds;
+      }, `${seconds} s recorded`);
+    },
+
+    async record(seconds) {
+      await app.press("Record");
+      await this.hasRecorded(seconds);
+      await app.press("Stop");
+      await slider("Trim end").waitFor();
+    },
+
+    /** Drags from the middle of a slider, by finger or mouse. */
+    async drag(name, dx, dy = 0) {
+      const box = await slider(name).boundingBox();
+      const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+      await pointer([x, y], [x + dx, y + dy]);
+    },
+
+    async save(label) {
+      if (label) await app.role("textbox", "Label").fill(label);
+      await app.press("Save");
+      await app.onBoard();
+    },
+
+    /** From the Board: `{revision, sounds}` of the shared file, each sound with its `bytes`. */
+    async exported() {
+      const zip = await JSZip.loadAsync(await app.shareFile());
+      const manifest = JSON.parse(
+        await zip.file("manifest.json").async("string"),
+      );
+      for (const sound of manifest.sounds) {
+        sound.bytes = await zip.file(sound.file).async("uint8array");
+      }
+      return manifest;
+    },
+  };
+}
