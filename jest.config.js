@@ -35,6 +35,8 @@ const project = (platform, other) => ({
   testMatch: ["**/*.test.js", `!**/*.${other}.test.js`],
   moduleNameMapper: {
     ...fakes,
+    "^mediabunny$":
+      "<rootDir>/node_modules/mediabunny/dist/bundles/mediabunny.cjs",
     "^lucide-react-native/icons/(.*)$":
       "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
   },

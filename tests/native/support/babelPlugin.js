@@ -15,7 +15,15 @@ module.exports = ({ template, types }) => ({
     Program(program, { filename }) {
       if (filename.includes("node_modules")) return;
       program.traverse({
-        // Jest runs CommonJS, and tests/support/ is shared with Node's own runner.
+        // Jest runs CommonJS, which has neither import() nor import.meta.
+        CallExpression(path) {
+          if (!path.get("callee").isImport()) return;
+          const [name] = path.node.arguments;
+          path.replaceWith(
+            template.expression
+              .ast`Promise.resolve().then(() => require(${name}))`,
+          );
+        },
         MetaProperty(path) {
           path.replaceWith(
             types.valueToNode({ url: pathToFileURL(filename).href }),
