@@ -15,7 +15,7 @@ export const REACH = {
   when: "even when the app is closed",
   title: "When the app is closed",
   detail:
-    "The app keeps its own connection, shown as a “Listening” notice. If the phone restarts or stops the app, it listens again after about 15 minutes, and shows what you missed. After Force stop, you must open it yourself.",
+    "The app keeps its own connection, shown as a “Listening” notice. If the phone restarts or stops the app, it listens again in about 15 minutes and shows what you missed, provided that battery saving leaves it alone. After Force stop, you must open it yourself.",
 };
 
 const batteryCheck = (optimised) =>
@@ -41,6 +41,12 @@ const serviceCheck = () =>
         detail: "Sounds arrive only while the app is open.",
         action: { label: "Start", onPress: () => listenInBackground(true) },
       };
+
+/** What to tell a user on a shared Board, until it is put right or dismissed. */
+export async function readAdvice() {
+  const check = batteryCheck(await notifee.isBatteryOptimizationEnabled());
+  return check.ok ? null : check;
+}
 
 export async function readDeviceChecks({ listening }) {
   const { android } = await getPermissionsAsync();

@@ -13,6 +13,12 @@ export const REACH = {
     "Only Apple’s push service can wake an app that is closed or locked, and this app uses none. Sounds wait for up to 3 days, and show when you open it. Now and then iOS lets it check sooner, if Background App Refresh is on.",
 };
 
+/** What to tell a user once, on their first shared Board. */
+export const readAdvice = async () => ({
+  title: "Sounds reach this iPhone only while the app is open",
+  detail: "Those that come while it is closed or locked wait for you here.",
+});
+
 export async function readDeviceChecks() {
   const { status, ios } = await getPermissionsAsync();
   if (status !== "granted" || ios.allowsSound) return [];

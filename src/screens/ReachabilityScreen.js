@@ -49,7 +49,7 @@ async function raiseTest() {
 function verdict({ listening, connected, hindered }) {
   if (!listening) return ["Not yet", "Share or join a group first."];
   if (!connected)
-    return ["Not right now", "There is no connection to a relay."];
+    return ["Not right now", "A group has no connection to its relay."];
   if (hindered) return ["You may miss sounds", "This is what is in their way."];
   return ["Yes", `Sounds reach you ${REACH.when}.`];
 }

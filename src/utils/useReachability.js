@@ -3,8 +3,7 @@
  * Everything that stands between a friend's hold and this device's speaker.
  */
 
-import { useEffect, useState } from "react";
-import { AppState } from "react-native";
+import { useCallback } from "react";
 
 import { groupTitle, isGroupMuted } from "../../core/group";
 import { isQuietTime } from "../../core/quietHours";
@@ -13,6 +12,7 @@ import { readDeviceChecks } from "../device/reachability";
 import { useAppStore, useSortedGroups } from "../store/appStore";
 import { fixPermission } from "../store/deviceSync";
 import { formatMinute } from "./formatMinute";
+import useSystemReading from "./useSystemReading";
 
 // Do Not Disturb changes from the shade, which an app is not told about.
 const RECHECK_MS = 2000;
@@ -26,7 +26,11 @@ function permissionCheck(permission, shared) {
   }
   const off = { ok: false, title: "Notifications are off" };
   return playsInPage && permission === "denied"
-    ? { ...off, detail: "They are blocked in this browser’s site settings." }
+    ? {
+        ...off,
+        detail:
+          "Allow them in the browser’s site settings, or turn on “Play sounds here” on a board.",
+      }
     : {
         ...off,
         detail: "Friends’ sounds arrive as notifications.",
@@ -55,25 +59,20 @@ export default function useReachability() {
   const device = useAppStore((state) => state.device);
   const shared = useSortedGroups().filter((group) => group.shared);
   const connected = useAppStore(
-    ({ online, relayStates }) =>
-      online && shared.every(({ relay }) => relayStates[relay] === "connected"),
+    ({ online, relayStates, registrationProblems }) =>
+      online &&
+      shared.every(
+        ({ id, relay }) =>
+          relay &&
+          relayStates[relay] === "connected" &&
+          !registrationProblems[id],
+      ),
   );
   const listening = shared.length > 0;
-  const [deviceChecks, setDeviceChecks] = useState(null);
-
-  useEffect(() => {
-    function read() {
-      if (AppState.currentState === "background") return;
-      readDeviceChecks({ listening }).then(setDeviceChecks, console.warn);
-    }
-    read();
-    const timer = setInterval(read, RECHECK_MS);
-    const returning = AppState.addEventListener("change", read);
-    return () => {
-      clearInterval(timer);
-      returning.remove();
-    };
-  }, [listening]);
+  const deviceChecks = useSystemReading(
+    useCallback(() => readDeviceChecks({ listening }), [listening]),
+    RECHECK_MS,
+  );
 
   const checks = deviceChecks && [
     permissionCheck(device.notificationPermission, shared),
