@@ -21,6 +21,8 @@ export function listFiles(root, path = "") {
 export function fingerprint(root, paths) {
   const hash = createHash("sha256");
   for (const file of paths.flatMap((path) => listFiles(root, path))) {
+    // Vite keeps scratch files in a node_modules beside the sources.
+    if (file.includes("node_modules")) continue;
     const bytes = readFileSync(join(root, file));
     hash.update(`${file}\0${bytes.length}\0`).update(bytes);
   }

@@ -32,8 +32,11 @@ async function runVite(config, outDir) {
     `--outDir=${outDir}`,
     "--sourcemap=hidden",
   ]);
-  // Source maps leave out the font, which a style sheet brings.
-  writeNotices(outDir, ["node_modules/@fontsource-variable/figtree"]);
+  // Source maps leave out what style sheets and HTML bring: the font and icons.
+  writeNotices(outDir, [
+    "node_modules/@fontsource-variable/figtree/",
+    "node_modules/lucide-react/",
+  ]);
 }
 
 /**

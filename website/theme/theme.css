@@ -4,7 +4,10 @@
 
 :root {
   @tokens;
-  --font: "Figtree Variable", system-ui, sans-serif;
+  /* Emoji fonts come before the generic one, which on Linux has outline faces. */
+  --font:
+    "Figtree Variable", Arial, Roboto, "Apple Color Emoji", "Segoe UI Emoji",
+    "Noto Color Emoji", sans-serif;
   color-scheme: only light;
 }
 

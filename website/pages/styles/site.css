@@ -1,0 +1,7 @@
+/* Every page's styles, from the general to the particular. */
+
+@import "../../theme/theme.css";
+@import "./frame.css";
+@import "./controls.css";
+@import "./home.css";
+@import "./packs.css";
