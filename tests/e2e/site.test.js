@@ -1,0 +1,140 @@
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+import fastifyStatic from "@fastify/static";
+import Fastify from "fastify";
+import { joinLink, writeJoinFragment } from "../../core/joinLink.js";
+import { distDir } from "../../server/paths.js";
+import { visit } from "../site/visitor.js";
+import {
+  DESKTOP,
+  assertAccessible,
+  launchBrowser,
+} from "../support/browser.js";
+import { startSite } from "../support/site.js";
+
+const [site, browser] = await Promise.all([startSite(), launchBrowser()]);
+after(() => Promise.all([site.stop(), browser.close()]));
+
+const SMALL_PHONE = { width: 320, height: 568 };
+const GROUP = {
+  topicId: "0123456789abcdef0123456789abcdef",
+  keyB64: Buffer.alloc(32, 251).toString("base64"),
+  relay: site.url,
+  name: "Sunday dinner",
+  emoji: "🍝",
+};
+const invitation = (changes) => joinLink(site.url, { ...GROUP, ...changes });
+
+const link = (page, name) => page.getByRole("link", { name }).first();
+const heading = (page, name) => page.getByRole("heading", { name }).first();
+
+// Each with something that is there only once the page has filled in.
+const PAGES = {
+  home: [`${site.url}/`, ".tile"],
+  packs: [`${site.url}/packs/`, ".tile"],
+  join: [invitation({ name: "W".repeat(40) }), "#name"],
+  "damaged link": [`${site.url}/join#1.abc`, "#problem-title"],
+  licences: [`${site.url}/licences/`, "h1"],
+  404: [`${site.url}/no/such/page`, "h1"],
+};
+
+for (const [name, [url, selector]] of Object.entries(PAGES)) {
+  test(`the ${name} page is accessible, fits the screen, and has no dead link`, async (t) => {
+    const page = await visit(t, browser, url);
+    await page.locator(selector).first().waitFor();
+    for (const viewport of [SMALL_PHONE, DESKTOP]) {
+      await page.setViewportSize(viewport);
+      await assertAccessible(page);
+      const width = await page.evaluate(() => document.body.scrollWidth);
+      assert.equal(width, viewport.width);
+    }
+    const addresses = await page
+      .locator("a[href], img")
+      .evaluateAll((all) => all.map((one) => one.href ?? one.src));
+    for (const address of addresses.filter((one) => one.startsWith(site.url))) {
+      const { status } = await fetch(address, { method: "HEAD" });
+      assert.equal(status, 200, address);
+    }
+  });
+}
+
+test("the home page leads to the app, which keeps to its own origin", async (t) => {
+  const page = await visit(t, browser, site.url);
+  await link(page, "Open the app").click();
+  await page.getByRole("button", { name: "Skip" }).click();
+  await page.getByRole("button", { name: "Add demo group" }).click();
+  await page.getByRole("button", { name: "Add sound" }).waitFor();
+});
+
+test("a join link offers the phone app and the browser, and its key reaches no server", async (t) => {
+  const page = await visit(t, browser, `${site.url}/licences/`);
+  const sent = [];
+  page.on("request", (request) =>
+    sent.push([request.url().split("#")[0], request.headers()]),
+  );
+  await page.goto(invitation());
+  await heading(page, "Sunday dinner").waitFor();
+  assert.equal(await page.getByText("uses the relay").isVisible(), false);
+  const fragment = writeJoinFragment(GROUP);
+  assert.equal(
+    await link(page, "Open in the phone app").getAttribute("href"),
+    `groupsoundboard://join#${fragment}`,
+  );
+
+  await link(page, "Join in the browser").click();
+  await page.getByRole("button", { name: "Join as new group" }).waitFor();
+  assert.ok(await page.getByText("Sunday dinner").first().isVisible());
+  assert.ok(!JSON.stringify(sent).includes(fragment.split(".")[2]));
+});
+
+test("a link's name stays text, and another relay is named but not contacted", async (t) => {
+  const name = "<img src=x> & <b>co</b>";
+  const relay = "http://127.0.0.1:9";
+  const page = await visit(t, browser, invitation({ name, relay }));
+  await heading(page, name).waitFor();
+  await page.getByText("This group uses the relay at 127.0.0.1:9").waitFor();
+});
+
+test("a damaged link says so, and a good one in the same tab replaces it", async (t) => {
+  const good = invitation();
+  const page = await visit(t, browser, good);
+  for (const [url, message] of [
+    [good.slice(0, -12), "This join link is damaged."],
+    [good.replace("#1.0", "#1.1"), "This join link is damaged."],
+    [good.split("#")[0], "This join link is damaged."],
+    [good.replace("#1.", "#2."), "needs a newer version"],
+  ]) {
+    await page.goto(url.replace("/join", "/join/"));
+    await heading(page, message).waitFor();
+    assert.equal(await link(page, "Join in the browser").count(), 0);
+    await page.goto(`${good.replace("/join", "/join/")}).`);
+    await heading(page, "Sunday dinner").waitFor();
+    assert.equal(await heading(page, message).count(), 0);
+  }
+});
+
+test("the pages work in a folder of a plain static host", async (t) => {
+  const host = Fastify({ forceCloseConnections: true });
+  host.register(fastifyStatic, { root: distDir(process.env), prefix: "/x/y/" });
+  const url = `${await host.listen({ host: "127.0.0.1", port: 0 })}/x/y/`;
+  t.after(() => host.close());
+
+  const page = await visit(t, browser, url);
+  await link(page, "Browse sound packs").click();
+  await page.getByRole("region").getByRole("button").first().click();
+  await page.getByRole("button", { pressed: true }).waitFor();
+  await page.goto(`${url}join/#${writeJoinFragment(GROUP)}`);
+  await heading(page, "Sunday dinner").waitFor();
+});
+
+test("each bundle ships the licences of what is in it", async () => {
+  for (const [path, packages] of Object.entries({
+    "licences.txt": ["@fontsource-variable/figtree", "lucide-react", "crc-32"],
+    "app/licences.txt": ["@expo-google-fonts/figtree", "react-native-web"],
+    "editor/licences.txt": ["react-dom", "wasm-media-encoders"],
+  })) {
+    const text = await (await fetch(`${site.url}/${path}`)).text();
+    for (const name of packages) assert.ok(text.includes(`\n${name} `), name);
+    assert.ok(text.includes("SIL OPEN FONT LICENSE"), path);
+  }
+});
