@@ -35,7 +35,11 @@ export function settleBing(bing, answer) {
     const { recipients, online } = answer;
     return { ...bing, state: "sent", recipients, online };
   }
-  return { ...bing, state: answer?.status === 429 ? "rateLimited" : "failed" };
+  const retryAfterMs = answer?.retryAfterMs ?? SEND_INTERVAL_MS;
+  // A longer wait is some other limit, which the countdown cannot explain.
+  return answer?.status === 429 && retryAfterMs <= SEND_INTERVAL_MS
+    ? { ...bing, state: "rateLimited", retryAfterMs }
+    : { ...bing, state: "failed" };
 }
 
 /** Tells the sender the truth: "1 reached now, 1 when they open the app". */

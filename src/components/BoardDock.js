@@ -13,8 +13,8 @@ import { SafeAreaView } from "react-native-safe-area-context";
 
 import colors from "../constants/colors";
 import layout from "../constants/layout";
+import { stopAudio } from "../device/player";
 import { useAppStore } from "../store/appStore";
-import { stopSound } from "../store/playback";
 import BoardStatus from "./BoardStatus";
 import IconButton from "./IconButton";
 
@@ -28,7 +28,7 @@ export default function BoardDock({ group, instruction, onAdd }) {
           <IconButton
             label="Stop playing"
             icon={VolumeX}
-            onPress={stopSound}
+            onPress={stopAudio}
             style={[styles.round, styles.stop]}
           />
         )}

@@ -24,6 +24,7 @@ import { patchGroup, unmuteGroup } from "../store/groupActions";
 import { updateDevice } from "../store/records";
 import { describeMute } from "../utils/formatMoment";
 import useGroupMuted from "../utils/useGroupMuted";
+import NoRelayNotice from "./NoRelayNotice";
 import Notice from "./Notice";
 import Section from "./Section";
 import SwitchRow from "./SwitchRow";
@@ -57,6 +58,7 @@ export default function ReceivingNotices({ group }) {
           action={{ label: "Unmute", onPress: () => unmuteGroup(group.id) }}
         />
       )}
+      {group.shared && !group.relay && <NoRelayNotice />}
       {group.shared && unreachable && (
         <Notice
           tone="problem"

@@ -55,7 +55,7 @@ export function watchSocketOwnership(listener) {
   const take = (navigator.locks ? ownByLock : ownByClaim)((owns) =>
     listener((owner = owns)),
   );
-  for (const type of ["pointerdown", "keydown", "visibilitychange"]) {
+  for (const type of ["pointerdown", "keydown", "click", "visibilitychange"]) {
     document.addEventListener(type, () => owner || document.hidden || take(), {
       capture: true,
     });

@@ -6,7 +6,7 @@
 import FileDown from "lucide-react-native/icons/file-down";
 import Plus from "lucide-react-native/icons/plus";
 import Sparkles from "lucide-react-native/icons/sparkles";
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 
 import { counted } from "../../core/text";
 import ActionButton from "../components/ActionButton";
@@ -21,8 +21,12 @@ import { useAppStore, useSortedGroups } from "../store/appStore";
 import { addDemoGroup } from "../store/importActions";
 import { pickGroupFile } from "../store/incoming";
 
+// Enough to fill the tallest phone. The rest follow after the first frame.
+const FIRST_ROWS = 14;
+
 export default function GroupsScreen({ navigation }) {
   const groups = useSortedGroups();
+  const rows = useDeferredValue(Infinity, FIRST_ROWS);
   const unreadable = useAppStore((state) => state.unreadableKeys.length);
   const [addingDemo, setAddingDemo] = useState(false);
   const open = (groupId) => navigation.navigate("Board", { groupId });
@@ -75,7 +79,7 @@ export default function GroupsScreen({ navigation }) {
       ) : (
         <>
           <Section title="Groups">
-            {groups.map((group) => (
+            {groups.slice(0, rows).map((group) => (
               <GroupRow
                 key={group.id}
                 group={group}

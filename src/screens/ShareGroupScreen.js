@@ -14,6 +14,7 @@ import { isLoopback } from "../../core/relayAddress";
 import { counted } from "../../core/text";
 import ActionButton from "../components/ActionButton";
 import AppText from "../components/AppText";
+import NoRelayNotice from "../components/NoRelayNotice";
 import Notice from "../components/Notice";
 import Page from "../components/Page";
 import QrCode from "../components/QrCode";
@@ -24,7 +25,7 @@ import { useGroup } from "../store/appStore";
 import { markShared, prepareParts, sharePart } from "../store/sharing";
 import { showError, showNews, showProblem } from "../utils/toasts";
 
-export default function ShareGroupScreen({ navigation, route }) {
+export default function ShareGroupScreen({ route }) {
   const { groupId } = route.params;
   const group = useGroup(groupId);
   const [parts, setParts] = useState(null);
@@ -52,17 +53,7 @@ export default function ShareGroupScreen({ navigation, route }) {
 
   return (
     <Page>
-      {!group.relay && (
-        <Notice
-          tone="warning"
-          title="No relay is set"
-          detail="Friends can get your sounds, but holding sends nothing until you set one."
-          action={{
-            label: "Settings",
-            onPress: () => navigation.navigate("Settings"),
-          }}
-        />
-      )}
+      {!group.relay && <NoRelayNotice />}
       {group.relay && isLoopback(group.relay) && (
         <Notice
           tone="warning"

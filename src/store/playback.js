@@ -3,34 +3,35 @@
  * Plays a group's sound on this device, and tracks what is playing.
  */
 
-import { playAudio, stopAudio } from "../device/player";
+import { playAudio } from "../device/player";
 import { showProblem } from "../utils/toasts";
 import { setEntry, useAppStore } from "./appStore";
 
+function refuse() {
+  showProblem("Can't play this sound");
+  return false;
+}
+
+/** Says whether the sound started. */
 export async function playSound(sound) {
+  if (!sound.filePath) return refuse();
   const playing = { groupId: sound.groupId, soundId: sound.id };
+  let ended = false;
   function onEnd() {
+    ended = true;
     if (useAppStore.getState().playing !== playing) return;
     useAppStore.setState({ playing: null });
   }
-  if (!sound.filePath) return showProblem("Can't play this sound");
-  let ended = false;
   try {
     // Started before anything is drawn, so that a tap is heard at once.
-    await playAudio(sound.filePath, {
-      onEnd() {
-        ended = true;
-        onEnd();
-      },
-    });
-    setEntry("unplayable", sound.filePath, undefined);
-    if (!ended) useAppStore.setState({ playing });
+    await playAudio(sound.filePath, { onEnd });
   } catch (error) {
-    // The Board says when the browser blocks sound; the audio is not at fault.
-    if (error.name === "NotAllowedError") return;
+    // The browser is blocking sound, and the audio is not at fault.
+    if (error.name === "NotAllowedError") return false;
     setEntry("unplayable", sound.filePath, true);
-    showProblem("Can't play this sound");
+    return refuse();
   }
+  setEntry("unplayable", sound.filePath, undefined);
+  if (!ended) useAppStore.setState({ playing });
+  return true;
 }
-
-export const stopSound = () => stopAudio();

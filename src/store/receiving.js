@@ -8,6 +8,7 @@ import { applyCards } from "../../core/members";
 import { isQuietTime } from "../../core/quietHours";
 import { planNotifications, receiveBings } from "../../core/receive";
 import { playsInPage, showNotification } from "../device/notifications";
+import { allowAudio, isAudioBlocked } from "../device/player";
 import { showArrival } from "../utils/toasts";
 import { getDevice, getGroup, groupOnTopic, setEntry } from "./appStore";
 import { playSound } from "./playback";
@@ -30,17 +31,25 @@ export async function receiveCards(relay, topicId, cards) {
   await noteOnTopic(group, (stored) => applyCards(stored, cards, context));
 }
 
-/** On a phone the notification makes the sound, so Do Not Disturb decides. */
-async function present(notification) {
+/** A browser's notification cannot carry our sound, so the page plays it if allowed to. */
+async function presentInPage(notification) {
   const { groupId, sound, silent } = notification;
-  const inPage = playsInPage && !silent && sound && getGroup(groupId)?.playHere;
-  if (inPage) await playSound(sound);
-  if (playsInPage) showArrival(notification);
+  const wanted = !silent && sound && getGroup(groupId)?.playHere;
+  const played = wanted && (await playSound(sound));
+  const action = wanted &&
+    isAudioBlocked() && {
+      label: "Allow sound",
+      run: () => allowAudio().then(() => playSound(sound)),
+    };
+  showArrival(notification, { action });
   await showNotification({
     ...notification,
-    silent: Boolean(silent || inPage),
+    silent: Boolean(silent || played),
   });
 }
+
+// On a phone the notification makes the sound, so Do Not Disturb decides.
+const present = playsInPage ? presentInPage : showNotification;
 
 async function record(group, frames, context) {
   let result = { group, arrivals: [] };
@@ -83,6 +92,6 @@ export async function receiveFrames(relay, frames, { relayNow, backlog }) {
     lastBacklogSoundAt = now;
   }
   // One that the system refuses must not cost the others.
-  await Promise.allSettled(notifications.map(present));
+  await Promise.allSettled(notifications.map((one) => present(one)));
   for (const [group, own] of byGroup) startCountdown(group, own, context);
 }

@@ -46,7 +46,7 @@ function playAlone(group, sound) {
   const notification = describeArrival(group, bing);
   showArrival(
     { ...notification, subtitle: nickname ?? notification.subtitle },
-    "Friends would see and hear:",
+    { lead: "Friends would see and hear:" },
   );
 }
 
@@ -107,10 +107,10 @@ async function deliver(group, sound, envelope) {
   } catch {
     // With no answer the bing settles as failed.
   }
-  if (answer?.status === 429) {
-    setEntry("topicBusyUntil", group.id, Date.now() + answer.retryAfterMs);
-  }
   const settled = settleBing(bing, answer);
+  if (settled.state === "rateLimited") {
+    setEntry("topicBusyUntil", group.id, Date.now() + settled.retryAfterMs);
+  }
   setOutgoing(settled);
   if (settled.state !== "failed") return;
   showProblem("Couldn't send", {

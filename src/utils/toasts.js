@@ -31,5 +31,5 @@ export function showError(error) {
 }
 
 /** A notification's text, in the page. */
-export const showArrival = ({ title, body, subtitle }, lead) =>
-  show({ tone: "news", lead, title, detail: body, aside: subtitle });
+export const showArrival = ({ title, body, subtitle }, { lead, action } = {}) =>
+  show({ tone: "news", lead, title, detail: body, aside: subtitle, action });

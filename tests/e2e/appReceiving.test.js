@@ -204,3 +204,35 @@ test("with notifications denied the Board says so, until sounds play here", asyn
   await app.playSoundsHere();
   await app.text("You won't hear").waitFor({ state: "hidden" });
 });
+
+test("when the browser blocks sound, the notification rings and one tap allows it", async (t) => {
+  const { app, friend, dinner } = await listening(t);
+  // Playwright's own calls count as a touch, so the policy is stood in for.
+  await app.page.addInitScript(() => {
+    const { resume } = AudioContext.prototype;
+    let touched = false;
+    addEventListener("pointerdown", () => (touched = true), { capture: true });
+    Object.defineProperty(navigator, "userActivation", {
+      get: () => ({ isActive: touched, hasBeenActive: touched }),
+    });
+    window.AudioContext = class extends AudioContext {
+      get state() {
+        return touched ? super.state : "suspended";
+      }
+      resume() {
+        return touched ? resume.call(this) : new Promise(() => {});
+      }
+    };
+  });
+  await app.page.reload();
+  await app.sees("The browser is blocking sound");
+  await friend.send(dinner);
+  const notification = await until(async () => (await app.notified())[0]);
+  assert.deepEqual([notification.silent, await app.played()], [false, []]);
+  await app.page
+    .getByRole("alert")
+    .getByRole("button", { name: "Allow sound" })
+    .click();
+  await app.hasPlayed(1);
+  await app.text("blocking sound").waitFor({ state: "hidden" });
+});
