@@ -9,7 +9,7 @@ import { Refusal } from "./errors.js";
 import RecentMap from "./RecentMap.js";
 
 /** Sized for a school of a thousand behind one address, all arriving at once. */
-export const ADDRESS_LIMITS = {
+const ADDRESS_LIMITS = {
   requests: { burst: 4000, perSecond: 50 },
   // These two use storage, so they refill slowly.
   subscriptions: { burst: 3000, perSecond: 0.05 },
@@ -22,6 +22,8 @@ export const ADDRESS_LIMITS = {
 // Bounds the memory that a crowd of addresses can take.
 const MAX_TRACKED = 100_000;
 const SOCKET_RETRY_MS = 30_000;
+// One hello can ask for megabytes, so this much replay counts as a request.
+const REPLAY_BYTES_PER_REQUEST = 32 * 1024;
 
 export const limited = (retryAfterMs) =>
   new Refusal("address_limited", { retryAfterMs });
@@ -36,11 +38,9 @@ class Allowance {
 
   /** Takes one token and gives 0, or gives the milliseconds until there is one. */
   take(network) {
-    const now = performance.now();
-    const owedMs = Math.max((this.fullAt.get(network) ?? 0) - now, 0);
-    const waitMs = owedMs + this.costMs - this.depthMs;
+    const waitMs = this.#owedMs(network) + this.costMs - this.depthMs;
     if (waitMs > 0) return waitMs;
-    this.fullAt.set(network, now + owedMs + this.costMs, now);
+    this.charge(network, 1);
     return 0;
   }
 
@@ -51,8 +51,18 @@ class Allowance {
   }
 
   giveBack(network) {
-    const fullAt = this.fullAt.get(network) ?? 0;
-    this.fullAt.set(network, fullAt - this.costMs, performance.now());
+    this.charge(network, -1);
+  }
+
+  /** Takes tokens whether or not they are there. */
+  charge(network, tokens) {
+    const now = performance.now();
+    const owedMs = this.#owedMs(network) + tokens * this.costMs;
+    this.fullAt.set(network, now + owedMs, now);
+  }
+
+  #owedMs(network) {
+    return Math.max((this.fullAt.get(network) ?? 0) - performance.now(), 0);
   }
 }
 
@@ -86,11 +96,15 @@ export function createAddressLimits({ ipLimitFactor, trustProxy }, changes) {
   const sizes = { ...ADDRESS_LIMITS, ...changes };
   const sockets = new Occupancy(sizes.sockets * ipLimitFactor);
   const connections = new Occupancy(sizes.connections * ipLimitFactor);
+  const requests = new Allowance(sizes.requests, ipLimitFactor);
   return {
     networkOf: (request) => clientNetwork(request, trustProxy),
-    requests: new Allowance(sizes.requests, ipLimitFactor),
+    requests,
     subscriptions: new Allowance(sizes.subscriptions, ipLimitFactor),
     sends: new Allowance(sizes.sends, ipLimitFactor),
+    chargeReplay(network, bytes) {
+      requests.charge(network, Math.floor(bytes / REPLAY_BYTES_PER_REQUEST));
+    },
     admitSocket(network, socket) {
       if (!sockets.admit(network, socket)) throw limited(SOCKET_RETRY_MS);
     },

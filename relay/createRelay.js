@@ -20,6 +20,16 @@ const REQUEST_MS = 15_000;
 const SWEEP_MS = 60 * 60 * 1000;
 // How long requests under way get to finish at shutdown.
 const GRACE_MS = 3000;
+const IDLE_CHECK_MS = 20;
+
+/** Node would keep a connection alive after its last answer, and wait for it. */
+function hangUpWhenDone(server) {
+  const timers = [
+    setInterval(() => server.closeIdleConnections(), IDLE_CHECK_MS).unref(),
+    setTimeout(() => server.closeAllConnections(), GRACE_MS).unref(),
+  ];
+  server.once("close", () => timers.forEach(clearTimeout));
+}
 
 /**
  * Gives a Fastify instance that is not yet listening. `overrides` are for tests
@@ -37,7 +47,7 @@ export async function createRelay(settings, overrides = {}) {
   const logFault = createFaultLog(log);
   const limits = createAddressLimits(settings, overrides.addressLimits);
   const store = await openStore(settings, { now, sendIntervalMs, log });
-  const hub = new Hub({ store, heartbeatMs, helloMs, logFault });
+  const hub = new Hub({ store, limits, heartbeatMs, helloMs, logFault });
 
   const app = Fastify({
     requestTimeout: REQUEST_MS,
@@ -54,10 +64,11 @@ export async function createRelay(settings, overrides = {}) {
     return503OnClosing: false,
   });
   app.server.on("connection", limits.admitConnection);
-  acceptStreams(app.server, { hub, limits, maxSockets: settings.maxSockets });
+  acceptStreams(app.server, hub, settings.maxSockets);
   app.register(routes, { store, limits, logFault });
 
-  const sweep = () => store.sweep().catch(logFault);
+  const sweep = () =>
+    store.sweep().catch((error) => hub.closed || logFault(error));
   const sweeper = setInterval(sweep, SWEEP_MS).unref();
   sweep();
   app.decorate("store", store);
@@ -65,7 +76,7 @@ export async function createRelay(settings, overrides = {}) {
   app.addHook("preClose", async () => {
     clearInterval(sweeper);
     hub.close();
-    setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
+    hangUpWhenDone(app.server);
   });
   app.addHook("onClose", () => store.close());
 

@@ -8,8 +8,8 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { cardsFrame } from "./frames.js";
 
-// A round of 256 frames of 100 KB earns 1.3 s of rest; a family's earns none.
-const BYTES_PER_MS_OF_REST = 20_000;
+// A round of 256 frames of 100 KB earns 2.5 s of rest; a family's earns none.
+const BYTES_PER_MS_OF_REST = 10_000;
 
 export default class CardFeed {
   /** For each topic with a round under way, who is owed the next one. */

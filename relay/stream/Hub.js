@@ -18,7 +18,8 @@ export default class Hub {
   #cards;
   #logFault;
 
-  constructor({ store, heartbeatMs, helloMs, logFault }) {
+  constructor({ store, limits, heartbeatMs, helloMs, logFault }) {
+    this.limits = limits;
     this.heartbeatMs = heartbeatMs;
     this.helloMs = helloMs;
     this.#store = store;

@@ -46,7 +46,7 @@ export default class Replay {
         if (bings.length > 0) this.replayedUpTo.set(topicId, bings.at(-1).at);
         count += bings.length;
       }
-      await session.writeAndWait(Buffer.concat(frames));
+      await session.writeBacklog(Buffer.concat(frames));
     }
 
     session.write(readyFrame(now, subscribed));

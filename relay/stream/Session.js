@@ -22,16 +22,17 @@ export default class Session extends WebSocket {
   replay = null;
   #hub;
   #socket;
+  #network;
   #timer;
   #unansweredPings = 0;
   #framesHeard = 0;
 
-  begin(hub, socket) {
+  begin(hub, socket, network) {
     this.#hub = hub;
     this.#socket = socket;
+    this.#network = network;
     this.#timer = setTimeout(Session.#tooLate, hub.helloMs, this);
     this.on("message", this.#onMessage);
-    this.on("ping", this.#countFrame);
     this.on("pong", this.#onPong);
     this.on("error", this.#onError);
     this.on("close", this.#onClose);
@@ -49,8 +50,9 @@ export default class Session extends WebSocket {
     else this.#socket.write(frames);
   }
 
-  /** Like write, but resolves when the system has taken them or the socket has gone. */
-  async writeAndWait(frames) {
+  /** Writes part of a replay. Resolves when the system has taken it or the socket has gone. */
+  async writeBacklog(frames) {
+    this.#hub.limits.chargeReplay(this.#network, frames.length);
     if (!this.isOpen) return;
     await new Promise((resolve) => this.#socket.write(frames, resolve));
   }

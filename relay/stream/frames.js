@@ -12,18 +12,20 @@ const CONTROL_PING = { ...TEXT, opcode: 9 };
 const frame = (text, kind = TEXT) =>
   Buffer.concat(Sender.frame(Buffer.from(text, "latin1"), kind));
 
-// IDs and base64 were checked on the way in, and need no escaping.
-export const bingFrame = ({ topicId, nonceB64, cipherB64, at }) =>
-  frame(
-    `{"type":"bing","topicId":"${topicId}","nonceB64":"${nonceB64}","cipherB64":"${cipherB64}","at":${at}}`,
-  );
+// IDs and base64 were checked on the way in and need no escaping, which is
+// most of what JSON.stringify would spend its time on.
+const sealedFields = ({ nonceB64, cipherB64, at }) =>
+  `"nonceB64":"${nonceB64}","cipherB64":"${cipherB64}","at":${at}`;
+
+export const bingFrame = (bing) =>
+  frame(`{"type":"bing","topicId":"${bing.topicId}",${sealedFields(bing)}}`);
 
 /** The cards of everyone but the reader, with no word of whose they are. */
 export function cardsFrame(topicId, allCards, readerId) {
   const cards = allCards
     .filter((card) => card.subscriptionId !== readerId)
-    .map(({ nonceB64, cipherB64, at }) => ({ nonceB64, cipherB64, at }));
-  return frame(JSON.stringify({ type: "cards", topicId, cards }));
+    .map((card) => `{${sealedFields(card)}}`);
+  return frame(`{"type":"cards","topicId":"${topicId}","cards":[${cards}]}`);
 }
 
 export const readyFrame = (now, topics) =>

@@ -42,7 +42,8 @@ function refuseUpgrade(socket, { status, headers, body }) {
   );
 }
 
-export function acceptStreams(server, { hub, limits, maxSockets }) {
+export function acceptStreams(server, hub, maxSockets) {
+  const { limits } = hub;
   const streams = new WebSocketServer({
     noServer: true,
     clientTracking: false,
@@ -55,18 +56,18 @@ export function acceptStreams(server, { hub, limits, maxSockets }) {
   );
 
   server.on("upgrade", (request, socket, head) => {
+    const network = limits.networkOf(request);
     try {
       if (hub.closed || hub.size >= maxSockets) {
         throw new Refusal("unavailable");
       }
-      const network = limits.networkOf(request);
       limits.requests.spend(network);
       limits.admitSocket(network, socket);
     } catch (refusal) {
       return refuseUpgrade(socket, refusal);
     }
     streams.handleUpgrade(request, socket, head, (session) =>
-      session.begin(hub, socket),
+      session.begin(hub, socket, network),
     );
   });
 }

@@ -12,7 +12,7 @@ import {
   SUBSCRIPTION_LIFETIME_MS,
 } from "../../../core/limits.js";
 import { Refusal } from "../../errors.js";
-import { markVersion, openDatabase } from "./database.js";
+import { openDatabase } from "./database.js";
 import GroupCommit from "./GroupCommit.js";
 import { prepareQueries } from "./queries.js";
 import SendWindows from "./SendWindows.js";
@@ -22,6 +22,7 @@ const SEEN_PRECISION_MS = 6 * 60 * 60 * 1000;
 // Small enough that sends slip in between the batches of a sweep.
 const SWEEP_BINGS = 500;
 const SWEEP_DEVICES = 20;
+const TRIAL_BYTES = 64 * 1024;
 
 export default class SqliteStore extends EventEmitter {
   #connected = new Set();
@@ -133,11 +134,15 @@ export default class SqliteStore extends EventEmitter {
 
   async catchUp({ topicId, subscriptionId }, cursor) {
     const sql = this.#sql;
-    const start = sql.startOf.get(topicId, subscriptionId);
-    if (start === undefined) return null;
-    const handled = cursor > sql.newestAt.get(topicId) ? 0 : cursor;
+    const found = sql.startAndNewest.get(topicId, subscriptionId);
+    if (!found) return null;
+    const [start, newestAt] = found;
+    const handled = cursor > newestAt ? 0 : cursor;
     const after = Math.max(start, handled, this.#now() - BING_LIFETIME_MS);
-    const bings = sql.bingsAfter.all(topicId, after, subscriptionId);
+    const bings =
+      newestAt > after
+        ? sql.bingsAfter.all(topicId, after, subscriptionId)
+        : [];
     return { topicId, cards: sql.cardsOf.all(topicId), bings };
   }
 
@@ -168,7 +173,11 @@ export default class SqliteStore extends EventEmitter {
   async check() {
     this.#sql.seenAt.get("");
     if (!this.#writes.failing) return;
-    await this.#writes.run(() => markVersion(this.#database.db));
+    // Only a write that needs new pages shows that there is room again.
+    await this.#writes.run(() => {
+      this.#sql.addBing.run("", 0, "", "", " ".repeat(TRIAL_BYTES));
+      this.#sql.deleteBings.run("");
+    });
     this.#writes.failing = false;
   }
 

@@ -33,8 +33,8 @@ const MIGRATIONS = [
      at INTEGER NOT NULL,
      nonce TEXT NOT NULL,
      cipher TEXT NOT NULL,
-     UNIQUE (topic, device)
-   );
+     PRIMARY KEY (topic, device)
+   ) WITHOUT ROWID;
 
    -- Rows are appended, and a send reads only the small index.
    CREATE TABLE bings (
@@ -47,6 +47,10 @@ const MIGRATIONS = [
    );
    CREATE INDEX bings_by_topic ON bings (topic, at, nonce);`,
 ];
+
+// SQLite walks its whole cache after a page splits, so a larger one is slower.
+// The system's own cache holds the rest of the file.
+const CACHE_KB = 2048;
 
 // A busy relay never lets the checkpoint thread quite catch up. At this many
 // pages the main thread copies the remainder, so that the log can start over.
@@ -62,14 +66,9 @@ function migrate(db) {
   if (version < MIGRATIONS.length) {
     db.transaction(() => {
       for (const step of MIGRATIONS.slice(version)) db.exec(step);
-      markVersion(db);
+      db.pragma(`user_version = ${MIGRATIONS.length}`);
     })();
   }
-}
-
-/** Also the smallest real write, for finding out whether writes work. */
-export function markVersion(db) {
-  db.pragma(`user_version = ${MIGRATIONS.length}`);
 }
 
 /** Holds a file lock that the system releases however this process ends. */
@@ -116,6 +115,7 @@ export function openDatabase({ dataDir, maxDataBytes }, log) {
     db.pragma("journal_mode = WAL");
     db.pragma("synchronous = NORMAL");
     db.pragma(`wal_autocheckpoint = ${MAX_LOG_PAGES}`);
+    db.pragma(`cache_size = -${CACHE_KB}`);
     migrate(db);
     const pageBytes = db.pragma("page_size", { simple: true });
     db.pragma(`max_page_count = ${Math.floor(maxDataBytes / pageBytes)}`);

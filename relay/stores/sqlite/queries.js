@@ -17,9 +17,10 @@ export function prepareQueries(db) {
 
     membersOf: values("SELECT device FROM subscriptions WHERE topic = ?"),
     topicsOf: values("SELECT topic FROM subscriptions WHERE device = ?"),
-    startOf: values(
-      "SELECT start FROM subscriptions WHERE topic = ? AND device = ?",
-    ),
+    startAndNewest: rows(
+      `SELECT start, (SELECT max(at) FROM bings WHERE topic = s.topic)
+       FROM subscriptions AS s WHERE topic = ? AND device = ?`,
+    ).raw(),
     latestStart: values("SELECT max(start) FROM subscriptions WHERE topic = ?"),
     subscribe: rows("INSERT INTO subscriptions VALUES (?, ?, ?)"),
     unsubscribe: rows(

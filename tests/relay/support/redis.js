@@ -11,7 +11,7 @@ import { until } from "./until.js";
 const PROGRAM = process.env.REDIS_SERVER ?? "redis-server";
 const SLOTS = 16384;
 
-/** Gives `{url, port, call, start, stop, signal}`. `start` runs it again on the same data. */
+/** Gives `{url, port, pid, call, start, stop, signal}`. `start` runs it again on the same data. */
 export async function startRedis(config = {}) {
   const port = await freePort();
   const args = Object.entries({
@@ -32,6 +32,7 @@ export async function startRedis(config = {}) {
     },
     async start() {
       server = launch(PROGRAM, args);
+      redis.pid = server.pid;
       await server.printed(/Ready to accept connections/);
     },
     stop: () => server.stop("SIGKILL"),

@@ -16,7 +16,7 @@ export function createClock(time = Date.UTC(2030, 0, 1)) {
 }
 
 /** Gives `{app, url, logged}`, and closes the relay when test `t` ends. */
-export async function startRelay(t, env, overrides) {
+export async function startRelay(t, env, { extend, ...overrides } = {}) {
   const logged = [];
   const keep = (line) => logged.push(line);
   const app = await createRelay(
@@ -27,6 +27,7 @@ export async function startRelay(t, env, overrides) {
     },
   );
   t.after(() => app.close());
+  extend?.(app);
   const url = await app.listen({ host: "127.0.0.1", port: 0 });
   return { app, url, logged };
 }
