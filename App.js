@@ -73,7 +73,11 @@ function Screens() {
           options={{ header: (props) => <GroupsHeader {...props} /> }}
         />
         <Stack.Screen name="New group" component={NewGroupScreen} />
-        <Stack.Screen name="Board" component={BoardScreen} />
+        <Stack.Screen
+          name="Board"
+          component={BoardScreen}
+          options={{ wide: true }}
+        />
         <Stack.Screen name="Sound editor" component={SoundEditorScreen} />
         <Stack.Screen name="Share group" component={ShareGroupScreen} />
         <Stack.Screen name="Activity" component={ActivityScreen} />

@@ -79,7 +79,7 @@ export default function BoardStatus({ group, instruction }) {
         <AppText variant="strong" numberOfLines={2}>
           {headline}
         </AppText>
-        <AppText variant="caption" tone="muted" numberOfLines={2}>
+        <AppText variant="caption" tone="muted">
           {detail}
         </AppText>
       </View>

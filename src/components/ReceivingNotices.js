@@ -24,6 +24,7 @@ import { patchGroup, unmuteGroup } from "../store/groupActions";
 import { updateDevice } from "../store/records";
 import { describeMute } from "../utils/formatMoment";
 import useGroupMuted from "../utils/useGroupMuted";
+import BackgroundNotice from "./BackgroundNotice";
 import NoRelayNotice from "./NoRelayNotice";
 import Notice from "./Notice";
 import Section from "./Section";
@@ -89,6 +90,7 @@ export default function ReceivingNotices({ group }) {
             action={canAsk && { label: "Turn on", onPress: fixPermission }}
           />
         )}
+      {group.shared && <BackgroundNotice />}
       {group.playHere && blocked && (
         <Notice
           tone="warning"

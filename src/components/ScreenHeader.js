@@ -4,7 +4,7 @@
  * browser, and has a Back too small for a thumb.
  * Props come from the navigator:
  *  - navigation, route, back
- *  - options: its `title` and `headerRight` are used
+ *  - options: its `title` and `headerRight`, and `wide` to match the Board
  */
 
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
@@ -12,6 +12,7 @@ import { StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import colors from "../constants/colors";
+import layout from "../constants/layout";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
 
@@ -22,7 +23,7 @@ export default function ScreenHeader({ navigation, route, options, back }) {
       edges={["top", "left", "right"]}
       style={styles.header}
     >
-      <View style={styles.bar}>
+      <View style={[styles.bar, options.wide && styles.wide]}>
         {back && (
           <IconButton
             label="Back"
@@ -49,7 +50,11 @@ export default function ScreenHeader({ navigation, route, options, back }) {
 
 const styles = StyleSheet.create({
   header: { backgroundColor: colors.primary },
+  wide: { maxWidth: layout.boardWidth },
   bar: {
+    width: "100%",
+    maxWidth: layout.pageWidth,
+    alignSelf: "center",
     minHeight: 56,
     flexDirection: "row",
     alignItems: "center",

@@ -154,6 +154,7 @@ const styles = StyleSheet.create({
   tools: {
     minHeight: layout.touchTarget,
     flexWrap: "wrap",
+    alignContent: "center",
     marginVertical: -6,
     marginRight: -layout.gap,
   },

@@ -40,6 +40,7 @@ export const newDevice = (randomBytes) => ({
   quietHours: DEFAULT_QUIET_HOURS,
   keepAwake: false,
   hasHeld: false,
+  adviceDismissed: false,
 });
 
 const isDevice = (data) =>
