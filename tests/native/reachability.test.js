@@ -57,3 +57,19 @@ test("it names what is in the way until that is put right, and tests with a real
   phone.changeNetwork({ isConnected: false, type: "none" });
   await until(() => screens.text("Not right now"));
 });
+
+test("a shared Board says what a closed app cannot do, until that is dismissed", async () => {
+  const [advice, dismissal] = isAndroid
+    ? ["Battery saving can stop the app", "Not now"]
+    : ["Sounds reach this iPhone only while the app is open", "Got it"];
+  const phone = await new Phone().open();
+  await phone.join((await createFriend(relay)).file);
+  const screens = await openScreens(phone);
+  await screens.openGroup("Family");
+  await screens.sees(advice);
+
+  await screens.press(dismissal);
+  await until(() => !screens.text(advice));
+  await phone.open();
+  expect(phone.app.getDevice().adviceDismissed).toBe(true);
+});

@@ -12,6 +12,7 @@ import { createGroup } from "../../core/group.js";
 import { readGroupFile, writeGroupFile } from "../../core/groupFile.js";
 import { newDeviceTag, newTopic, newUuid } from "../../core/identity.js";
 import { joinLink, readJoinLink } from "../../core/joinLink.js";
+import { cutM4a } from "../../core/m4aCut.js";
 import { mergeBoards } from "../../core/merge.js";
 import { sealBing } from "../../core/messages.js";
 import { cutMp3 } from "../../core/mp3Cut.js";
@@ -19,13 +20,13 @@ import { indexMp3 } from "../../core/mp3Index.js";
 import { planNotifications, receiveBings } from "../../core/receive.js";
 import { countCharacters } from "../../core/text.js";
 
-export async function exerciseCore(mp3B64) {
+export async function exerciseCore({ mp3, m4a }) {
   let seed = 1;
   const random = (count) =>
     new Uint8Array(count).map(() => (seed = (seed * 75 + 74) % 65537));
   const now = Date.UTC(2030, 0, 1);
 
-  const clip = cutMp3(indexMp3(base64.decode(mp3B64)), 500, 1500).bytes;
+  const clip = cutMp3(indexMp3(base64.decode(mp3)), 500, 1500).bytes;
   const audio = await audioName(clip, "mp3");
   const add = (board, label) =>
     putSound(board, {
@@ -69,6 +70,7 @@ export async function exerciseCore(mp3B64) {
     sealed,
     notification: [notification.title, notification.body],
     clip: probeAudio(read.audio.get(audio)),
+    recording: probeAudio((await cutM4a(base64.decode(m4a), 0, 500, {})).bytes),
     file: hex.encode(file),
     merged: boardDigest(mergeBoards(board, add(start, "Lunch"))),
     invitation: readJoinLink(joinLink("https://site.example", board)),

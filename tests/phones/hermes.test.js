@@ -3,6 +3,7 @@ import { readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
 import { ROOT } from "../../server/paths.js";
+import { risingTone } from "../support/ffmpeg.js";
 import { exerciseCore } from "./exerciseCore.js";
 import { expo, hasHermes, run, temporaryFolder } from "./expo.js";
 
@@ -19,11 +20,9 @@ test(
   "core/ gives the same results on the Hermes VM as on Node",
   { skip: !hasHermes && "Hermes has no build for this processor" },
   async () => {
-    const { stdout: mp3 } = await run(
-      "ffmpeg",
-      ["-f", "lavfi", "-i", "sine=duration=2", "-f", "mp3", "-"],
-      { encoding: "base64" },
-    );
+    const tone = (format) =>
+      Buffer.from(risingTone(2, "", format)).toString("base64");
+    const samples = { mp3: tone("mp3"), m4a: tone("m4a") };
     const bundle = join(temporaryFolder(), "core.js");
     await expo([
       "export:embed",
@@ -35,14 +34,15 @@ test(
     ]);
     writeFileSync(
       bundle,
-      `var MP3_BASE64 = "${mp3}";\n${readFileSync(bundle)}`,
+      `var SAMPLES = ${JSON.stringify(samples)};\n${readFileSync(bundle)}`,
     );
 
     const onHermes = JSON.parse((await run(HERMES, ["-w", bundle])).stdout);
 
-    assert.deepEqual(onHermes, await exerciseCore(mp3));
+    assert.deepEqual(onHermes, await exerciseCore(samples));
     assert.deepEqual(onHermes.notification, ["🇧🇷 Família 家", "👨‍👩‍👧 Dîner"]);
     assert(Math.abs(onHermes.clip.durationMs - 1000) < 100);
+    assert(Math.abs(onHermes.recording.durationMs - 500) < 100);
     assert.equal(onHermes.characters, 3);
     assert.equal(onHermes.refusal, "This file isn't a valid group file.");
   },

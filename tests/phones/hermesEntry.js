@@ -5,7 +5,7 @@
 
 import { TextDecoder } from "expo/src/winter/TextDecoder";
 
-/* global MP3_BASE64 */
+/* global SAMPLES */
 
 globalThis.TextDecoder = TextDecoder;
 // Built into the app's Hermes, which is newer than this one.
@@ -17,7 +17,7 @@ globalThis.TextEncoder = function TextEncoder() {
 };
 
 require("./exerciseCore.js")
-  .exerciseCore(MP3_BASE64)
+  .exerciseCore(SAMPLES)
   .then(
     (result) => print(JSON.stringify(result)),
     (error) => print(JSON.stringify({ failure: error.stack })),
