@@ -61,7 +61,9 @@ async function play(turn, loading) {
     await voice.start(() => current === turn && stopAudio());
   } catch (error) {
     const blocked = error.name === "NotAllowedError";
-    if (!blocked) unload(turn.path);
+    // An iPhone fails a start that a second tap on the same sound interrupts.
+    const playsAgain = current !== turn && current?.path === turn.path;
+    if (!blocked && !playsAgain) unload(turn.path);
     if (current !== turn) return;
     current = null;
     throw blocked ? error : new UserError("Can't play this sound");

@@ -1,12 +1,19 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { writeGroupFile } from "../../core/groupFile.js";
 import { MEGABYTE } from "../../core/limits.js";
 import { until } from "../support/app.js";
 import { appSuite } from "../support/appSuite.js";
-import { makeFile, numbered, padded, tone } from "../support/boards.js";
+import {
+  makeContents,
+  makeFile,
+  numbered,
+  padded,
+  tone,
+} from "../support/boards.js";
 
-const suite = appSuite();
+const suite = appSuite(["--autoplay-policy=document-user-activation-required"]);
 
 /** Runs in the page: follows decoded audio without keeping it, and counts what sounds. */
 function watchPlayers() {
@@ -72,4 +79,33 @@ test("200 taps on 48 long sounds keep memory bounded, and leaving frees it", asy
   await app.back();
   await until(async () => (await megabytesHeld()) === 0);
   assert.equal(await page.evaluate(() => window.sounding), 0);
+});
+
+test("a sound that arrives before the first tap is not saved up for it", async (t) => {
+  const contents = await makeContents(["Dinner", "Hurry"]);
+  const friend = await suite.friend(t, contents.board);
+  const app = await suite.device(t);
+  await app.join(await writeGroupFile(contents));
+  await app.sees("2 members");
+  await app.playSoundsHere();
+
+  // Playwright's own calls count as taps, so the new tab is read without them.
+  const address = app.page.url();
+  await app.page.close();
+  const page = await app.context.newPage();
+  const devtools = await app.context.newCDPSession(page);
+  const read = async (expression) =>
+    (await devtools.send("Runtime.evaluate", { expression })).result.value;
+  const shows = (text) => read(`document.body?.innerText.includes("${text}")`);
+  await devtools.send("Page.navigate", { url: address });
+  await until(() => shows("blocking sound"));
+  await friend.send(contents.board.sounds[0].id);
+  await until(() => read("notified.length"));
+  await page.waitForTimeout(500);
+  assert.equal(await read("played.length"), 0);
+
+  await page.getByRole("button", { name: "Hurry", exact: true }).click();
+  await until(() => read("played.length"));
+  await until(async () => !(await shows("blocking sound")));
+  assert.equal(await read("played.length"), 1);
 });

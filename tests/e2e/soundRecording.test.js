@@ -126,6 +126,11 @@ test("leaving asks first, and lets go of the microphone", async (t) => {
   await editor.record(0.6);
   await app.back();
   await app.press("Keep editing");
+  await app.page.evaluate(() => history.back());
+  await app.press("Keep editing");
+  const asking = app.page.waitForEvent("dialog");
+  await app.page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await asking).dismiss();
   await editor.slider("Trim end").waitFor();
 
   await app.press("Record");

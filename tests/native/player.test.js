@@ -64,6 +64,21 @@ test.each([
   expect(sounding()).toEqual([]);
 });
 
+test("a start that a second tap interrupts does not cut that tap off", async () => {
+  await playAudio(paths[0]);
+  let interrupt;
+  jest
+    .spyOn(sounding()[0], "replayAsync")
+    .mockImplementationOnce(() => new Promise((_, fail) => (interrupt = fail)));
+  const first = playAudio(paths[0]);
+  await until(() => interrupt);
+  await playAudio(paths[0]);
+  interrupt(new Error("Seeking interrupted."));
+  await first;
+  await new Promise(setImmediate);
+  expect(sounding()).toHaveLength(1);
+});
+
 test("a damaged sound is refused, and plays once it is repaired", async () => {
   await writeAudio("g/bad.mp3", new Uint8Array(100));
   await preloadAudio(["g/bad.mp3", "g/missing.mp3"]);

@@ -1,0 +1,6 @@
+/**
+ * pageClosing.js
+ * A phone gives an app no say in being closed.
+ */
+
+export const askBeforeClosing = () => () => {};
