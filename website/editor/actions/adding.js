@@ -55,6 +55,8 @@ export function placeSource(source) {
   );
   if (first) useEditor.setState({ playhead: start });
   if (!panel) openPanel("voices");
+  // On a phone this panel hides the tracks.
+  if (panel === "sounds") notify(`Added ${source.name} to the timeline.`);
   fitExport();
 }
 

@@ -45,7 +45,8 @@ import { togglePlay } from "../audio/player.js";
 import { redoLabel, undoLabel } from "../model/history.js";
 import { projectEnd } from "../model/project.js";
 import { addTrack } from "../model/tracks.js";
-import { focusPanel, PANELS } from "../panels/panels.js";
+import { focusPanel } from "../panels/focusPanel.js";
+import { PANELS } from "../panels/panels.js";
 import { startDraft } from "../storage/autosave.js";
 import {
   currentClip,

@@ -6,6 +6,7 @@
  */
 
 import { Eraser } from "lucide-react";
+import { useState } from "react";
 
 import { hearClip } from "../actions/editing.js";
 import Button from "../components/Button.jsx";
@@ -91,6 +92,21 @@ function Effect({ clip, effect: { id, label, hint, params } }) {
   );
 }
 
+/** Those that are on come first. The order then holds, so that no row jumps from under a finger. */
+function EffectList({ clip }) {
+  const isOff = ({ id }) => !clip.effects[id];
+  const [order] = useState(() =>
+    EFFECTS.toSorted((a, b) => isOff(a) - isOff(b)),
+  );
+  return (
+    <ul aria-label="Effects" className={panel.rows}>
+      {order.map((effect) => (
+        <Effect key={effect.id} clip={clip} effect={effect} />
+      ))}
+    </ul>
+  );
+}
+
 export default function EffectsPanel({ clip }) {
   const update = (project, changes) => updateClip(project, clip.id, changes);
   const longestFade = Math.min(MAX_EXPORT, clipDuration(clip));
@@ -150,11 +166,7 @@ export default function EffectsPanel({ clip }) {
           />
         )}
       </div>
-      <ul aria-label="Effects" className={panel.rows}>
-        {EFFECTS.map((effect) => (
-          <Effect key={effect.id} clip={clip} effect={effect} />
-        ))}
-      </ul>
+      <EffectList key={`effects of ${clip.id}`} clip={clip} />
       <NameField
         key={clip.id}
         label="Clip name"

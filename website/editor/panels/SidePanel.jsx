@@ -12,8 +12,9 @@ import {
   useEditor,
 } from "../store/editorStore.js";
 import { formatTime } from "../utils/format.js";
+import { focusPanel, tabIdOf } from "./focusPanel.js";
 import shared from "./panel.module.css";
-import { focusPanel, PANELS, tabIdOf } from "./panels.js";
+import { PANELS } from "./panels.js";
 import styles from "./SidePanel.module.css";
 
 function ClipChooser() {

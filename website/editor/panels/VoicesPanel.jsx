@@ -13,9 +13,10 @@ import { applyVoice } from "../model/clipEffects.js";
 import { findClip } from "../model/project.js";
 import { clipEnd } from "../model/timing.js";
 import { VOICES } from "../model/voices.js";
-import { edit, openPanel, targetIds, useEditor } from "../store/editorStore.js";
+import { edit, targetIds, useEditor } from "../store/editorStore.js";
 import { fitExport, useView } from "../store/viewStore.js";
 import { nthSwatch, paintedIn } from "../utils/swatches.js";
+import { focusPanel } from "./focusPanel.js";
 import panel from "./panel.module.css";
 import styles from "./VoicesPanel.module.css";
 
@@ -68,7 +69,7 @@ export default function VoicesPanel({ clip }) {
             label="Make a button"
             icon={LayoutGrid}
             look="primary"
-            onClick={() => openPanel("board")}
+            onClick={() => focusPanel("board")}
           />
         </div>
       </div>

@@ -11,9 +11,7 @@ import {
   Smile,
 } from "lucide-react";
 import { lazy } from "react";
-import { flushSync } from "react-dom";
 
-import { openPanel } from "../store/editorStore.js";
 import VoicesPanel from "./VoicesPanel.jsx";
 
 export const PANELS = [
@@ -52,11 +50,3 @@ export const PANELS = [
     Content: lazy(() => import("./board/BoardPanel.jsx")),
   },
 ];
-
-export const tabIdOf = (id) => `${id}-tab`;
-
-/** Opens a panel and takes the keyboard there. */
-export function focusPanel(id) {
-  flushSync(() => openPanel(id));
-  document.getElementById(tabIdOf(id))?.focus();
-}

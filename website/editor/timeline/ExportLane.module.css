@@ -92,7 +92,7 @@
     justify-content: center;
     gap: 0;
     padding: 0;
-    font-size: var(--text-small);
+    font-size: 11px;
     letter-spacing: -0.03em;
   }
 

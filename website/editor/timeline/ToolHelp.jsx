@@ -15,7 +15,7 @@ import styles from "./ToolHelp.module.css";
 const HINTS = {
   range: "Drag across the tracks to select a range.",
   envelope: "Press a clip to add a point. Press a point to remove it.",
-  long: `A sound is at most ${MAX_EXPORT} s. Drag the green frame above to pick your part.`,
+  long: `Drag the green frame at the top to pick your ${MAX_EXPORT} s.`,
 };
 
 const isUnpicked = ({ project }) =>

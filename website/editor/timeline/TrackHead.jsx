@@ -57,7 +57,7 @@ function TrackHead({ track, row, heard }) {
         className={styles.name}
         onClick={() => openDialog({ name: "track", trackId: track.id })}
       >
-        <b>{row + 1}</b>
+        <b data-number={row + 1} />
         <span>{track.name}</span>
         {!heard && <VolumeX size={16} aria-hidden />}
         {heard && track.solo && <Headphones size={16} aria-hidden />}

@@ -32,6 +32,10 @@
   line-height: 22px;
 }
 
+.name b::before {
+  content: attr(data-number);
+}
+
 .name span {
   overflow: hidden;
   text-overflow: ellipsis;

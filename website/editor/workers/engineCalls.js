@@ -17,13 +17,16 @@ import { readSource } from "./sourceShelf.js";
 
 const renderer = createRenderer({ readSource });
 
+// With fewer than this there is no beat to make.
+const FEW_SLICES = 4;
+
+/** With no `mode` chosen yet, it slices at onsets if there are enough. */
 async function sliceClip(project, clipId, { mode, count, sensitivity }) {
   const audio = await renderer.renderClip(project, clipId);
-  const slices =
-    mode === "even"
-      ? sliceEvenly(audio, count)
-      : sliceAtOnsets(audio, { sensitivity });
-  return { audio, slices };
+  const onsets = mode === "even" ? [] : sliceAtOnsets(audio, { sensitivity });
+  return mode === "onsets" || onsets.length >= FEW_SLICES
+    ? { audio, mode: "onsets", slices: onsets }
+    : { audio, mode: "even", slices: sliceEvenly(audio, count) };
 }
 
 export default {
@@ -33,8 +36,8 @@ export default {
   findSound: (project, clipId) => renderer.findSound(project, clipId),
 
   async slice(project, clipId, slicing) {
-    const { audio, slices } = await sliceClip(project, clipId, slicing);
-    return slices.map((slice) => cutSlice(audio, slice));
+    const { audio, mode, slices } = await sliceClip(project, clipId, slicing);
+    return { mode, pads: slices.map((slice) => cutSlice(audio, slice)) };
   },
 
   async sequence(project, clipId, slicing, pattern) {

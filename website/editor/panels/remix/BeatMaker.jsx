@@ -39,7 +39,7 @@ const SLICE_PARAMS = {
 // Steps that make a first beat of any sound, so that Play has something to play.
 const GROOVE = { 0: 0, 3: 0, 4: 1, 6: 0, 8: 2, 10: 0, 11: 0, 12: 1, 14: 3 };
 const FIRST = {
-  slicing: { mode: "onsets", sensitivity: 50, count: 8 },
+  slicing: { mode: null, sensitivity: 50, count: 8 },
   pattern: { ...createPattern(), bars: 2, steps: null },
 };
 
@@ -59,8 +59,11 @@ export default function BeatMaker({ remix, onKeep }) {
   const { slicing, pattern: stored } = useEditor(
     (state) => state.remix ?? FIRST,
   );
-  const pads =
-    useMade(useCallback(() => remix("slice", slicing), [remix, slicing])) ?? [];
+  const sliced = useMade(
+    useCallback(() => remix("slice", slicing), [remix, slicing]),
+  );
+  const pads = sliced?.pads ?? [];
+  const mode = slicing.mode ?? sliced?.mode ?? "onsets";
   const [chosen, setChosen] = useState(0);
   const count = pads.length;
   const pad = Math.min(chosen, Math.max(0, count - 1));
@@ -130,14 +133,14 @@ export default function BeatMaker({ remix, onKeep }) {
       <Choices
         label="Slicing"
         options={SLICE_MODES}
-        value={slicing.mode}
-        onChange={(mode) => change("slicing", { mode })}
+        value={mode}
+        onChange={(next) => change("slicing", { mode: next })}
       />
       <div className={panel.card}>
         <ParamControls
-          params={SLICE_PARAMS[slicing.mode]}
+          params={SLICE_PARAMS[mode]}
           values={slicing}
-          onChange={(changes) => change("slicing", changes)}
+          onChange={(changes) => change("slicing", { ...changes, mode })}
         />
       </div>
       <div className={`${panel.footer} ${styles.footer}`}>

@@ -31,12 +31,14 @@ function SoundRow({ sound: { label, emoji, colour, durationMs, file } }) {
     <li className={panel.row}>
       <button
         type="button"
-        aria-label={`Hear ${label}`}
         aria-pressed={playing}
         className={styles.sound}
         onClick={hear}
       >
-        <b style={paintedIn(colour)}>{emoji}</b>
+        <b aria-hidden style={paintedIn(colour)}>
+          {emoji}
+        </b>
+        <span className="unseen">Hear </span>
         <span className={panel.rowText}>
           <strong>{label}</strong>{" "}
           <small>{formatLength(durationMs / 1000)}</small>

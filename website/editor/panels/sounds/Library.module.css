@@ -1,4 +1,5 @@
 .sound {
+  position: relative;
   display: flex;
   flex: 1;
   align-items: center;
