@@ -21,7 +21,7 @@ const AUTHORS = {
   drum_cymbal_hard: "menegass",
   drum_snare_hard: "menegass",
   drum_splash_hard: "menegass",
-  drum_tom_lo_hard: "menegass",
+
   drum_tom_mid_hard: "menegass",
   drum_roll: "Heigh-hoo",
   misc_burp: "anas76",

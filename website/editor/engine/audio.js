@@ -61,13 +61,27 @@ export function copyFrames(channels, from = 0, to = channels[0].length) {
   });
 }
 
+/** Four frames a turn: with many clips, most of an edit's time is spent here. */
+function addScaled(sum, samples, gain) {
+  const frames = samples.length;
+  let i = 0;
+  for (; i < frames - 3; i += 4) {
+    sum[i] += samples[i] * gain;
+    sum[i + 1] += samples[i + 1] * gain;
+    sum[i + 2] += samples[i + 2] * gain;
+    sum[i + 3] += samples[i + 3] * gain;
+  }
+  for (; i < frames; i++) sum[i] += samples[i] * gain;
+}
+
 /** Adds `channels` into `target` from frame `at`. Mono goes to both sides. */
 export function mixInto(target, channels, at, gain = 1) {
   const from = Math.max(0, -at);
   const to = Math.min(channels[0].length, target[0].length - at);
+  if (from >= to) return target;
   target.forEach((sum, index) => {
     const samples = channels[index] ?? channels[0];
-    for (let i = from; i < to; i++) sum[at + i] += samples[i] * gain;
+    addScaled(sum.subarray(at + from), samples.subarray(from, to), gain);
   });
   return target;
 }

@@ -23,8 +23,9 @@ import { sortEffects } from "./effects/index.js";
 
 // A source's own beginning is often an attack, which must stay sharp.
 const ATTACK_FRAMES = toFrames(0.0005);
-// The curve is worked out this often and ramped in between.
-const BLOCK = 64;
+// The curve is worked out this often and ramped in between, so even an
+// envelope that jumps does not click.
+const BLOCK = DECLICK_FRAMES;
 
 const near = (a, b) => Math.abs(a - b) < INSTANT;
 

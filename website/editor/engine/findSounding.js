@@ -17,7 +17,7 @@ import { playClip } from "./playClip.js";
 // About 15 s.
 const CHUNK_BLOCKS = 3000;
 
-export async function findSounding(readSource, source, clip) {
+export async function findSounding(read, clip) {
   const frames = toFrames(clipDuration(clip));
   const levels = new Float32Array(Math.ceil(frames / LEVEL_BLOCK));
   // Played as on a tape the timing is the same, and nothing needs stretching.
@@ -26,9 +26,7 @@ export async function findSounding(readSource, source, clip) {
   async function measure(chunk) {
     const from = chunk * CHUNK_BLOCKS * LEVEL_BLOCK;
     const to = Math.min(frames, from + CHUNK_BLOCKS * LEVEL_BLOCK);
-    const part = blockLevels(
-      await playClip(readSource, source, taped, from, to),
-    );
+    const part = blockLevels(await playClip(read, taped, from, to));
     levels.set(part, chunk * CHUNK_BLOCKS);
     return part;
   }
@@ -37,16 +35,18 @@ export async function findSounding(readSource, source, clip) {
     { length: Math.ceil(levels.length / CHUNK_BLOCKS) },
     (_, chunk) => chunk,
   );
-  const atEdge = { shift: null, pop: null };
+  const lastRead = {};
   // A louder find at one end can show that the other end was only noise.
   const silentEnd = () => {
     const threshold = silenceThreshold(levels);
-    return Object.keys(atEdge).find(
-      (end) => !atEdge[end]?.some((level) => level > threshold),
+    return ["head", "tail"].find(
+      (end) => !lastRead[end]?.some((level) => level > threshold),
     );
   };
   for (let end = silentEnd(); end && unread.length > 0; end = silentEnd()) {
-    atEdge[end] = await measure(unread[end]());
+    lastRead[end] = await measure(
+      end === "head" ? unread.shift() : unread.pop(),
+    );
   }
 
   const found = soundingFrames(levels);

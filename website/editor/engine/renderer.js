@@ -34,6 +34,7 @@ import { sortEffects, withEffects } from "./effects/index.js";
 import { findSounding } from "./findSounding.js";
 import { levelling } from "./loudness.js";
 import { playClip } from "./playClip.js";
+import { createSourceReader } from "./sourceReader.js";
 
 const CACHE_BYTES = 96 * MEGABYTE;
 // Up to this length a clip is rendered whole, whatever part is asked for.
@@ -61,6 +62,9 @@ function spanFor(clip, from, to) {
  */
 export function createRenderer({ readSource, cacheBytes = CACHE_BYTES }) {
   const remember = createCache(cacheBytes);
+  const read = createSourceReader(readSource, remember);
+  const readerFor = (project, clip) => (from, to) =>
+    read(project.sources[clip.sourceId], from, to);
 
   function renderSpan(project, clip, from, to) {
     const { sourceId, offset, length, pitch, speed, reverse, loop } = clip;
@@ -79,7 +83,7 @@ export function createRenderer({ readSource, cacheBytes = CACHE_BYTES }) {
     ];
     const played = () =>
       remember([playing], () =>
-        playClip(readSource, project.sources[sourceId], clip, from, to),
+        playClip(readerFor(project, clip), clip, from, to),
       );
     const coloured = isEmpty(colouring)
       ? played
@@ -173,7 +177,7 @@ export function createRenderer({ readSource, cacheBytes = CACHE_BYTES }) {
     /** The times between which a clip is not silent, or null. */
     findSound(project, id) {
       const clip = findClip(project, id);
-      return findSounding(readSource, project.sources[clip.sourceId], clip);
+      return findSounding(readerFor(project, clip), clip);
     },
   };
 }

@@ -4,7 +4,7 @@
  */
 
 import { patchClip } from "./changes.js";
-import { findEffect } from "./effects.js";
+import { clampEffects, findEffect } from "./effects.js";
 import { clampParams } from "./params.js";
 import { atSpeed } from "./reshape.js";
 import { VOICES } from "./voices.js";
@@ -16,18 +16,16 @@ export function setEffect(project, id, effectId, values = {}) {
   const effect = findEffect(effectId);
   if (!effect) return project;
   return patchClip(project, id, ({ effects }) => ({
-    effects: {
+    effects: clampEffects({
       ...effects,
       [effectId]: clampParams(effect.params, values, effects[effectId]),
-    },
+    }),
   }));
 }
 
 export function removeEffect(project, id, effectId) {
   return patchClip(project, id, ({ effects }) => ({
-    effects: Object.fromEntries(
-      Object.entries(effects).filter(([other]) => other !== effectId),
-    ),
+    effects: clampEffects({ ...effects, [effectId]: null }),
   }));
 }
 

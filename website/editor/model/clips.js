@@ -5,6 +5,7 @@
 
 import { UserError } from "../../../core/errors.js";
 import { dropItems, patchClip } from "./changes.js";
+import { clampEffects } from "./effects.js";
 import { cropEnvelope } from "./envelope.js";
 import { clamp, clampParam, clampParams, slider } from "./params.js";
 import { atSpeed, fitFades, partOf } from "./reshape.js";
@@ -77,7 +78,9 @@ export function addClip(project, { sourceId, trackId, ...settings }) {
   const offset = clamp(wanted.offset, 0, source.duration - shortest);
   const clip = fitFades({
     ...wanted,
+    start: Math.max(0, wanted.start),
     ...clampParams(CLIP_PARAMS, wanted),
+    effects: clampEffects(wanted.effects),
     offset,
     length: clamp(wanted.length, shortest, source.duration - offset),
   });

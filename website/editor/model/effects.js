@@ -5,7 +5,7 @@
  * ring on for that many seconds, and come after the clip's fades.
  */
 
-import { slider } from "./params.js";
+import { clampParams, slider } from "./params.js";
 
 const LOG = { scale: "log" };
 const FINE = { step: 0.1 };
@@ -86,7 +86,7 @@ export const EFFECTS = [
     params: [
       slider("threshold", "Threshold", [-60, -24, 0], "dB"),
       slider("ratio", "Ratio", [1, 4, 20], ":1", { step: 0.5 }),
-      slider("attack", "Attack", [1, 5, 100], "ms", LOG),
+      slider("attack", "Attack", [1, 2, 100], "ms", LOG),
       slider("release", "Release", [20, 120, 400], "ms", LOG),
       slider("makeUp", "Make-up", [0, 6, 24], "dB"),
     ],
@@ -121,6 +121,14 @@ export const EFFECTS = [
     tail: ({ decay }) => 0.05 + 0.8 * decay,
   },
 ];
+
+/** The known ones of `effects` in their order, each with all its values allowed. */
+export function clampEffects(effects) {
+  const present = EFFECTS.filter(({ id }) => effects[id]);
+  return Object.fromEntries(
+    present.map(({ id, params }) => [id, clampParams(params, effects[id])]),
+  );
+}
 
 export function findEffect(id) {
   return EFFECTS.find((effect) => effect.id === id);

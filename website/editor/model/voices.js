@@ -4,17 +4,10 @@
  * of it can be adjusted afterwards.
  */
 
-import { findEffect } from "./effects.js";
-import { clampParams } from "./params.js";
+import { clampEffects } from "./effects.js";
 
-function voice(id, label, emoji, { pitch = 0, speed = 1, ...settings }) {
-  const effects = Object.fromEntries(
-    Object.entries(settings).map(([effectId, values]) => [
-      effectId,
-      clampParams(findEffect(effectId).params, values),
-    ]),
-  );
-  return { id, label, emoji, pitch, speed, effects };
+function voice(id, label, emoji, { pitch = 0, speed = 1, ...effects }) {
+  return { id, label, emoji, pitch, speed, effects: clampEffects(effects) };
 }
 
 export const VOICES = [

@@ -4,7 +4,11 @@
  * through the resonances that a mouth has for each vowel.
  */
 
-import { highPass, lowPass } from "../../editor/engine/dsp/biquad.js";
+import {
+  highPass,
+  highShelf,
+  lowPass,
+} from "../../editor/engine/dsp/biquad.js";
 import {
   noise,
   oscillator,
@@ -68,5 +72,7 @@ export function voice(
       lowPass(formantAt(time) * size, formantAt(time) / bandwidth),
     );
   });
-  return levelled(shaped(filtered(sound, highPass(70)), curve(level)));
+  // Stands in for the higher formants, without which it would be muffled.
+  filtered(sound, highPass(70), highShelf(2200 * size, 14));
+  return levelled(shaped(sound, curve(level)));
 }

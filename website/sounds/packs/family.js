@@ -3,13 +3,14 @@
  * The sounds of a household. The birthday tune is out of copyright.
  */
 
-import { bandPass } from "../../editor/engine/dsp/biquad.js";
+import { bandPass, lowPass } from "../../editor/engine/dsp/biquad.js";
 import { shaped } from "../../editor/engine/dsp/oscillator.js";
 import {
   blend,
   clicks,
   curve,
   evenly,
+  filtered,
   held,
   hiss,
   hz,
@@ -131,20 +132,21 @@ function bath(random) {
 
 /** The soft palate flaps on the way in, and the lips whistle on the way out. */
 function snore(seed) {
-  const flaps = clicks(1.1, curve({ 0: 26, 0.6: 44, 1.1: 34 }), 0.2, seed);
+  const pace = curve({ 0: 26, 0.6: 44, 1.1: 34 });
+  const flaps = filtered(clicks(1.1, pace, 0.2, seed), lowPass(1200));
   const swell = curve({ 0: 0.15, 0.7: 1, 1.1: 0 });
   const rattle = shaped(
-    resonate(flaps, 4, { 130: 1, 420: 1, 950: 0.5, 2300: 0.12 }),
+    resonate(flaps, 7, { 130: 1, 420: 1, 950: 0.5, 2300: 0.12 }),
     swell,
   );
   const out = { breath: 1.2, gainAt: curve({ 0: 0, 0.15: 1, 0.85: 0 }) };
   return layer([
     { sound: rattle },
-    { sound: hiss(1.1, 900, 1, swell, seed), gain: 0.12 },
+    { sound: hiss(1.1, 900, 1, swell, seed), gain: 0.25 },
     {
       at: 1.2,
       sound: whistle(0.85, curve({ 0: 1500, 0.85: 850 }), out),
-      gain: 0.09,
+      gain: 0.12,
     },
   ]);
 }
@@ -185,7 +187,7 @@ export default {
       colour: "Brown",
       room: 0.45,
       make: (random) =>
-        repeat([0, 0.19, 0.38], () => panel(random.between(122, 132), 1.15)),
+        repeat([0, 0.19, 0.38], () => panel(random.between(150, 162), 1.15)),
     },
     {
       label: "Wake up",

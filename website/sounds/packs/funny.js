@@ -188,19 +188,20 @@ export default {
       colour: "Red",
       room: 0.5,
       make: () => [
-        { sample: "drum_snare_hard", gain: -2 },
-        { sample: "drum_tom_mid_hard", gain: -8, length: 0.3, fadeOut: 0.15 },
+        { sample: "drum_snare_hard" },
+
         {
-          sample: "drum_tom_lo_hard",
+          sample: "drum_tom_mid_hard",
           start: 0.15,
           length: 0.45,
           fadeOut: 0.25,
+          effects: { eq: { low: -6, mid: 8 } },
         },
-        { sample: "drum_bass_hard", start: 0.58, gain: -5 },
+        { sample: "drum_bass_hard", start: 0.58, gain: -12 },
         {
           sample: "drum_splash_hard",
           start: 0.58,
-          gain: -4,
+          gain: -1,
           length: 1.2,
           fadeOut: 0.7,
         },
@@ -288,14 +289,14 @@ export default {
             section({ bell: 700, vibrato: 0.012 }),
           ),
           play("Eb2:1.4 C2:1.6 F#2", 0.27, (frequency) => timpani(frequency)),
-          2.5,
+          1.4,
         ),
     },
     {
       label: "Bonk",
       emoji: "🔨",
       colour: "Sky",
-      room: 0.35,
+      room: 0.6,
       make() {
         const hollow = twang(
           0.4,

@@ -42,8 +42,8 @@ function die(random, pitch) {
   const bounces = [];
   let [at, gap, gain] = [0, random.between(0.15, 0.19), 1];
   while (gap > 0.016) {
-    const clack = woodBlock(pitch * random.between(0.85, 1.15), 0.25);
-    bounces.push({ at, gain, sound: blend(clack, panel(260, 0.35), 0.45) });
+    const clack = woodBlock(pitch * random.between(0.85, 1.15), 0.4);
+    bounces.push({ at, gain, sound: blend(clack, panel(260, 0.5), 0.6) });
     at += gap * random.between(0.75, 1.25);
     gap *= 0.82;
     gain *= random.between(0.78, 0.98);
@@ -207,8 +207,8 @@ export default {
             { time: 2.1, gain: 1.5 },
           ],
         },
-        { sample: "drum_bass_hard", start: 2.1, gain: -3 },
-        { sample: "drum_snare_hard", start: 2.1, gain: -3 },
+        { sample: "drum_bass_hard", start: 2.1, gain: -9 },
+        { sample: "drum_snare_hard", start: 2.1, gain: -6 },
         { sample: "drum_cymbal_hard", start: 2.1, gain: -6 },
         { sample: "drum_splash_hard", start: 2.1, gain: -4 },
       ],

@@ -49,9 +49,9 @@ function thump(frequency, seconds) {
     seconds,
     (time) => frequency * (1 + 0.9 * Math.exp(-35 * time)),
   );
-  const flesh = hiss(seconds, 260, 1.2, (time) => gainAt(time) ** 2, frequency);
+  const flesh = hiss(seconds, 330, 1.5, gainAt, frequency);
   return filtered(
-    saturate(blend(shaped(tone, gainAt), flesh, 0.45), 3),
+    saturate(blend(shaped(tone, gainAt), flesh, 0.9), 3),
     lowPass(650),
   );
 }
@@ -119,7 +119,8 @@ function purr() {
     const air = noise("pink", seconds, seed).map(
       (sample, i) => (sample + 0.25) * snaps[i],
     );
-    return shaped(resonate(air, 1.5, resonances), held(seconds, 0.08, 0.25));
+    const chest = filtered(resonate(air, 1.5, resonances), lowPass(1100));
+    return shaped(chest, held(seconds, 0.08, 0.25));
   };
   return layer(
     [0, 1.6].flatMap((at, turn) => [

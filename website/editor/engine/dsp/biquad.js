@@ -78,7 +78,8 @@ export const highShelf = (frequency, decibels) =>
 
 /** Filters in place. `state` carries the filter's memory between calls. */
 export function runBiquad(samples, [b0, b1, b2, a1, a2], state = [0, 0]) {
-  let [first, second] = state;
+  let first = +state[0];
+  let second = +state[1];
   for (let i = 0; i < samples.length; i++) {
     const input = samples[i] + NEVER_ZERO;
     const output = b0 * input + first;

@@ -5,12 +5,13 @@
  * It keeps voices and attacks crisp, which a phase vocoder smears.
  */
 
+import { toFrames } from "../../model/frames.js";
 import { copyFrames, mixInto, silence } from "../audio.js";
 
-const HOP_SECONDS = 0.018;
+const HOP = toFrames(0.018);
 // Either way, so the search spans one period of anything above 45 Hz.
-const SEARCH_SECONDS = 0.011;
-const COARSE_RATE = 5500;
+const SEARCH = toFrames(0.011);
+const THINNING = 8;
 
 /** The start, from `first` to `last`, whose shape is most like `wanted`'s. */
 function bestMatch(guide, wanted, frames, first, last, stride) {
@@ -32,44 +33,42 @@ function bestMatch(guide, wanted, frames, first, last, stride) {
   return best;
 }
 
-function decimate(samples, factor) {
-  const coarse = new Float32Array(Math.ceil(samples.length / factor) + 1);
+function decimate(samples) {
+  const coarse = new Float32Array(Math.ceil(samples.length / THINNING) + 1);
   for (let i = 0; i < samples.length; i++)
-    coarse[(i / factor) | 0] += samples[i];
+    coarse[(i / THINNING) | 0] += samples[i];
   return coarse;
 }
 
 /** Searches a thinned-out mono copy first, then the full one nearby. */
-function createMatcher(channels, sampleRate) {
+function createMatcher(channels) {
   const mono = silence(1, channels[0].length);
   for (const samples of channels) mixInto(mono, [samples], 0);
-  const factor = Math.max(1, Math.round(sampleRate / COARSE_RATE));
-  const coarse = decimate(mono[0], factor);
-  const thin = (frames) => Math.round(frames / factor);
+  const coarse = decimate(mono[0]);
+  const thin = (frames) => Math.round(frames / THINNING);
   return (wanted, frames, first, last) => {
     const near =
-      factor *
+      THINNING *
       bestMatch(coarse, thin(wanted), thin(frames), thin(first), thin(last), 1);
-    const from = Math.max(first, near - factor);
+    const from = Math.max(first, near - THINNING);
     return bestMatch(
       mono[0],
       wanted,
       frames,
       from,
-      Math.min(last, near + factor),
+      Math.min(last, near + THINNING),
       3,
     );
   };
 }
 
 /** The same sound lasting exactly `frames`. */
-export function stretch(channels, frames, sampleRate) {
+export function stretch(channels, frames) {
   const inputFrames = channels[0].length;
-  const hop = Math.floor(Math.min(HOP_SECONDS * sampleRate, inputFrames / 3));
+  const hop = Math.floor(Math.min(HOP, inputFrames / 3));
   const output = copyFrames(channels, 0, frames);
   if (hop < 1) return output;
-  const search = Math.round(SEARCH_SECONDS * sampleRate);
-  const match = createMatcher(channels, sampleRate);
+  const match = createMatcher(channels);
   const blend = Float32Array.from(
     { length: hop },
     (_, i) => Math.sin((Math.PI * (i + 0.5)) / (2 * hop)) ** 2,
@@ -81,8 +80,8 @@ export function stretch(channels, frames, sampleRate) {
     // A piece sounds for two hops, and must not run off the input's end.
     const latest = inputFrames - Math.min(2 * hop, frames - at);
     const due = Math.round(((at + hop) * inputFrames) / frames) - hop;
-    const last = Math.min(latest, Math.max(0, due) + search);
-    const first = Math.max(0, last - 2 * search);
+    const last = Math.min(latest, Math.max(0, due) + SEARCH);
+    const first = Math.max(0, last - 2 * SEARCH);
     // Carrying straight on needs no splice, so it wins whenever it is on time.
     const start =
       next >= first && next <= last ? next : match(next, count, first, last);

@@ -4,9 +4,9 @@
  * place; `firstFrame` is how far into the clip the channels begin.
  */
 
-import { EFFECTS } from "../../model/effects.js";
+import { clampEffects, findEffect } from "../../model/effects.js";
 import { toFrames } from "../../model/frames.js";
-import { clampParams } from "../../model/params.js";
+
 import { clipTail } from "../../model/timing.js";
 import { copyFrames, softenEdges } from "../audio.js";
 import bitCrush from "./bitCrush.js";
@@ -37,9 +37,8 @@ const TAIL_FADE = 0.1;
 /** `effects` as two sets: those that colour the sound, and those that ring on. */
 export function sortEffects(effects) {
   const [colouring, ringing] = [{}, {}];
-  for (const { id, params, tail } of EFFECTS) {
-    if (!effects[id]) continue;
-    (tail ? ringing : colouring)[id] = clampParams(params, effects[id]);
+  for (const [id, values] of Object.entries(clampEffects(effects))) {
+    (findEffect(id).tail ? ringing : colouring)[id] = values;
   }
   return { colouring, ringing };
 }

@@ -31,10 +31,14 @@ function diffuse(samples, length) {
 /** Mixes the first `count` frames of the eight lines, in place. */
 function hadamard([a, b, c, d, e, f, g, h], count) {
   for (let i = 0; i < count; i++) {
-    const [sumAB, gapAB] = [a[i] + b[i], a[i] - b[i]];
-    const [sumCD, gapCD] = [c[i] + d[i], c[i] - d[i]];
-    const [sumEF, gapEF] = [e[i] + f[i], e[i] - f[i]];
-    const [sumGH, gapGH] = [g[i] + h[i], g[i] - h[i]];
+    const sumAB = a[i] + b[i];
+    const gapAB = a[i] - b[i];
+    const sumCD = c[i] + d[i];
+    const gapCD = c[i] - d[i];
+    const sumEF = e[i] + f[i];
+    const gapEF = e[i] - f[i];
+    const sumGH = g[i] + h[i];
+    const gapGH = g[i] - h[i];
     a[i] = sumAB + sumCD + (sumEF + sumGH);
     b[i] = gapAB + gapCD + (gapEF + gapGH);
     c[i] = sumAB - sumCD + (sumEF - sumGH);

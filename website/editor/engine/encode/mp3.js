@@ -21,7 +21,8 @@ const FRAME_SAMPLES = 1152;
 const PEAK_MARGIN = 0.3;
 // A result this close to the best level is kept, if the ceiling holds.
 const CLOSE_ENOUGH = 0.7;
-const TRIES_TO_RAISE = 2;
+// A sound that loses more than this lies above what an MP3 can hold.
+const MAX_RAISE = 3;
 
 function splitFrames(bytes) {
   const frames = [];
@@ -79,14 +80,15 @@ export async function createMp3Encoder(wasm) {
 
   return async function encode(audio) {
     let gain = correction(levelling(audio));
-    for (let attempt = 1; ; attempt++) {
+    // After the first try the gain only falls, so this ends.
+    for (let first = true; ; first = false) {
       const bytes = compress(amplify(copyFrames(audio.channels), toGain(gain)));
       const measured = await measure(bytes, audio.channels.length);
       const truePeak = measured.truePeak - measured.gainDb;
-      const off =
-        measured.gainDb < -CLOSE_ENOUGH ||
-        (measured.gainDb > CLOSE_ENOUGH && attempt < TRIES_TO_RAISE);
-      if (truePeak <= MAX_TRUE_PEAK && !off) {
+      const tooLoud =
+        truePeak > MAX_TRUE_PEAK || measured.gainDb < -CLOSE_ENOUGH;
+      const tooQuiet = first && measured.gainDb > CLOSE_ENOUGH;
+      if (!tooLoud && !tooQuiet) {
         return {
           bytes,
           durationMs: Math.max(1, Math.round(durationOf(audio) * 1000)),
@@ -94,7 +96,7 @@ export async function createMp3Encoder(wasm) {
           truePeak,
         };
       }
-      gain += correction(measured);
+      gain += Math.min(MAX_RAISE, correction(measured));
     }
   };
 }

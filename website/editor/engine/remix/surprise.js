@@ -78,7 +78,7 @@ const CHORDS = [
 ];
 
 const played = (channels, settings) =>
-  softenEdges(pitchAndSpeed(audioOf(channels), settings));
+  softenEdges(pitchAndSpeed(channels, settings));
 const taped = (channels, pitch) =>
   played(channels, { pitch, speed: toRatio(pitch) });
 

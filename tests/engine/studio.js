@@ -1,0 +1,58 @@
+/**
+ * studio.js
+ * A project with a renderer that reads from memory and notes what it read.
+ */
+
+import { describeAudio } from "../../website/editor/engine/audio.js";
+import { createRenderer } from "../../website/editor/engine/renderer.js";
+import { addClip } from "../../website/editor/model/clips.js";
+import { heardRange } from "../../website/editor/model/exportWindow.js";
+import {
+  addSource,
+  createProject,
+} from "../../website/editor/model/project.js";
+import { mono } from "./signals.js";
+
+/** Each clip is `{sound, ...settings}`; `sound` is samples or audio. */
+export function studio(clips, options) {
+  const sources = clips.map(({ sound }) =>
+    sound.channels ? sound : mono(sound),
+  );
+  const project = clips.reduce((built, { sound, ...settings }, index) => {
+    const source = {
+      id: `s${index}`,
+      name: "Sound",
+      ...describeAudio(sources[index]),
+    };
+    return addClip(addSource(built, source), {
+      sourceId: source.id,
+      ...settings,
+    });
+  }, createProject());
+  const reads = [];
+  const renderer = createRenderer({
+    ...options,
+    async readSource({ id }, from, frames) {
+      reads.push({ id, from, frames });
+      return sources[id.slice(1)].channels.map((samples) =>
+        samples.subarray(from, from + frames),
+      );
+    },
+  });
+  /** The first channel of the raw mix, by default all of it. */
+  async function hear(edited = project, start = 0, end) {
+    end ??= Math.max(...edited.clips.map((clip) => heardRange(clip).end));
+    return (await renderer.render(edited, { start, end })).channels[0];
+  }
+  return {
+    project,
+    renderer,
+    reads,
+    hear,
+    ids: project.clips.map(({ id }) => id),
+  };
+}
+
+/** One sound played as a clip with `settings`. */
+export const heard = (sound, settings) =>
+  studio([{ sound, ...settings }]).hear();
