@@ -131,6 +131,13 @@ test("a Redis out of memory refuses writes whole, and still lets devices read", 
   assert.deepEqual(noncesOf(stream.bings), [sent.nonceB64]);
 });
 
+test("a Redis that is set up to lose data is reported at start", async (t) => {
+  const careless = { maxmemory: "100mb", "maxmemory-policy": "allkeys-lru" };
+  const { logged } = await twoRelays(t, startRedis(careless));
+  assert.match(logged.join("\n"), /appendonly off.*\n.*noeviction/);
+  assert.deepEqual((await twoRelays(t, startRedis(DURABLE))).logged, []);
+});
+
 test("a cluster's failover and a moved slot lose nothing", async (t) => {
   const { redis, urls } = await twoRelays(t, startCluster());
   const [master, ...others] = redis.nodes;

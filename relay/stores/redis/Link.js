@@ -31,8 +31,8 @@ export default class Link {
   id = randomBytes(8).toString("hex");
   /** The scripts of scripts.js. */
   run;
-  /** Whether Redis writes its data to disk as it goes. */
-  persists;
+  /** The ways in which this Redis is set up to lose data, as sentences. */
+  risks;
   #connections = [];
   /** Each subscribed connection, with one of the shards that it carries. */
   #subscribers = [];
@@ -86,7 +86,7 @@ export default class Link {
         `It is ${version}, and ${MIN_VERSION} or later is needed.`,
       );
     }
-    this.persists = /^aof_enabled:1/m.test(info);
+    this.risks = risksIn(info);
 
     const clustered = /^cluster_enabled:1/m.test(info);
     const client = clustered ? await this.#joinCluster(first.options) : first;
@@ -150,6 +150,16 @@ export default class Link {
     const again = () => this.#probe().catch((error) => this.#end(error));
     this.#timer = setTimeout(again, PROBE_MS);
   }
+}
+
+function risksIn(info) {
+  const evicts = !/^maxmemory:0|^maxmemory_policy:noeviction/m.test(info);
+  return [
+    !/^aof_enabled:1/m.test(info) &&
+      "Redis has appendonly off, so its restart loses bings that are waiting.",
+    evicts &&
+      "Redis may evict subscriptions when it is full. Set its maxmemory-policy to noeviction.",
+  ].filter(Boolean);
 }
 
 async function checkSchema(client) {

@@ -47,11 +47,7 @@ export default class LinkKeeper {
         { cause },
       );
     }
-    if (!this.#link.persists) {
-      this.#log.warn(
-        "Redis has appendonly off, so a restart of Redis loses bings that are waiting.",
-      );
-    }
+    for (const risk of this.#link.risks) this.#log.warn(risk);
   }
 
   close() {
