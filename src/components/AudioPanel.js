@@ -11,7 +11,7 @@ import CircleStop from "lucide-react-native/icons/circle-stop";
 import FileMusic from "lucide-react-native/icons/file-music";
 import Mic from "lucide-react-native/icons/mic";
 import { useEffect, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { MAX_SOUND_MS } from "../../core/limits";
 import { tidyText } from "../../core/text";
@@ -27,12 +27,14 @@ import RecordingMeter from "./RecordingMeter";
 import Trimmer from "./Trimmer";
 
 const LIMIT = { maxBytes: MAX_MP3_BYTES };
+const LARGE_TEXT = 1.3;
 const HINT = `Record up to ${MAX_SOUND_MS / 1000} seconds, or import an MP3 and choose a part of it.`;
 
 export default function AudioPanel({ audio, damaged, onRecording }) {
   const { draft } = audio;
   const recorder = useRecorder();
   const [problem, setProblem] = useState(null);
+  const beside = useWindowDimensions().fontScale < LARGE_TEXT;
   const recording = Boolean(recorder.progress);
 
   // A failure leaves the audio that was there.
@@ -69,13 +71,13 @@ export default function AudioPanel({ audio, damaged, onRecording }) {
 
   return (
     <View style={styles.panel}>
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, beside && styles.sideBySide]}>
         <ActionButton
           kind={recording ? "danger" : draft ? "secondary" : "primary"}
           icon={recording ? CircleStop : Mic}
           label={recording ? "Stop" : "Record"}
           onPress={recording ? recorder.stop : record}
-          style={styles.button}
+          style={beside && styles.button}
         />
         <ActionButton
           kind="secondary"
@@ -83,7 +85,7 @@ export default function AudioPanel({ audio, damaged, onRecording }) {
           label="Import MP3"
           disabled={recording}
           onPress={() => importFrom(() => pickFile({ ...LIMIT, kind: "mp3" }))}
-          style={[styles.button, styles.wide]}
+          style={beside && [styles.button, styles.wide]}
         />
       </View>
       {problem && (
@@ -119,7 +121,8 @@ export default function AudioPanel({ audio, damaged, onRecording }) {
 
 const styles = StyleSheet.create({
   panel: { gap: layout.gap },
-  buttons: { flexDirection: "row", gap: layout.gap },
+  buttons: { gap: layout.gap },
+  sideBySide: { flexDirection: "row" },
   button: { flex: 1 },
   wide: { minWidth: 156 },
 });

@@ -29,8 +29,8 @@ const KEY_STEPS = {
 };
 const ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 // Sideways movement drags; movement up or down scrolls the page.
-const DRAG_POINTS = 2;
-const TAP_POINTS = 10;
+const DRAG_POINTS = 5;
+const SCROLL_POINTS = 10;
 
 export default function TimeSlider({
   label,
@@ -63,6 +63,7 @@ export default function TimeSlider({
     .withTestId(label)
     .runOnJS(true)
     .activeOffsetX([-DRAG_POINTS, DRAG_POINTS])
+    .failOffsetY([-SCROLL_POINTS, SCROLL_POINTS])
     .onBegin(({ x, absoluteX }) => {
       drag.current = { from: absoluteX, move: onGrab(x) };
     })
@@ -72,7 +73,7 @@ export default function TimeSlider({
   const tap = Gesture.Tap()
     .enabled(Boolean(onTap))
     .runOnJS(true)
-    .maxDistance(TAP_POINTS)
+    .maxDistance(SCROLL_POINTS)
     .onStart(({ x }) => onTap(x));
 
   return (

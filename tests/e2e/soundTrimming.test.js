@@ -111,6 +111,9 @@ test("in a long song the 10 s window slides by tap, drag and keys", async (t) =>
   await startsNear(115_000);
   await editor.drag("Place in the file", 900);
   assert.deepEqual(await editor.shownTimes(), ["3:50.0", "4:00.0", "10.0 s"]);
+  // A finger that scrolls the page drifts a little, and moves nothing.
+  await editor.drag("Place in the file", -12, -100);
+  assert.deepEqual(await editor.range(), [230_000, 240_000]);
   await place.press("Home");
   await place.press("PageUp");
   await editor.slider("Chosen part").press("Shift+ArrowRight");

@@ -83,6 +83,11 @@ export function soundEditor(app) {
       const box = await slider(name).boundingBox();
       const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
       await pointer([x, y], [x + dx, y + dy]);
+      // The last move is drawn a moment after it is handled.
+      await page.evaluate(async () => {
+        await new Promise(requestAnimationFrame);
+        await new Promise(requestAnimationFrame);
+      });
     },
 
     async save(label) {
