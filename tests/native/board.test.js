@@ -1,4 +1,4 @@
-import { fireEvent } from "@testing-library/react-native";
+import { fireEvent } from "@testing-library/react-native/pure";
 import { heardSeconds } from "./support/hearing";
 import Phone from "./support/Phone";
 import { clip, createFriend, relayForTests } from "./support/relay";

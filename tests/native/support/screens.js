@@ -3,12 +3,18 @@
  * Mounts the whole app on a Phone, and uses it as a person would.
  */
 
-import { act, fireEvent, render } from "@testing-library/react-native";
+import {
+  act,
+  cleanup,
+  fireEvent,
+  render,
+} from "@testing-library/react-native/pure";
 import { State } from "react-native-gesture-handler";
 import {
   fireGestureHandler,
   getByGestureTestId,
 } from "react-native-gesture-handler/jest-utils";
+import { Toast } from "toastify-react-native";
 import { until } from "./until";
 
 jest.mock(
@@ -18,6 +24,15 @@ jest.mock(
 
 // State arrives from real sockets, at moments that no act() can enclose.
 beforeEach(() => (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+
+afterEach(() => {
+  // Its timer would outlive the screen.
+  Toast.hide();
+  cleanup();
+});
+
+// Stops reanimated's frames, which go on for a countdown that is no longer shown.
+afterAll(() => jest.useFakeTimers());
 
 /** Launches the app with its screens, and gives the queries for them. */
 export async function openScreens(phone, options) {
