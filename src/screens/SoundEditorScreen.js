@@ -4,7 +4,7 @@
  */
 
 import Trash from "lucide-react-native/icons/trash";
-import { useEffect, useLayoutEffect, useRef, useState } from "react";
+import { useLayoutEffect, useRef, useState } from "react";
 
 import { findSound } from "../../core/board";
 import { SWATCHES } from "../../core/colours";
@@ -16,7 +16,6 @@ import ConfirmDialog from "../components/ConfirmDialog";
 import IconButton from "../components/IconButton";
 import Page from "../components/Page";
 import SoundLookForm from "../components/SoundLookForm";
-import { askBeforeClosing } from "../device/pageClosing";
 import { getGroup } from "../store/appStore";
 import { deleteSound, saveSound } from "../store/soundActions";
 import useDiscardGuard from "../utils/useDiscardGuard";
@@ -51,8 +50,6 @@ export default function SoundEditorScreen({ navigation, route }) {
   const problem = labelProblem(look.label);
   // A stored sound whose audio is damaged can still be renamed.
   const hasAudio = audio.draft ? !isTooLong(audio.draft.range) : Boolean(sound);
-
-  useEffect(() => (unsaved ? askBeforeClosing() : undefined), [unsaved]);
 
   useLayoutEffect(() => {
     navigation.setOptions({

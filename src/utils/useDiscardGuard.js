@@ -4,7 +4,9 @@
  */
 
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
+
+import { askBeforeClosing } from "../device/pageClosing";
 
 /**
  * Gives `dialog`, props for a ConfirmDialog that the screen renders with its own
@@ -14,6 +16,8 @@ export default function useDiscardGuard(unsaved) {
   const navigation = useNavigation();
   const allowed = useRef(false);
   const [held, setHeld] = useState(null);
+
+  useEffect(() => (unsaved ? askBeforeClosing() : undefined), [unsaved]);
 
   usePreventRemove(unsaved, ({ data }) => {
     if (allowed.current) navigation.dispatch(data.action);
