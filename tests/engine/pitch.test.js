@@ -86,6 +86,50 @@ test("pitching a voice moves all its harmonics and adds little between", async (
   }
 });
 
+test("every note of a chord stays in tune, at its level and on its side", async () => {
+  const sides = [
+    [110, 277.2, 659.3],
+    [164.8, 415.3, 987.8],
+  ];
+  const channels = sides.map((notes) =>
+    signal(2, (time) =>
+      notes.reduce((sum, hz) => sum + 0.1 * sineAt(hz, time), 0),
+    ),
+  );
+  for (const [pitch, speed] of [
+    [2, 1],
+    [12, 1],
+    [-5, 1],
+    [0, 0.7],
+    [0, 1.5],
+    [19, 0.8],
+  ]) {
+    const { project, renderer, ids } = studio([
+      { sound: { sampleRate: RATE, channels }, pitch, speed },
+    ]);
+    const result = await renderer.renderClip(project, ids[0]);
+    const what = `${pitch} st, ${speed}×`;
+    result.channels.forEach((samples, side) => {
+      const level = (hz) =>
+        decibels(levelAt(samples, hz * 2 ** (pitch / 12)) / 0.1);
+      for (const hz of sides[side])
+        assertNear(level(hz), 0, 0.5, `${hz} Hz at ${what}`);
+      for (const hz of sides[1 - side]) assertBelow(level(hz), -50, what);
+      for (const end of [
+        part(samples, 0, 0.1),
+        samples.subarray(-0.1 * RATE),
+      ]) {
+        assertNear(
+          decibels(rms(end) / rms(samples)),
+          0,
+          3,
+          `an end at ${what}`,
+        );
+      }
+    });
+  }
+});
+
 test("pitch and speed keep each hit on its beat", async () => {
   const times = [0.3, 0.8, 1.3, 1.8];
   for (const settings of [

@@ -7,10 +7,9 @@
 import {
   audioOf,
   describeAudio,
-  mixInto,
+  monoOf,
   normalise,
   peakOf,
-  silence,
   softenEdges,
   toGain,
 } from "../editor/engine/audio.js";
@@ -58,9 +57,7 @@ async function mixParts(parts, loadSample) {
 
 /** Mono, since a phone plays it, in its room, trimmed and evenly loud. */
 function master(channels, room) {
-  const mono = silence(1, channels[0].length);
-  for (const samples of channels) mixInto(mono, [samples], 0);
-  const placed = withEffects(mono, {
+  const placed = withEffects(monoOf(channels), {
     filter: { lowCut: 30, highCut: 20000 },
     reverb: room && { decay: room, mix: 18 },
   });

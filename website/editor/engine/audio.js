@@ -86,6 +86,14 @@ export function mixInto(target, channels, at, gain = 1) {
   return target;
 }
 
+/** The mean of the channels, as a new list of one. */
+export function monoOf(channels) {
+  const mono = silence(1, channels[0].length);
+  for (const samples of channels)
+    mixInto(mono, [samples], 0, 1 / channels.length);
+  return mono;
+}
+
 /** The pieces, each a list of channels, one after another. */
 export function join(pieces) {
   const frames = pieces.reduce((total, piece) => total + piece[0].length, 0);

@@ -1,6 +1,6 @@
 /**
  * family.js
- * The sounds of a household. The birthday tune is out of copyright.
+ * The sounds of a household.
  */
 
 import { bandPass, lowPass } from "../../editor/engine/dsp/biquad.js";

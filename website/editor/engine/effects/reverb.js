@@ -6,7 +6,7 @@
  */
 
 import { SAMPLE_RATE } from "../../model/frames.js";
-import { amplify, mixInto, silence } from "../audio.js";
+import { amplify, mixInto, monoOf, silence } from "../audio.js";
 import { highPass, NEVER_ZERO, runBiquad } from "../dsp/biquad.js";
 import { paceForCutoff } from "../dsp/smoothing.js";
 
@@ -63,9 +63,7 @@ function readLine(line, block, count, pace) {
 }
 
 export default function reverb(channels, { decay, damping, mix }) {
-  const [input] = silence(1, channels[0].length);
-  for (const samples of channels)
-    mixInto([input], [samples], 0, 1 / channels.length);
+  const [input] = monoOf(channels);
   runBiquad(input, highPass(90));
   for (const length of DIFFUSERS) diffuse(input, length);
 

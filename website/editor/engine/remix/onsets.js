@@ -4,10 +4,9 @@
  * louder each band has become than it and its neighbours just were.
  */
 
-import FFT from "fft.js";
-
 import { toFrames } from "../../model/frames.js";
-import { copyFrames, mixInto, normalise, silence } from "../audio.js";
+import { monoOf, normalise } from "../audio.js";
+import { createAnalyser } from "../dsp/spectrum.js";
 
 const SIZE = 1024;
 const HOP = 256;
@@ -24,23 +23,18 @@ const ENERGY_BLOCK = 32;
 
 /** The bands of each window. Window `n` ends at frame `n * HOP`. */
 function bandLevels(samples) {
-  const fft = new FFT(SIZE);
-  const spectrum = fft.createComplexArray();
-  const taper = Float32Array.from(
-    { length: SIZE },
-    (_, i) => Math.sin((Math.PI * i) / SIZE) ** 2,
-  );
+  const { spectrumAt, powersOf } = createAnalyser([samples], SIZE);
+  const [spectrum, powers] = [
+    new Float64Array(2 * SIZE),
+    new Float64Array(SIZE / 2),
+  ];
   return Array.from(
     { length: Math.floor(samples.length / HOP) + 1 },
     (_, hop) => {
-      const [frame] = copyFrames([samples], hop * HOP - SIZE, hop * HOP);
-      for (let i = 0; i < SIZE; i++) frame[i] *= taper[i];
-      fft.realTransform(spectrum, frame);
+      powersOf(spectrumAt(hop * HOP - SIZE, spectrum), powers);
       return BAND_EDGES.slice(1).map((end, band) => {
         let power = 0;
-        for (let bin = BAND_EDGES[band]; bin < end; bin++) {
-          power += spectrum[2 * bin] ** 2 + spectrum[2 * bin + 1] ** 2;
-        }
+        for (let bin = BAND_EDGES[band]; bin < end; bin++) power += powers[bin];
         return Math.log1p(COMPRESSION * Math.sqrt(power));
       });
     },
@@ -79,9 +73,7 @@ function pinpoint(samples, hop) {
 
 /** The frames at which the `max` strongest onsets begin, in order. */
 export function findOnsets(channels, { sensitivity, max }) {
-  const mono = silence(1, channels[0].length);
-  for (const samples of channels) mixInto(mono, [samples], 0);
-  const [samples] = normalise(mono);
+  const [samples] = normalise(monoOf(channels));
   const rises = flux(bandLevels(samples));
   const margin = 30 * 0.04 ** (sensitivity / 100);
   const around = (hop, reach) =>

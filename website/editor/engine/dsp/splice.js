@@ -1,12 +1,12 @@
 /**
- * stretch.js
+ * splice.js
  * Changes a sound's length and not its pitch, by waveform-similarity overlap
  * and add: each piece is taken from where it best continues the one before.
  * It keeps voices and attacks crisp, which a phase vocoder smears.
  */
 
 import { toFrames } from "../../model/frames.js";
-import { copyFrames, mixInto, silence } from "../audio.js";
+import { copyFrames, monoOf } from "../audio.js";
 
 const HOP = toFrames(0.018);
 // Either way, so the search spans one period of anything above 45 Hz.
@@ -42,9 +42,8 @@ function decimate(samples) {
 
 /** Searches a thinned-out mono copy first, then the full one nearby. */
 function createMatcher(channels) {
-  const mono = silence(1, channels[0].length);
-  for (const samples of channels) mixInto(mono, [samples], 0);
-  const coarse = decimate(mono[0]);
+  const [mono] = monoOf(channels);
+  const coarse = decimate(mono);
   const thin = (frames) => Math.round(frames / THINNING);
   return (wanted, frames, first, last) => {
     const near =
@@ -52,7 +51,7 @@ function createMatcher(channels) {
       bestMatch(coarse, thin(wanted), thin(frames), thin(first), thin(last), 1);
     const from = Math.max(first, near - THINNING);
     return bestMatch(
-      mono[0],
+      mono,
       wanted,
       frames,
       from,
@@ -62,8 +61,22 @@ function createMatcher(channels) {
   };
 }
 
+/** How alike, from 0 to 1, the two sides of the best splice at frame `at` are. */
+export function spliceLikeness(channels, at) {
+  const near = copyFrames(channels, at, at + 2 * HOP + 2 * SEARCH);
+  const start = createMatcher(near)(0, HOP, HOP >> 1, (HOP >> 1) + 2 * SEARCH);
+  let [product, energy] = [0, 1e-12];
+  for (const samples of near) {
+    for (let i = 0; i < HOP; i++) {
+      product += 2 * samples[i] * samples[start + i];
+      energy += samples[i] ** 2 + samples[start + i] ** 2;
+    }
+  }
+  return product / energy;
+}
+
 /** The same sound lasting exactly `frames`. */
-export function stretch(channels, frames) {
+export function splice(channels, frames) {
   const inputFrames = channels[0].length;
   const hop = Math.floor(Math.min(HOP, inputFrames / 3));
   const output = copyFrames(channels, 0, frames);
