@@ -25,7 +25,10 @@
 
 @media (width < 640px), (width < 900px) and (height >= 500px) {
   .main[data-panel] {
-    grid-template-rows: var(--stage, clamp(290px, 52%, 560px)) minmax(0, 1fr);
+    grid-template-rows: var(--stage, max(310px, 52%, 100% - 400px)) minmax(
+        0,
+        1fr
+      );
   }
 
   /* These panels are where the work is, so the timeline makes way. */

@@ -90,3 +90,9 @@ fieldset {
     animation: none !important;
   }
 }
+
+@media (width < 360px) {
+  :root {
+    --control: 38px;
+  }
+}

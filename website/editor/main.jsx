@@ -12,12 +12,19 @@ import { openLinkedPack } from "./actions/opening.js";
 import App from "./App.jsx";
 import { startPreview } from "./audio/preview.js";
 import { startAutosave } from "./storage/autosave.js";
+import { showError } from "./store/notices.js";
 
 // Long enough for the first sound to be opened before the rest is fetched.
 const OFFLINE_DELAY_MS = 1500;
 
 createRoot(document.getElementById("editor")).render(<App />);
 startPreview();
+// An edit that meets a limit throws from wherever it was made.
+addEventListener("error", (event) => {
+  if (event.error?.name !== "UserError") return;
+  event.preventDefault();
+  showError(event.error);
+});
 startAutosave().then(() => {
   openLinkedPack();
   addEventListener("hashchange", openLinkedPack);

@@ -6,7 +6,7 @@
 import { openSource } from "../audio/sources.js";
 import { checkSize, MAX_FILE_BYTES, MIN_RECORDING_SECONDS } from "../limits.js";
 import { addClip, moveClips, replaceClipAudio } from "../model/clips.js";
-import { MAX_EXPORT } from "../model/exportWindow.js";
+import { MAX_EXPORT, resizeWindow } from "../model/exportWindow.js";
 import { addedClipIds, addSource } from "../model/project.js";
 import { clipDuration, clipEnd } from "../model/timing.js";
 import { storeFile } from "../storage/files.js";
@@ -43,21 +43,33 @@ export function editAndSelect(label, change) {
   if (added.length > 0) select(added);
 }
 
-/** Adds a clip at the playhead if that is in the export window, else at the window's start. */
-export function placeSource(source) {
-  const { project, playhead, panel } = useEditor.getState();
-  const { start: from, length } = project.window;
-  const inWindow = playhead > from && playhead < from + length;
-  const first = project.clips.length === 0;
-  const start = inWindow && !first ? playhead : from;
+/** With no clips left, the export window goes back to where it began. */
+export const freshIfEmpty = (project) =>
+  project.clips.length > 0
+    ? project
+    : resizeWindow(project, { start: 0, end: MAX_EXPORT });
+
+/**
+ * Adds a clip at `place`, a `{start, trackId}`. Without one it goes on a free
+ * track, at the playhead if that is in the export window, else at the window's start.
+ */
+export function placeSource(source, place) {
+  const { project, panel } = useEditor.getState();
+  if (project.clips.length === 0) useEditor.setState({ playhead: 0 });
+  const { playhead } = useEditor.getState();
+  const { start: from, length } = freshIfEmpty(project).window;
+  const start = playhead > from && playhead < from + length ? playhead : from;
   editAndSelect(`Add ${source.name}`, (before) =>
-    addClip(addSource(before, source), { sourceId: source.id, start }),
+    addClip(addSource(freshIfEmpty(before), source), {
+      sourceId: source.id,
+      start,
+      ...place,
+    }),
   );
-  if (first) useEditor.setState({ playhead: start });
   if (!panel) openPanel("voices");
   // On a phone this panel hides the tracks.
   if (panel === "sounds") notify(`Added ${source.name} to the timeline.`);
-  fitExport();
+  if (!place) fitExport();
 }
 
 export function addRecording({ file, seconds }) {

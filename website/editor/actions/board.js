@@ -6,7 +6,7 @@
 import { UserError } from "../../../core/errors.js";
 import { putEntry } from "../model/boardEntries.js";
 import { deleteClips } from "../model/clips.js";
-import { MAX_EXPORT, resizeWindow } from "../model/exportWindow.js";
+
 import {
   filesOf,
   groupAudioIds,
@@ -50,13 +50,12 @@ export const addEntryToTimeline = (entry) =>
 
 /** Makes room for the next sound. The board stays. */
 export function clearTimeline() {
-  edit("Clear the timeline", (project) => {
-    const empty = deleteClips(
+  edit("Clear the timeline", (project) =>
+    deleteClips(
       project,
       project.clips.map(({ id }) => id),
-    );
-    return resizeWindow(empty, { start: 0, end: MAX_EXPORT });
-  });
+    ),
+  );
   useEditor.setState({ playhead: 0, range: null, entryId: null, panel: null });
 }
 

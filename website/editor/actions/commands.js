@@ -219,10 +219,10 @@ export const COMMAND_GROUPS = {
       run: () => zoomAround(editing.cursor(), 1 / 1.5),
     },
     fit: {
-      label: "Zoom to the export",
+      label: "Zoom to the export or range",
       icon: Maximize2,
       keys: ["F"],
-      run: fitExport,
+      run: () => (state().range ? fitTo(state().range, 0) : fitExport()),
     },
     fitAll: {
       label: "Zoom to everything",

@@ -41,20 +41,39 @@ export function hearClip(id) {
   play(range?.start ?? (inWindow ? Math.max(start, clip.start) : clip.start));
 }
 
-export function split() {
-  const { project, range } = state();
-  const times = range ? [range.end, range.start] : [cursor()];
-  const crossing = (clips, time) =>
-    clips.filter((clip) => clip.start < time && time < clipEnd(clip));
-  const chosen = crossing(project.clips, times[0]).filter(({ id }) =>
-    state().selection.includes(id),
+const clipsOn = ({ clips }, { trackIds }) =>
+  clips.filter(({ trackId }) => trackIds.includes(trackId));
+
+/** The clips whose middles lie in a range. */
+const clipsIn = (project, range) =>
+  clipsOn(project, range).filter((clip) => {
+    const middle = (clip.start + clipEnd(clip)) / 2;
+    return range.start < middle && middle < range.end;
+  });
+
+/** Splits at both ends of the range and selects what lies between, ready for a voice or an effect. */
+export function splitOutRange() {
+  const { range } = state();
+  edit("Split", (project) =>
+    [range.start, range.end].reduce(
+      (next, time) => splitClips(next, idsOf(clipsOn(next, range)), time),
+      project,
+    ),
   );
+  select(idsOf(clipsIn(state().project, range)));
+}
+
+/** Splits the selected clips under the playhead, or failing those, all that are. */
+export function split() {
+  const { project, range, selection } = state();
+  if (range) return splitOutRange();
+  const time = cursor();
+  const crossing = idsOf(
+    project.clips.filter((clip) => clip.start < time && time < clipEnd(clip)),
+  );
+  const chosen = crossing.filter((id) => selection.includes(id));
   editAndSelect("Split", (before) =>
-    times.reduce((next, time) => {
-      const clips =
-        !range && chosen.length > 0 ? chosen : crossing(next.clips, time);
-      return splitClips(next, idsOf(clips), time);
-    }, before),
+    splitClips(before, chosen.length > 0 ? chosen : crossing, time),
   );
   if (state().project === project) {
     notify("To split a clip, first put the playhead inside it.");
@@ -69,14 +88,23 @@ export function remove({ ripple = true } = {}) {
     );
   useEditor.setState({ range: null, playhead: range.start });
   edit(ripple ? "Cut out range" : "Silence range", (project) =>
-    cutRange(project, range.start, range.end, { ripple }),
+    cutRange(project, range.start, range.end, {
+      ripple,
+      trackIds: range.trackIds,
+    }),
   );
 }
 
-/** The project with nothing left outside `range`. */
-function cropped(project, { start, end }) {
-  const head = cutRange(project, end, projectEnd(project), { ripple: false });
-  return cutRange(head, 0, start, { ripple: false });
+/** The project with nothing left outside `range` on its tracks. */
+function cropped(project, { start, end, trackIds }) {
+  const options = { ripple: false, trackIds };
+  const head = cutRange(
+    project,
+    end,
+    Math.max(end, projectEnd(project)),
+    options,
+  );
+  return cutRange(head, 0, start, options);
 }
 
 export const cropToRange = () =>
@@ -86,10 +114,13 @@ function copied() {
   const { project, range } = state();
   if (!range) return copyClips(project, targetIds(state()));
   const part = cropped(project, range);
-  return copyClips(part, idsOf(part.clips));
+  return copyClips(part, idsOf(clipsOn(part, range)));
 }
 
-export const copy = () => useEditor.setState({ clipboard: copied() });
+export function copy() {
+  const clipboard = copied();
+  if (clipboard.items.length > 0) useEditor.setState({ clipboard });
+}
 
 export function cut() {
   copy();
@@ -151,9 +182,12 @@ export const trimSilence = () =>
     if (state().project === project) notify("There is no silence at its ends.");
   });
 
-/** Marks one end of the range at the playhead. The other stays, or is an end of the project. */
+/** Marks one end of a range at the playhead. A new one covers the selected clips' tracks, or all. */
 export function markRange(edge) {
-  const whole = { start: 0, end: projectEnd(state().project) };
+  const { project, selection } = state();
+  const chosen = selection.map((id) => findClip(project, id).trackId);
+  const trackIds = chosen.length > 0 ? chosen : idsOf(project.tracks);
+  const whole = { start: 0, end: projectEnd(project), trackIds };
   const range = [state().range, whole]
     .map((old) => old && { ...old, [edge]: cursor() })
     .find((next) => next && next.start < next.end);

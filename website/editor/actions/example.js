@@ -8,7 +8,7 @@ import { addSource } from "../model/project.js";
 import { openPanel, select, useEditor } from "../store/editorStore.js";
 import { runTask } from "../store/notices.js";
 import { fitExport } from "../store/viewStore.js";
-import { editAndSelect, sourceFrom } from "./adding.js";
+import { editAndSelect, freshIfEmpty, sourceFrom } from "./adding.js";
 import { hearClip } from "./editing.js";
 import { fetchFromLibrary, loadLibrary } from "./library.js";
 
@@ -26,7 +26,7 @@ export const openExample = () =>
       }),
     );
     editAndSelect("Open the example", (project) => {
-      let { start } = project.window;
+      let start = 0;
       return sources.reduce((before, source) => {
         const next = addClip(addSource(before, source), {
           sourceId: source.id,
@@ -34,7 +34,7 @@ export const openExample = () =>
         });
         start += source.duration * ENTRY;
         return next;
-      }, project);
+      }, freshIfEmpty(project));
     });
     const [first] = useEditor.getState().selection;
     select([first]);

@@ -17,6 +17,7 @@ const KEY_NAMES = {
 };
 const TEXT_FIELD =
   "input:not([type=range], [type=checkbox], [type=radio]), select";
+const PRESSABLE = "button, input:not([type=range])";
 const WORKS_IN_TEXT = ["Mod+S", "Mod+O", "Mod+E"];
 
 /** `Mod+Shift+Z` as `["Ctrl", "Shift", "Z"]`. */
@@ -42,22 +43,21 @@ export function keysOf({ key, code, ctrlKey, metaKey, shiftKey, altKey }) {
     .join("+");
 }
 
-// After a click, Space still plays. After Tab, it presses the focused control.
-let reachedByKeys = false;
+// Space presses a focused control, but still plays if a click left the focus there.
+let clicked = new WeakSet();
 
 export function belongsTo(target, keys) {
   if (target.closest("dialog, [popover]")) return true;
   if (target.matches(TEXT_FIELD)) return !WORKS_IN_TEXT.includes(keys);
+  if (keys === "Mod+C") return String(getSelection()) !== "";
   if (keys === "Space") {
-    return (
-      reachedByKeys && target.matches("button, a, input:not([type=range])")
-    );
+    return !clicked.has(target) && target.matches(PRESSABLE);
   }
   return target.matches("input") && /Arrow|Home|End/.test(keys);
 }
 
 function onKeyDown(event) {
-  if (event.key === "Tab") reachedByKeys = true;
+  if (event.key === "Tab") clicked = new WeakSet();
   const state = useEditor.getState();
   if (event.defaultPrevented || state.dialog || !event.key) return;
   const keys = keysOf(event);
@@ -72,7 +72,8 @@ function onKeyDown(event) {
     command.run();
 }
 
-const onPointerDown = () => (reachedByKeys = false);
+const onPointerDown = ({ target }) =>
+  clicked.add(target.closest(PRESSABLE) ?? target);
 
 /** Gives the way to stop listening. */
 export function listenForKeys() {

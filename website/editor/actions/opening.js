@@ -5,6 +5,7 @@
  */
 
 import { UserError } from "../../../core/errors.js";
+import { openSourcesOf } from "../audio/sources.js";
 import { replaceBoard } from "../model/boardEntries.js";
 import { createProject } from "../model/project.js";
 import { startDraft } from "../storage/autosave.js";
@@ -41,25 +42,27 @@ async function openBoard({ board, group, files }) {
 
 async function openArchive(file) {
   const contents = await filesWorker("archive", "read", file);
-  if (contents.project)
-    await startDraft({ project: contents.project }, contents.files);
-  else await openBoard(contents);
+  const { project, files } = contents;
+  if (!project) return openBoard(contents);
+  await openSourcesOf(project, (id) => files.get(id));
+  await startDraft({ project }, files);
 }
 
-async function openFile(file) {
+async function openFile(file, place) {
   const archive = await isArchive(file).catch(() => {
     throw new UserError("It is a folder, or it can no longer be read.");
   });
   if (archive) return openArchive(file);
   const name = file.name.replace(/\.\w{1,5}$/, "").trim() || "Sound";
-  placeSource(await sourceFrom(file, name));
+  placeSource(await sourceFrom(file, name), place);
 }
 
-export async function openFiles(files) {
+/** `place` is where on the timeline the first of them was dropped. */
+export async function openFiles(files, place) {
   for (const file of files) {
     await runTask(
       `Opening ${file.name}`,
-      () => openFile(file),
+      () => openFile(file, file === files[0] ? place : undefined),
       `“${file.name}” could not be opened.`,
     );
   }

@@ -5,14 +5,13 @@
 
 import { storedFile } from "../storage/files.js";
 import { audioWorker } from "../workers/clients.js";
-import { openSource } from "./sources.js";
+import { openSourcesOf } from "./sources.js";
 
 export const callEngine = (method, ...args) =>
   audioWorker("engine", method, ...args);
 
 /** Calls it with a project, once the worker has all that the clips play. */
 export async function callOnProject(method, project, ...args) {
-  const ids = new Set(project.clips.map(({ sourceId }) => sourceId));
-  await Promise.all([...ids].map((id) => openSource(id, storedFile(id))));
+  await openSourcesOf(project, storedFile);
   return callEngine(method, project, ...args);
 }

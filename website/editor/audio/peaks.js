@@ -7,12 +7,13 @@
 const SCALE_STEP = 16;
 const SCALES = 3;
 const FULL = 32767;
-// Keeps the outline of any source within a few megabytes.
-const MAX_BUCKETS = 2 ** 20;
+// A longer sound gets a coarser outline, down to a point every 3 ms.
+const WANTED_BUCKETS = 2 ** 17;
+const [FINEST, COARSEST] = [8, 128];
 
 export function createPeaks(frameCount, sampleRate) {
-  let size = 8;
-  while (frameCount / size > MAX_BUCKETS) size *= 2;
+  let size = FINEST;
+  while (size < COARSEST && frameCount / size > WANTED_BUCKETS) size *= 2;
   const scales = Array.from({ length: SCALES }, (_, number) => {
     const frames = size * SCALE_STEP ** number;
     return {

@@ -10,6 +10,7 @@ import { useEditor } from "../store/editorStore.js";
 import { showError } from "../store/notices.js";
 import { filesWorker, warmUp } from "../workers/clients.js";
 import { callOnProject } from "./engine.js";
+import { closeIdleSources } from "./sources.js";
 
 /** `mix` is the renderer's latest export, or null; `busy` while a newer one is made. */
 export const usePreview = create(() => ({ mix: null, busy: false }));
@@ -44,6 +45,7 @@ async function catchUp() {
   } while (!soundsAlike(project, useEditor.getState().project));
   usePreview.setState({ busy: false });
   working = false;
+  closeIdleSources(project);
 }
 
 export function startPreview() {

@@ -21,6 +21,7 @@ import { createPeaks, fillPeaks } from "./peaks.js";
 const FIRST_CHUNKS = 2;
 const LANES = Math.min(4, navigator.hardwareConcurrency ?? 2);
 const REDRAW_MS = 120;
+const LONG_SECONDS = 30;
 
 /** By source ID: `{peaks, progress}`, replaced whenever more has been drawn up. */
 export const useWaveforms = create(() => ({}));
@@ -131,4 +132,28 @@ export function openSource(id, blob, name = "") {
     openings.set(id, opening);
   }
   return openings.get(id);
+}
+
+/** Opens all that a project's clips play. `fileOf(id)` gives each one's Blob. */
+export function openSourcesOf({ clips, sources }, fileOf) {
+  const ids = new Set(clips.map(({ sourceId }) => sourceId));
+  return Promise.all(
+    [...ids].map((id) =>
+      openSource(id, fileOf(id)).catch(({ message }) => {
+        throw new UserError(
+          `The audio of “${sources[id].name}” can't be played.`,
+          message,
+        );
+      }),
+    ),
+  );
+}
+
+/** Frees the memory of long sources that no clip plays. Undo opens them again. */
+export function closeIdleSources({ clips, sources }) {
+  for (const { id, duration } of Object.values(sources)) {
+    const idle =
+      openings.has(id) && !clips.some(({ sourceId }) => sourceId === id);
+    if (idle && duration > LONG_SECONDS) closeSource(id);
+  }
 }

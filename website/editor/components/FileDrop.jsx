@@ -7,8 +7,20 @@ import { Download } from "lucide-react";
 import { useEffect, useState } from "react";
 
 import { openFiles } from "../actions/opening.js";
+import { useEditor } from "../store/editorStore.js";
+import { rowAt, timeAt } from "../timeline/geometry.js";
 import { audioWorker, warmUp } from "../workers/clients.js";
 import styles from "./FileDrop.module.css";
+
+/** Where on the timeline a drop landed, if it did. */
+function placeOf({ type, target, clientX, clientY }) {
+  if (type !== "drop" || !target.closest("[data-tool]")) return undefined;
+  const { tracks } = useEditor.getState().project;
+  return {
+    start: Math.max(0, timeAt(clientX)),
+    trackId: tracks[rowAt(clientY)].id,
+  };
+}
 
 export default function FileDrop() {
   const [hovering, setHovering] = useState(false);
@@ -26,9 +38,9 @@ export default function FileDrop() {
         },
         { signal: listening.signal },
       );
-    function open({ files }) {
+    function open({ files }, event) {
       setHovering(false);
-      openFiles([...files]);
+      openFiles([...files], placeOf(event));
     }
     on("dragenter", () => warmUp(audioWorker));
     on("dragover", () => setHovering(true));

@@ -8,7 +8,7 @@
   gap: var(--gap);
   border: 3px dashed;
   border-radius: var(--radius-large);
-  background: color-mix(in srgb, var(--color-primary-tint) 92%, transparent);
+  background: color-mix(in srgb, var(--color-primary-tint) 70%, transparent);
   color: var(--color-primary);
   font-size: var(--text-title);
   font-weight: 700;

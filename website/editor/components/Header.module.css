@@ -73,3 +73,9 @@
     font-size: var(--text-small);
   }
 }
+
+@media (width < 360px) {
+  .titles h1 {
+    font-size: var(--text-caption);
+  }
+}

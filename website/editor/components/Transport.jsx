@@ -53,7 +53,7 @@ export default function Transport() {
         />
       </div>
       <div className={styles.buttons}>
-        <CommandButton id="toStart" />
+        <CommandButton id="toStart" className={styles.toStart} />
         <CommandButton
           id="play"
           label={playing ? "Pause" : "Play"}

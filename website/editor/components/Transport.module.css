@@ -71,3 +71,9 @@
     text-align: right;
   }
 }
+
+@media (width < 385px) {
+  .buttons .toStart {
+    display: none;
+  }
+}

@@ -21,7 +21,7 @@ export default function Wave({ audio, className }) {
     const context = freshContext(canvas.current, width, height);
     const seconds = durationOf(audio);
     const [low, high] = extremesBetween(peaks, 0, seconds);
-    const scale = 1 / Math.max(high, -low, 0.05);
+    const scale = 0.85 / Math.max(high, -low, 0.05);
     const step = seconds / width;
     context.fillStyle = getComputedStyle(canvas.current).color;
     drawWave(context, width, height, (x) =>

@@ -83,7 +83,7 @@ export default function Welcome({ compact }) {
           detail="Remix the sounds in a .bingbong file"
           onClick={pickArchive}
         />
-        {board.entries.length > 0 && (
+        {board.entries.length > 0 && !compact && (
           <Way
             icon={LayoutGrid}
             label="Back to your board"

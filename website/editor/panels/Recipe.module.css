@@ -14,7 +14,12 @@
   font-weight: 400;
 }
 
+.recipe > :last-child {
+  margin-top: 6px;
+}
+
 .picture {
+  margin-bottom: 4px;
   height: 48px;
   color: var(--color-primary-light);
 }

@@ -4,6 +4,8 @@
  * Props: panel (its ID).
  */
 
+import { splitOutRange } from "../actions/editing.js";
+import Button from "../components/Button.jsx";
 import LoadBoundary from "../components/LoadBoundary.jsx";
 import {
   currentClip,
@@ -37,6 +39,18 @@ function ClipChooser() {
         ))}
       </ul>
     </div>
+  );
+}
+
+function RangeOffer() {
+  const hasRange = useEditor(({ range }) => Boolean(range));
+  return (
+    hasRange && (
+      <p className={styles.offer}>
+        This changes a whole clip.
+        <Button label="Change only the range" onClick={splitOutRange} />
+      </p>
+    )
   );
 }
 
@@ -85,6 +99,7 @@ export default function SidePanel({ panel }) {
         aria-labelledby={tabIdOf(panel)}
         className={styles.content}
       >
+        {needsClip && <RangeOffer />}
         <LoadBoundary>
           {needsClip && !clip ? <ClipChooser /> : <Content clip={clip} />}
         </LoadBoundary>

@@ -44,6 +44,20 @@
   scrollbar-width: thin;
 }
 
+.offer {
+  position: sticky;
+  top: 0;
+  z-index: 1;
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: var(--gap);
+  padding: 6px var(--margin);
+  background: var(--color-primary-tint);
+  color: var(--color-primary-dark);
+  font-size: var(--text-caption);
+}
+
 @media (width < 640px), (width < 900px) and (height >= 500px) {
   .side {
     flex-direction: column-reverse;

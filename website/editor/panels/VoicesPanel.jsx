@@ -10,8 +10,7 @@ import { hearClip } from "../actions/editing.js";
 import Button from "../components/Button.jsx";
 import CommandButton from "../components/CommandButton.jsx";
 import { applyVoice } from "../model/clipEffects.js";
-import { findClip } from "../model/project.js";
-import { clipEnd } from "../model/timing.js";
+import { exportRange } from "../model/exportWindow.js";
 import { VOICES } from "../model/voices.js";
 import { edit, targetIds, useEditor } from "../store/editorStore.js";
 import { fitExport, useView } from "../store/viewStore.js";
@@ -22,15 +21,18 @@ import styles from "./VoicesPanel.module.css";
 
 const CHOICES = [{ id: null, label: "Plain", emoji: "🙂" }, ...VOICES];
 
+function exportEndsInView() {
+  const { start, seconds } = useView.getState();
+  return exportRange(useEditor.getState().project)?.end <= start + seconds;
+}
+
 function choose(clip, voice) {
   const ids = targetIds(useEditor.getState());
+  const fitted = exportEndsInView();
   edit(`${voice.label} voice`, (project) =>
     ids.reduce((next, id) => applyVoice(next, id, voice.id), project),
   );
-  const { start, seconds } = useView.getState();
-  const changed = findClip(useEditor.getState().project, clip.id);
-  if (clipEnd(clip) <= start + seconds && clipEnd(changed) > start + seconds)
-    fitExport();
+  if (fitted && !exportEndsInView()) fitExport();
   hearClip(clip.id);
 }
 

@@ -30,8 +30,7 @@ let written = useEditor.getState();
 let saving = null;
 let warning = null;
 
-const differs = (a, b) =>
-  a.project !== b.project || a.group !== b.group || a.remix !== b.remix;
+const differs = (a, b) => a.project !== b.project || a.group !== b.group;
 
 function adopt(draftId, savedVersion = 0) {
   version = savedVersion;
@@ -44,7 +43,7 @@ function adopt(draftId, savedVersion = 0) {
 }
 
 async function write(state) {
-  const { group, remix } = state;
+  const { group } = state;
   const project = dropUnusedSources(state.project);
   const draft = {
     id: useAutosave.getState().draftId,
@@ -53,7 +52,7 @@ async function write(state) {
     title: titleOf(project),
     saved: serialiseProject(project),
     group,
-    remix,
+    beat: project.beat,
   };
   const files = filesOf([...storedIds(project), ...groupAudioIds(group)]);
   if (await writeDraft(draft, files)) return void (version += 1);
@@ -150,10 +149,10 @@ export async function resumeDraft(id) {
   if (!(await mayLeave())) return;
   const found = await readDraft(id);
   if (!found) return;
-  const { saved, group, remix } = found.draft;
-  const project = parseProject(saved);
+  const { saved, group, beat } = found.draft;
+  const project = { ...parseProject(saved), beat };
   adopt(id, found.draft.version);
-  show({ project, group, remix }, found.files, "saved");
+  show({ project, group }, found.files, "saved");
 }
 
 export async function startAutosave() {
@@ -169,6 +168,6 @@ export async function startAutosave() {
   useEditor.setState({ loaded: true });
   useEditor.subscribe((now, before) => differs(now, before) && saveNow());
   addEventListener("beforeunload", (event) => {
-    if (useAutosave.getState().status === "failed") event.preventDefault();
+    if (differs(written, useEditor.getState())) event.preventDefault();
   });
 }

@@ -9,15 +9,10 @@ import * as history from "../model/history.js";
 import { createProject, findClip } from "../model/project.js";
 
 /** The state in which a project is opened. `group` is the opened group, if any. */
-export const opened = ({
-  project = createProject(),
-  group = null,
-  remix = null,
-}) => ({
+export const opened = ({ project = createProject(), group = null }) => ({
   project,
   history: history.createHistory(project),
   group,
-  remix,
   selection: project.clips.slice(0, 1).map(({ id }) => id),
   trackId: null,
   entryId: null,

@@ -48,9 +48,8 @@ export function zoomAround(time, factor) {
   showStretch(time - place * useView.getState().seconds);
 }
 
-export function fitTo({ start, end }) {
-  const seconds =
-    Math.max(MIN_FITTED_SECONDS, end - start) * (1 + LEAD + TRAIL);
+export function fitTo({ start, end }, atLeast = MIN_FITTED_SECONDS) {
+  const seconds = Math.max(atLeast, end - start) * (1 + LEAD + TRAIL);
   showStretch(start - seconds * LEAD, seconds);
 }
 

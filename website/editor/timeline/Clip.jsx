@@ -73,8 +73,8 @@ function Clip({
 
   function onPress(press) {
     if (tool === "envelope")
-      pressEnvelope(press, clip, element.current.querySelector("canvas"));
-    else pressClip(press, clip, element.current.offsetHeight);
+      pressEnvelope(press, clip, element.current.querySelector("svg"));
+    else pressClip(press, clip);
   }
 
   function onEnter(event) {

@@ -91,6 +91,7 @@
   display: block;
   width: 100%;
   height: calc(100% - var(--name));
+  pointer-events: none;
 }
 
 .clip > i {
@@ -159,5 +160,15 @@
   .clip {
     --grip: 36px;
     --knob: 32px;
+  }
+
+  /* Above the knob, so that a finger on the trim handle gets the trim. */
+  .fadeIn,
+  .fadeOut {
+    top: -3px;
+  }
+
+  .clip > :is(.fadeIn, .fadeOut)::before {
+    margin-bottom: 0;
   }
 }

@@ -1,38 +1,75 @@
 /**
  * ClipWave.jsx
  * The visible part of a clip's waveform, shaped by its volume, fades and envelope.
+ * It is SVG because a canvas for each clip would be a layer for each, and
+ * dozens of layers slow every frame.
  * Props: clip, fadeIn, fadeOut, from (seconds into the clip), width, scale
  * (pixels a second), ink, showsEnvelope, className.
  */
 
-import { useLayoutEffect, useRef } from "react";
+import { useEffect } from "react";
 
-import colors from "../../../src/constants/colors.js";
 import { extremesBetween } from "../audio/peaks.js";
 import { useWaveforms, wantWaveformAt } from "../audio/sources.js";
 import { envelopeGainAt, MAX_ENVELOPE_GAIN } from "../model/envelope.js";
 import { fadeGain } from "../model/fades.js";
 import { clamp } from "../model/params.js";
 import { clipDuration, passDuration, sourceTimeAt } from "../model/timing.js";
-import { drawWave, freshContext } from "../utils/drawing.js";
 
-const HEIGHT = 60;
+// Heights are in thousandths of the box, so that whole numbers are fine enough.
+const HEIGHT = 1000;
+const MIDDLE = HEIGHT / 2;
+const THINNEST = 8;
+const NOTCH = 130;
 const MIN_PASS_PIXELS = 6;
 
-function strokeCurve(context, fromX, toX, heightAt) {
-  context.beginPath();
-  for (let x = fromX; x < toX; x += 2)
-    context.lineTo(x, (1 - heightAt(x)) * HEIGHT);
-  context.lineTo(toX, (1 - heightAt(toX)) * HEIGHT);
-  context.stroke();
+/** `extremesAt(x)` gives `[lowest, highest]`, full scale being 1. */
+function outline(width, extremesAt) {
+  const reach = (level) => Math.round(clamp(level * MIDDLE, THINNEST, MIDDLE));
+  let top = "";
+  let bottom = "";
+  for (let x = 0; x <= width; x++) {
+    const [low, high] = extremesAt(x);
+    top += ` ${x} ${MIDDLE - reach(high)}`;
+    bottom = ` ${x} ${MIDDLE + reach(-low)}${bottom}`;
+  }
+  return `M${top}${bottom}`;
 }
 
-function draw(
-  canvas,
-  peaks,
-  { clip, fadeIn, fadeOut, from, width, scale, ink, showsEnvelope },
-) {
-  const context = freshContext(canvas, width, HEIGHT);
+function curve(fromX, toX, shareAt) {
+  if (toX <= fromX) return "";
+  const point = (x) =>
+    ` ${x.toFixed(1)} ${Math.round((1 - shareAt(x)) * HEIGHT)}`;
+  let path = "M";
+  for (let x = fromX; x < toX; x += 2) path += point(x);
+  return path + point(toX);
+}
+
+/** A notch wherever a loop starts again. */
+function notches(clip, from, width, scale) {
+  const pass = passDuration(clip);
+  let path = "";
+  if (!clip.loop || pass * scale < MIN_PASS_PIXELS) return path;
+  const first = pass - ((clip.loop.skip + from) % pass);
+  for (let x = first * scale; x < width - 1; x += pass * scale)
+    path += `M${x} 0v${NOTCH}`;
+  return path;
+}
+
+export default function ClipWave({
+  clip,
+  fadeIn,
+  fadeOut,
+  from,
+  width,
+  scale,
+  ink,
+  showsEnvelope,
+  className,
+}) {
+  const peaks = useWaveforms((all) => all[clip.sourceId])?.peaks;
+  useEffect(() => void wantWaveformAt(clip.sourceId, sourceTimeAt(clip, from)));
+
   const duration = clipDuration(clip);
   const timeOf = (x) => from + x / scale;
   const xAt = (time) => clamp((time - from) * scale, 0, width);
@@ -44,40 +81,39 @@ function draw(
   const volume = 10 ** (clip.gain / 20);
   const step = (clip.speed / scale) * (clip.reverse ? -1 : 1);
 
-  context.fillStyle = ink;
-  drawWave(context, width, HEIGHT, (x) => {
-    if (!peaks) return [0, 0];
+  function extremesAt(x) {
     const time = sourceTimeAt(clip, timeOf(x));
     const [low, high] = extremesBetween(peaks, time, time + step);
     const gain = volume * rising(x) * falling(x) * enveloped(x);
     return [low * gain, high * gain];
-  });
-
-  context.strokeStyle = context.fillStyle = colors.text;
-  const pass = passDuration(clip);
-  if (clip.loop && pass * scale > MIN_PASS_PIXELS) {
-    const first = pass - ((clip.loop.skip + from) % pass);
-    for (let x = first * scale; x < width - 1; x += pass * scale)
-      context.fillRect(x, 0, 1, 8);
   }
-  if (fadeIn > 0) strokeCurve(context, 0, xAt(fadeIn), rising);
-  if (fadeOut > 0)
-    strokeCurve(context, xAt(duration - fadeOut), width, falling);
-  if (showsEnvelope || clip.envelope.length > 0) {
-    context.lineWidth = showsEnvelope ? 2 : 1;
-    strokeCurve(context, 0, width, (x) => enveloped(x) / MAX_ENVELOPE_GAIN);
-  }
-}
 
-export default function ClipWave({ className, ...shape }) {
-  const canvas = useRef();
-  const { clip, from } = shape;
-  const waveform = useWaveforms((all) => all[clip.sourceId]);
+  const lines = [
+    notches(clip, from, width, scale),
+    curve(0, xAt(fadeIn), rising),
+    curve(xAt(duration - fadeOut), fadeOut > 0 ? width : 0, falling),
+    showsEnvelope || clip.envelope.length > 0
+      ? curve(0, width, (x) => enveloped(x) / MAX_ENVELOPE_GAIN)
+      : "",
+  ];
 
-  useLayoutEffect(() => {
-    wantWaveformAt(clip.sourceId, sourceTimeAt(clip, from));
-    draw(canvas.current, waveform?.peaks, shape);
-  });
-
-  return <canvas ref={canvas} className={className} />;
+  return (
+    <svg
+      className={className}
+      viewBox={`0 0 ${width} ${HEIGHT}`}
+      preserveAspectRatio="none"
+      aria-hidden
+    >
+      {peaks && (
+        <path data-waveform fill={ink} d={outline(width, extremesAt)} />
+      )}
+      <path
+        fill="none"
+        stroke="currentColor"
+        strokeWidth={showsEnvelope ? 2 : 1}
+        vectorEffect="non-scaling-stroke"
+        d={lines.join("")}
+      />
+    </svg>
+  );
 }

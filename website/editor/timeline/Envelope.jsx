@@ -17,8 +17,9 @@ import { clipDuration } from "../model/timing.js";
 import { edit, select } from "../store/editorStore.js";
 import { formatTime } from "../utils/format.js";
 import arrowKeys from "./arrowKeys.js";
-import { startDrag, timeAt } from "./drag.js";
+import { startDrag } from "./drag.js";
 import styles from "./Envelope.module.css";
+import { timeAt } from "./geometry.js";
 import { dragEdit } from "./gestures.js";
 
 const LABEL = "Draw volume";

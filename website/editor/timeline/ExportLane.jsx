@@ -5,10 +5,10 @@
  */
 
 import { Download } from "lucide-react";
-import { useLayoutEffect, useMemo, useRef } from "react";
+import { useLayoutEffect, useRef } from "react";
 
 import colors from "../../../src/constants/colors.js";
-import { extremesBetween, peaksOf } from "../audio/peaks.js";
+import { extremesBetween } from "../audio/peaks.js";
 import { usePreview } from "../audio/preview.js";
 import { exportRange, resizeWindow } from "../model/exportWindow.js";
 import { edit, useEditor } from "../store/editorStore.js";
@@ -31,7 +31,6 @@ const WAVE_HEIGHT = 36;
 function MixWave({ view }) {
   const canvas = useRef();
   const mix = usePreview((state) => state.mix);
-  const peaks = useMemo(() => mix && peaksOf(mix.audio), [mix]);
 
   useLayoutEffect(() => {
     const context = freshContext(canvas.current, view.width, WAVE_HEIGHT);
@@ -41,9 +40,9 @@ function MixWave({ view }) {
     context.fillStyle = colors.white;
     context.translate(Math.round(left), 0);
     drawWave(context, width, WAVE_HEIGHT, (x) =>
-      extremesBetween(peaks, skipped + x * step, skipped + (x + 1) * step),
+      extremesBetween(mix.peaks, skipped + x * step, skipped + (x + 1) * step),
     );
-  }, [view, mix, peaks]);
+  }, [view, mix]);
 
   return <canvas ref={canvas} className={styles.wave} aria-hidden />;
 }

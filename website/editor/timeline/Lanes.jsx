@@ -8,7 +8,7 @@ import { audibleTracks, trackIndex } from "../model/tracks.js";
 import { useEditor } from "../store/editorStore.js";
 import { pixelsPerSecond, useView } from "../store/viewStore.js";
 import Clip from "./Clip.jsx";
-import { xOf } from "./geometry.js";
+import { boxOf, xOf } from "./geometry.js";
 import { pressLane } from "./gestures.js";
 import styles from "./Lanes.module.css";
 import { tickSeconds } from "./ticks.js";
@@ -17,6 +17,7 @@ export default function Lanes() {
   const project = useEditor((state) => state.project);
   const selection = useEditor((state) => state.selection);
   const tool = useEditor((state) => state.tool);
+  const range = useEditor((state) => state.range);
   const view = useView();
   const audible = audibleTracks(project);
   const { major } = tickSeconds(pixelsPerSecond(view));
@@ -37,8 +38,16 @@ export default function Lanes() {
         <div
           key={id}
           className={styles.lane}
+          data-lane
           onPointerDown={(press) => pressLane(press, id)}
-        />
+        >
+          {range?.trackIds.includes(id) && (
+            <i
+              className={styles.range}
+              style={boxOf(view, range.start, range.end).style}
+            />
+          )}
+        </div>
       ))}
       {project.clips.map((clip) => {
         const row = trackIndex(project, clip.trackId);

@@ -20,3 +20,13 @@
   height: var(--row);
   border-bottom: 1px solid var(--color-line);
 }
+
+.range {
+  position: absolute;
+  left: var(--left);
+  z-index: 3;
+  width: var(--width);
+  height: var(--row);
+  background: color-mix(in srgb, var(--swatch-blue) 24%, transparent);
+  pointer-events: none;
+}

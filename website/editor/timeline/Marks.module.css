@@ -22,7 +22,10 @@
 .range {
   border: solid var(--swatch-blue);
   border-width: 0 1px;
-  background: color-mix(in srgb, var(--swatch-blue) 18%, transparent);
+  background: linear-gradient(
+      color-mix(in srgb, var(--swatch-blue) 24%, transparent) 0 0
+    )
+    top / 100% var(--ruler) no-repeat;
 }
 
 .guide {

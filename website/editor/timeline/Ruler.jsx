@@ -11,8 +11,8 @@ import { useEditor } from "../store/editorStore.js";
 import { pixelsPerSecond, timelineEnd, useView } from "../store/viewStore.js";
 import { freshContext } from "../utils/drawing.js";
 import { formatTime } from "../utils/format.js";
-import { snapper, startDrag, timeAt } from "./drag.js";
-import { xOf } from "./geometry.js";
+import { snapper, startDrag } from "./drag.js";
+import { timeAt, xOf } from "./geometry.js";
 import styles from "./Ruler.module.css";
 import { tickSeconds } from "./ticks.js";
 

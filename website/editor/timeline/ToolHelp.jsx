@@ -13,7 +13,7 @@ import { formatLength } from "../utils/format.js";
 import styles from "./ToolHelp.module.css";
 
 const HINTS = {
-  range: "Drag across the tracks to select a range.",
+  range: "Drag along one track, or across several, to select a range.",
   envelope: "Press a clip to add a point. Press a point to remove it.",
   long: `Drag the green frame at the top to pick your ${MAX_EXPORT} s.`,
 };

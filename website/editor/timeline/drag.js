@@ -9,6 +9,7 @@ import { create } from "zustand";
 import { snapMove, snapTargets } from "../model/snapping.js";
 import { cancelGesture, endGesture, useEditor } from "../store/editorStore.js";
 import { pixelsPerSecond, showStretch, useView } from "../store/viewStore.js";
+import { timeAt } from "./geometry.js";
 import { tickSeconds } from "./ticks.js";
 
 const SLOP = { mouse: 3, pen: 5, touch: 8 };
@@ -19,11 +20,6 @@ const MAX_SCROLL_PIXELS = 16;
 
 /** `time` is where a drag has snapped to, for the guide line. */
 export const useSnapGuide = create(() => ({ time: null }));
-
-export function timeAt(clientX) {
-  const view = useView.getState();
-  return view.start + (clientX - view.left) / pixelsPerSecond(view);
-}
 
 /** Gives `snap(edges, seconds, event)`, which adjusts a move. Alt lets go of it. */
 export function snapper(options) {
@@ -57,7 +53,7 @@ function scrollNearEdge(clientX) {
   return useView.getState().start !== view.start;
 }
 
-/** `onMove({seconds, dx, dy, event})` gets the distance from the press. */
+/** `onMove({seconds, dx, event})` gets the distance from the press. */
 export function startDrag(press, { onMove, onTap, onEnd, scrolls = true }) {
   if (press.button !== 0 || !press.isPrimary) return;
   press.stopPropagation();
@@ -69,14 +65,10 @@ export function startDrag(press, { onMove, onTap, onEnd, scrolls = true }) {
   let frame;
 
   function report() {
-    const [dx, dy] = [
-      latest.clientX - press.clientX,
-      latest.clientY - press.clientY,
-    ];
+    const dx = latest.clientX - press.clientX;
     onMove({
       seconds: timeAt(latest.clientX) - pressedAt,
       dx,
-      dy,
       event: latest,
     });
   }

@@ -1,10 +1,10 @@
 /**
  * geometry.js
- * Where a stretch of time lies on screen.
+ * Between times and tracks, and places on screen.
  */
 
 import { clamp } from "../model/params.js";
-import { pixelsPerSecond } from "../store/viewStore.js";
+import { pixelsPerSecond, useView } from "../store/viewStore.js";
 
 // What reaches out of view is cut off this far out, so no box is ever huge.
 const OVERHANG = 40;
@@ -25,4 +25,16 @@ export function boxOf(view, start, end) {
     skipped: Math.max(0, (left - xOf(view, start)) / pixelsPerSecond(view)),
     style: { "--left": `${left}px`, "--width": `${right - left}px` },
   };
+}
+
+export function timeAt(clientX) {
+  const view = useView.getState();
+  return view.start + (clientX - view.left) / pixelsPerSecond(view);
+}
+
+/** The number of the track nearest to a height on the page. */
+export function rowAt(clientY) {
+  const lanes = document.querySelectorAll("[data-lane]");
+  const { top, height } = lanes[0].getBoundingClientRect();
+  return clamp(Math.floor((clientY - top) / height), 0, lanes.length - 1);
 }

@@ -10,14 +10,21 @@ import { moveWindow, resizeWindow } from "../model/exportWindow.js";
 import { clipDuration, clipEnd } from "../model/timing.js";
 import { edit, select, useEditor } from "../store/editorStore.js";
 import { pixelsPerSecond, showStretch, useView } from "../store/viewStore.js";
-import { snapper, startDrag, timeAt } from "./drag.js";
+import { snapper, startDrag } from "./drag.js";
+import { rowAt, timeAt } from "./geometry.js";
 
 const state = () => useEditor.getState();
 
 /** Gives `apply(change)`, which replaces the drag's earlier change with this one. */
 export function dragEdit(label) {
   const original = state().project;
-  return (change) => edit(label, () => change(original), "drag");
+  let applied = original;
+  return (change) => {
+    // Something else, such as a file that has just opened, must not be written over.
+    if (state().project !== applied) return;
+    edit(label, () => change(original), "drag");
+    applied = state().project;
+  };
 }
 
 export function pan(press, onTap) {
@@ -29,21 +36,24 @@ export function pan(press, onTap) {
   });
 }
 
-export function selectRange(press, onTap) {
+/** Selects a stretch of time on the tracks that the drag crosses. */
+function selectRange(press, onTap) {
   const snap = snapper();
-  const snapped = (event) => {
-    const time = timeAt(event.clientX);
-    return Math.max(0, time + snap([time], 0, event));
-  };
-  let anchor;
-  const pressedAt = timeAt(press.clientX);
+  const snapped = (time, event) => Math.max(0, time + snap([time], 0, event));
+  const from = { time: timeAt(press.clientX), row: rowAt(press.clientY) };
+  const rising = (a, b) => a - b;
   startDrag(press, {
     onTap,
     onMove({ event }) {
-      anchor ??= Math.max(0, pressedAt + snap([pressedAt], 0, event));
-      const [start, end] = [anchor, snapped(event)].sort((a, b) => a - b);
+      const [start, end] = [from.time, timeAt(event.clientX)]
+        .map((time) => snapped(time, event))
+        .sort(rising);
+      const [top, bottom] = [from.row, rowAt(event.clientY)].sort(rising);
+      const trackIds = state()
+        .project.tracks.slice(top, bottom + 1)
+        .map(({ id }) => id);
       useEditor.setState({
-        range: start < end ? { start, end } : null,
+        range: start < end ? { start, end, trackIds } : null,
         playhead: start,
       });
     },
@@ -61,7 +71,8 @@ export function pressLane(press, trackId) {
   else selectRange(press, onTap);
 }
 
-function move(press, clip, rowHeight, onTap) {
+function move(press, clip, onTap) {
+  const fromRow = rowAt(press.clientY);
   const { project, selection } = state();
   const ids = selection.includes(clip.id) ? selection : [clip.id];
   const moving = project.clips.filter(({ id }) => ids.includes(id));
@@ -71,10 +82,12 @@ function move(press, clip, rowHeight, onTap) {
   startDrag(press, {
     onTap,
     onEnd: () => select(ids),
-    onMove({ seconds, dy, event }) {
+    onMove({ seconds, event }) {
       if (!state().selection.includes(clip.id)) select(ids);
       const by = snap(edges, seconds, event);
-      apply((before) => moveClips(before, ids, by, Math.round(dy / rowHeight)));
+      apply((before) =>
+        moveClips(before, ids, by, rowAt(event.clientY) - fromRow),
+      );
     },
   });
 }
@@ -88,7 +101,7 @@ export function toggleSelected(id) {
   );
 }
 
-export function pressClip(press, clip, rowHeight) {
+export function pressClip(press, clip) {
   const { tool, selection } = state();
   const selected = selection.includes(clip.id);
   function onTap(event) {
@@ -106,7 +119,7 @@ export function pressClip(press, clip, rowHeight) {
     (!selected || (fillsView && !onName))
   )
     pan(press, onTap);
-  else move(press, clip, rowHeight, onTap);
+  else move(press, clip, onTap);
 }
 
 /** `edge` is "start" or "end". */

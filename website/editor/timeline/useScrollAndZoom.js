@@ -12,7 +12,7 @@ import {
   useView,
   zoomAround,
 } from "../store/viewStore.js";
-import { timeAt } from "./drag.js";
+import { timeAt } from "./geometry.js";
 
 const LINE_PIXELS = 16;
 const MAX_ZOOM_DELTA = 40;

@@ -5,7 +5,13 @@
  */
 
 import { serve } from "./rpc.js";
-import { cutChunk, forgetSource, openMp3, putChunk } from "./sourceShelf.js";
+import {
+  cutChunk,
+  forgetSource,
+  openMp3,
+  prepareDecoder,
+  putChunk,
+} from "./sourceShelf.js";
 
 const loadEngine = () => import("./engineCalls.js");
 
@@ -14,7 +20,7 @@ serve({
   cutChunk,
   putChunk,
   forgetSource,
-  prepare: () => void loadEngine(),
+  prepare: () => Promise.all([loadEngine(), prepareDecoder()]).then(() => {}),
   engine: async (method, ...args) =>
     (await loadEngine()).default[method](...args),
 });

@@ -20,5 +20,10 @@ export const filesWorker = connect(
     }),
 );
 
+const warmed = new Set();
+
 /** Loads a worker's code ahead of need. A failure shows when it is really used. */
-export const warmUp = (worker) => void worker("prepare").catch(() => {});
+export function warmUp(worker) {
+  if (!warmed.has(worker)) worker("prepare").catch(() => {});
+  warmed.add(worker);
+}

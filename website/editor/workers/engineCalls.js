@@ -3,6 +3,7 @@
  * What the page may ask of the engine, inside the audio worker.
  */
 
+import { peaksOf } from "../audio/peaks.js";
 import { generate } from "../engine/generators/index.js";
 import { renderPattern } from "../engine/remix/sequencer.js";
 import {
@@ -32,8 +33,13 @@ async function sliceClip(project, clipId, { mode, count, sensitivity }) {
 export default {
   generate,
   render: (project, range) => renderer.render(project, range),
-  renderExport: (project) => renderer.renderExport(project),
+
   findSound: (project, clipId) => renderer.findSound(project, clipId),
+
+  async renderExport(project) {
+    const mix = await renderer.renderExport(project);
+    return mix && { ...mix, peaks: peaksOf(mix.audio) };
+  },
 
   async slice(project, clipId, slicing) {
     const { audio, mode, slices } = await sliceClip(project, clipId, slicing);

@@ -6,8 +6,10 @@
 import mp3Wasm from "wasm-media-encoders/wasm/mp3?url";
 
 import { audioName } from "../../../core/audioName.js";
+import { audioOf } from "../engine/audio.js";
 import { createMp3Encoder } from "../engine/encode/mp3.js";
 import { encodeWav } from "../engine/encode/wav.js";
+import { SAMPLE_RATE } from "../model/frames.js";
 import { serve } from "./rpc.js";
 
 let encoder;
@@ -21,7 +23,14 @@ function loadEncoder() {
 }
 
 serve({
-  prepare: async () => void (await loadEncoder()),
+  // WebAssembly is only optimised once it has run, so the first export gets a rehearsal.
+  async prepare() {
+    const noise = () =>
+      Float32Array.from({ length: SAMPLE_RATE }, () => Math.random() - 0.5);
+    await (
+      await loadEncoder()
+    )(audioOf([noise(), noise()]));
+  },
 
   async encodeMp3(audio) {
     const { bytes, durationMs } = await (await loadEncoder())(audio);

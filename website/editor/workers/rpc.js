@@ -10,7 +10,12 @@ import { UserError } from "../../../core/errors.js";
 export function serve(methods) {
   self.onmessage = async ({ data: { id, method, args } }) => {
     try {
-      self.postMessage({ id, result: await methods[method](...args) });
+      const result = await methods[method](...args);
+      // The engine's audio is always fresh, so it can be handed over uncopied.
+      const channels = result?.audio?.channels ?? [];
+      self.postMessage({ id, result }, [
+        ...new Set(channels.map(({ buffer }) => buffer)),
+      ]);
     } catch (error) {
       const { name, message, detail } = error;
       self.postMessage({ id, error: { name, message, detail } });

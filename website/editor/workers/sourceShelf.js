@@ -49,10 +49,17 @@ export function forgetSource(id) {
 }
 
 // Browsers decode only on the page, and each trims an MP3's ends in its own way.
-async function decodeChunk(id, number) {
+async function newDecoder() {
   const { MPEGDecoder } = await import("mpg123-decoder");
   const decoder = new MPEGDecoder();
   await decoder.ready;
+  return decoder;
+}
+
+export const prepareDecoder = async () => (await newDecoder()).free();
+
+async function decodeChunk(id, number) {
+  const decoder = await newDecoder();
   const { channelData } = decoder.decode(cutChunk(id, number));
   decoder.free();
   return channelData.slice(0, indexes.get(id).channels);

@@ -17,7 +17,8 @@ import {
   SEQUENCER_PARAMS,
   toggleStep,
 } from "../../model/pattern.js";
-import { useEditor } from "../../store/editorStore.js";
+import { edit, endGesture, useEditor } from "../../store/editorStore.js";
+import classes from "../../utils/classes.js";
 import AuditionButton from "../AuditionButton.jsx";
 import panel from "../panel.module.css";
 import useMade from "../useMade.js";
@@ -48,16 +49,21 @@ const stepsFrom = (sliceAt) =>
     [sliceAt(step)].filter(Number.isInteger),
   );
 
-function change(part, changes) {
-  const remix = useEditor.getState().remix ?? FIRST;
-  useEditor.setState({
-    remix: { ...remix, [part]: { ...remix[part], ...changes } },
-  });
+/** The beat being built rides on the project, for undo and autosave. Project files leave it out. */
+function change(part, changes, gesture) {
+  edit(
+    "Change beat",
+    ({ beat = FIRST, ...project }) => ({
+      ...project,
+      beat: { ...beat, [part]: { ...beat[part], ...changes } },
+    }),
+    gesture,
+  );
 }
 
 export default function BeatMaker({ remix, onKeep }) {
   const { slicing, pattern: stored } = useEditor(
-    (state) => state.remix ?? FIRST,
+    ({ project }) => project.beat ?? FIRST,
   );
   const sliced = useMade(
     useCallback(() => remix("slice", slicing), [remix, slicing]),
@@ -127,7 +133,8 @@ export default function BeatMaker({ remix, onKeep }) {
         <ParamControls
           params={SEQUENCER_PARAMS}
           values={pattern}
-          onChange={(changes) => change("pattern", changes)}
+          onChange={(changes, { id }) => change("pattern", changes, id)}
+          onCommit={endGesture}
         />
       </div>
       <Choices
@@ -140,10 +147,13 @@ export default function BeatMaker({ remix, onKeep }) {
         <ParamControls
           params={SLICE_PARAMS[mode]}
           values={slicing}
-          onChange={(changes) => change("slicing", { ...changes, mode })}
+          onChange={(changes, { id }) =>
+            change("slicing", { ...changes, mode }, id)
+          }
+          onCommit={endGesture}
         />
       </div>
-      <div className={`${panel.footer} ${styles.footer}`}>
+      <div className={classes(panel.footer, styles.footer)}>
         <div className={panel.buttons}>
           <AuditionButton
             id={BEAT}

@@ -9,6 +9,16 @@
   min-height: 56px;
 }
 
+.pads:has(> :nth-child(9)) {
+  grid-template-columns: repeat(6, minmax(0, 1fr));
+  gap: 4px;
+}
+
+.pads:has(> :nth-child(9)) .pad {
+  height: 52px;
+  padding: 16px 4px 4px;
+}
+
 .pad {
   position: relative;
   height: 56px;
