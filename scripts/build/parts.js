@@ -5,6 +5,7 @@
  */
 
 import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import { join } from "node:path";
 import { ROOT } from "../../server/paths.js";
 import { run } from "../run.js";
@@ -61,6 +62,8 @@ async function exportApp(app) {
       "export",
       "--platform=web",
       "--source-maps",
+      // Metro would leave one of two cores idle through the slowest build.
+      `--max-workers=${Math.min(availableParallelism(), 8)}`,
       `--output-dir=${app}`,
     ],
     { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", TMPDIR: cache },

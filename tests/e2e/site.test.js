@@ -3,6 +3,7 @@ import { after, test } from "node:test";
 import fastifyStatic from "@fastify/static";
 import Fastify from "fastify";
 import { joinLink, writeJoinFragment } from "../../core/joinLink.js";
+import { fingerprint, listFiles } from "../../scripts/build/files.js";
 import { distDir } from "../../server/paths.js";
 import { visit } from "../site/visitor.js";
 import {
@@ -125,6 +126,15 @@ test("the pages work in a folder of a plain static host", async (t) => {
   await page.getByRole("button", { pressed: true }).waitFor();
   await page.goto(`${url}join/#${writeJoinFragment(GROUP)}`);
   await heading(page, "Sunday dinner").waitFor();
+});
+
+test("the app's script has a new address whenever any of its chunks changes", async () => {
+  const page = await (await fetch(`${site.url}/app/`)).text();
+  const app = `${distDir(process.env)}/app`;
+  const chunks = listFiles(app, "_expo").filter(
+    (file) => !/\.(br|gz)$/.test(file),
+  );
+  assert.ok(page.includes(`.js?v=${fingerprint(app, chunks)}"`));
 });
 
 test("each bundle ships the licences of what is in it", async () => {
