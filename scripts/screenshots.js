@@ -18,7 +18,7 @@ async function takeBoard(browser, url) {
   const { board, audio } = await readGroupFile(await pack.bytes());
   const named = { ...board, name: "Game night", emoji: "🎲" };
   const app = await openApp(browser, url, {
-    viewport: { width: 390, height: 686 },
+    viewport: { width: 390, height: 682 },
     deviceScaleFactor: 2,
     touch: true,
   });

@@ -36,7 +36,7 @@
             class="phone"
             src="../../docs/images/board.png"
             width="390"
-            height="686"
+            height="682"
             alt="The app showing a group's board: a grid of coloured buttons, each with an emoji and a label."
           />
         </div>
