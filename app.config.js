@@ -47,6 +47,7 @@ module.exports = {
     "./plugins/withLeastAccess",
     "./plugins/withNoBackup",
     "./plugins/withGroupFiles",
+    "./plugins/withFreshIntents",
     "./plugins/withSoundAccess",
     "./plugins/withStorageRoom",
     "expo-background-task",

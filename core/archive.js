@@ -16,6 +16,20 @@ export const entryKey = (path) =>
     .normalize("NFC")
     .toLowerCase();
 
+/** Counts directory records by their mark, `PK\1\2`: jszip trusts no stated count either. */
+export function countEntries(bytes) {
+  let count = 0;
+  for (
+    let at = bytes.indexOf(0x50);
+    at !== -1;
+    at = bytes.indexOf(0x50, at + 1)
+  ) {
+    if (bytes[at + 1] === 0x4b && bytes[at + 2] === 1 && bytes[at + 3] === 2)
+      count++;
+  }
+  return count;
+}
+
 /** The archive's files by `entryKey`, without macOS's extras. Rejects if no zip. */
 export async function openArchive(bytes) {
   const zip = await JSZip.loadAsync(bytes);

@@ -6,9 +6,10 @@
  *    order: [id], removed: [id],
  *    sounds: [{id, label, emoji, colour, durationMs, audio, revision}]}
  *
- * `audio` is a name from audioName.js, or null when damaged. `sounds` is kept
- * in the order shown. Every edit takes the next revision and stamps the part
- * that it changed. Other fields of the object pass through untouched.
+ * `audio` is a name from audioName.js, or null when damaged. Where it is older
+ * than the rest of its sound, `audioFrom` is the version that brought it.
+ * `sounds` is kept in the order shown. Every edit takes the next revision and
+ * stamps the part that it changed. Other fields pass through untouched.
  */
 
 import { UserError } from "./errors.js";
@@ -68,6 +69,14 @@ const withOrder = (board, sounds, revision) => ({
   revision,
 });
 
+/** The version of a sound, without its audio. */
+export const faceOf = ({ revision, colour, emoji, label }) => ({
+  revision,
+  colour,
+  emoji,
+  label,
+});
+
 /** Adds a sound at the end, or replaces the one with the same ID. */
 export function putSound(board, fields) {
   const { id, label, emoji, colour, durationMs, audio } = fields;
@@ -75,6 +84,7 @@ export function putSound(board, fields) {
     throw new UserError("This sound has been deleted from the group.");
   }
   const revision = board.revision + 1;
+  const before = findSound(board, id);
   const sound = {
     id,
     label: tidyText(label),
@@ -83,8 +93,13 @@ export function putSound(board, fields) {
     durationMs: Math.round(durationMs),
     audio,
     revision,
+    // A new label must not undo a recording that a friend made meanwhile.
+    ...(audio &&
+      audio === before?.audio && {
+        audioFrom: faceOf(before.audioFrom ?? before),
+      }),
   };
-  if (findSound(board, id)) {
+  if (before) {
     const sounds = board.sounds.map((old) => (old.id === id ? sound : old));
     return { ...board, sounds, revision };
   }

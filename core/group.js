@@ -57,6 +57,15 @@ export function createGroup(board, { id, now, isDemo = false }) {
 export const isGroupMuted = ({ muted, mutedUntil }, now) =>
   muted && (mutedUntil === null || now < Date.parse(mutedUntil));
 
+/** The relays that these groups listen to. */
+export const sharedRelays = (groups) => [
+  ...new Set(
+    groups
+      .filter(({ shared, relay }) => shared && relay)
+      .map(({ relay }) => relay),
+  ),
+];
+
 export const groupTitle = ({ emoji, name }) => `${emoji} ${name}`;
 
 export const soundTitle = ({ emoji, label }) => `${emoji} ${label}`;

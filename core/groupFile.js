@@ -7,6 +7,7 @@
 
 import {
   buildArchive,
+  countEntries,
   entryKey,
   inflate,
   openArchive,
@@ -17,6 +18,7 @@ import { probeAudio } from "./audioProbe.js";
 import { PACK_IDENTITY } from "./board.js";
 import { UserError } from "./errors.js";
 import {
+  MAX_ARCHIVE_ENTRIES,
   MAX_GROUP_FILE_BYTES,
   MAX_MANIFEST_BYTES,
   MAX_SHARED_FILE_BYTES,
@@ -103,6 +105,9 @@ function createAudioReader(audio, hashAudio) {
 /** Rejects with a UserError. Damaged or missing audio only marks its sound. */
 export async function readGroupFile(bytes, { hashAudio } = {}) {
   if (bytes.length > MAX_GROUP_FILE_BYTES) throw fileTooLarge();
+  if (countEntries(bytes) > MAX_ARCHIVE_ENTRIES) {
+    throw invalidFile(`It holds more than ${MAX_ARCHIVE_ENTRIES} files.`);
+  }
   const entries = await openArchive(bytes).catch(() => {
     throw invalidFile("It is another kind of file, or was cut short.");
   });

@@ -22,6 +22,12 @@ export const MAX_SOUND_BYTES = 2 * MEGABYTE;
 // Group files
 export const GROUP_FILE_FORMAT = 1;
 export const MAX_SHARED_FILE_BYTES = 15 * MEGABYTE;
+// Sounds that merges left off a full board: nine more boards' worth.
+export const MAX_WAITING_SOUNDS = 9 * MAX_SOUNDS;
+// Room for all of those, twice over for macOS's extra entries.
+export const MAX_ARCHIVE_ENTRIES = 1000;
+// Far below where adding one would stop being exact.
+export const MAX_REVISION = 2 ** 48;
 export const MAX_MANIFEST_BYTES = 256 * 1024;
 // Room for 48 sounds of the largest size.
 export const MAX_GROUP_FILE_BYTES = 100 * MEGABYTE;

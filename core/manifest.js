@@ -20,8 +20,10 @@ import {
 } from "./identity.js";
 import {
   GROUP_FILE_FORMAT,
+  MAX_REVISION,
   MAX_SOUNDS,
   MAX_SUBSCRIPTIONS_PER_TOPIC,
+  MAX_WAITING_SOUNDS,
 } from "./limits.js";
 import { normaliseRelay } from "./relayAddress.js";
 import {
@@ -93,10 +95,14 @@ function readSounds(manifest) {
       `This file has ${onBoard.length} sounds, and a group holds at most ${MAX_SOUNDS}.`,
     );
   }
-  const sounds = [
-    ...onBoard,
-    ...readList(manifest.waiting ?? [], "waiting"),
-  ].map((sound, index) => readSound(sound, index, manifest.revision));
+  const waiting = readList(manifest.waiting ?? [], "waiting");
+  demand(
+    waiting.length <= MAX_WAITING_SOUNDS,
+    `More than ${MAX_WAITING_SOUNDS} of its sounds wait off the board.`,
+  );
+  const sounds = [...onBoard, ...waiting].map((sound, index) =>
+    readSound(sound, index, manifest.revision),
+  );
   const ids = new Set(sounds.map(({ id }) => id));
   demand(ids.size === sounds.length, "Two of its sounds have the same ID.");
   return sounds;
@@ -141,6 +147,7 @@ export function readManifest(manifest) {
   demand(manifest?.format === GROUP_FILE_FORMAT, "It names no known format.");
   const { revision, part } = manifest;
   demand(isRevision(revision), "Its revision is not a whole number.");
+  demand(revision <= MAX_REVISION, "Its revision is too high.");
   const sounds = readSounds(manifest);
   const order = readIds(manifest.order ?? sounds.map(({ id }) => id), "order");
   const removed = readIds(manifest.removed ?? [], "removed").sort();

@@ -3,7 +3,8 @@
  * The other devices of a group, as learnt from cards, bings and files.
  *
  * `status` is "active", "left" (its card went) or "removed" (hidden here).
- * `onRelay` says that its card was seen during our present subscription.
+ * `onRelay` says that its card was seen during our present subscription, and
+ * `heardFrom` that we know it from more than a file.
  */
 
 import { boardDigest } from "./board.js";
@@ -48,6 +49,7 @@ export function withMember(group, deviceTag, changes, now) {
     status: "active",
     card: null,
     onRelay: false,
+    heardFrom: false,
     lastSeenAt: known?.lastSeenAt ?? new Date(now).toISOString(),
     ...known,
     ...changes,
@@ -71,6 +73,7 @@ export function applyCards(group, sealedCards, { deviceTag: ownTag, now }) {
     const changes = {
       card: { ...card, nonceB64: sealed.nonceB64 },
       onRelay: true,
+      heardFrom: true,
       status: known?.status === "removed" && !isNews ? "removed" : "active",
       ...(isNews && { lastSeenAt: new Date(now).toISOString() }),
     };

@@ -4,7 +4,7 @@
  * result does not depend on who imports whose file first, or how often.
  */
 
-import { arrange, findSound, soundContent } from "./board.js";
+import { arrange, faceOf, findSound, soundContent } from "./board.js";
 
 /** Whichever has the greater rank. A rank is a list, compared item by item. */
 function greater(a, b, rankOf) {
@@ -13,20 +13,13 @@ function greater(a, b, rankOf) {
   return differs === -1 || rankA[differs] > rankB[differs] ? a : b;
 }
 
-const faceOf = ({ revision, colour, emoji, label }) => ({
-  revision,
-  colour,
-  emoji,
-  label,
-});
-
 const faceRank = ({ revision, colour, emoji, label }) => [
   revision,
   JSON.stringify({ colour, emoji, label }),
 ];
 
-// Audio that stands in for damaged audio keeps the rank of the version that it
-// came from (`audioFrom`), so the real audio wins when it arrives.
+// Audio ranks as the version that brought it, so that neither a later label nor
+// a damaged copy pushes out a recording.
 const audioRank = (sound) => [
   sound.audio ? 1 : 0,
   ...faceRank(sound.audioFrom ?? sound),
@@ -87,6 +80,9 @@ export function describeChanges(before, after) {
     changed: kept.filter(
       (sound) =>
         soundContent(sound) !== soundContent(findSound(before, sound.id)),
+    ),
+    rerecorded: keptBefore.filter(
+      ({ id, audio }) => audio && audio !== findSound(after, id).audio,
     ),
     removed: before.sounds.filter(({ id }) => !findSound(after, id)),
     renamed: before.name !== after.name || before.emoji !== after.emoji,

@@ -19,8 +19,9 @@ export const withActivity = (group, entry) => ({
   activity: [entry, ...group.activity].slice(0, ACTIVITY_LENGTH),
 });
 
-const isMuted = (group, { soundId, senderTag }, now) =>
-  isGroupMuted(group, now) ||
+// By when it was sent: a mute that has ended since still covers it.
+const isMuted = (group, { soundId, senderTag }, sentAt) =>
+  isGroupMuted(group, sentAt) ||
   findSound(group, soundId)?.muted ||
   findMember(group, senderTag)?.muted;
 
@@ -29,6 +30,7 @@ function withSender(group, senderTag, { backlog, at }) {
   const gone = backlog && findMember(group, senderTag)?.status === "left";
   const changes = {
     status: gone ? "left" : "active",
+    heardFrom: true,
     lastSeenAt: new Date(at).toISOString(),
   };
   return withMember(group, senderTag, changes, at);
@@ -52,7 +54,7 @@ export function receiveBings(group, frames, context) {
     next.handledNonces = [...next.handledNonces, frame.nonceB64].slice(
       -REMEMBERED_NONCES,
     );
-    if (isMuted(next, bing, now)) continue;
+    if (isMuted(next, bing, at)) continue;
     const entry = { id: frame.nonceB64, ...bing, at, missed: backlog || quiet };
     next = { ...withActivity(next, entry), unread: true };
     arrivals.push(entry);

@@ -44,7 +44,8 @@ export function settleBing(bing, answer) {
 
 /** Tells the sender the truth: "1 reached now, 1 when they open the app". */
 export function describeReach({ recipients, online }) {
-  if (recipients === 0) return "Nobody else is connected to this group";
+  if (recipients === 0)
+    return "It reached nobody: no other device is registered";
   const later = recipients - online;
   if (later <= 0) return `${online} reached now`;
   return `${online} reached now, ${later} when they open the app`;

@@ -4,6 +4,7 @@
  * Each `…Problem` gives a sentence, or null when the text is fine.
  */
 
+import { isExtendedPictographic } from "unicode-segmenter/emoji";
 import { countGraphemes, splitGraphemes } from "unicode-segmenter/grapheme";
 
 import {
@@ -28,7 +29,7 @@ export const lastCharacter = (text) => [...splitGraphemes(text)].pop() ?? "";
 
 function lengthProblem(text, noun, limit) {
   const tidy = typeof text === "string" ? tidyText(text) : "";
-  if (tidy === "") return `The ${noun} is empty.`;
+  if (/^[\s\u200b-\u200f\u2060]*$/.test(tidy)) return `The ${noun} is empty.`;
   const tooLong =
     tidy.length > limit * MAX_UNITS_PER_CHARACTER ||
     countCharacters(tidy) > limit;
@@ -52,6 +53,11 @@ export function optionalNickname(text) {
 
 export const emojiProblem = (text) =>
   lengthProblem(text, "emoji", 1) && "The emoji must be a single character.";
+
+/** Whether a typed character is a picture, a flag or a keycap, and not a letter. */
+export const isEmoji = (character) =>
+  isExtendedPictographic(character.codePointAt(0) ?? 0) ||
+  /^\ud83c[\udde6-\uddff]|\u20e3$/.test(character);
 
 /** "1 sound", "2 sounds". */
 export const counted = (count, noun) =>

@@ -6,10 +6,11 @@
  *  - instruction: shown instead, in edit mode
  */
 
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
 import { describeSound } from "../../core/group";
+import { SEND_INTERVAL_MS } from "../../core/limits";
 import { activeMembers, memberName } from "../../core/members";
 import { describeReach } from "../../core/send";
 import layout from "../constants/layout";
@@ -24,23 +25,31 @@ const secondsLeft = (until, now) =>
   Math.max(0, Math.ceil((until - now) / 1000));
 
 /** A headline and a line below it. */
-function describe(group, { outgoing, seconds, deviceTag }) {
+function describe(group, { outgoing, seconds, deviceTag, now }) {
   const [latest] = group.activity;
   const isMine = latest?.senderTag === deviceTag;
   const isCurrent =
     outgoing &&
     (!latest || isMine || latest.at < Date.parse(outgoing.createdAt));
+  const refusedAgo = now - Date.parse(outgoing?.createdAt);
   const state = isCurrent && outgoing.state;
   const sound = outgoing && describeSound(group, outgoing.soundId);
   if (state === "pending") return ["Sending…", sound];
   if (state === "sent") return [`Sent ${sound}`, describeReach(outgoing)];
   if (state === "failed") return ["Not sent", sound];
-  if (state === "rateLimited" && seconds > 0) {
+  // Also over a friend's sound that came just ahead of ours.
+  if (
+    outgoing?.state === "rateLimited" &&
+    seconds > 0 &&
+    refusedAgo < SEND_INTERVAL_MS
+  ) {
     return ["Not sent: wait for the countdown", "One sound every 5 seconds"];
   }
   if (activeMembers(group).length === 0) {
     return ["Just you so far", "Share this board, then hold to send"];
   }
+  if (group.sounds.length === 0)
+    return ["No sounds yet", "Add one, or import the group file"];
   if (!latest) return ["Tap to hear", "Hold to send"];
   const sender = isMine ? "you" : memberName(group, latest.senderTag);
   return [
@@ -63,14 +72,17 @@ export default function BoardStatus({ group, instruction }) {
   );
   const seconds = secondsLeft(until, now);
   const [headline, detail] =
-    instruction ?? describe(group, { outgoing, seconds, deviceTag });
+    instruction ?? describe(group, { outgoing, seconds, deviceTag, now });
 
-  // VoiceOver has no live regions, so a send's result is spoken outright.
-  const result =
-    outgoing?.state === "sent" ? `Sent. ${describeReach(outgoing)}` : null;
+  // On phones a status is not read out by itself, so each result of a hold is spoken.
+  const spoken = useRef(outgoing);
   useEffect(() => {
-    if (result) AccessibilityInfo.announceForAccessibility(result);
-  }, [result]);
+    if (spoken.current === outgoing) return;
+    spoken.current = outgoing;
+    if (outgoing?.state === "sent" || outgoing?.state === "rateLimited") {
+      AccessibilityInfo.announceForAccessibility(`${headline}. ${detail}`);
+    }
+  });
 
   return (
     <View style={styles.status}>

@@ -5,7 +5,12 @@
  *  - title, children, onClose
  */
 
-import { ScrollView, StyleSheet, View } from "react-native";
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from "react-native";
 import Modal from "react-native-modal";
 
 import colors from "../constants/colors";
@@ -17,7 +22,7 @@ export default function Dialog({ title, children, onClose }) {
     <Modal
       isVisible
       aria-label={title}
-      avoidKeyboard
+
       animationIn="fadeIn"
       animationInTiming={150}
       backdropOpacity={0.5}
@@ -25,22 +30,25 @@ export default function Dialog({ title, children, onClose }) {
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
     >
-      <View style={styles.card}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          <AppText role="heading" aria-level={2} variant="title">
-            {title}
-          </AppText>
-          {children}
-        </ScrollView>
-      </View>
+      <KeyboardAvoidingView behavior="padding" style={styles.middle}>
+        <View style={styles.card}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            <AppText role="heading" aria-level={2} variant="title">
+              {title}
+            </AppText>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
+  middle: { flex: 1, justifyContent: "center", pointerEvents: "box-none" },
   card: {
     width: "100%",
     maxWidth: 420,

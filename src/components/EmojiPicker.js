@@ -8,7 +8,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { emojiProblem, lastCharacter } from "../../core/text";
+import { emojiProblem, isEmoji, lastCharacter } from "../../core/text";
 import colors from "../constants/colors";
 import categories from "../constants/emoji";
 import layout from "../constants/layout";
@@ -27,7 +27,7 @@ export default function EmojiPicker({ value, onChange }) {
 
   function type(text) {
     const typed = lastCharacter(text.replace(value, "").trim());
-    if (!emojiProblem(typed)) onChange(typed);
+    if (isEmoji(typed) && !emojiProblem(typed)) onChange(typed);
   }
 
   const grid = (title, emoji) => (

@@ -8,12 +8,14 @@
 import FileDown from "lucide-react-native/icons/file-down";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { useMemo } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { waitingSounds } from "../../core/board";
 import { MAX_SOUNDS } from "../../core/limits";
 import { compareBoards, memberName } from "../../core/members";
 import { counted } from "../../core/text";
 import { pickGroupFile } from "../store/incoming";
+import ActionButton from "./ActionButton";
 import Notice from "./Notice";
 
 /** "Ana is", or "Ana and 2 others are". */
@@ -47,13 +49,20 @@ export default function FileNotices({ group, onShare }) {
           action={share}
         />
       )}
-      {differing.length > 0 && (
+      {waiting.length === 0 && differing.length > 0 && (
         <Notice
           icon={RefreshCw}
           title={`${subject(group, differing, "has", "have")} different sounds`}
-          detail="Swap group files so that everyone has the latest."
-          action={share}
-        />
+        >
+          <View style={styles.actions}>
+            <ActionButton kind="plain" {...share} />
+            <ActionButton
+              kind="plain"
+              label="Import theirs"
+              onPress={pickGroupFile}
+            />
+          </View>
+        </Notice>
       )}
       {offBoard > 0 && (
         <Notice
@@ -65,3 +74,13 @@ export default function FileNotices({ group, onShare }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Lined up under the title.
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    marginTop: -10,
+    marginLeft: 20,
+  },
+});

@@ -24,7 +24,9 @@ export default function GroupForm({ initial, onSave, onSaved }) {
   const [emoji, setEmoji] = useState(initial.emoji);
   const [tried, setTried] = useState(false);
   const saving = useRef(false);
-  const guard = useDiscardGuard(name.trim() !== initial.name);
+  const guard = useDiscardGuard(
+    name.trim() !== initial.name || (name !== "" && emoji !== initial.emoji),
+  );
   const problem = groupNameProblem(name);
 
   async function save() {
@@ -54,7 +56,7 @@ export default function GroupForm({ initial, onSave, onSaved }) {
         returnKeyType="done"
       />
       <EmojiPicker value={emoji} onChange={setEmoji} />
-      <ConfirmDialog {...guard.dialog} message="The name has not been saved." />
+      <ConfirmDialog {...guard.dialog} message="They have not been saved." />
     </Page>
   );
 }

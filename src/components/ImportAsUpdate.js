@@ -9,7 +9,7 @@
 
 import { useState } from "react";
 
-import { joinAsNewGroup, mergeSameTopic } from "../store/importActions";
+import { importAsCopy, mergeSameTopic } from "../store/importActions";
 import ActionButton from "./ActionButton";
 import ConfirmDialog from "./ConfirmDialog";
 import ImportSummary from "./ImportSummary";
@@ -61,7 +61,7 @@ export default function ImportAsUpdate({ group, contents, isLink, onDone }) {
         title="Make a private copy?"
         message={`You are already in "${group.name}". The copy has this file's sounds, and no members until you share it.`}
         confirmLabel="Make a private copy"
-        onConfirm={() => joinAsNewGroup(contents).then(onDone)}
+        onConfirm={() => importAsCopy(contents).then(onDone)}
         onCancel={() => setConfirming(false)}
       />
     </Page>

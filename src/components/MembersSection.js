@@ -21,6 +21,11 @@ import MemberDialog from "./MemberDialog";
 import Row from "./Row";
 import Section from "./Section";
 
+const lastSeen = ({ heardFrom, lastSeenAt }) =>
+  heardFrom
+    ? `Last seen ${formatMoment(lastSeenAt)}`
+    : "Listed in a group file, but not seen since";
+
 export default function MembersSection({ group }) {
   const { nickname, deviceTag } = useAppStore(({ device }) => device);
   const [openTag, setOpenTag] = useState(null);
@@ -30,7 +35,11 @@ export default function MembersSection({ group }) {
     <>
       <Section
         title="Members"
-        note={members.length === 0 ? "Nobody else has joined yet." : null}
+        note={
+          members.length === 0
+            ? "Nobody else is here. Share the group to invite friends."
+            : null
+        }
       >
         <Row
           icon={Smartphone}
@@ -42,7 +51,7 @@ export default function MembersSection({ group }) {
             key={member.deviceTag}
             icon={member.muted ? BellOff : Smartphone}
             label={memberName(group, member.deviceTag)}
-            detail={`${member.muted ? "Muted · " : ""}Last seen ${formatMoment(member.lastSeenAt)}`}
+            detail={`${member.muted ? "Muted · " : ""}${lastSeen(member)}`}
             onPress={() => setOpenTag(member.deviceTag)}
           />
         ))}

@@ -18,10 +18,8 @@ import SoundList from "./SoundList";
 
 export default function MergePreview({ group, board }) {
   const merged = useMemo(() => mergeBoards(group, board), [group, board]);
-  const { added, changed, removed, renamed, reordered } = describeChanges(
-    group,
-    merged,
-  );
+  const { added, changed, rerecorded, removed, renamed, reordered } =
+    describeChanges(group, merged);
   const offBoard = waitingSounds(merged);
   const news = [
     renamed && `It will be called ${groupTitle(merged)}.`,
@@ -29,7 +27,7 @@ export default function MergePreview({ group, board }) {
     added.length + changed.length + removed.length === 0 &&
       !renamed &&
       !reordered &&
-      "This file has nothing that you lack.",
+      "Its sounds stay as they are. Merging picks up any new nicknames.",
   ];
   return (
     <>
@@ -51,6 +49,13 @@ export default function MergePreview({ group, board }) {
         title={`Removes ${counted(removed.length, "sound")}`}
         sounds={removed}
       />
+      {rerecorded.length > 0 && (
+        <Notice
+          tone="warning"
+          title={`Replaces the audio of ${counted(rerecorded.length, "sound")}`}
+          detail={`${rerecorded.map(({ label }) => label).join(", ")}. To keep yours too, first make a private copy in Group settings.`}
+        />
+      )}
       {offBoard.length > 0 && (
         <Notice
           tone="warning"

@@ -14,7 +14,7 @@ import ActionButton from "./ActionButton";
 import ActivityRow from "./ActivityRow";
 import Notice from "./Notice";
 
-const SHOWN = 3;
+const SHOWN = 2;
 
 export default function MissedSounds({ group, onSeeAll }) {
   const missed = group.activity.filter((entry) => entry.missed);

@@ -3,10 +3,10 @@
  * Sets the name that friends see. An empty one goes back to the animal.
  * Props:
  *  - label
- *  - children: more buttons, beside the form's own
+ *  - skippable: adds a Skip button
  */
 
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { MAX_NICKNAME_LENGTH } from "../../core/limits";
@@ -19,13 +19,26 @@ import { showError } from "../utils/toasts";
 import ActionButton from "./ActionButton";
 import TextField from "./TextField";
 
-export default function NicknameForm({ label, children }) {
+export default function NicknameForm({ label, skippable }) {
   const device = useAppStore((state) => state.device);
   const [text, setText] = useState(device.nickname ?? "");
   const { nickname, problem } = optionalNickname(text);
   const ready = !problem && nickname !== device.nickname;
   const save = () =>
     updateDevice({ nickname, nicknameAsked: true }).catch(showError);
+
+  // A name that was typed is meant, even if another button is pressed next.
+  const saveOnLeaving = useRef(null);
+  useEffect(() => {
+    saveOnLeaving.current = ready ? save : null;
+  });
+  useEffect(() => () => void saveOnLeaving.current?.(), []);
+
+  function skip() {
+    setText("");
+    return updateDevice({ nicknameAsked: true });
+  }
+
   return (
     <View style={styles.form}>
       <TextField
@@ -40,7 +53,7 @@ export default function NicknameForm({ label, children }) {
         returnKeyType="done"
       />
       <View style={styles.buttons}>
-        {children}
+        {skippable && <ActionButton kind="plain" label="Skip" onPress={skip} />}
         <ActionButton label="Use this name" disabled={!ready} onPress={save} />
       </View>
     </View>

@@ -9,8 +9,6 @@ import { StyleSheet, View } from "react-native";
 import colors from "../constants/colors";
 import layout from "../constants/layout";
 import { useAppStore } from "../store/appStore";
-import { updateDevice } from "../store/records";
-import ActionButton from "./ActionButton";
 import NicknameForm from "./NicknameForm";
 
 export default function NicknamePrompt() {
@@ -19,13 +17,7 @@ export default function NicknamePrompt() {
   if (asked || !focused) return null;
   return (
     <View style={styles.card}>
-      <NicknameForm label="Your nickname (optional)">
-        <ActionButton
-          kind="plain"
-          label="Skip"
-          onPress={() => updateDevice({ nicknameAsked: true })}
-        />
-      </NicknameForm>
+      <NicknameForm label="Your nickname (optional)" skippable />
     </View>
   );
 }

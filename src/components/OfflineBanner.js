@@ -22,7 +22,7 @@ export default function OfflineBanner() {
       <Animated.View entering={FadeInUp} style={styles.banner}>
         <WifiOff aria-hidden size={20} color={colors.white} />
         <AppText variant="strong" tone="white" style={styles.text}>
-          You're offline. You can listen, but not send.
+          You're offline. Nothing is sent or received.
         </AppText>
       </Animated.View>
     </View>

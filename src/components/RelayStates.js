@@ -7,6 +7,7 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Server from "lucide-react-native/icons/server";
 
+import { sharedRelays } from "../../core/group";
 import { relayHost } from "../../core/relayAddress";
 import { useAppStore, useSortedGroups } from "../store/appStore";
 import Row from "./Row";
@@ -27,10 +28,7 @@ const STATES = {
 export default function RelayStates() {
   const states = useAppStore((state) => state.relayStates);
   const online = useAppStore((state) => state.online);
-  const shared = useSortedGroups().filter(
-    (group) => group.shared && group.relay,
-  );
-  const relays = [...new Set(shared.map(({ relay }) => relay))];
+  const relays = sharedRelays(useSortedGroups());
   return (
     <Section
       title="Connection"

@@ -5,8 +5,11 @@
  *  - route, navigation, children
  */
 
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { focusScreen } from "../device/focus";
 import { useAppStore } from "../store/appStore";
 import ActionButton from "./ActionButton";
 import EmptyState from "./EmptyState";
@@ -18,8 +21,14 @@ export default function ScreenFrame({ route, navigation, children }) {
   const gone = useAppStore(
     ({ groups }) => groupId && !Object.hasOwn(groups, groupId),
   );
+  const frame = useRef(null);
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (focused) focusScreen(frame.current);
+  }, [focused]);
+
   return (
-    <View role="main" style={styles.frame}>
+    <View ref={frame} role="main" style={styles.frame}>
       <OfflineBanner />
       {gone ? (
         <Page>

@@ -39,13 +39,11 @@ export default function ToastCard({
       )}
       <AppText variant="strong" tone="white">
         {title}
+        {aside && (
+          <AppText variant="caption" tone="line">{`  ${aside}`}</AppText>
+        )}
       </AppText>
       {detail && <AppText tone="white">{detail}</AppText>}
-      {aside && (
-        <AppText variant="caption" tone="line">
-          {aside}
-        </AppText>
-      )}
     </View>
   );
 

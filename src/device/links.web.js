@@ -21,6 +21,15 @@ function takeFragment() {
 
 // Taken before navigation starts, which would copy it into its own history.
 let firstFragment = takeFragment();
+const keepForLater = (fragment) => (firstFragment = fragment);
+let onFragment = keepForLater;
+
+// Ahead of navigation's own listener, which would take it for a press of Back.
+window.addEventListener("popstate", (event) => {
+  if (!location.hash) return;
+  event.stopImmediatePropagation();
+  onFragment(takeFragment());
+});
 
 export function watchLinks({ onJoinLink, onFile }) {
   function open(fragment) {
@@ -28,13 +37,8 @@ export function watchLinks({ onJoinLink, onFile }) {
     if (file) onFile(file);
     else if (fragment) onJoinLink(fragment);
   }
-  // After navigation has dealt with the same change of address.
-  const onHashChange = ({ newURL }) => {
-    takeFragment();
-    setTimeout(open, 0, new URL(newURL).hash.slice(1));
-  };
+  onFragment = open;
   open(firstFragment);
   firstFragment = "";
-  window.addEventListener("hashchange", onHashChange);
-  return () => window.removeEventListener("hashchange", onHashChange);
+  return () => (onFragment = keepForLater);
 }

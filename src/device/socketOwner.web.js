@@ -8,25 +8,31 @@ const NAME = "group-soundboard-sockets";
 
 /** A lock passes on even when its tab crashes, and keeps that tab from being frozen. */
 function ownByLock(setOwner) {
+  let latest = null;
   let queued = null;
 
-  function hold() {
-    setOwner(true);
-    return new Promise(() => {});
+  function request(options) {
+    const own = (latest = {});
+    function hold() {
+      setOwner(true);
+      return new Promise(() => {});
+    }
+    // A request that this tab's own next one ended has lost nothing.
+    navigator.locks
+      .request(NAME, options, hold)
+      .catch(() => own === latest && queue());
   }
 
   function queue() {
     setOwner(false);
-    const { signal } = (queued = new AbortController());
-    navigator.locks
-      .request(NAME, { signal }, hold)
-      .catch(() => signal.aborted || queue());
+    queued = new AbortController();
+    request({ signal: queued.signal });
   }
 
   queue();
   return () => {
     queued.abort();
-    navigator.locks.request(NAME, { steal: true }, hold).catch(queue);
+    request({ steal: true });
   };
 }
 

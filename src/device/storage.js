@@ -11,13 +11,23 @@ export const readAllStored = async () =>
 
 export const readStored = (key) => AsyncStorage.getItem(key);
 
+const write = (key, text) =>
+  text === null
+    ? AsyncStorage.removeItem(key)
+    : AsyncStorage.setItem(key, text);
+
 /** Replaces a key's text with `change(text)`. Null stands for no text. */
 export async function changeStored(key, change) {
   const before = await AsyncStorage.getItem(key);
   const after = change(before);
   if (after === before) return;
-  if (after === null) await AsyncStorage.removeItem(key);
-  else await AsyncStorage.setItem(key, after);
+  try {
+    await write(key, after);
+  } catch (error) {
+    // iOS caches a text even when writing it fails, and would give it back next.
+    await write(key, before).catch(() => {});
+    throw error;
+  }
 }
 
 // A phone runs one copy of the app, and does not evict its data.

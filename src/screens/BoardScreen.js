@@ -24,10 +24,11 @@ import FileNotices from "../components/FileNotices";
 import IconButton from "../components/IconButton";
 import MissedSounds from "../components/MissedSounds";
 import Notice from "../components/Notice";
+import PlayHereSection from "../components/PlayHereSection";
 import ReceivingNotices from "../components/ReceivingNotices";
 import SoundGrid from "../components/SoundGrid";
 import layout from "../constants/layout";
-import { useAppStore, useGroup } from "../store/appStore";
+import { getDevice, useGroup } from "../store/appStore";
 import { showProblem } from "../utils/toasts";
 import useBoardPresence from "../utils/useBoardPresence";
 
@@ -39,7 +40,9 @@ const editInstruction = (lifted) =>
 export default function BoardScreen({ navigation, route }) {
   const { groupId } = route.params;
   const group = useGroup(groupId);
-  const hasHeld = useAppStore(({ device }) => device.hasHeld);
+  // Both as on opening, so that nothing moves under a finger.
+  const [isNewcomer] = useState(() => !getDevice().hasHeld);
+  const [playHereSettled] = useState(group.playHere);
   const [editMode, setEditMode] = useState(false);
   const [lifted, setLifted] = useState(null);
   const sounds = visibleSounds(group);
@@ -83,8 +86,12 @@ export default function BoardScreen({ navigation, route }) {
     <>
       <ScrollView contentContainerStyle={styles.content}>
         <ReceivingNotices group={group} />
+        {!playHereSettled && <PlayHereSection group={group} />}
         <FileNotices group={group} onShare={() => open("Share group")} />
         <MissedSounds group={group} onSeeAll={() => open("Activity")} />
+        {isNewcomer && sounds.length > 0 && (
+          <Notice icon={Pointer} title="Tap to hear. Hold to send." />
+        )}
         <View style={[styles.row, styles.tools]}>
           <AppText tone="muted" style={styles.members}>
             {describeMembership(group)}
@@ -125,13 +132,7 @@ export default function BoardScreen({ navigation, route }) {
         ) : (
           <SoundGrid sounds={sounds} />
         )}
-        {!hasHeld && !editing && sounds.length > 0 && (
-          <Notice
-            icon={Pointer}
-            title="Tap to hear. Hold to send."
-            detail="Hold a button until it fills, and it plays for everyone else in the group."
-          />
-        )}
+        {playHereSettled && <PlayHereSection group={group} />}
       </ScrollView>
       <BoardDock
         group={group}

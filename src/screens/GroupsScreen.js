@@ -3,11 +3,13 @@
  * Home: the groups on this device, and the ways to add one.
  */
 
+import { useIsFocused } from "@react-navigation/native";
 import FileDown from "lucide-react-native/icons/file-down";
 import Plus from "lucide-react-native/icons/plus";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { useDeferredValue, useState } from "react";
 
+import { sharedRelays } from "../../core/group";
 import { counted } from "../../core/text";
 import ActionButton from "../components/ActionButton";
 import EmptyState from "../components/EmptyState";
@@ -15,19 +17,26 @@ import GroupRow from "../components/GroupRow";
 import NicknamePrompt from "../components/NicknamePrompt";
 import Notice from "../components/Notice";
 import Page from "../components/Page";
+import RelayDownNotice from "../components/RelayDownNotice";
 import Row from "../components/Row";
 import Section from "../components/Section";
 import { useAppStore, useSortedGroups } from "../store/appStore";
 import { addDemoGroup } from "../store/importActions";
 import { pickGroupFile } from "../store/incoming";
+import { updateDevice } from "../store/records";
 
 // Enough to fill the tallest phone. The rest follow after the first frame.
 const FIRST_ROWS = 14;
 
 export default function GroupsScreen({ navigation }) {
   const groups = useSortedGroups();
+  const focused = useIsFocused();
   const rows = useDeferredValue(Infinity, FIRST_ROWS);
-  const unreadable = useAppStore((state) => state.unreadableKeys.length);
+  const unreadableKeys = useAppStore((state) => state.unreadableKeys);
+  const dismissed = useAppStore(({ device }) => device.dismissedKeys);
+  const unreadable = unreadableKeys.filter(
+    (key) => !dismissed.includes(key),
+  ).length;
   const [addingDemo, setAddingDemo] = useState(false);
   const open = (groupId) => navigation.navigate("Board", { groupId });
 
@@ -60,8 +69,16 @@ export default function GroupsScreen({ navigation }) {
           tone="problem"
           title={`${counted(unreadable, "group")} could not be read`}
           detail="The saved data is damaged or from a newer app, and has been left as it is. Update the app, or import the group's file."
+          action={{
+            label: "Dismiss",
+            onPress: () => updateDevice({ dismissedKeys: unreadableKeys }),
+          }}
         />
       )}
+      {focused &&
+        sharedRelays(groups).map((relay) => (
+          <RelayDownNotice key={relay} relay={relay} />
+        ))}
       {groups.length === 0 ? (
         <EmptyState
           emoji="🔔"

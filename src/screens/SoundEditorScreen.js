@@ -16,13 +16,15 @@ import ConfirmDialog from "../components/ConfirmDialog";
 import IconButton from "../components/IconButton";
 import Page from "../components/Page";
 import SoundLookForm from "../components/SoundLookForm";
-import { getGroup } from "../store/appStore";
+import { getGroup, useAppStore } from "../store/appStore";
 import { deleteSound, saveSound } from "../store/soundActions";
 import useDiscardGuard from "../utils/useDiscardGuard";
 import useSoundDraft from "../utils/useSoundDraft";
 
 // Steps through all twelve swatches so that neighbours differ clearly.
 const SWATCH_STRIDE = 7;
+
+const setRecording = (recording) => useAppStore.setState({ recording });
 
 function firstLook(group, sound) {
   const swatch =
@@ -39,13 +41,15 @@ export default function SoundEditorScreen({ navigation, route }) {
   const initial = firstLook(group, sound);
   const [look, setLook] = useState(initial);
   const audio = useSoundDraft(sound);
-  const [recording, setRecording] = useState(false);
+  const recording = useAppStore((state) => state.recording);
   const [tried, setTried] = useState(false);
   const [deleting, setDeleting] = useState(false);
   const labelRef = useRef(null);
 
-  const restyled = Object.keys(look).some((key) => look[key] !== initial[key]);
-  const unsaved = restyled || audio.changed || recording;
+  const changes = Object.entries(look).filter(
+    ([key, value]) => value !== initial[key],
+  );
+  const unsaved = changes.length > 0 || audio.changed || recording;
   const guard = useDiscardGuard(unsaved);
   const problem = labelProblem(look.label);
   // A stored sound whose audio is damaged can still be renamed.
@@ -79,7 +83,9 @@ export default function SoundEditorScreen({ navigation, route }) {
     if (problem) return labelRef.current.focus();
     if (unsaved) {
       const clip = await audio.makeClip();
-      await saveSound(groupId, { id: sound?.id, ...look, clip });
+      // Only what changed here, as another tab or a merge may have changed the rest.
+      const fields = sound ? Object.fromEntries(changes) : look;
+      await saveSound(groupId, { id: sound?.id, ...fields, clip });
     }
     leave();
   }

@@ -22,6 +22,7 @@ export const useAppStore = create(() => ({
   outgoing: null,
   topicBusyUntil: {},
   playing: null,
+  recording: false,
   unplayable: {},
 
   // A file or link that waits on the Import screen

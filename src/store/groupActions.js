@@ -72,11 +72,11 @@ export const clearMissed = (groupId) =>
   }));
 
 /** Noted first, so that the relay is told even if the app is killed or offline. */
-async function noteDeparture({ relay, topicId }) {
+async function noteDeparture({ relay, topicId, cursor }) {
   await updateDevice(({ departures }) => ({
     departures: [
       ...departures.filter((other) => other.topicId !== topicId),
-      { relay, topicId },
+      { relay, topicId, cursor, at: Date.now() },
     ],
   }));
 }

@@ -32,17 +32,23 @@ function joined(group, { members }, needsFile) {
   };
 }
 
-/** A pack, or a topic that is here already, becomes a private group instead. */
+export const importAsCopy = (contents) =>
+  addPrivateGroup(contents, { source: sourceOf(contents.board) });
+
 export async function joinAsNewGroup(contents, { isLink = false } = {}) {
   const { board, audio } = contents;
-  const source = sourceOf(board);
-  if (isPack(board) || groupOnTopic(board.topicId)) {
-    return addPrivateGroup(contents, { source });
-  }
+  if (isPack(board)) return importAsCopy(contents);
+  // Another tab may have joined since the Import screen was drawn.
+  const present = groupOnTopic(board.topicId);
+  if (present)
+    return isLink ? present.id : mergeSameTopic(present.id, contents);
   const relay = board.relay ?? defaultRelay();
   const groupId = await addGroup(
     { board: { ...board, relay }, audio },
-    { source, finish: (group) => joined(group, board, isLink) },
+    {
+      source: sourceOf(board),
+      finish: (group) => joined(group, board, isLink),
+    },
   );
   prepareToReceive();
   return groupId;
@@ -56,7 +62,8 @@ export async function mergeSameTopic(groupId, { board, audio }) {
       if (group.topicId !== board.topicId || group.keyB64 !== board.keyB64) {
         throw new UserError("This file belongs to another group.");
       }
-      return joined(mergeBoards(group, board), board, false);
+      const stillWaiting = group.needsFile && board.sounds.length === 0;
+      return joined(mergeBoards(group, board), board, stillWaiting);
     },
     { audio },
   );

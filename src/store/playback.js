@@ -3,7 +3,7 @@
  * Plays a group's sound on this device, and tracks what is playing.
  */
 
-import { playAudio } from "../device/player";
+import { playAudio, releaseAudio } from "../device/player";
 import { showProblem } from "../utils/toasts";
 import { setEntry, useAppStore } from "./appStore";
 
@@ -13,9 +13,9 @@ function refuse() {
 }
 
 /** Says whether the sound started. */
-export async function playSound(sound) {
+export async function playSound(sound, { incoming = false } = {}) {
   if (!sound.filePath) return refuse();
-  const playing = { groupId: sound.groupId, soundId: sound.id };
+  const playing = { groupId: sound.groupId, soundId: sound.id, incoming };
   let ended = false;
   function onEnd() {
     ended = true;
@@ -34,4 +34,9 @@ export async function playSound(sound) {
   setEntry("unplayable", sound.filePath, undefined);
   if (!ended) useAppStore.setState({ playing });
   return true;
+}
+
+/** On leaving a Board. A friend's sound plays on, and its player goes the next time. */
+export function releaseSounds() {
+  if (!useAppStore.getState().playing?.incoming) releaseAudio();
 }

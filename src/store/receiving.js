@@ -9,8 +9,15 @@ import { isQuietTime } from "../../core/quietHours";
 import { planNotifications, receiveBings } from "../../core/receive";
 import { playsInPage, showNotification } from "../device/notifications";
 import { allowAudio, isAudioBlocked } from "../device/player";
+import { isAwayFromBoard, showBoard } from "../utils/navigation";
 import { showArrival } from "../utils/toasts";
-import { getDevice, getGroup, groupOnTopic, setEntry } from "./appStore";
+import {
+  getDevice,
+  getGroup,
+  groupOnTopic,
+  setEntry,
+  useAppStore,
+} from "./appStore";
 import { playSound } from "./playback";
 import { noteOnTopic } from "./records";
 
@@ -34,17 +41,22 @@ export async function receiveCards(relay, topicId, cards) {
 /** A browser's notification cannot carry our sound, so the page plays it if allowed to. */
 async function presentInPage(notification) {
   const { groupId, sound, silent } = notification;
-  const wanted = !silent && sound && getGroup(groupId)?.playHere;
-  const played = wanted && (await playSound(sound));
-  const action = wanted &&
+  const { recording } = useAppStore.getState();
+  const wanted = !silent && !recording && sound && getGroup(groupId)?.playHere;
+  const played = wanted && (await playSound(sound, { incoming: true }));
+  const allow = wanted &&
     isAudioBlocked() && {
       label: "Allow sound",
       run: () => allowAudio().then(() => playSound(sound)),
     };
-  showArrival(notification, { action });
+  const open = isAwayFromBoard(groupId) && {
+    label: "Open",
+    run: () => showBoard(groupId),
+  };
+  showArrival(notification, { action: allow || open });
   await showNotification({
     ...notification,
-    silent: Boolean(silent || played),
+    silent: Boolean(silent || played || recording),
   });
 }
 

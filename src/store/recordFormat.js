@@ -31,7 +31,7 @@ export const newDevice = (randomBytes) => ({
   deviceTag: newDeviceTag(randomBytes),
   // By relay: `{secret, pushSubscriptionId}`.
   relays: {},
-  // Topics that a relay has yet to hear that we left: `{relay, topicId}`.
+  // Topics that a relay has yet to hear that we left: `{relay, topicId, cursor, at}`.
   departures: [],
   defaultRelay: null,
   nickname: null,
@@ -39,6 +39,7 @@ export const newDevice = (randomBytes) => ({
   notificationPermission: "undetermined",
   quietHours: DEFAULT_QUIET_HOURS,
   keepAwake: false,
+  dismissedKeys: [],
   hasHeld: false,
   adviceDismissed: false,
 });

@@ -105,7 +105,8 @@ export async function loadRecords() {
     const groups = {};
     const unreadableKeys = [];
     for (const [key, text] of await readAllStored()) {
-      if (!groupIdOf(key)) continue;
+      // A deletion that was cut short can leave a key with no text.
+      if (!groupIdOf(key) || text === null) continue;
       try {
         const data = decodeRecord(key, text);
         known.set(key, { text, data });

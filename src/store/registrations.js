@@ -10,6 +10,9 @@ import { randomBytes } from "../device/random";
 import { allGroups, getDevice, setEntry, useAppStore } from "./appStore";
 import { noteOnTopic, updateDevice } from "./records";
 
+// A relay that has not answered in this long is left in peace.
+const DEPARTURE_PATIENCE_MS = 7 * 24 * 60 * 60 * 1000;
+
 const cardTexts = new WeakMap();
 
 export const groupsOn = (relay) =>
@@ -52,7 +55,7 @@ async function register({ transport, subscriptionId }, group) {
 
 async function unregister({ relay, transport, subscriptionId }, topicId) {
   const { status } = await transport.unregisterTopic(topicId, subscriptionId);
-  if (status !== 200) return false;
+  if (status === 429 || status >= 500) return false;
   await updateDevice(({ departures }) => ({
     departures: departures.filter(
       (other) => other.relay !== relay || other.topicId !== topicId,
@@ -61,9 +64,15 @@ async function unregister({ relay, transport, subscriptionId }, topicId) {
   return true;
 }
 
-export const departedTopics = (relay) =>
-  getDevice()
-    .departures.filter((departure) => departure.relay === relay)
+export const departuresFrom = (relay) =>
+  getDevice().departures.filter(
+    (departure) =>
+      departure.relay === relay &&
+      Date.now() - departure.at < DEPARTURE_PATIENCE_MS,
+  );
+
+const departedTopics = (relay) =>
+  departuresFrom(relay)
     .map(({ topicId }) => topicId)
     .filter((topicId) => !isInUse(relay, topicId));
 
@@ -93,7 +102,7 @@ export async function compareWithRelay(relay, topics) {
   const noted = departedTopics(relay);
   const strays = topics
     .filter((topicId) => !isInUse(relay, topicId) && !noted.includes(topicId))
-    .map((topicId) => ({ relay, topicId }));
+    .map((topicId) => ({ relay, topicId, cursor: null, at: Date.now() }));
   if (strays.length === 0) return;
   await updateDevice(({ departures }) => ({
     departures: [...departures, ...strays],

@@ -12,7 +12,12 @@ import { createQueue } from "../utils/queue";
 import { getDevice, setEntry } from "./appStore";
 import { receiveCards, receiveFrames } from "./receiving";
 import { updateDevice } from "./records";
-import { compareWithRelay, groupsOn, syncRegistrations } from "./registrations";
+import {
+  compareWithRelay,
+  departuresFrom,
+  groupsOn,
+  syncRegistrations,
+} from "./registrations";
 
 async function openTransport(relay) {
   if (!getDevice().relays[relay]) {
@@ -27,9 +32,10 @@ async function openTransport(relay) {
   return { relay, transport, subscriptionId: pushSubscriptionId };
 }
 
+/** A group left and rejoined before the relay heard of it goes on from where it was. */
 const cursorsOn = (relay) =>
   Object.fromEntries(
-    groupsOn(relay)
+    [...departuresFrom(relay), ...groupsOn(relay)]
       .filter(({ cursor }) => cursor !== null)
       .map(({ topicId, cursor }) => [topicId, cursor]),
   );
@@ -49,6 +55,8 @@ export async function createRelayLink(relay) {
 
   const handle = (job) => inFrameOrder(job).catch(console.warn);
 
+  const isNeeded = () => groupsOn(relay).length > 0;
+
   function syncNow() {
     clearTimeout(retryTimer);
     retryTimer = null;
@@ -61,7 +69,9 @@ export async function createRelayLink(relay) {
         state === "connected",
       ).catch(() => false);
       clearTimeout(retryTimer);
-      retryTimer = complete ? null : setTimeout(syncNow, backoffMs(failures));
+      // Only a goodbye is left, which can wait for the next start or network.
+      const persist = !complete && isNeeded();
+      retryTimer = persist ? setTimeout(syncNow, backoffMs(failures)) : null;
       failures = complete ? 0 : failures + 1;
     });
   }
@@ -103,12 +113,13 @@ export async function createRelayLink(relay) {
         stream = null;
         listener.onState();
       }
-      if (active && !syncQueued && !retryTimer) syncNow();
+      const resting = retryTimer || (failures > 0 && !isNeeded());
+      if (active && !syncQueued && !resting) syncNow();
     },
 
     reconnect() {
       stream?.reconnect();
-      if (retryTimer) syncNow();
+      if (failures > 0) syncNow();
     },
 
     /** Waits for the backlog and registrations. Says whether the relay answered. */

@@ -26,14 +26,19 @@ export const selectBlockedUntil = (state, groupId) =>
 
 const hasOthers = (group) => activeMembers(group).length > 0;
 
+/** Alone with no way to learn otherwise, a hold just plays here. */
+const isSurelyAlone = (group, online) =>
+  !group.shared || (!online && !hasOthers(group));
+
 /** Whether a hold would do something now, and so should fill the button. */
 export function canHold(groupId) {
   const state = useAppStore.getState();
-  if (!state.groups[groupId].shared) return true;
+  const group = state.groups[groupId];
   return (
-    state.online &&
-    state.outgoing?.state !== "pending" &&
-    !(hasOthers(state.groups[groupId]) && selectBlockedUntil(state, groupId))
+    isSurelyAlone(group, state.online) ||
+    (state.online &&
+      state.outgoing?.state !== "pending" &&
+      !(hasOthers(group) && selectBlockedUntil(state, groupId)))
   );
 }
 
@@ -113,6 +118,8 @@ async function deliver(group, sound, envelope) {
   }
   setOutgoing(settled);
   if (settled.state !== "failed") return;
+  // Solo as far as we know, though a friend may have joined while the relay was away.
+  if (!hasOthers(group)) playSound(sound);
   showProblem("Couldn't send", {
     detail: answer?.message
       ? String(answer.message)
@@ -129,9 +136,10 @@ export async function holdSound(sound) {
     hapticTick();
     hideToast();
   }
-  if (!group.shared) {
+  const { online } = useAppStore.getState();
+  if (isSurelyAlone(group, online)) {
     playAlone(group, sound);
-  } else if (useAppStore.getState().online) {
+  } else if (online) {
     const bing = { soundId: sound.id, senderTag: deviceTag, now: Date.now() };
     await deliver(group, sound, sealBing(group, bing, randomBytes));
   }

@@ -11,15 +11,16 @@ import { randomBytes } from "../device/random";
 import { editBoard } from "./boardChanges";
 import { updateGroup } from "./records";
 
-/** With no `id` it adds a sound; with no `clip` it keeps the audio. Gives the ID. */
-export async function saveSound(groupId, { id, label, emoji, colour, clip }) {
+/**
+ * Takes `{id, label, emoji, colour, clip}`, and gives the ID. With no `id` it
+ * adds a sound; otherwise what is not given stays as it is.
+ */
+export async function saveSound(groupId, { id, clip, ...look }) {
   const soundId = id ?? newUuid(randomBytes);
   const audio = clip && (await audioName(clip.bytes, clip.format, hashAudio));
   const fields = {
+    ...look,
     id: soundId,
-    label,
-    emoji,
-    colour,
     ...(clip && { audio, durationMs: clip.durationMs }),
   };
   await editBoard(

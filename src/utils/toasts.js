@@ -7,11 +7,12 @@ import { Toast } from "toastify-react-native";
 
 import { describeError } from "./describeError";
 
-const READING_MS = 5000;
+const READING_MS = 6000;
 const DECIDING_MS = 15000;
 
 function show(props) {
-  const visibilityTime = props.action ? DECIDING_MS : READING_MS;
+  const visibilityTime =
+    props.action && props.tone === "problem" ? DECIDING_MS : READING_MS;
   Toast.show({ type: "card", props, visibilityTime });
 }
 
@@ -32,4 +33,11 @@ export function showError(error) {
 
 /** A notification's text, in the page. */
 export const showArrival = ({ title, body, subtitle }, { lead, action } = {}) =>
-  show({ tone: "news", lead, title, detail: body, aside: subtitle, action });
+  show({
+    tone: "news",
+    lead,
+    title,
+    detail: body,
+    aside: `from ${subtitle}`,
+    action,
+  });

@@ -10,8 +10,9 @@ import { AppState } from "react-native";
 
 import { visibleSounds } from "../../core/board";
 import { dismissNotifications } from "../device/notifications";
-import { preloadAudio, releaseAudio } from "../device/player";
+import { preloadAudio } from "../device/player";
 import { patchGroup } from "../store/groupActions";
+import { releaseSounds } from "../store/playback";
 
 function onAppStateChange(listener) {
   const subscription = AppState.addEventListener("change", listener);
@@ -33,7 +34,7 @@ export default function useBoardPresence(group) {
     if (focused && paths) preloadAudio(paths.split(","));
   }, [focused, paths]);
 
-  useEffect(() => () => void releaseAudio(), []);
+  useEffect(() => releaseSounds, []);
 
   // Only on arriving: dismissing one that has just been raised would cut off its sound.
   useEffect(() => {

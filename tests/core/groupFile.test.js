@@ -174,6 +174,17 @@ test("each refusal names its cause", async () => {
     read(plainFile({ sounds: [sound({ label: "x".repeat(25) })] })),
     { detail: /Sound 1.*24/ },
   );
+  await assert.rejects(read(plainFile({ revision: 2 ** 53 - 1 })), {
+    detail: /too high/,
+  });
+  await assert.rejects(
+    read(plainFile({ waiting: numbered(433).map(() => sound()) })),
+    { detail: /432/ },
+  );
+  await assert.rejects(
+    read(zipOf(Object.fromEntries(numbered(1001).map((name) => [name, ""])))),
+    { detail: /1000 files/ },
+  );
   await assert.rejects(read(plainFile({ format: 2 })), /newer version/);
   await assert.rejects(
     read(plainFile({ sounds: numbered(49).map(() => sound()) })),

@@ -100,6 +100,23 @@ test("a tie never pairs one friend's label with another's audio", () => {
   assert.deepEqual([label, audio], ["Dog", "a-bark.mp3"]);
 });
 
+test("a friend's later rename keeps a new recording, and a replaced one is named", () => {
+  const recorded = putSound(boardOf(2), sound(0, { audio: "!new.mp3" }));
+  const renamed = ["Tea", "Supper"].reduce(
+    (board, label) => putSound(board, sound(0, { label })),
+    boardOf(2),
+  );
+  const merged = mergeBoards(recorded, viaFile(renamed));
+  assert.deepEqual(
+    [merged.sounds[0].label, merged.sounds[0].audio],
+    ["Supper", "!new.mp3"],
+  );
+  assert.deepEqual(labels(describeChanges(recorded, merged).rerecorded), []);
+  assert.deepEqual(labels(describeChanges(renamed, merged).rerecorded), [
+    "Supper",
+  ]);
+});
+
 test("good audio stands in for damaged audio, until the real audio comes", () => {
   const newer = putSound(
     boardOf(1),

@@ -116,6 +116,22 @@ test("a muted group, sound or device is not shown or listed", () => {
   ]);
 });
 
+test("what was sent during a timed mute stays muted after it", () => {
+  const group = {
+    ...family,
+    muted: true,
+    mutedUntil: new Date(now - 2 * MINUTE).toISOString(),
+  };
+  const frames = [
+    frame(dinner.id, { age: 3 * MINUTE }),
+    frame(hurry.id, { age: MINUTE }),
+  ];
+  assert.deepEqual(
+    plan(receive(group, frames, { backlog: true })).map(({ body }) => body),
+    ["🔔 Hurry"],
+  );
+});
+
 test("an unknown or removed sound is named as such, with the default tone", () => {
   const told = (soundId) =>
     plan(receive(removeSound(family, hurry.id), [frame(soundId)])).map(

@@ -19,6 +19,7 @@ import { normaliseRelay } from "../../core/relayAddress.js";
 import {
   fileStem,
   groupNameProblem,
+  isEmoji,
   labelProblem,
   tidyText,
 } from "../../core/text.js";
@@ -30,6 +31,20 @@ test("characters are counted as people see them", () => {
   assert.match(labelProblem("👍🏽".repeat(25)), /at most 24/);
   assert.match(labelProblem(`a${"\u0301".repeat(1000)}`), /at most 24/);
   assert.match(labelProblem(" \n "), /empty/);
+});
+
+test("invisible text is empty, and a letter is no emoji", () => {
+  assert.match(groupNameProblem("\u200b \u200d"), /empty/);
+  assert.deepEqual(["🎲", "🇧🇷", "1️⃣", "❤️", "a", "家", "1", ""].map(isEmoji), [
+    true,
+    true,
+    true,
+    true,
+    false,
+    false,
+    false,
+    false,
+  ]);
 });
 
 test("no name becomes a path or an overlong file name", () => {

@@ -4,6 +4,7 @@ import jsQR from "jsqr";
 import { PNG } from "pngjs";
 
 import { writeGroupFile } from "../../core/groupFile.js";
+import { writeJoinFragment } from "../../core/joinLink.js";
 import { MEGABYTE } from "../../core/limits.js";
 import { until } from "../support/app.js";
 import { appSuite } from "../support/appSuite.js";
@@ -114,7 +115,7 @@ test("the QR code in a screenshot joins the group, and the file follows", async 
   const [a, b] = [await suite.device(t), await suite.device(t)];
   await a.press("Settings");
   await a.role("textbox", "Nickname").fill("Ana");
-  await a.press("Use this name");
+
   await a.back();
   await a.addDemoGroup();
   const sounds = await a.soundNames();
@@ -141,6 +142,39 @@ test("the QR code in a screenshot joins the group, and the file follows", async 
   await a.text("is waiting").waitFor({ state: "hidden" });
   await b.press("Group settings");
   await b.page.getByRole("button", { name: /^Ana/ }).waitFor();
+});
+
+test("two tabs that edit one sound keep both changes", async (t) => {
+  const app = await suite.device(t);
+  await app.join(await makeFile(["Dinner"]));
+  const other = await app.newTab();
+  await other.openGroup("Family");
+  for (const tab of [app, other]) {
+    await tab.press("Edit");
+    await tab.press("Edit Dinner");
+  }
+  await app.role("textbox", "Label").fill("Supper");
+  await other.role("radio", "Pink").click();
+  for (const tab of [other, app]) {
+    await tab.press("Save");
+    await tab.onBoard();
+  }
+  const [{ label, colour }] = (await manifestOf(await app.shareFile())).sounds;
+  assert.deepEqual([label, colour], ["Supper", "#FF8FC0"]);
+});
+
+test("a join link opened in a tab with unsaved work asks only after joining", async (t) => {
+  const app = await suite.device(t);
+  await app.press("Create group");
+  await app.role("textbox", "Group name").fill("Half typed");
+  const { board } = await makeContents([], { relay: app.url });
+  await app.page.evaluate(
+    (hash) => (location.hash = hash),
+    writeJoinFragment(board),
+  );
+  await app.press("Join as new group");
+  await app.press("Discard");
+  await app.sees("Ask a member for the group file");
 });
 
 test("an edit tells both sides that their boards differ, until the file is merged", async (t) => {

@@ -45,6 +45,18 @@ const records = (app, changes) =>
 const audioPaths = async (app) =>
   Object.keys(await stored(app, "group-soundboard-audio", "savedAt"));
 
+const drop = (app, file) =>
+  app.page.evaluate(
+    (bytes) => {
+      const dataTransfer = new DataTransfer();
+      dataTransfer.items.add(new File([new Uint8Array(bytes)], "x"));
+      document.body.dispatchEvent(
+        new DragEvent("drop", { dataTransfer, bubbles: true }),
+      );
+    },
+    [...file],
+  );
+
 async function merge(app, file) {
   await app.home();
   await app.pickFile(file);
@@ -69,18 +81,23 @@ test("content decides what a file is, whether picked or dropped", async (t) => {
     await app.button("Join as new group").waitFor();
     await app.back();
   }
-  await app.page.evaluate(
-    (bytes) => {
-      const dataTransfer = new DataTransfer();
-      dataTransfer.items.add(new File([new Uint8Array(bytes)], "x"));
-      document.body.dispatchEvent(
-        new DragEvent("drop", { dataTransfer, bubbles: true }),
-      );
-    },
-    [...file],
-  );
+  await drop(app, file);
   await app.press("Join as new group");
   await app.button("Dinner").waitFor();
+});
+
+test("joining over an unsaved form asks once, and makes one group", async (t) => {
+  const app = await suite.device(t);
+  await app.press("Create group");
+  await app.role("textbox", "Group name").fill("Half typed");
+  await drop(app, await makeFile(["Dinner"]));
+  await app.press("Join as new group");
+  await app.press("Keep editing");
+  assert.equal(
+    await app.role("textbox", "Group name").inputValue(),
+    "Half typed",
+  );
+  assert.equal(Object.keys(await records(app)).length, 2);
 });
 
 test("a merge shows what it will do, keeps mutes, and drops unused audio", async (t) => {
@@ -170,6 +187,29 @@ test("another relay is named, and not contacted before joining", async (t) => {
   await until(() => contacts() >= 2);
 });
 
+test("a deleted group's dead relay is tried at each start for a week, and no more", async (t) => {
+  const { url: relay, stop } = await startRelay(t);
+  const app = await suite.device(t);
+  await app.join(await makeFile(["Dinner"], { relay }));
+  await stop();
+  await app.press("Group settings");
+  await app.press("Delete group");
+  await app.press("Delete");
+  await app.sees("No groups yet");
+  async function triesAfterStart() {
+    await app.page.goto("about:blank");
+    app.requests.length = 0;
+    await app.home();
+    await app.page.clock.runFor(60000);
+    await app.createGroup("Other");
+    return app.requests.filter((one) => one.url().startsWith(relay)).length;
+  }
+  await app.page.clock.install();
+  assert.equal(await triesAfterStart(), 1);
+  await app.page.clock.setSystemTime(Date.now() + 8 * 24 * 3600000);
+  assert.equal(await triesAfterStart(), 0);
+});
+
 for (const failing of ["bytes", "records"]) {
   test(`a disk that fills while writing ${failing} leaves the old state whole`, async (t) => {
     const app = await suite.device(t);
@@ -223,6 +263,8 @@ test("stored data that cannot be read is reported and never overwritten", async 
   await app.sees("The data saved on this device is damaged.");
   await app.press("Keep my groups and start as a new device");
   await app.sees("1 group could not be read");
+  await app.press("Dismiss");
+  await app.text("could not be read").waitFor({ state: "hidden" });
   await app.createGroup("New");
   await until(async () => (await audioPaths(app)).join() === audio);
   const after = await records(app);

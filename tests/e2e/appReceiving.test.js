@@ -118,6 +118,16 @@ test("an unknown sound asks for the file, and marks the group unread", async (t)
   await app.button("Family, 2 sounds · 2 members").waitFor();
 });
 
+test("a friend's sound is not played into a recording", async (t) => {
+  const { app, friend, dinner } = await listening(t);
+  await app.press("Add sound");
+  await app.press("Record");
+  await app.button("Stop").waitFor();
+  await friend.send(dinner);
+  const { silent } = await until(async () => (await app.notified())[0]);
+  assert.deepEqual([silent, await app.played()], [true, []]);
+});
+
 test("sounds sent while the page was closed come once, and wait on the Board", async (t) => {
   const { app, friend, dinner, hurry } = await listening(t);
   await app.page.goto("about:blank");

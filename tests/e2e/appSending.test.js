@@ -130,7 +130,13 @@ test("a hold on a solo board plays here, with no send", async (t) => {
     [(await app.hasPlayed(2)).length, app.sends().length],
     [2, 0],
   );
-  await app.text("Tap to hear. Hold to send.").waitFor({ state: "hidden" });
+  await app.context.setOffline(true);
+  await app.sees("You're offline");
+  await app.hold(first);
+  await app.hasPlayed(3);
+  await app.context.setOffline(false);
+  await app.openGroup("Demo group");
+  assert.equal(await app.text("Tap to hear. Hold to send.").count(), 0);
 });
 
 test("scrolling neither sends nor plays, and a context menu does not break a hold", async (t) => {
@@ -183,6 +189,17 @@ test("a keyboard plays with Enter and sends with no hold", async (t) => {
   assert.equal((await app.played()).length, 1);
 });
 
+test("whoever loses a race to send is told so", async (t) => {
+  const { app, friend, board } = await withFriend(t);
+  await app.page.route("**/v1/send", async (route) => {
+    await friend.send(board.sounds[1].id);
+    await route.continue();
+  });
+  await app.hold("Dinner");
+  await app.sees("Not sent: wait");
+  assert.deepEqual(friend.stream.bings, []);
+});
+
 test("a retry after a lost answer sends the same bytes, and is heard once", async (t) => {
   const { app, friend } = await withFriend(t);
   await app.page.route(
@@ -209,6 +226,8 @@ test("when the relay stops and comes back empty, devices say so and then repair"
 
   await site.stop();
   await a.sees("Can't connect to the relay");
+  await b.back();
+  await b.sees("Can't connect to the relay");
   await a.hold(first);
   await a.sees("Couldn't send");
   site = await startSite({ env: { PORT: site.port } });

@@ -40,7 +40,7 @@ async function twoPhones({ share = true } = {}) {
   return { a, b, screens, kiss, groupId };
 }
 
-test("acceptance check 4: a hold on A raises one notification with its sound on B, and A hears nothing", async () => {
+test("acceptance 4: a hold on A raises one notification with its sound on B, and A hears nothing", async () => {
   const { a, b, screens, kiss } = await twoPhones();
   await screens.touch(kiss, HOLD_MS);
   await b.hasShown(1);
@@ -72,7 +72,7 @@ test("a press of under 400 ms plays the sound here and never sends", async () =>
   expect([sendsOf(a), ticksOn(a)]).toEqual([[], []]);
 });
 
-test("acceptance check 5: a hold during the countdown makes no request, and one after it sends", async () => {
+test("acceptance 5: a hold during the countdown makes no request, and one after it sends", async () => {
   const { a, b, screens, kiss } = await twoPhones();
   const countdown = () => screens.view.queryByRole("timer");
   await screens.touch(kiss, HOLD_MS);
@@ -116,7 +116,7 @@ test("on a solo board a hold plays here, with no send and no prompt", async () =
   expect(a.system.prompts).toBe(0);
 });
 
-test("acceptance check 10: offline, the banner shows and a hold sends nothing, while a tap plays", async () => {
+test("acceptance 10: offline, the banner shows and a hold sends nothing, while a tap plays", async () => {
   const { a, screens, kiss } = await twoPhones();
   a.changeNetwork({ isConnected: false, type: "none" });
   await screens.sees(/You're offline/);

@@ -40,7 +40,7 @@ test("a group file opens the closed app, joins, and leaves no copy of its key be
   expect(keptForBackup()).toEqual([]);
 });
 
-test("acceptance check 9: a renamed text file, opened while the app runs, is refused", async () => {
+test("acceptance 9: a renamed text file, opened while the app runs, is refused", async () => {
   const screens = await openScreens(phone);
   await until(() => phone.process.events.listenerCount("url"));
   phone.process.events.emit("url", { url: handOver(Buffer.from("Hello")) });
@@ -83,7 +83,7 @@ test("a tap on a notification opens its Board, from a closed app and a running o
   expect(phone.system.lastTap).toBeNull();
 });
 
-test("acceptance checks 1 and 12: it starts empty, and the bundled demo group plays and can be deleted", async () => {
+test("acceptance 1 and acceptance 12: it starts empty, and the bundled demo group plays and can be deleted", async () => {
   const screens = await openScreens(phone);
   await until(() => screens.button("Create group"));
   expect(phone.app.allGroups()).toEqual([]);

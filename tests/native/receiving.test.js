@@ -47,7 +47,7 @@ test("a sound arrives with no screen mounted, as one notification that the syste
   expect(phone.app.getGroup(groupId).activity).toHaveLength(1);
 });
 
-test("acceptance check 6: a muted group shows nothing", async () => {
+test("acceptance 6: a muted group shows nothing", async () => {
   await phone.app.muteGroup(groupId, null);
   expect(await mia.send("Hello")).toMatchObject({ online: 1 });
   await sendMarkerInAnotherGroup();
@@ -57,7 +57,7 @@ test("acceptance check 6: a muted group shows nothing", async () => {
   expect(phone.app.getGroup(groupId).activity).toEqual([]);
 });
 
-test("acceptance check 7: a muted sound does not arrive, and the others do", async () => {
+test("acceptance 7: a muted sound does not arrive, and the others do", async () => {
   await phone.app.muteSound(groupId, mia.idOf("Hello"), true);
   await mia.send("Hello");
   await mia.send("Dinner");
@@ -67,7 +67,7 @@ test("acceptance check 7: a muted sound does not arrive, and the others do", asy
   expect(heardSeconds(phone)).toEqual([2]);
 });
 
-test("acceptance check 8: in Do Not Disturb nothing plays, even with the app open", async () => {
+test("acceptance 8: in Do Not Disturb nothing plays, even with the app open", async () => {
   phone.system.doNotDisturb = true;
   await mia.send("Hello");
   await mia.post(mia.seal(newUuid(random)));

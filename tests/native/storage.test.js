@@ -80,6 +80,12 @@ test("groups, audio and the device are there after a restart", async () => {
   expect(await boardsOn(phone)).toEqual(imported());
 });
 
+test("a key that a killed deletion left with no text is no group", async () => {
+  phone.parts.get("storage").set("group:half-deleted", null);
+  await phone.open();
+  expect(phone.app.allGroups()).toEqual([]);
+});
+
 test("a kill during an import leaves no group or the whole group", async () => {
   expect(await killedAtEachStep(importFile)).toEqual([[], imported()]);
 });
@@ -103,6 +109,10 @@ describe.each([
     expect([await boardsOn(phone), await phone.app.listAudio()]).toEqual(
       before,
     );
+    // A later change must not bring the failed one back with it.
+    phone.disk.freeBytes = Infinity;
+    for (const { id } of phone.app.allGroups())
+      await phone.app.muteGroup(id, null);
     await phone.open();
     expect(await boardsOn(phone)).toEqual(before[0]);
   }

@@ -168,6 +168,20 @@ describe("Android", () => {
     );
   });
 
+  test("the activity keeps a new intent, and forgets the one that it was recreated with", () => {
+    const activity = project.read(
+      `${MAIN}/java/app/groupsoundboard/MainActivity.kt`,
+    );
+    assert.match(
+      activity,
+      /ReactActivity\(\) \{\s+\/\/.*\s+override fun onNewIntent\(.*\{\s+setIntent\(intent\)\s+super\.onNewIntent/,
+    );
+    assert.match(
+      activity,
+      /fromRecents\) intent\.data = null\s+\/\/.*\s+super\.onCreate\(/,
+    );
+  });
+
   test("System UI may read the audio folder and nothing above it", () => {
     assert.match(
       project.read(`${MAIN}/java/app/groupsoundboard/MainApplication.kt`),

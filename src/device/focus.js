@@ -1,0 +1,6 @@
+/**
+ * focus.js
+ * A phone moves a screen reader to a new screen by itself.
+ */
+
+export function focusScreen() {}
