@@ -7,7 +7,12 @@ import { inspect } from "../engine/ffmpeg.js";
 import { difference, frequency, part } from "../engine/signals.js";
 import { until } from "../support/app.js";
 import { appSuite } from "../support/appSuite.js";
-import { assertNear, risingTone, toneSeconds } from "../support/ffmpeg.js";
+import {
+  assertNear,
+  ffmpeg,
+  risingTone,
+  toneSeconds,
+} from "../support/ffmpeg.js";
 
 const suite = appSuite();
 
@@ -46,6 +51,30 @@ test("each gesture is one step of undo, Escape takes a drag back, and 200 steps 
   assert.deepEqual(await editor.spans(), [[0.01, 1.01]]);
   await editor.keys("Control+Shift+z");
   assert.deepEqual(await editor.spans(), [[0.02, 1.02]]);
+});
+
+test("a waveform shows where the sound is, also far into an MP3 and after a reverse", async (t) => {
+  const burst = "aevalsrc=0.8*between(t\\,45\\,54)*sin(3000*t):d=60";
+  const editor = await editorWith(t, {
+    "Late.mp3": ffmpeg(`-f lavfi -i ${burst} out.mp3`),
+  });
+  const isLoudBetween = async (from, to) => {
+    const edges = await editor.page
+      .locator("[data-waveform]")
+      .evaluate((outline) => {
+        const points = [...outline.points];
+        const loud = points.filter(({ y }) => y < 200).map(({ x }) => x);
+        const width = Math.max(...points.map(({ x }) => x));
+        return [Math.min(...loud), Math.max(...loud)].map(
+          (x) => (60 * x) / width,
+        );
+      });
+    return Math.abs(edges[0] - from) < 0.3 && Math.abs(edges[1] - to) < 0.3;
+  };
+  await editor.keys("Shift+F");
+  await until(() => isLoudBetween(45, 54));
+  await editor.keys("Shift+R");
+  await until(() => isLoudBetween(6, 15));
 });
 
 test("what is played is what is exported, at the promised level", async (t) => {

@@ -3,7 +3,7 @@
  * The editor's page: header, timeline, side panel, dialogs and notices.
  */
 
-import { lazy, useEffect } from "react";
+import { lazy, useDeferredValue, useEffect } from "react";
 
 import { listenForKeys } from "./actions/keyboard.js";
 import styles from "./App.module.css";
@@ -28,8 +28,10 @@ const DIALOGS = {
 };
 
 export default function App() {
-  const loaded = useEditor((state) => state.loaded);
-  const hasClips = useEditor(({ project }) => project.clips.length > 0);
+  const loaded = useDeferredValue(useEditor((state) => state.loaded));
+  const anyClips = useEditor(({ project }) => project.clips.length > 0);
+  // Putting up the timeline is the largest render, so it is one that React can pause.
+  const hasClips = useDeferredValue(anyClips) && anyClips;
   const panel = useEditor((state) => state.panel);
   const dialog = useEditor((state) => state.dialog);
   const OpenDialog = DIALOGS[dialog?.name];

@@ -12,26 +12,24 @@
 
 .bars i {
   height: 7px;
-  overflow: hidden;
-  border-radius: 2px;
-  background: linear-gradient(
-    to right,
-    var(--color-line) 90%,
-    var(--color-danger-tint) 90%
-  );
-}
-
-.bars i::before {
-  content: "";
-  display: block;
-  height: 100%;
   background: linear-gradient(
     to right,
     var(--color-primary-light) 70%,
     var(--swatch-yellow) 70% 90%,
     var(--color-danger) 90%
   );
-  clip-path: inset(0 calc(100% - var(--level, 0) * 100%) 0 0);
+}
+
+/* A cover that draws back, since scaling it needs no repaint. */
+.bars i::before {
+  content: "";
+  display: block;
+  height: 100%;
+  background: var(--color-line);
+  opacity: 0.92;
+  scale: calc(1 - var(--level, 0)) 1;
+  transform-origin: right;
+  will-change: scale;
 }
 
 .readout {
@@ -66,7 +64,6 @@
 
   .bars i {
     height: 3px;
-    border-radius: 0;
   }
 
   .readout {

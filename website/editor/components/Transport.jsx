@@ -26,7 +26,11 @@ function Clock({ playing }) {
   const clock = useRef();
   const playhead = useEditor((state) => state.playhead);
   useEveryFrame(playing, () => {
-    clock.current.textContent = formatTime(playing ? cursor() : playhead);
+    // Each new text repaints the page, and nobody reads hundredths as they run.
+    const text = formatTime(
+      playing ? Math.floor(cursor() * 10) / 10 : playhead,
+    );
+    if (clock.current.textContent !== text) clock.current.textContent = text;
   });
   return (
     <span

@@ -17,6 +17,7 @@ export default function Wave({ audio, className }) {
   const peaks = useMemo(() => peaksOf(audio), [audio]);
 
   useLayoutEffect(() => {
+    if (width === 0) return;
     const height = canvas.current.clientHeight;
     const context = freshContext(canvas.current, width, height);
     const seconds = durationOf(audio);

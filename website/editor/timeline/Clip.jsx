@@ -23,9 +23,11 @@ import Envelope, { addPoint, pressEnvelope } from "./Envelope.jsx";
 import { boxOf, xOf } from "./geometry.js";
 import { pressClip, pressFade, pressTrim, toggleSelected } from "./gestures.js";
 
-function nudge(clip, seconds, rows, { altKey }) {
+function nudge(clip, seconds, rows, { altKey, target }) {
   if (!useEditor.getState().selection.includes(clip.id)) select([clip.id]);
   const { selection } = useEditor.getState();
+  if (rows)
+    requestAnimationFrame(() => target.scrollIntoView({ block: "nearest" }));
   if (altKey)
     edit(
       "Trim",
@@ -68,7 +70,12 @@ function Clip({
   const at = (time) => ({ "--x": `${xOf(view, time) - box.left}px` });
 
   useEffect(() => {
-    if (selected) element.current.scrollIntoView({ block: "nearest" });
+    if (!selected || useEditor.getState().selection.length > 1) return;
+    // With the next frame, since asking now would force a layout for each clip.
+    const frame = requestAnimationFrame(() =>
+      element.current?.scrollIntoView({ block: "nearest" }),
+    );
+    return () => cancelAnimationFrame(frame);
   }, [selected]);
 
   function onPress(press) {

@@ -7,7 +7,7 @@
  * (pixels a second), ink, showsEnvelope, className.
  */
 
-import { useEffect } from "react";
+import { useDeferredValue, useEffect } from "react";
 
 import { extremesBetween } from "../audio/peaks.js";
 import { useWaveforms, wantWaveformAt } from "../audio/sources.js";
@@ -33,7 +33,7 @@ function outline(width, extremesAt) {
     top += ` ${x} ${MIDDLE - reach(high)}`;
     bottom = ` ${x} ${MIDDLE + reach(-low)}${bottom}`;
   }
-  return `M${top}${bottom}`;
+  return top + bottom;
 }
 
 function curve(fromX, toX, shareAt) {
@@ -70,6 +70,9 @@ export default function ClipWave({
   const peaks = useWaveforms((all) => all[clip.sourceId])?.peaks;
   useEffect(() => void wantWaveformAt(clip.sourceId, sourceTimeAt(clip, from)));
 
+  // Dozens of new clips get their waveforms in a render that React can pause.
+  const settled = useDeferredValue(true, false);
+
   const duration = clipDuration(clip);
   const timeOf = (x) => from + x / scale;
   const xAt = (time) => clamp((time - from) * scale, 0, width);
@@ -104,8 +107,8 @@ export default function ClipWave({
       preserveAspectRatio="none"
       aria-hidden
     >
-      {peaks && (
-        <path data-waveform fill={ink} d={outline(width, extremesAt)} />
+      {peaks && settled && (
+        <polygon data-waveform fill={ink} points={outline(width, extremesAt)} />
       )}
       <path
         fill="none"

@@ -1,3 +1,14 @@
+/* Not inherited, or every scroll would restyle every clip. */
+@property --grid {
+  syntax: "*";
+  inherits: false;
+}
+
+@property --grid-start {
+  syntax: "*";
+  inherits: false;
+}
+
 .lanes {
   position: relative;
   grid-area: 1 / 2;

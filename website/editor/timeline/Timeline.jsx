@@ -3,7 +3,7 @@
  * The overview, the ruler, the export lane, and the tracks with their clips.
  */
 
-import { useLayoutEffect, useRef } from "react";
+import { useDeferredValue, useLayoutEffect, useRef } from "react";
 
 import { audibleTracks } from "../model/tracks.js";
 import { useEditor } from "../store/editorStore.js";
@@ -40,10 +40,14 @@ export default function Timeline() {
   const timeline = useRef();
   const ruler = useRef();
   const width = useWidth(ruler);
+  const laidOut = useDeferredValue(width > 0);
   useScrollAndZoom(timeline);
   useLayoutEffect(() => {
-    const { left } = ruler.current.getBoundingClientRect();
-    if (width > 0) useView.setState({ left, width });
+    if (width === 0) return;
+    useView.setState({
+      left: ruler.current.getBoundingClientRect().left,
+      width,
+    });
   }, [width]);
 
   return (
@@ -52,11 +56,11 @@ export default function Timeline() {
       <div className={styles.detail}>
         <div className={styles.corner} />
         <div ref={ruler} className={styles.ruler}>
-          <Ruler />
+          {laidOut && <Ruler />}
         </div>
         <ExportLane />
         <div className={styles.tracks}>
-          <Lanes />
+          {laidOut && <Lanes />}
           <TrackHeads />
         </div>
         <Marks />

@@ -1,6 +1,6 @@
 /**
  * useWidth.js
- * The width of an element, kept up to date.
+ * The width of an element: 0 until the browser has laid it out, then kept up to date.
  */
 
 import { useLayoutEffect, useState } from "react";
@@ -9,10 +9,8 @@ export default function useWidth(ref) {
   const [width, setWidth] = useState(0);
   useLayoutEffect(() => {
     const element = ref.current;
-    const measure = () => setWidth(element.clientWidth);
-    const observer = new ResizeObserver(measure);
+    const observer = new ResizeObserver(() => setWidth(element.clientWidth));
     observer.observe(element);
-    measure();
     return () => observer.disconnect();
   }, [ref]);
   return width;
