@@ -75,6 +75,13 @@ test("a waveform shows where the sound is, also far into an MP3 and after a reve
   await until(() => isLoudBetween(45, 54));
   await editor.keys("Shift+R");
   await until(() => isLoudBetween(6, 15));
+
+  // Deleting a long source frees it, so undo has to open it again.
+  await editor.keys("Delete");
+  await editor.hasClips(0);
+  await editor.keys("Control+z");
+  await until(() => isLoudBetween(6, 15));
+  assert(toneAt(await editor.exported("WAV"), 3000 / (2 * Math.PI), 8) > 0.05);
 });
 
 test("what is played is what is exported, at the promised level", async (t) => {
@@ -242,4 +249,15 @@ test("playback loops the export without a gap, takes up edits, and goes on outsi
   await editor.press("Pause");
   await editor.keys("w");
   assert((await editor.exportTimes())[0] > from);
+
+  // The clip goes in the same moment as Play, while its sound is still on its way.
+  await editor.page.evaluate(() => {
+    for (const key of [" ", "Delete"])
+      document.body.dispatchEvent(
+        new KeyboardEvent("keydown", { key, bubbles: true }),
+      );
+  });
+  await editor.hasClips(0);
+  await editor.keys("Control+z");
+  await editor.button("Play").waitFor();
 });

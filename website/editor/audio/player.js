@@ -112,11 +112,11 @@ async function begin(time, anchor, seamless) {
   };
   const from = inside(span, seamless ? (playPosition() ?? time) : time);
   silence();
-  run = { project, bounds, anchor, queued: [] };
+  const current = (run = { project, bounds, anchor, queued: [] });
   const fadeIn = from > passage.start || !bounds.finished ? SWITCH_SECONDS : 0;
-  queue(run, passage, from, speakers().currentTime, fadeIn);
+  queue(current, passage, from, speakers().currentTime, fadeIn);
   if (!soundsAlike(project, state().project)) refresh();
-  await keepPlaying(run);
+  await keepPlaying(current);
 }
 
 function fail(error) {
