@@ -11,7 +11,7 @@ import { addedClipIds, addSource } from "../model/project.js";
 import { clipDuration, clipEnd } from "../model/timing.js";
 import { storeFile } from "../storage/files.js";
 import { edit, openPanel, select, useEditor } from "../store/editorStore.js";
-import { notify, runTask } from "../store/notices.js";
+import { notify, runTask, showError } from "../store/notices.js";
 import { fitExport } from "../store/viewStore.js";
 import { newId } from "../utils/random.js";
 import { filesWorker } from "../workers/clients.js";
@@ -22,12 +22,12 @@ const MAX_NAME_LENGTH = 60;
 export async function sourceFrom(file, name) {
   checkSize(file, MAX_FILE_BYTES);
   const id = newId();
-  const [facts, copy] = await Promise.all([
-    openSource(id, file, file.name),
-    // A picked file is only a pointer to the disk, where it may be moved or changed.
-    file instanceof File ? new Response(file.stream()).blob() : file,
-  ]);
-  storeFile(id, copy);
+  const facts = await openSource(id, file, file.name);
+  storeFile(id, file);
+  // A picked file is only a pointer to the disk, where it may be moved or changed.
+  if (file instanceof File) {
+    filesWorker("copy", file).then((copy) => storeFile(id, copy), showError);
+  }
   return { id, name: [...name].slice(0, MAX_NAME_LENGTH).join(""), ...facts };
 }
 

@@ -15,6 +15,9 @@ import { closeIdleSources } from "./sources.js";
 /** `mix` is the renderer's latest export, or null; `busy` while a newer one is made. */
 export const usePreview = create(() => ({ mix: null, busy: false }));
 
+// Sooner than anyone reaches for Export, but after a song has been drawn.
+const WARM_UP_DELAY_MS = 400;
+
 let latest = null;
 let working = false;
 
@@ -41,7 +44,7 @@ async function catchUp() {
     project = useEditor.getState().project;
     const mix = await mixOf(project).catch(showError);
     usePreview.setState({ mix: mix ?? null });
-    if (mix) warmUp(filesWorker);
+    if (mix) setTimeout(warmUp, WARM_UP_DELAY_MS, filesWorker);
   } while (!soundsAlike(project, useEditor.getState().project));
   usePreview.setState({ busy: false });
   working = false;

@@ -21,6 +21,8 @@ import { createPeaks, fillPeaks } from "./peaks.js";
 const FIRST_CHUNKS = 2;
 const LANES = Math.min(4, navigator.hardwareConcurrency ?? 2);
 const REDRAW_MS = 120;
+// The rest waits until the clip is on screen, but no longer than this.
+const HEAD_START_MS = 500;
 const LONG_SECONDS = 30;
 
 /** By source ID: `{peaks, progress}`, replaced whenever more has been drawn up. */
@@ -28,9 +30,16 @@ export const useWaveforms = create(() => ({}));
 
 const openings = new Map();
 const wantedTimes = new Map();
+const onDrawn = new Map();
 
-/** Moves the part of a source around `seconds` to the front of the queue. */
-export const wantWaveformAt = (id, seconds) => wantedTimes.set(id, seconds);
+const firstDrawn = (id) => new Promise((resolve) => onDrawn.set(id, resolve));
+const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+
+/** Says that a source is on screen from `seconds`, which puts that part first in the queue. */
+export function noteDrawn(id, seconds) {
+  wantedTimes.set(id, seconds);
+  onDrawn.get(id)?.();
+}
 
 const publish = (id, peaks, progress) =>
   useWaveforms.setState({ [id]: { peaks, progress } });
@@ -78,7 +87,8 @@ async function scanMp3(id, { sampleRate, frameCount }) {
 
   await Promise.all(left.slice(0, FIRST_CHUNKS).map(scanNext));
   show();
-  for (let lane = 0; lane < LANES; lane++) scanRest();
+  const scanAll = () => Array.from({ length: LANES }, scanRest);
+  Promise.race([firstDrawn(id), pause(HEAD_START_MS)]).then(scanAll);
 }
 
 async function decodeWhole(id, blob, whyNot) {

@@ -10,7 +10,7 @@
 import { useDeferredValue, useEffect } from "react";
 
 import { extremesBetween } from "../audio/peaks.js";
-import { useWaveforms, wantWaveformAt } from "../audio/sources.js";
+import { noteDrawn, useWaveforms } from "../audio/sources.js";
 import { envelopeGainAt, MAX_ENVELOPE_GAIN } from "../model/envelope.js";
 import { fadeGain } from "../model/fades.js";
 import { clamp } from "../model/params.js";
@@ -68,10 +68,12 @@ export default function ClipWave({
   className,
 }) {
   const peaks = useWaveforms((all) => all[clip.sourceId])?.peaks;
-  useEffect(() => void wantWaveformAt(clip.sourceId, sourceTimeAt(clip, from)));
 
   // Dozens of new clips get their waveforms in a render that React can pause.
   const settled = useDeferredValue(true, false);
+  useEffect(() => {
+    if (settled) noteDrawn(clip.sourceId, sourceTimeAt(clip, from));
+  });
 
   const duration = clipDuration(clip);
   const timeOf = (x) => from + x / scale;

@@ -41,6 +41,8 @@ serve({
     };
   },
 
+  copy: async (file) => new Blob([await file.arrayBuffer()]),
+
   encodeWav: (audio, options) =>
     new Blob([encodeWav(audio, options)], { type: "audio/wav" }),
 
