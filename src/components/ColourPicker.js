@@ -11,30 +11,29 @@ import { StyleSheet, View } from "react-native";
 import { labelColourOn, SWATCHES } from "../../core/colours";
 import layout from "../constants/layout";
 import AppText from "./AppText";
-import Touchable from "./Touchable";
+import RadioGrid from "./RadioGrid";
+
+const OPTIONS = SWATCHES.map(({ name, hex }) => ({ name, value: hex }));
+
+const renderSwatch = (hex, chosen) => (
+  <View style={[styles.swatch, { backgroundColor: hex }]}>
+    {chosen && <Check aria-hidden size={24} color={labelColourOn(hex)} />}
+  </View>
+);
 
 export default function ColourPicker({ value, onChange }) {
   return (
     <View style={styles.picker}>
       <AppText variant="strong">Colour</AppText>
-      <View role="radiogroup" aria-label="Colour" style={styles.grid}>
-        {SWATCHES.map(({ name, hex }) => (
-          <Touchable
-            key={hex}
-            role="radio"
-            aria-label={name}
-            aria-checked={hex === value}
-            onPress={() => onChange(hex)}
-            style={styles.cell}
-          >
-            <View style={[styles.swatch, { backgroundColor: hex }]}>
-              {hex === value && (
-                <Check aria-hidden size={24} color={labelColourOn(hex)} />
-              )}
-            </View>
-          </Touchable>
-        ))}
-      </View>
+      <RadioGrid
+        label="Colour"
+        options={OPTIONS}
+        value={value}
+        onChange={onChange}
+        renderCell={renderSwatch}
+        cellStyle={styles.cell}
+        style={styles.grid}
+      />
     </View>
   );
 }
@@ -43,7 +42,7 @@ const PADDING = 3;
 
 const styles = StyleSheet.create({
   picker: { gap: 8 },
-  grid: { flexDirection: "row", flexWrap: "wrap", margin: -PADDING },
+  grid: { margin: -PADDING },
   cell: { width: "16.66%", height: 48, padding: PADDING },
   swatch: {
     flex: 1,

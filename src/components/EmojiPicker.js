@@ -14,10 +14,18 @@ import categories from "../constants/emoji";
 import layout from "../constants/layout";
 import ActionButton from "./ActionButton";
 import AppText from "./AppText";
+import RadioGrid from "./RadioGrid";
 import TextField from "./TextField";
-import Touchable from "./Touchable";
 
 const [favourites, ...others] = categories;
+
+const renderEmoji = (emoji, chosen) => (
+  <View style={[styles.face, chosen && styles.chosen]}>
+    <AppText allowFontScaling={false} style={styles.emoji}>
+      {emoji}
+    </AppText>
+  </View>
+);
 
 export default function EmojiPicker({ value, onChange }) {
   const [open, setOpen] = useState(false);
@@ -31,22 +39,14 @@ export default function EmojiPicker({ value, onChange }) {
   }
 
   const grid = (title, emoji) => (
-    <View role="radiogroup" aria-label={title} style={styles.grid}>
-      {emoji.map((one) => (
-        <Touchable
-          key={one}
-          role="radio"
-          aria-label={one}
-          aria-checked={one === value}
-          onPress={() => onChange(one)}
-          style={[styles.cell, one === value && styles.chosen]}
-        >
-          <AppText allowFontScaling={false} style={styles.emoji}>
-            {one}
-          </AppText>
-        </Touchable>
-      ))}
-    </View>
+    <RadioGrid
+      label={title}
+      options={emoji.map((one) => ({ name: one, value: one }))}
+      value={value}
+      onChange={onChange}
+      renderCell={renderEmoji}
+      cellStyle={styles.cell}
+    />
   );
 
   return (
@@ -89,10 +89,10 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "space-between",
   },
-  grid: { flexDirection: "row", flexWrap: "wrap" },
-  cell: {
-    width: `${Math.floor(1000 / 7) / 10}%`,
-    height: 48,
+
+  cell: { width: "14.28%", height: 48 },
+  face: {
+    flex: 1,
     alignItems: "center",
     justifyContent: "center",
     borderWidth: 2,

@@ -56,7 +56,8 @@ test("a group needs a name, registers its topic, and can be renamed", async (t) 
   await app.back();
   await app.press("Keep editing");
   await app.role("textbox", "Group name").fill("<b>Us</b>");
-  await app.role("radio", "🎲").click();
+  await app.role("radio", "🏠").click();
+  await app.page.keyboard.press("ArrowRight");
   await app.press("Save");
   await app.sees("🎲 <b>Us</b>");
   await until(() => app.requests.some((one) => one.method() === "PUT"));
