@@ -14,7 +14,7 @@ import { edit, openPanel, select, useEditor } from "../store/editorStore.js";
 import { notify, runTask, showError } from "../store/notices.js";
 import { fitExport } from "../store/viewStore.js";
 import { newId } from "../utils/random.js";
-import { filesWorker } from "../workers/clients.js";
+import { audioWorker, filesWorker } from "../workers/clients.js";
 
 const MAX_NAME_LENGTH = 60;
 
@@ -26,7 +26,10 @@ export async function sourceFrom(file, name) {
   storeFile(id, file);
   // A picked file is only a pointer to the disk, where it may be moved or changed.
   if (file instanceof File) {
-    filesWorker("copy", file).then((copy) => storeFile(id, copy), showError);
+    audioWorker("copyFile", file).then(
+      (copy) => storeFile(id, copy),
+      showError,
+    );
   }
   return { id, name: [...name].slice(0, MAX_NAME_LENGTH).join(""), ...facts };
 }

@@ -20,6 +20,8 @@ serve({
   cutChunk,
   putChunk,
   forgetSource,
+  // Streamed, so that a large file is not in memory twice.
+  copyFile: (file) => new Response(file.stream()).blob(),
   prepare: () => Promise.all([loadEngine(), prepareDecoder()]).then(() => {}),
   engine: async (method, ...args) =>
     (await loadEngine()).default[method](...args),

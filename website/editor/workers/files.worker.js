@@ -41,8 +41,6 @@ serve({
     };
   },
 
-  copy: async (file) => new Blob([await file.arrayBuffer()]),
-
   encodeWav: (audio, options) =>
     new Blob([encodeWav(audio, options)], { type: "audio/wav" }),
 
