@@ -14,6 +14,8 @@ const ADDRESS_LIMITS = {
   // These two use storage, so they refill slowly.
   subscriptions: { burst: 3000, perSecond: 0.05 },
   sends: { burst: 2000, perSecond: 4 },
+  // Bytes of member cards. Past this they come later, and are never refused.
+  cardBytes: { burst: 32e6, perSecond: 10e6 },
   sockets: 2000,
   // A browser opens six for a page, beside its socket.
   connections: 8000,
@@ -42,6 +44,12 @@ class Allowance {
     if (waitMs > 0) return waitMs;
     this.charge(network, 1);
     return 0;
+  }
+
+  /** Takes the tokens, and gives the milliseconds until they are paid for. */
+  borrow(network, tokens) {
+    this.charge(network, tokens);
+    return Math.max(0, this.#owedMs(network) - this.depthMs);
   }
 
   /** Takes one token, or throws the refusal. */
@@ -97,7 +105,9 @@ export function createAddressLimits({ ipLimitFactor, trustProxy }, changes) {
   const sockets = new Occupancy(sizes.sockets * ipLimitFactor);
   const connections = new Occupancy(sizes.connections * ipLimitFactor);
   const requests = new Allowance(sizes.requests, ipLimitFactor);
+  const cardBytes = new Allowance(sizes.cardBytes, ipLimitFactor);
   return {
+    borrowCardBytes: (network, bytes) => cardBytes.borrow(network, bytes),
     networkOf: (request) => clientNetwork(request, trustProxy),
     requests,
     subscriptions: new Allowance(sizes.subscriptions, ipLimitFactor),

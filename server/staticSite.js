@@ -20,6 +20,11 @@ export default async function staticSite(app, { root }) {
     cacheControl: false,
   });
 
+  // A refused range or precondition must not be cached as the file would be.
+  app.addHook("onError", async (request, reply) => {
+    reply.header("cache-control", "no-store");
+  });
+
   const isFile = (path) =>
     stat(join(root, path)).then(
       (stats) => stats.isFile(),

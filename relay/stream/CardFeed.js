@@ -38,8 +38,7 @@ export default class CardFeed {
       const sessions = [...owed];
       owed.clear();
       try {
-        const bytes = await this.#sendRound(topicId, sessions);
-        const restMs = Math.floor(bytes / BYTES_PER_MS_OF_REST);
+        const restMs = await this.#sendRound(topicId, sessions);
         if (restMs > 0) await sleep(restMs, null, { ref: false });
       } catch (error) {
         this.logFault(error);
@@ -50,16 +49,18 @@ export default class CardFeed {
     this.#owed.delete(topicId);
   }
 
+  /** Gives the rest that the round has earned. */
   async #sendRound(topicId, sessions) {
     const { memberIds, cards } = await this.store.readTopic(topicId);
     const members = new Set(memberIds);
     let bytes = 0;
+    let waitMs = 0;
     for (const session of sessions) {
       if (!members.has(session.subscriptionId)) continue;
       const frame = cardsFrame(topicId, cards, session.subscriptionId);
-      session.write(frame);
+      waitMs = Math.max(waitMs, session.writeCards(frame));
       bytes += frame.length;
     }
-    return bytes;
+    return Math.floor(Math.max(waitMs, bytes / BYTES_PER_MS_OF_REST));
   }
 }

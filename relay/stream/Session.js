@@ -50,6 +50,12 @@ export default class Session extends WebSocket {
     else this.#socket.write(frames);
   }
 
+  /** Gives how long the next cards should wait, for the sake of this address's limit. */
+  writeCards(frame) {
+    this.write(frame);
+    return this.#hub.limits.borrowCardBytes(this.#network, frame.length);
+  }
+
   /** Writes part of a replay. Resolves when the system has taken it or the socket has gone. */
   async writeBacklog(frames) {
     this.#hub.limits.chargeReplay(this.#network, frames.length);

@@ -39,11 +39,7 @@ import {
   createProject,
   findClip,
 } from "../../website/editor/model/project.js";
-import {
-  snapMove,
-  snapTargets,
-  snapTime,
-} from "../../website/editor/model/snapping.js";
+import { snapMove, snapTargets } from "../../website/editor/model/snapping.js";
 import {
   clipDuration,
   clipEnd,
@@ -294,12 +290,14 @@ test("edges snap to the nearest target, then to the grid", () => {
     exceptClipIds: [idsOf(project)[1]],
     playhead: 2.6,
   });
+  const snapped = (time, grid) =>
+    snapMove([time], 0, targets, 0.1, grid).target ?? time;
   assert.deepEqual(
-    [4.95, 2.51, 3.45, 3.3, 7.02].map((time) => snapTime(time, targets, 0.1)),
+    [4.95, 2.51, 3.45, 3.3, 7.02].map((time) => snapped(time)),
     [5, 2.6, 3.45, 3.3, 7.02],
   );
   assert.deepEqual(
-    [2.51, 3.45].map((time) => snapTime(time, targets, 0.1, 0.5)),
+    [2.51, 3.45].map((time) => snapped(time, 0.5)),
     [2.6, 3.5],
   );
   assert.deepEqual(snapMove([7, 8], 1.95, targets, 0.1), {

@@ -145,7 +145,11 @@ test("the database stops at MAX_DATA_MB, and takes bings again once old ones exp
   assert.equal(await health(url), 503);
 
   advance(4 * 24 * 60 * 60 * 1000);
-  await app.store.sweep();
+  // Sends in the same transaction still find no room, and must not stop the sweep.
+  const crowding = topics.map((topicId) =>
+    app.store.send(device.id, { topicId, ...sealed(1024) }).catch(() => {}),
+  );
+  await Promise.all([app.store.sweep(), ...crowding]);
   assert.equal(await health(url), 200);
   assert.equal((await send()).status, 200);
   await app.close();

@@ -303,3 +303,30 @@ test("card changes in a large topic share frames, and end with the right cards",
   await until(() => noncesOf(stream.cards(topicId)).includes(card.nonceB64));
   assert.ok(stream.all("cards").length < 40);
 });
+
+test("an address that is out of card bytes waits for its cards, and another does not", async (t) => {
+  const { url } = await startRelay(
+    t,
+    { TRUST_PROXY: "1" },
+    few("cardBytes", 1000, 1),
+  );
+  async function watchedCard(address, bytes) {
+    const [topicId, watcher, changer] = [
+      newTopic(),
+      from(url, address),
+      new Device(url),
+    ];
+    await watcher.register(topicId);
+    const stream = await watcher.connect();
+    const first = sealed(bytes);
+    await changer.register(topicId, first);
+    await until(() => stream.cards(topicId)?.length);
+    const second = sealed(16);
+    await changer.register(topicId, second);
+    return { first, second, seen: () => noncesOf(stream.cards(topicId))[0] };
+  }
+  const greedy = await watchedCard("192.0.2.1", 1024);
+  const modest = await watchedCard("192.0.2.2", 16);
+  await until(() => modest.seen() === modest.second.nonceB64);
+  assert.equal(greedy.seen(), greedy.first.nonceB64);
+});

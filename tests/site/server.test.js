@@ -116,6 +116,7 @@ test("audio is served in ranges", async () => {
   const refused = await ask("bytes=50-");
   assert.equal(refused.status, 416);
   assert.equal(refused.headers["content-range"], "bytes */10");
+  assert.equal(refused.headers["cache-control"], "no-store");
 });
 
 test("what is not a built file gets the 404 page", async () => {

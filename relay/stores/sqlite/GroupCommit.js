@@ -43,6 +43,10 @@ export default class GroupCommit {
     const jobs = this.#jobs;
     if (jobs.length === 0) return;
     this.#jobs = [];
+    this.#transact(jobs);
+  };
+
+  #transact(jobs) {
     try {
       this.#begin.run();
       for (const job of jobs) job.result = attempt(job);
@@ -51,9 +55,15 @@ export default class GroupCommit {
       this.failing = true;
       for (const job of jobs) {
         job.undo?.();
-        job.reject(error);
+        job.undo = job.committed = undefined;
       }
       if (this.#db.inTransaction) this.#db.exec("ROLLBACK");
+      // Jobs that free space must not fail with the ones that need it.
+      const oneByOne = error.code === "SQLITE_FULL" && jobs.length > 1;
+      for (const job of jobs) {
+        if (oneByOne) this.#transact([job]);
+        else job.reject(error);
+      }
       return;
     }
     for (const { result, committed, resolve, reject } of jobs) {
@@ -61,7 +71,7 @@ export default class GroupCommit {
       if (result instanceof Refusal) reject(result);
       else resolve(result);
     }
-  };
+  }
 }
 
 function attempt(job) {

@@ -4,7 +4,7 @@
  */
 
 import { once } from "node:events";
-import { mkdirSync } from "node:fs";
+import { accessSync, constants, existsSync, mkdirSync } from "node:fs";
 import { join } from "node:path";
 import { Worker } from "node:worker_threads";
 import Database from "better-sqlite3";
@@ -109,6 +109,8 @@ export function openDatabase({ dataDir, maxDataBytes }, log) {
   let db;
   try {
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    // SQLite would open a file that it may not write, and fail only later.
+    if (existsSync(file)) accessSync(file, constants.W_OK);
     lock = lockFolder(dataDir);
     // Waiting long for someone else's lock would freeze every socket.
     db = new Database(file, { timeout: 250 });

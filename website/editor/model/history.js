@@ -58,18 +58,3 @@ export const undo = (history) => travel(history, "past", "future");
 export const redo = (history) => travel(history, "future", "past");
 export const undoLabel = (history) => history.past.at(-1)?.label ?? null;
 export const redoLabel = (history) => history.future.at(-1)?.label ?? null;
-
-/** Every project that can still come back, and so whose audio must be kept. */
-export function historyProjects(history) {
-  const steps = [...history.past, ...history.future];
-  const cancellable = history.gesture
-    ? historyProjects(history.gesture.before)
-    : [];
-  return [
-    ...new Set([
-      history.present,
-      ...steps.map((step) => step.project),
-      ...cancellable,
-    ]),
-  ];
-}

@@ -43,7 +43,3 @@ export function snapMove(edges, seconds, targets, tolerance, grid) {
     nearest(() => targets) ?? nearest(gridLine) ?? { seconds, target: null }
   );
 }
-
-export function snapTime(time, targets, tolerance, grid) {
-  return snapMove([time], 0, targets, tolerance, grid).target ?? time;
-}
