@@ -18,6 +18,7 @@ import RecordDialog from "./dialogs/RecordDialog.jsx";
 import SidePanel from "./panels/SidePanel.jsx";
 import { useEditor } from "./store/editorStore.js";
 import Timeline from "./timeline/Timeline.jsx";
+import keepFocus from "./utils/keepFocus.js";
 
 const DIALOGS = {
   record: RecordDialog,
@@ -40,6 +41,7 @@ export default function App() {
   const shownPanel = hasClips ? (panel ?? "voices") : supplying ? panel : null;
 
   useEffect(listenForKeys, []);
+  useEffect(keepFocus, []);
 
   return (
     <div className={styles.page}>

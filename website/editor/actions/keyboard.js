@@ -5,7 +5,8 @@
  */
 
 import { useEditor } from "../store/editorStore.js";
-import { COMMANDS, isEnabled } from "./commands.js";
+import { selectFocusedClip } from "../timeline/clipFocus.js";
+import { COMMAND_GROUPS, COMMANDS, isEnabled } from "./commands.js";
 
 const IS_APPLE = /Mac|iPhone|iPad/.test(navigator.userAgent);
 const KEY_NAMES = {
@@ -18,7 +19,12 @@ const KEY_NAMES = {
 const TEXT_FIELD =
   "input:not([type=range], [type=checkbox], [type=radio]), select";
 const PRESSABLE = "button, input:not([type=range])";
-const WORKS_IN_TEXT = ["Mod+S", "Mod+O", "Mod+E"];
+const WORKS_IN_TEXT = ["Mod+S", "Mod+O", "Mod+E", "Mod+Shift+E"];
+const HISTORY = [...COMMANDS.undo.keys, ...COMMANDS.redo.keys];
+const ON_SELECTION = Object.values({
+  ...COMMAND_GROUPS.Clips,
+  ...COMMAND_GROUPS.Panels,
+});
 
 /** `Mod+Shift+Z` as `["Ctrl", "Shift", "Z"]`. */
 export const spellKeys = (keys) =>
@@ -48,6 +54,9 @@ let clicked = new WeakSet();
 
 export function belongsTo(target, keys) {
   if (target.closest("dialog, [popover]")) return true;
+  // With no typing of its own to undo, a field leaves undo to the project.
+  if (target.matches("[data-settled=true]") && HISTORY.includes(keys))
+    return false;
   if (target.matches(TEXT_FIELD)) return !WORKS_IN_TEXT.includes(keys);
   if (keys === "Mod+C") return String(getSelection()) !== "";
   if (keys === "Space") {
@@ -68,8 +77,9 @@ function onKeyDown(event) {
   // With nothing of ours to paste, the browser may have a file.
   if (command === COMMANDS.paste && !state.clipboard) return;
   event.preventDefault();
-  if (isEnabled(command, state) && (command.repeats || !event.repeat))
-    command.run();
+  if (event.repeat && !command.repeats) return;
+  if (ON_SELECTION.includes(command)) selectFocusedClip();
+  if (isEnabled(command, useEditor.getState())) command.run();
 }
 
 const onPointerDown = ({ target }) =>

@@ -96,6 +96,7 @@ export default function SidePanel({ panel }) {
       <div
         key={panel}
         role="tabpanel"
+        tabIndex={-1}
         aria-labelledby={tabIdOf(panel)}
         className={styles.content}
       >

@@ -37,6 +37,7 @@
   flex: 1;
   flex-direction: column;
   min-height: 0;
+  outline-offset: -2px;
   overflow: hidden auto;
   overscroll-behavior: contain;
   /* What takes the focus must not hide under a panel's footer. */

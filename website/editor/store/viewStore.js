@@ -64,3 +64,22 @@ export function reveal(time) {
   const { start, seconds } = useView.getState();
   if (time < start || time > start + seconds) showStretch(time - seconds * 0.1);
 }
+
+export function isInView({ start, end }) {
+  const view = useView.getState();
+  return start < view.start + view.seconds && end > view.start;
+}
+
+/** Scrolls as little as shows all of a stretch, or its start if it is too long. */
+export function revealStretch({ start, end }) {
+  const view = useView.getState();
+  const room = view.seconds * LEAD;
+  const earliest = end + room - view.seconds;
+  showStretch(Math.min(start - room, Math.max(view.start, earliest)));
+}
+
+/** Scrolls back if much of the view lies empty after `end`. */
+export function scrollBackTo(end) {
+  const { start, seconds } = useView.getState();
+  showStretch(Math.min(start, end - seconds / (1 + TRAIL)));
+}

@@ -8,6 +8,7 @@
 import { memo, useEffect, useRef } from "react";
 
 import { cursor } from "../actions/editing.js";
+import { keepingInView } from "../actions/keepingInView.js";
 import { moveClips, trimClip } from "../model/clips.js";
 import { clipEnd, clipTail } from "../model/timing.js";
 import { VOICES } from "../model/voices.js";
@@ -18,12 +19,13 @@ import { formatTime } from "../utils/format.js";
 import { inkOf, nthSwatch, paintedIn } from "../utils/swatches.js";
 import arrowKeys from "./arrowKeys.js";
 import styles from "./Clip.module.css";
+import { followSelection, noteFocus } from "./clipFocus.js";
 import ClipWave from "./ClipWave.jsx";
 import Envelope, { addPoint, pressEnvelope } from "./Envelope.jsx";
 import { boxOf, xOf } from "./geometry.js";
 import { pressClip, pressFade, pressTrim, toggleSelected } from "./gestures.js";
 
-function nudge(clip, seconds, rows, { altKey, target }) {
+const nudge = keepingInView((clip, seconds, rows, { altKey, target }) => {
   if (!useEditor.getState().selection.includes(clip.id)) select([clip.id]);
   const { selection } = useEditor.getState();
   if (rows)
@@ -40,7 +42,7 @@ function nudge(clip, seconds, rows, { altKey, target }) {
       (project) => moveClips(project, selection, seconds, rows),
       "nudge",
     );
-}
+});
 
 function badgesOf({ voice, effects, pitch, speed, reverse, loop }) {
   const changed = Object.keys(effects).length > 0 || pitch !== 0 || speed !== 1;
@@ -63,6 +65,7 @@ function Clip({
   fadeOut,
 }) {
   const element = useRef();
+  const face = useRef();
   const [start, end] = [clip.start, clipEnd(clip)];
   const box = boxOf(view, start, end);
   const swatch = nthSwatch(row);
@@ -70,7 +73,9 @@ function Clip({
   const at = (time) => ({ "--x": `${xOf(view, time) - box.left}px` });
 
   useEffect(() => {
-    if (!selected || useEditor.getState().selection.length > 1) return;
+    if (!selected) return;
+    followSelection(face.current);
+    if (useEditor.getState().selection.length > 1) return;
     // With the next frame, since asking now would force a layout for each clip.
     const frame = requestAnimationFrame(() =>
       element.current?.scrollIntoView({ block: "nearest" }),
@@ -104,8 +109,10 @@ function Clip({
         "--number": row,
         "--tail": `${boxOf(view, end, end + clipTail(clip)).width}px`,
       }}
+      onFocus={({ target }) => noteFocus(target, clip.id)}
     >
       <div
+        ref={face}
         role="button"
         tabIndex={0}
         aria-roledescription="clip"

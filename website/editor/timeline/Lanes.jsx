@@ -30,6 +30,7 @@ export default function Lanes() {
     <div
       role="group"
       aria-label="Clips"
+      tabIndex={-1}
       data-tool={tool}
       className={styles.lanes}
       style={grid}

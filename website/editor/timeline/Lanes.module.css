@@ -15,6 +15,7 @@
   overflow: clip;
   background: linear-gradient(to right, var(--color-line) 1px, transparent 1px)
     var(--grid-start) 0 / var(--grid) 100%;
+  outline-offset: -2px;
   touch-action: pan-y;
 }
 
