@@ -8,7 +8,8 @@
 import { useState } from "react";
 
 import { groupNameProblem, tidyText } from "../../../core/text.js";
-import { edit, endGesture } from "../store/editorStore.js";
+import { cancelGesture, edit, endGesture } from "../store/editorStore.js";
+import typingKeys from "../utils/typingKeys.js";
 import TextField from "./TextField.jsx";
 
 const nameProblem = (text) =>
@@ -29,10 +30,10 @@ export default function NameField({
     edit("Rename", (project) => change(project, tidyText(text)), label);
   }
 
-  function onBlur() {
+  const finish = (closeGesture) => () => {
     setTyped(null);
-    endGesture();
-  }
+    closeGesture();
+  };
 
   return (
     <TextField
@@ -40,7 +41,11 @@ export default function NameField({
       value={typed ?? value}
       problem={typed !== null && problemOf(typed)}
       onChange={onChange}
-      onBlur={onBlur}
+      onBlur={finish(endGesture)}
+      {...typingKeys(typed, {
+        onEnter: finish(endGesture),
+        onEscape: finish(cancelGesture),
+      })}
       {...rest}
     />
   );

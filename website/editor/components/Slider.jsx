@@ -9,7 +9,10 @@
 import { useId, useState } from "react";
 
 import { clamp } from "../model/params.js";
+import { notify } from "../store/notices.js";
 import { formatValue } from "../utils/format.js";
+import parseValue from "../utils/parseValue.js";
+import typingKeys from "../utils/typingKeys.js";
 import styles from "./Slider.module.css";
 
 const LOG_STEPS = 200;
@@ -57,10 +60,14 @@ export default function Slider({
   }
 
   function takeTyped() {
-    const number = parseFloat(typed?.replace(",", ".").replace("−", "-"));
-    if (Number.isFinite(number) && number !== value)
-      set(/k/i.test(typed) ? number * 1000 : number);
     setTyped(null);
+    if (!typed?.trim()) return;
+    const number = parseValue(typed, param);
+    if (Number.isNaN(number)) {
+      notify(`${name} can't be “${typed}”.`, {
+        detail: `Type a value from ${formatValue(param.min, param)} to ${formatValue(param.max, param)}.`,
+      });
+    } else if (number !== value) set(number);
   }
 
   // On a logarithmic scale one position may round back to the same value.
@@ -111,7 +118,10 @@ export default function Slider({
         onFocus={(event) => event.target.select()}
         onChange={(event) => setTyped(event.target.value)}
         onBlur={takeTyped}
-        onKeyDown={(event) => event.key === "Enter" && takeTyped()}
+        {...typingKeys(typed, {
+          onEnter: takeTyped,
+          onEscape: () => setTyped(null),
+        })}
       />
     </div>
   );

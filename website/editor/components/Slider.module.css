@@ -62,13 +62,17 @@
 }
 
 @media (pointer: coarse) {
+  .row {
+    grid-template-columns: 5.25rem minmax(0, 1fr) 5.25rem;
+  }
+
   .slider {
     --thumb: 24px;
   }
 
   /* iOS zooms the page in on any field with smaller text. */
   .value {
-    padding: 0;
+    padding: 0 8px 0 0;
     font-size: var(--text-body);
   }
 }
