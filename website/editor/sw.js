@@ -20,7 +20,8 @@ async function keepLibrary() {
   for (const { file } of files) await cache.add(LIBRARY + file);
 }
 
-precacheAndRoute(self.__WB_MANIFEST);
+// No query changes what the editor serves, and shared links often gain one.
+precacheAndRoute(self.__WB_MANIFEST, { ignoreURLParametersMatching: [/.*/] });
 registerRoute(
   ({ url }) => url.href.startsWith(LIBRARY),
   new NetworkFirst({ cacheName: LIBRARY_CACHE, networkTimeoutSeconds: 3 }),

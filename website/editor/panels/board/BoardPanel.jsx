@@ -12,6 +12,7 @@ import {
   WandSparkles,
 } from "lucide-react";
 
+import { UserError } from "../../../../core/errors.js";
 import { MAX_SOUNDS } from "../../../../core/limits.js";
 import {
   addEntryToTimeline,
@@ -25,6 +26,7 @@ import CommandButton from "../../components/CommandButton.jsx";
 import NameField from "../../components/NameField.jsx";
 import { updateBoard } from "../../model/boardEntries.js";
 import { edit, openDialog, useEditor } from "../../store/editorStore.js";
+import { showError } from "../../store/notices.js";
 import panel from "../panel.module.css";
 import styles from "./BoardPanel.module.css";
 import EmojiField from "./EmojiField.jsx";
@@ -53,6 +55,17 @@ function BoardButton({ entry, chosen }) {
     </button>
   );
 }
+
+/** The editor is kept for use offline, but the app is not. */
+const openInApp = () =>
+  fetch("../app/", { cache: "no-store" }).then(openBoardInApp, () =>
+    showError(
+      new UserError(
+        "The app can't be reached.",
+        "Try again when you are online, or save the board as a file now.",
+      ),
+    ),
+  );
 
 function Footer({ chosen, isGroup }) {
   return (
@@ -85,7 +98,7 @@ function Footer({ chosen, isGroup }) {
           label="Open in the app"
           icon={ExternalLink}
           look="primary"
-          onClick={openBoardInApp}
+          onClick={openInApp}
         />
       </div>
     </div>
@@ -99,12 +112,14 @@ export default function BoardPanel() {
   const entryId = useEditor((state) => state.entryId);
   const chosen = board.entries.find(({ id }) => id === entryId);
   const filled = board.entries.length > 0;
+  // A group with its last sound removed is still a change to save.
+  const savable = filled || isGroup;
 
   return (
     <>
       <div className={panel.body}>
         {hasClips && <NewButtonForm chosen={chosen} />}
-        {!hasClips && !filled && (
+        {!hasClips && !savable && (
           <>
             <h2>No buttons yet</h2>
             <p className={panel.note}>
@@ -114,7 +129,7 @@ export default function BoardPanel() {
             <CommandButton id="openFile" look="outline" text="always" />
           </>
         )}
-        {filled && (
+        {savable && (
           <>
             <div className={panel.heading}>
               <h2>
@@ -125,7 +140,9 @@ export default function BoardPanel() {
               </p>
             </div>
             <p className={panel.note}>
-              Press a button to hear it, then remix or edit it.
+              {filled
+                ? "Press a button to hear it, then remix or edit it."
+                : "This group has no buttons. Saving the group file passes that on to its members."}
             </p>
             <div role="group" aria-label="Buttons" className={styles.buttons}>
               {board.entries.map((entry) => (
@@ -155,7 +172,7 @@ export default function BoardPanel() {
                 ? "The group file holds the group's key, so send it only to members. Their apps merge it with the board they have."
                 : "A pack holds no key and no members, so anyone may have it. The app makes a new group of it, or adds it to one."}
             </p>
-            {isGroup && (
+            {isGroup && filled && (
               <Button
                 label="Save a pack, with no key"
                 onClick={() => saveBoard({ asPack: true })}
@@ -164,7 +181,7 @@ export default function BoardPanel() {
           </>
         )}
       </div>
-      {filled && <Footer chosen={chosen} isGroup={isGroup} />}
+      {savable && <Footer chosen={chosen} isGroup={isGroup} />}
     </>
   );
 }

@@ -27,7 +27,10 @@ export default function EmojiField({ label, value, onChange }) {
 
   return (
     <div className={styles.emojiField}>
-      <div role="radiogroup" aria-label={label} className={styles.emoji}>
+      <span id={name} className={styles.label}>
+        {label}
+      </span>
+      <div role="radiogroup" aria-labelledby={name} className={styles.emoji}>
         {ALL.slice(0, open ? undefined : AT_FIRST).map((emoji) => (
           <label key={emoji} className={styles.option}>
             <input

@@ -26,7 +26,10 @@ export default function LookFields({ look, onChange, children }) {
         value={look.emoji}
         onChange={(emoji) => onChange({ emoji })}
       />
-      <div role="radiogroup" aria-label="Colour" className={styles.colours}>
+      <div role="radiogroup" aria-labelledby={name} className={styles.colours}>
+        <span id={name} className={styles.label}>
+          Colour
+        </span>
         {SWATCHES.map(({ name: colour, hex }) => (
           <span
             key={hex}

@@ -9,7 +9,14 @@
   display: grid;
   grid-template-columns: minmax(0, 1fr) auto;
   align-items: start;
-  gap: 6px 0;
+  gap: 3px 0;
+}
+
+.label {
+  grid-column: 1 / -1;
+  color: var(--color-secondary);
+  font-size: var(--text-caption);
+  font-weight: 600;
 }
 
 .emoji {

@@ -11,8 +11,10 @@ import { audition, useAudition } from "../../audio/audition.js";
 import Button from "../../components/Button.jsx";
 import Choices from "../../components/Choices.jsx";
 import ParamControls from "../../components/ParamControls.jsx";
+import { MAX_EXPORT } from "../../model/exportWindow.js";
 import { slider } from "../../model/params.js";
 import {
+  barCount,
   createPattern,
   SEQUENCER_PARAMS,
   toggleStep,
@@ -91,6 +93,8 @@ export default function BeatMaker({ remix, onKeep }) {
   }, [makeAudio]);
 
   const pattern = patternNow();
+  const bars = SEQUENCER_PARAMS.find(({ id }) => id === "bars");
+  const mostBars = barCount({ ...pattern, bars: bars.max });
   const empty = !pattern.steps.flat().some((slice) => slice < count);
   const setSteps = (steps) => change("pattern", { steps });
   const shuffle = () =>
@@ -131,12 +135,19 @@ export default function BeatMaker({ remix, onKeep }) {
       />
       <div className={panel.card}>
         <ParamControls
-          params={SEQUENCER_PARAMS}
-          values={pattern}
+          params={SEQUENCER_PARAMS.map((param) =>
+            param === bars ? { ...bars, max: mostBars } : param,
+          )}
+          values={{ ...pattern, bars: barCount(pattern) }}
           onChange={(changes, { id }) => change("pattern", changes, id)}
           onCommit={endGesture}
         />
       </div>
+      {mostBars < bars.max && (
+        <p className={panel.note}>
+          At this tempo, {mostBars} bars fit in {MAX_EXPORT} s.
+        </p>
+      )}
       <Choices
         label="Slicing"
         options={SLICE_MODES}
