@@ -14,6 +14,7 @@
   display: flex;
   flex-direction: column;
   min-height: 0;
+  container: stage / inline-size;
 }
 
 /* A phone on its side has no room to stack them either. */
@@ -35,6 +36,11 @@
   .main:is([data-panel="remix"], [data-panel="sounds"], [data-panel="board"]) {
     --stage: auto;
     --timeline-parts: none;
+  }
+
+  .main:is([data-panel="remix"], [data-panel="sounds"], [data-panel="board"])
+    ~ * {
+    --notices-top: 184px;
   }
 
   .main[data-empty="true"] {

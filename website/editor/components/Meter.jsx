@@ -28,6 +28,7 @@ export default function Meter({ playing }) {
   const mixPeak = usePreview(({ mix }) => mix?.mixPeak ?? 0);
   const loudness = usePreview(({ mix }) => mix?.loudness);
   const over = decibels(mixPeak).toFixed(1);
+  const peak = `The mix peaks ${over} dB over full scale.`;
 
   useEveryFrame(playing, () => {
     const levels = playLevels(WINDOW_SECONDS);
@@ -40,7 +41,7 @@ export default function Meter({ playing }) {
   });
 
   const explain = () =>
-    notify(`The mix peaks ${over} dB over full scale.`, {
+    notify(peak, {
       detail:
         "Play and export turn it down, so it won't distort. To clear this, lower a clip or a track.",
     });
@@ -57,13 +58,18 @@ export default function Meter({ playing }) {
         <i />
       </div>
       <p className={styles.readout}>
+        {over > 0 && (
+          <button
+            type="button"
+            className={styles.clipping}
+            title={peak}
+            onClick={explain}
+          >
+            Clipping fixed
+          </button>
+        )}
         {Number.isFinite(loudness) && (
           <span>{loudness.toFixed(1).replace("-", "−")} LUFS</span>
-        )}
-        {over > 0 && (
-          <button type="button" className={styles.clipping} onClick={explain}>
-            Clipping +{over} dB
-          </button>
         )}
       </p>
     </div>

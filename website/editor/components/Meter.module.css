@@ -1,8 +1,9 @@
 .meter {
   display: grid;
-  flex: 0 1 190px;
+  flex: 1 1 0;
   gap: 3px;
-  min-width: 0;
+  min-width: 6.25rem;
+  max-width: 190px;
 }
 
 .bars {
@@ -16,7 +17,7 @@
     to right,
     var(--color-primary-light) 70%,
     var(--swatch-yellow) 70% 90%,
-    var(--color-danger) 90%
+    var(--color-warning-text) 90%
   );
 }
 
@@ -32,48 +33,55 @@
   will-change: scale;
 }
 
+/* Where both do not fit, the loudness wraps out of sight. */
 .readout {
   display: flex;
-  align-items: center;
+  flex-wrap: wrap;
   justify-content: space-between;
+  gap: 0 var(--gap);
   height: 24px;
+  overflow: clip;
   color: var(--color-muted);
   font-size: var(--text-small);
   font-variant-numeric: tabular-nums;
+  line-height: 24px;
   white-space: nowrap;
 }
 
 .clipping {
+  display: flex;
+  align-items: center;
+  gap: 5px;
   height: 24px;
-  padding: 0 7px;
-  border-radius: 6px;
-  background: var(--color-danger);
-  color: var(--color-white);
-  font-weight: 700;
+  padding: 0;
+  color: var(--color-secondary);
+  font-weight: 600;
+  outline-offset: -2px;
 }
 
-@media (width < 600px) {
+.clipping::before {
+  content: "";
+  width: 8px;
+  height: 8px;
+  border-radius: 50%;
+  background: var(--swatch-yellow);
+}
+
+@container stage (width < 540px) {
   .meter {
-    position: absolute;
-    inset: 0 0 auto;
+    flex-basis: 100%;
+    grid-template-columns: minmax(0, 1fr) auto;
+    align-items: center;
+    order: -1;
+    gap: var(--gap);
+    max-width: none;
   }
 
   .bars {
-    gap: 0;
+    gap: 1px;
   }
 
   .bars i {
     height: 3px;
-  }
-
-  .readout {
-    position: absolute;
-    right: 4px;
-    bottom: 10px;
-    z-index: 6;
-  }
-
-  .readout span {
-    display: none;
   }
 }

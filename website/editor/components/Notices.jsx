@@ -4,8 +4,9 @@
  */
 
 import { LoaderCircle, TriangleAlert, X } from "lucide-react";
+import { useEffect } from "react";
 
-import { dismiss, useNotices } from "../store/notices.js";
+import { dismiss, noteInput, useNotices } from "../store/notices.js";
 import classes from "../utils/classes.js";
 import Button from "./Button.jsx";
 import styles from "./Notices.module.css";
@@ -37,6 +38,13 @@ function Notice({ notice }) {
 
 export default function Notices() {
   const { notices, tasks } = useNotices();
+  useEffect(() => {
+    const listening = new AbortController();
+    const options = { signal: listening.signal, capture: true };
+    for (const type of ["pointerdown", "keydown", "drop"])
+      addEventListener(type, noteInput, options);
+    return () => listening.abort();
+  }, []);
   return (
     <div className={styles.notices} role="status">
       {tasks.length > 0 && (

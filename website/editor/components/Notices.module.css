@@ -1,6 +1,7 @@
 .notices {
   position: fixed;
-  top: calc(64px + env(safe-area-inset-top));
+  /* Below the header and the toolbar, or the transport where that comes first. */
+  top: calc(var(--notices-top, 112px) + env(safe-area-inset-top));
   left: 50%;
   z-index: 20;
   display: grid;
@@ -63,10 +64,12 @@
   }
 }
 
-@media (width >= 900px) {
+@media (width >= 900px), (width >= 640px) and (height < 500px) {
   .notices {
+    --stage: calc(100vw - clamp(300px, 36vw, 400px));
     top: auto;
-    bottom: 124px;
-    left: calc(50% - 200px);
+    bottom: min(124px, 22dvh);
+    left: calc(var(--stage) / 2);
+    width: min(480px, var(--stage) - 2 * var(--gap));
   }
 }

@@ -1,8 +1,7 @@
 .transport {
-  position: relative;
   display: flex;
   align-items: center;
-  gap: var(--margin);
+  gap: clamp(8px, 2cqw, var(--margin));
   padding: 8px var(--gap);
   border-top: 1px solid var(--color-line);
 }
@@ -49,12 +48,11 @@
   font-weight: 700;
 }
 
-@media (width < 600px) {
+@container stage (width < 540px) {
   .transport {
     flex-wrap: wrap;
     gap: 0 4px;
-    padding: 10px 6px 4px;
-    border-top: 0;
+    padding: 0 6px 4px;
   }
 
   .buttons {
@@ -72,7 +70,7 @@
   }
 }
 
-@media (width < 385px) {
+@container stage (width < 385px) {
   .buttons .toStart {
     display: none;
   }

@@ -1,7 +1,7 @@
 /**
  * notices.js
  * What the editor has to say: news that passes, faults that stay until they
- * are dismissed, and the work in progress.
+ * are dismissed or overtaken, and the work in progress.
  */
 
 import { create } from "zustand";
@@ -10,6 +10,17 @@ const NEWS_MS = 5000;
 const MAX_NOTICES = 4;
 
 export const useNotices = create(() => ({ notices: [], tasks: [] }));
+
+// Errors tell of one attempt, unlike a fault that lasts, such as full storage.
+let errors = [];
+let pastErrors = [];
+
+/** Call at each input: the errors shown so far go once later work succeeds. */
+export function noteInput() {
+  const { notices } = useNotices.getState();
+  errors = errors.filter((error) => notices.includes(error));
+  pastErrors = [...errors];
+}
 
 const change = (list, update) =>
   useNotices.setState((state) => ({ [list]: update(state[list]) }));
@@ -37,15 +48,18 @@ export function showError(error, heading) {
     error.message,
     error.detail,
   ].filter(Boolean);
-  notify(text, { detail: cause.join(" "), fault: true });
+  errors.push(notify(text, { detail: cause.join(" "), fault: true }));
 }
 
 /** Shows `label` while `work` runs, and its error if it fails. */
 export async function runTask(label, work, heading) {
   const task = { label };
+  const overtaken = pastErrors;
   change("tasks", (all) => [...all, task]);
   try {
-    return await work();
+    const result = await work();
+    overtaken.forEach(dismiss);
+    return result;
   } catch (error) {
     showError(error, heading);
   } finally {
