@@ -74,6 +74,9 @@ test("a waveform shows where the sound is, also far into an MP3 and after a reve
   await editor.keys("Shift+F");
   await until(() => isLoudBetween(45, 54));
   await editor.keys("Shift+R");
+  // The window went with the part that it was on.
+  await editor.role("slider", "Export window").press("Home");
+  await editor.keys("Shift+F");
   await until(() => isLoudBetween(6, 15));
 
   // Deleting a long source frees it, so undo has to open it again.
@@ -81,6 +84,8 @@ test("a waveform shows where the sound is, also far into an MP3 and after a reve
   await editor.hasClips(0);
   await editor.keys("Control+z");
   await until(() => isLoudBetween(6, 15));
+  assert.deepEqual(await editor.exportTimes(), [50, 60]);
+  await editor.drag(editor.role("slider", "Export window"), { dx: -700 });
   assert(toneAt(await editor.exported("WAV"), 3000 / (2 * Math.PI), 8) > 0.05);
 });
 

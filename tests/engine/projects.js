@@ -15,6 +15,7 @@ import {
   moveWindow,
   resizeWindow,
 } from "../../website/editor/model/exportWindow.js";
+import { updatePicked } from "../../website/editor/model/pickedPart.js";
 import {
   addSource,
   createProject,
@@ -91,6 +92,8 @@ const EDITS = {
       id,
       nth([{ fadeIn: x }, { fadeOut: y }, { fadeIn: x, fadeOut: y }], n),
     ),
+  fadePicked: (p, { id, x, y }) =>
+    id ? updatePicked(p, id, { fadeIn: x, fadeOut: y }) : p,
   replace: (p, { id, n }) => clips.replaceClipAudio(p, id, nth(SOURCES, n).id),
   remove: (p, { id }) => clips.deleteClips(p, [id]),
   split: (p, { ids, x }) => arrange.splitClips(p, ids, x),

@@ -5,10 +5,10 @@
 
 import { openSource } from "../audio/sources.js";
 import { checkSize, MAX_FILE_BYTES, MIN_RECORDING_SECONDS } from "../limits.js";
-import { addClip, moveClips, replaceClipAudio } from "../model/clips.js";
-import { MAX_EXPORT, resizeWindow } from "../model/exportWindow.js";
+import { addClip, replaceClipAudio } from "../model/clips.js";
+import { resetWindow } from "../model/exportWindow.js";
 import { addedClipIds, addSource } from "../model/project.js";
-import { clipDuration, clipEnd } from "../model/timing.js";
+import { addTake, nextTakeName } from "../model/takes.js";
 import { storeFile } from "../storage/files.js";
 import { edit, openPanel, select, useEditor } from "../store/editorStore.js";
 import { notify, runTask, showError } from "../store/notices.js";
@@ -48,22 +48,21 @@ export function editAndSelect(label, change) {
 
 /** With no clips left, the export window goes back to where it began. */
 export const freshIfEmpty = (project) =>
-  project.clips.length > 0
-    ? project
-    : resizeWindow(project, { start: 0, end: MAX_EXPORT });
+  project.clips.length > 0 ? project : resetWindow(project);
 
 /**
  * Adds a clip at `place`, a `{start, trackId}`. Without one it goes on a free
  * track, at the playhead if that is in the export window, else at the window's start.
+ * `add` is the edit that adds it.
  */
-export function placeSource(source, place) {
+export function placeSource(source, place, add = addClip) {
   const { project, panel } = useEditor.getState();
   if (project.clips.length === 0) useEditor.setState({ playhead: 0 });
   const { playhead } = useEditor.getState();
   const { start: from, length } = freshIfEmpty(project).window;
   const start = playhead > from && playhead < from + length ? playhead : from;
   editAndSelect(`Add ${source.name}`, (before) =>
-    addClip(addSource(freshIfEmpty(before), source), {
+    add(addSource(freshIfEmpty(before), source), {
       sourceId: source.id,
       start,
       ...place,
@@ -75,40 +74,46 @@ export function placeSource(source, place) {
   if (!place) fitExport();
 }
 
+function placeTake(source) {
+  const before = useEditor.getState().project;
+  placeSource(source, undefined, addTake);
+  const { window, tracks } = useEditor.getState().project;
+  if (before.clips.length === 0) return;
+  if (window.start !== before.window.start) {
+    notify(`The export window is now on ${source.name}.`, {
+      detail: "The earlier take is to its left. Undo takes the new one away.",
+    });
+  } else if (
+    before.tracks.some(({ muted }, at) => muted !== tracks[at].muted)
+  ) {
+    notify("The earlier take's track is now muted.", {
+      detail: "Unmute it to hear both.",
+    });
+  }
+}
+
 export function addRecording({ file, seconds }) {
   if (seconds < MIN_RECORDING_SECONDS) {
     return notify("That recording was too short.", {
       detail: "Press Record, make your sound, then press Stop.",
     });
   }
-  const { sources } = useEditor.getState().project;
-  const takes = Object.values(sources).filter(({ name }) =>
-    name.startsWith("Recording"),
-  );
-  const name = takes.length > 0 ? `Recording ${takes.length + 1}` : "Recording";
-  runTask(
+  const name = nextTakeName(useEditor.getState().project);
+  return runTask(
     "Opening the recording",
-    async () => placeSource(await sourceFrom(file, name)),
+    async () => placeTake(await sourceFrom(file, name)),
     "The recording could not be opened.",
   );
 }
 
-/** Puts a remix in its clip's place. Of a long clip, that is the part in the export window. */
+/** Puts a remix in its clip's place. The export window takes it all in. */
 export const keepRemix = (clip, makeAudio, label) =>
   runTask(`Keeping ${label}`, async () => {
     const name = `${clip.name.replace(/ \(.*\)$/, "")} (${label.toLowerCase()})`;
     const source = await sourceOfAudio(await makeAudio(), name);
-    edit(label, (before) => {
-      const { start } = before.window;
-      const long = clipDuration(clip) > MAX_EXPORT && start < clipEnd(clip);
-      const later = long ? Math.max(0, start - clip.start) : 0;
-      const replaced = replaceClipAudio(
-        addSource(before, source),
-        clip.id,
-        source.id,
-      );
-      return moveClips(replaced, [clip.id], later);
-    });
+    edit(label, (before) =>
+      replaceClipAudio(addSource(before, source), clip.id, source.id),
+    );
     openPanel("voices");
     fitExport();
     notify("The remix is now a clip like any other.", {

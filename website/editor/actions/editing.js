@@ -141,8 +141,6 @@ export function duplicate() {
       ? pasteClips(project, copied(), range.end)
       : duplicateClips(project, targetIds(state())),
   );
-  const clip = currentClip(state());
-  if (clip) reveal(clip.start);
 }
 
 export const selectAll = () => select(idsOf(state().project.clips));

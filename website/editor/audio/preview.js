@@ -1,13 +1,15 @@
 /**
  * preview.js
- * Keeps the finished sound rendered. Playback, the export lane and every
+ * Keeps the finished sound rendered and in view. Playback, the export lane and every
  * export take this one result, so what is heard is what is saved.
  */
 
 import { create } from "zustand";
 
-import { useEditor } from "../store/editorStore.js";
+import { exportRange } from "../model/exportWindow.js";
+import { useEditor, windowFollowed } from "../store/editorStore.js";
 import { showError } from "../store/notices.js";
+import { fitExport, useView } from "../store/viewStore.js";
 import { filesWorker, warmUp } from "../workers/clients.js";
 import { callOnProject } from "./engine.js";
 import { closeIdleSources } from "./sources.js";
@@ -26,7 +28,11 @@ export const soundsAlike = (a, b) =>
 
 /** The finished sound of a project, or null if its window is empty. */
 export function mixOf(project) {
-  if (project.clips.length === 0) return Promise.resolve(null);
+  if (project.clips.length === 0) {
+    // Its sources may be closed now, and only a new render opens them again.
+    latest = null;
+    return Promise.resolve(null);
+  }
   if (!latest || !soundsAlike(latest.project, project)) {
     latest = { project, mix: callOnProject("renderExport", project) };
     latest.mix.catch(() => (latest = null));
@@ -51,8 +57,16 @@ async function catchUp() {
   closeIdleSources(project);
 }
 
+function showExport(project) {
+  const { start, seconds } = useView.getState();
+  const range = exportRange(project);
+  if (range && (range.start < start || range.end > start + seconds))
+    fitExport();
+}
+
 export function startPreview() {
   useEditor.subscribe((now, before) => {
     if (!soundsAlike(now.project, before.project)) catchUp();
+    if (windowFollowed(before.project, now.project)) showExport(now.project);
   });
 }

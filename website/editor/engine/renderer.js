@@ -22,6 +22,7 @@ import {
   amplify,
   audioOf,
   DECLICK_FRAMES,
+  framesOf,
   mixInto,
   peakOf,
   silence,
@@ -122,15 +123,18 @@ export function createRenderer({ readSource, cacheBytes = CACHE_BYTES }) {
     return audioOf(output);
   }
 
-  /** A mix that stands alone: where the range cuts into a clip, it is eased. */
-  async function excerpt(project, clips, range) {
+  /** A mix that stands alone: where the range cuts into a clip, it is eased or faded. */
+  async function excerpt(project, clips, range, { fadeIn, fadeOut } = {}) {
     const audio = await mix(project, clips, range);
     const heard = clips.map(heardRange);
-    const ease = (cuts) => (heard.some(cuts) ? DECLICK_FRAMES : 0);
+    const ease = (cuts, fade = 0) =>
+      heard.some(cuts)
+        ? Math.max(DECLICK_FRAMES, Math.min(toFrames(fade), framesOf(audio)))
+        : 0;
     softenEdges(
       audio.channels,
-      ease(({ start }) => start < range.start - INSTANT),
-      ease(({ end }) => end > range.end + INSTANT),
+      ease(({ start }) => start < range.start - INSTANT, fadeIn),
+      ease(({ end }) => end > range.end + INSTANT, fadeOut),
     );
     return audio;
   }
@@ -143,7 +147,8 @@ export function createRenderer({ readSource, cacheBytes = CACHE_BYTES }) {
     async renderExport(project) {
       const range = exportRange(project);
       if (!range) return null;
-      const audio = await excerpt(project, clipsHeard(project, range), range);
+      const clips = clipsHeard(project, range);
+      const audio = await excerpt(project, clips, range, project.window);
       const mixPeak = peakOf(audio);
       const levels = levelling(audio);
       amplify(audio.channels, toGain(levels.gainDb));
@@ -168,10 +173,8 @@ export function createRenderer({ readSource, cacheBytes = CACHE_BYTES }) {
         clips: [clip],
         tracks: [{ id: clip.trackId, volume: 0 }],
       };
-      return excerpt(alone, [clip], {
-        start,
-        end: Math.min(limit, heardRange(clip).end),
-      });
+      const end = Math.min(limit, heardRange(clip).end);
+      return excerpt(alone, [clip], { start, end }, inWindow ? window : {});
     },
 
     /** The times between which a clip is not silent, or null. */

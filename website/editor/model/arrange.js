@@ -5,7 +5,7 @@
  */
 
 import { patchClip } from "./changes.js";
-import { deleteClips, insertClips } from "./clips.js";
+import { deleteClips, insertClips, insertInFreeRoom } from "./clips.js";
 import { SAMPLE_RATE, toFrames } from "./frames.js";
 import { addSource } from "./project.js";
 import { partOf } from "./reshape.js";
@@ -52,7 +52,13 @@ export function copyClips(project, ids) {
   };
 }
 
-/** Pastes at `time`, from `trackId` down or else on the tracks copied from. */
+const covers = (a, b) =>
+  a.start < b.start + INSTANT && clipEnd(a) > clipEnd(b) - INSTANT;
+
+/**
+ * Pastes at `time`, from `trackId` down or else on the tracks copied from. A
+ * clip that would hide another there, or be hidden, goes on a free track.
+ */
 export function pasteClips(project, { topRow, items }, time, trackId) {
   const lastRow = project.tracks.length - 1;
   const asked = trackIndex(project, trackId);
@@ -61,14 +67,24 @@ export function pasteClips(project, { topRow, items }, time, trackId) {
     0,
     Math.min(asked < 0 ? topRow : asked, lastRow - height),
   );
-  return insertClips(
-    items.map((item) => item.source).reduce(addSource, project),
-    items.map(({ clip, row }) => ({
-      ...clip,
-      start: Math.max(0, time) + clip.start,
-      trackId: project.tracks[Math.min(top + row, lastRow)].id,
-    })),
-  );
+  const pasted = items.map(({ clip, row }) => ({
+    ...clip,
+    start: Math.max(0, time) + clip.start,
+    trackId: project.tracks[Math.min(top + row, lastRow)].id,
+  }));
+  const hides = (clip) =>
+    project.clips.some(
+      (other) =>
+        other.trackId === clip.trackId &&
+        (covers(clip, other) || covers(other, clip)),
+    );
+  const withSources = items
+    .map((item) => item.source)
+    .reduce(addSource, project);
+  const clear = pasted.filter((clip) => !hides(clip));
+  return pasted
+    .filter(hides)
+    .reduce(insertInFreeRoom, insertClips(withSources, clear));
 }
 
 /** Puts copies straight after the clips. */

@@ -3,10 +3,11 @@
  * Turning a clip's effects on and off, and giving it a voice.
  */
 
-import { patchClip } from "./changes.js";
+import { patch, patchClip } from "./changes.js";
 import { clampEffects, findEffect } from "./effects.js";
 import { clampParams } from "./params.js";
 import { atSpeed } from "./reshape.js";
+import { retimeClip } from "./retime.js";
 import { VOICES } from "./voices.js";
 
 const PLAIN = { id: null, pitch: 0, speed: 1, effects: {} };
@@ -29,11 +30,19 @@ export function removeEffect(project, id, effectId) {
   }));
 }
 
+const findVoice = (id) => [PLAIN, ...VOICES].find((voice) => voice.id === id);
+
+/** True if the clip's pitch, speed or effects are not just those of its voice. */
+export function isAdjusted(clip) {
+  const { pitch, speed, effects } = findVoice(clip.voice) ?? PLAIN;
+  return patch(clip, { pitch, speed, effects }) !== clip;
+}
+
 /** Replaces the clip's pitch, speed and effects. Null makes it plain. */
 export function applyVoice(project, id, voiceId) {
-  const voice = [PLAIN, ...VOICES].find((other) => other.id === voiceId);
+  const voice = findVoice(voiceId);
   if (!voice) return project;
-  return patchClip(project, id, (clip) => ({
+  return retimeClip(project, id, (clip) => ({
     ...atSpeed(clip, voice.speed),
     pitch: voice.pitch,
     effects: voice.effects,

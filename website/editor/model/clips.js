@@ -7,8 +7,10 @@ import { UserError } from "../../../core/errors.js";
 import { dropItems, patchClip } from "./changes.js";
 import { clampEffects } from "./effects.js";
 import { cropEnvelope } from "./envelope.js";
+import { MAX_EXPORT, resetWindow } from "./exportWindow.js";
 import { clamp, clampParam, clampParams, slider } from "./params.js";
 import { atSpeed, fitFades, partOf } from "./reshape.js";
+import { refillClip, retimeClip } from "./retime.js";
 import {
   clipDuration,
   clipEnd,
@@ -17,7 +19,7 @@ import {
   MIN_CLIP,
   passDuration,
 } from "./timing.js";
-import { freeTrackId, trackIndex } from "./tracks.js";
+import { findRoom, trackIndex } from "./tracks.js";
 
 export const MAX_CLIPS = 1000;
 
@@ -84,11 +86,15 @@ export function addClip(project, { sourceId, trackId, ...settings }) {
     offset,
     length: clamp(wanted.length, shortest, source.duration - offset),
   });
-  const track =
-    trackIndex(project, trackId) >= 0
-      ? trackId
-      : freeTrackId(project, clip.start, clipEnd(clip));
-  return insertClips(project, [{ ...clip, trackId: track }]);
+  return trackIndex(project, trackId) >= 0
+    ? insertClips(project, [{ ...clip, trackId }])
+    : insertInFreeRoom(project, clip);
+}
+
+/** Adds a clip where it covers no other. */
+export function insertInFreeRoom(project, clip) {
+  const { project: roomy, ...place } = findRoom(project, clip);
+  return insertClips(roomy, [{ ...clip, ...place }]);
 }
 
 /** Moves clips as one: they all stop when any of them meets an edge. */
@@ -161,8 +167,9 @@ export function loopClip(project, id, duration) {
   });
 }
 
-export function updateClip(project, id, changes) {
-  return patchClip(project, id, (old) => {
+export function updateClip(project, id, { reverse, ...changes }) {
+  const turned = retimeClip(project, id, () => ({ reverse }));
+  return retimeClip(turned, id, (old) => {
     const { pitch, speed, gain } = clampParams(CLIP_PARAMS, changes, old);
     const clip = atSpeed(old, speed);
     // A fade stops where the other begins.
@@ -179,15 +186,30 @@ export function updateClip(project, id, changes) {
       changes.fadeOut === undefined ? clip.fadeOut : 0,
     );
     const fadeOut = fade("fadeOut", fadeIn);
-    const { name, reverse } = changes;
-    return { ...clip, name, reverse, pitch, gain, fadeIn, fadeOut };
+    return { ...clip, name: changes.name, pitch, gain, fadeIn, fadeOut };
   });
 }
 
-/** Lets a remix take the place of the clip that it was made from. */
+/**
+ * Lets a remix take the place of the clip that it was made from. Of a long
+ * clip, that is the part in the export window.
+ */
 export function replaceClipAudio(project, id, sourceId) {
   const source = project.sources[sourceId];
-  return source ? patchClip(project, id, () => untouched(source)) : project;
+  if (!source) return project;
+  const { start } = project.window;
+  return refillClip(project, id, (clip) => {
+    const long = clipDuration(clip) > MAX_EXPORT && start < clipEnd(clip);
+    return {
+      ...untouched(source),
+      start: long ? Math.max(start, clip.start) : clip.start,
+    };
+  });
+}
+
+/** Makes room for the next sound. */
+export function clearClips(project) {
+  return resetWindow(dropItems(project, "clips", () => true));
 }
 
 export function deleteClips(project, ids) {

@@ -1,11 +1,12 @@
 /**
  * exportWindow.js
- * The stretch of the timeline, at most 10 s, that becomes the sound.
+ * The stretch of the timeline, at most 10 s, that becomes the sound. It may
+ * have a `fadeIn` and a `fadeOut`, heard where it cuts into a clip.
  */
 
 import { MAX_SOUND_MS } from "../../../core/limits.js";
 import { patch } from "./changes.js";
-import { clamp } from "./params.js";
+import { clamp, clampParam } from "./params.js";
 import { clipEnd, clipTail, MAX_TIME } from "./timing.js";
 import { audibleTracks } from "./tracks.js";
 
@@ -14,12 +15,38 @@ export const MIN_WINDOW = 0.05;
 // A clip that only grazes the window's edge is not in it.
 const SLIVER = 0.001;
 
-function setWindow(project, start, length) {
+const FADE = { min: 0, max: MAX_EXPORT };
+
+function setWindow(project, start, length, more) {
+  const { spill, ...kept } = project.window;
   const window = {
+    ...kept,
     start: clamp(start, 0, MAX_TIME),
     length: clamp(length, MIN_WINDOW, MAX_EXPORT),
+    ...more,
   };
   return patch(project, { window });
+}
+
+/**
+ * Puts the window on material of any length. What does not fit is noted as
+ * `spill`, so that a slow voice followed by a faster one loses none of it.
+ */
+export function stretchWindow(project, start, length) {
+  const spill = Math.min(MAX_TIME, length - MAX_EXPORT);
+  return setWindow(project, start, length, spill > SLIVER && { spill });
+}
+
+/** A window of full length, without fades. */
+export function resetWindow(project, start = 0) {
+  const window = { start: clamp(start, 0, MAX_TIME), length: MAX_EXPORT };
+  return patch(project, { window });
+}
+
+export function fadeWindow(project, { fadeIn, fadeOut }) {
+  const allowed = (value) => value && clampParam(FADE, value, 0);
+  const fades = { fadeIn: allowed(fadeIn), fadeOut: allowed(fadeOut) };
+  return patch(project, { window: patch(project.window, fades) });
 }
 
 export function moveWindow(project, start) {

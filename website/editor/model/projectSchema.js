@@ -12,6 +12,7 @@ import { CLIP_PARAMS, MAX_CLIPS } from "./clips.js";
 import { EFFECTS } from "./effects.js";
 import { MAX_ENVELOPE_GAIN } from "./envelope.js";
 import { MAX_EXPORT, MIN_WINDOW } from "./exportWindow.js";
+import { SEQUENCER_PARAMS, STEPS } from "./pattern.js";
 import { INSTANT, MAX_TIME } from "./timing.js";
 import { MAX_TRACKS, TRACK_VOLUME } from "./tracks.js";
 
@@ -88,6 +89,20 @@ const entry = v.object({
   durationMs: between(0, Number.MAX_SAFE_INTEGER),
 });
 
+const beat = v.object({
+  slicing: v.object({
+    mode: v.nullable(v.picklist(["onsets", "even"])),
+    sensitivity: between(0, 100),
+    count: between(2, STEPS),
+  }),
+  pattern: v.object({
+    ...fieldsFor(SEQUENCER_PARAMS),
+    steps: v.nullable(
+      listOf(listOf(whole(0, STEPS - 1), 0, STEPS), STEPS, STEPS),
+    ),
+  }),
+});
+
 const schema = v.object({
   name: v.string(),
   nextId: whole(1, 2 ** 48),
@@ -97,7 +112,14 @@ const schema = v.object({
   window: v.object({
     start: between(0, MAX_TIME),
     length: between(MIN_WINDOW, MAX_EXPORT),
+    spill: v.optional(span),
+    fadeIn: v.optional(between(0, MAX_EXPORT)),
+    fadeOut: v.optional(between(0, MAX_EXPORT)),
   }),
+  beat: v.optional(beat),
+  placed: v.optional(v.object({ entryId: v.string(), digest: v.string() })),
+  // In a file, which says that the board was a group's but not whose.
+  fromGroup: v.optional(v.boolean()),
   board: v.object({
     name: v.string(),
     emoji: v.string(),

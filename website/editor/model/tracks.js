@@ -55,12 +55,23 @@ export function audibleTracks({ tracks }) {
   return tracks.filter((track) => !track.muted && (track.solo || !soloing));
 }
 
-/** Where a new clip goes: an empty track, else one with room, else the last. */
-export function freeTrackId({ tracks, clips }, start, end) {
+/**
+ * Where a new clip goes: an empty track, else one with room, else a new one,
+ * else the end of the last. Gives `{project, trackId, start}`.
+ */
+export function findRoom(project, clip) {
+  const { tracks, clips } = project;
+  const { start } = clip;
   const without = (blocking) =>
-    tracks.find((track) => !blocking.some((clip) => clip.trackId === track.id));
+    tracks.find(({ id }) => !blocking.some(({ trackId }) => trackId === id));
   const inTheWay = clips.filter(
-    (clip) => clip.start < end - INSTANT && clipEnd(clip) > start + INSTANT,
+    (other) =>
+      other.start < clipEnd(clip) - INSTANT && clipEnd(other) > start + INSTANT,
   );
-  return (without(clips) ?? without(inTheWay) ?? tracks.at(-1)).id;
+  const free = without(clips) ?? without(inTheWay);
+  if (free) return { project, trackId: free.id, start };
+  const grown = addTrack(project);
+  const trackId = grown.tracks.at(-1).id;
+  const ends = clips.filter((other) => other.trackId === trackId).map(clipEnd);
+  return { project: grown, trackId, start: Math.max(start, ...ends) };
 }

@@ -14,11 +14,12 @@ import CommandButton from "../components/CommandButton.jsx";
 import NameField from "../components/NameField.jsx";
 import ParamControls from "../components/ParamControls.jsx";
 import { removeEffect, setEffect } from "../model/clipEffects.js";
-import { CLIP_PARAMS, loopClip, updateClip } from "../model/clips.js";
+import { CLIP_PARAMS, loopClip } from "../model/clips.js";
 import { EFFECTS } from "../model/effects.js";
 import { clearEnvelope } from "../model/envelope.js";
 import { MAX_EXPORT } from "../model/exportWindow.js";
 import { slider } from "../model/params.js";
+import { pickedSettings, updatePicked } from "../model/pickedPart.js";
 import { clipDuration, passDuration } from "../model/timing.js";
 import { edit, endGesture, useEditor } from "../store/editorStore.js";
 import styles from "./EffectsPanel.module.css";
@@ -108,7 +109,8 @@ function EffectList({ clip }) {
 }
 
 export default function EffectsPanel({ clip }) {
-  const update = (project, changes) => updateClip(project, clip.id, changes);
+  const window = useEditor(({ project }) => project.window);
+  const update = (project, changes) => updatePicked(project, clip.id, changes);
   const longestFade = Math.min(MAX_EXPORT, clipDuration(clip));
   const fades = [
     slider("fadeIn", "Fade in", [0, 0, longestFade], "s", FINE),
@@ -132,6 +134,7 @@ export default function EffectsPanel({ clip }) {
         <ClipControls
           clip={clip}
           params={[...CLIP_PARAMS, ...fades]}
+          values={pickedSettings(clip, window)}
           change={update}
         />
         {clip.loop && (

@@ -52,7 +52,6 @@ async function write(state) {
     title: titleOf(project),
     saved: serialiseProject(project),
     group,
-    beat: project.beat,
   };
   const files = filesOf([...storedIds(project), ...groupAudioIds(group)]);
   if (await writeDraft(draft, files)) return void (version += 1);
@@ -149,8 +148,8 @@ export async function resumeDraft(id) {
   if (!(await mayLeave())) return;
   const found = await readDraft(id);
   if (!found) return;
-  const { saved, group, beat } = found.draft;
-  const project = { ...parseProject(saved), beat };
+  const { saved, group } = found.draft;
+  const project = parseProject(saved);
   adopt(id, found.draft.version);
   show({ project, group }, found.files, "saved");
 }

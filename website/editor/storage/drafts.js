@@ -1,7 +1,7 @@
 /**
  * drafts.js
  * Autosaved projects in IndexedDB, with their audio in a store of its own.
- * A draft is `{id, version, savedAt, title, saved, group, beat, fileIds}`.
+ * A draft is `{id, version, savedAt, title, saved, group, fileIds}`.
  */
 
 import { openDB } from "idb";

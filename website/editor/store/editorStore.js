@@ -37,6 +37,10 @@ export const useEditor = create(() => ({
   dialog: null,
 }));
 
+/** True if an edit to clips, or its undoing, took the export window elsewhere. */
+export const windowFollowed = (before, after) =>
+  before.clips !== after.clips && before.window.start !== after.window.start;
+
 function changeHistory(change) {
   const before = useEditor.getState();
   const next = change(before.history);
@@ -44,6 +48,10 @@ function changeHistory(change) {
   const project = next.present;
   const kept = before.selection.filter((id) => findClip(project, id));
   useEditor.setState({
+    ...(windowFollowed(before.project, project) && {
+      playhead: project.window.start,
+      range: null,
+    }),
     history: next,
     project,
     selection: kept.length < before.selection.length ? kept : before.selection,

@@ -51,7 +51,7 @@ const stepsFrom = (sliceAt) =>
     [sliceAt(step)].filter(Number.isInteger),
   );
 
-/** The beat being built rides on the project, for undo and autosave. Project files leave it out. */
+/** The beat being built rides on the project, for undo, autosave and project files. */
 function change(part, changes, gesture) {
   edit(
     "Change beat",
