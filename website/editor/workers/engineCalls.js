@@ -4,6 +4,7 @@
  */
 
 import { peaksOf } from "../audio/peaks.js";
+import { withoutOffset } from "../engine/dcOffset.js";
 import { generate } from "../engine/generators/index.js";
 import { renderPattern } from "../engine/remix/sequencer.js";
 import {
@@ -16,7 +17,7 @@ import { transform } from "../engine/remix/transform.js";
 import { createRenderer } from "../engine/renderer.js";
 import { readSource } from "./sourceShelf.js";
 
-const renderer = createRenderer({ readSource });
+const renderer = createRenderer({ readSource: withoutOffset(readSource) });
 
 // With fewer than this there is no beat to make.
 const FEW_SLICES = 4;

@@ -1,0 +1,147 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { withoutOffset } from "../../website/editor/engine/dcOffset.js";
+import { copyClips, pasteClips } from "../../website/editor/model/arrange.js";
+import {
+  putEntry,
+  removeEntry,
+} from "../../website/editor/model/boardEntries.js";
+import {
+  applyVoice,
+  isAdjusted,
+  setEffect,
+} from "../../website/editor/model/clipEffects.js";
+import { addClip } from "../../website/editor/model/clips.js";
+import {
+  clipsHeard,
+  exportRange,
+} from "../../website/editor/model/exportWindow.js";
+import {
+  createPattern,
+  toggleStep,
+} from "../../website/editor/model/pattern.js";
+import {
+  markPlaced,
+  placedEntry,
+} from "../../website/editor/model/placedMix.js";
+import { addSource } from "../../website/editor/model/project.js";
+import {
+  parseProject,
+  serialiseProject,
+} from "../../website/editor/model/projectSchema.js";
+import { addTake, nextTakeName } from "../../website/editor/model/takes.js";
+import { MAX_TRACKS, trackIndex } from "../../website/editor/model/tracks.js";
+import { entry, projectWith } from "./projects.js";
+import { assertBelow, difference, hiss, RATE, sine } from "./signals.js";
+
+const reopened = (project) =>
+  parseProject(JSON.parse(JSON.stringify(serialiseProject(project))));
+const placeOfLast = (project) => {
+  const { trackId, start } = project.clips.at(-1);
+  return [trackIndex(project, trackId), start];
+};
+
+test("a new clip never lands on another", () => {
+  assert.deepEqual(placeOfLast(projectWith(...Array(9).fill({}))), [8, 0]);
+  const full = projectWith(...Array(MAX_TRACKS).fill({}));
+  assert.deepEqual(placeOfLast(addClip(full, { sourceId: "voice" })), [
+    MAX_TRACKS - 1,
+    4,
+  ]);
+});
+
+test("a paste hides nothing, and may still crossfade", () => {
+  const project = projectWith({ start: 1 });
+  const copied = copyClips(project, [project.clips[0].id]);
+  assert.deepEqual(placeOfLast(pasteClips(project, copied, 1)), [1, 1]);
+  assert.deepEqual(placeOfLast(pasteClips(project, copied, 4)), [0, 4]);
+});
+
+test("only the latest take is exported, with any backing", () => {
+  function record(project) {
+    const name = nextTakeName(project);
+    const source = { ...project.sources.voice, id: name, name };
+    return addTake(addSource(project, source), {
+      sourceId: name,
+      start: project.window.start,
+    });
+  }
+  const heard = (project) =>
+    clipsHeard(project, exportRange(project)).map(({ name }) => name);
+  const thrice = record(record(record(projectWith())));
+  assert.deepEqual(heard(thrice), ["Recording 3"]);
+  assert.deepEqual(
+    thrice.clips.map(({ start }) => start),
+    [0, 5, 10],
+  );
+  assert.deepEqual(heard(record(record(projectWith({ sourceId: "song" })))), [
+    "Song",
+    "Recording 2",
+  ]);
+});
+
+test("a timeline is on the board until it or its button changes, also after a reload", () => {
+  const { id } = entry(1);
+  const project = markPlaced(
+    putEntry(projectWith({ effects: { eq: {} } }), entry(1)),
+    id,
+  );
+  assert.equal(placedEntry(reopened(project)).id, id);
+  assert.equal(
+    placedEntry(applyVoice(project, project.clips[0].id, "robot")),
+    undefined,
+  );
+  assert.equal(placedEntry(removeEntry(project, id)), undefined);
+});
+
+test("a stored project keeps the beat being built", () => {
+  const beat = {
+    slicing: { mode: "even", sensitivity: 50, count: 16 },
+    pattern: toggleStep(createPattern(), 3, 15),
+  };
+  assert.deepEqual(reopened({ ...projectWith({}), beat }).beat, beat);
+});
+
+test("a voice can tell settings made by hand from another voice's", () => {
+  const plain = projectWith({});
+  const { id } = plain.clips[0];
+  const cave = applyVoice(plain, id, "cave");
+  const all = [
+    plain,
+    cave,
+    reopened(cave),
+    setEffect(plain, id, "eq"),
+    setEffect(cave, id, "echo", { level: 5 }),
+  ];
+  assert.deepEqual(
+    all.map(({ clips }) => isAdjusted(clips[0])),
+    [false, false, false, true, true],
+  );
+});
+
+test("a DC offset is taken out, and bass and noise are left as they are", async () => {
+  async function read(samples) {
+    const source = {
+      id: "s",
+      duration: samples.length / RATE,
+      sampleRate: RATE,
+    };
+    const reader = withoutOffset((_, from, frames) => [
+      samples.subarray(from, from + frames),
+    ]);
+    return (await reader(source, 0, samples.length))[0];
+  }
+  const tone = sine(440, 2, 0.05);
+  assertBelow(
+    difference(await read(tone.map((sample) => sample - 0.6)), tone),
+    1e-4,
+  );
+  for (const clean of [
+    sine(23, 2, 1),
+    sine(41.2, 0.5, 1),
+    hiss(2),
+    tone.subarray(0, 99),
+  ])
+    assert.equal(difference(await read(clean), clean), 0);
+});
