@@ -62,6 +62,24 @@ test("saving stamps only what changed, so a friend's edit meanwhile survives", (
   assert.deepEqual(labelsOf(merged.sounds).slice(0, 2), ["Mine", "Theirs"]);
 });
 
+test("a save that began from an older file wins over an earlier save", () => {
+  const { panel, group } = boardToPanel(board);
+  function save(label, above) {
+    const entries = panel.entries.with(0, { ...panel.entries[0], label });
+    return panelToGroup({ ...panel, entries }, group, above).board;
+  }
+  for (const [one, two] of [
+    ["Aa", "Zz"],
+    ["Zz", "Aa"],
+  ]) {
+    const first = save(one);
+    const second = save(two, first.revision);
+    assert(second.revision > first.revision);
+    assert.equal(mergeBoards(first, second).sounds[0].label, two);
+  }
+  assert.deepEqual(panelToGroup(panel, group, 99).board, board);
+});
+
 test("a sound waiting off a full board is never taken for removed", async () => {
   const full = (await makeContents(numbered(48))).board;
   const waiting = { ...full.sounds[0], id: randomUUID(), label: "Waiting" };

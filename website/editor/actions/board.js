@@ -5,15 +5,16 @@
 
 import { UserError } from "../../../core/errors.js";
 import { putEntry } from "../model/boardEntries.js";
-import { deleteClips } from "../model/clips.js";
-
+import { addClip, clearClips } from "../model/clips.js";
+import { markPlaced, placedEntry } from "../model/placedMix.js";
 import {
   filesOf,
   groupAudioIds,
   storedFile,
   storeFile,
 } from "../storage/files.js";
-import { edit, openPanel, useEditor } from "../store/editorStore.js";
+import { lastRevision, noteRevision } from "../storage/revisions.js";
+import { edit, openPanel, undo, useEditor } from "../store/editorStore.js";
 import { notify, runTask } from "../store/notices.js";
 import { download, linkTo } from "../utils/files.js";
 import { filesWorker } from "../workers/clients.js";
@@ -23,11 +24,16 @@ import { finishedSound } from "./exporting.js";
 /** Gives the finished sound to the button `{id, label, emoji, colour}`, new or not. Resolves to true if it did. */
 export const putMixOnBoard = (entry) =>
   runTask(`Making ${entry.label}`, async () => {
-    const audio = await finishedSound(useEditor.getState().project);
+    const mixed = useEditor.getState().project;
+    const audio = await finishedSound(mixed);
     const { file, audioId, durationMs } = await filesWorker("encodeMp3", audio);
     storeFile(audioId, file);
     edit(`Put ${entry.label} on the board`, (project) =>
-      putEntry(project, { ...entry, audioId, durationMs }),
+      markPlaced(
+        putEntry(project, { ...entry, audioId, durationMs }),
+        entry.id,
+        mixed,
+      ),
     );
     return true;
   });
@@ -42,20 +48,32 @@ export function entryAudio({ audioId }) {
   return file;
 }
 
+/** A timeline whose sound is on the board makes way. Other work is mixed with. */
 export const addEntryToTimeline = (entry) =>
   runTask(`Opening ${entry.label}`, async () => {
-    placeSource(await sourceFrom(entryAudio(entry), entry.label));
+    const source = await sourceFrom(entryAudio(entry), entry.label);
+    const { project } = useEditor.getState();
+    const finished = placedEntry(project);
+    const alone = (before, { sourceId }) =>
+      markPlaced(addClip(clearClips(before), { sourceId }), entry.id);
+    const clean = finished || project.clips.length === 0;
+    placeSource(source, undefined, clean ? alone : addClip);
     openPanel("voices");
+    if (!finished) return;
+    const cleared = useEditor.getState().project;
+    function mixBoth() {
+      if (useEditor.getState().project !== cleared) return;
+      undo();
+      placeSource(source);
+    }
+    notify(`“${finished.label}” is on the board, so it left the timeline.`, {
+      action: { label: "Mix both", run: mixBoth },
+    });
   });
 
 /** Makes room for the next sound. The board stays. */
 export function clearTimeline() {
-  edit("Clear the timeline", (project) =>
-    deleteClips(
-      project,
-      project.clips.map(({ id }) => id),
-    ),
-  );
+  edit("Clear the timeline", clearClips);
   useEditor.setState({ playhead: 0, range: null, entryId: null, panel: null });
 }
 
@@ -70,8 +88,9 @@ async function writeBoard({ asPack = false, whole = false }) {
     project.board,
     target,
     files,
-    { whole },
+    { whole, above: target && lastRevision(target.board) },
   );
+  if (target) noteRevision(written.group.board);
   // The next save must be a newer revision still, even after an undo.
   if (target && useEditor.getState().group === target) {
     useEditor.setState({ group: written.group });

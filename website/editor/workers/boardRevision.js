@@ -45,8 +45,12 @@ export function panelToPack({ name, emoji, entries }) {
   return entries.map(toSound).reduce(putSound, empty);
 }
 
-/** Stamps only what changed, so that merging undoes nobody else's edits. */
-export function panelToGroup(panel, { board: before, shownIds }) {
+/**
+ * Stamps only what changed, so that merging undoes nobody else's edits, and
+ * stamps it higher than the revision `above`.
+ */
+export function panelToGroup(panel, { board: opened, shownIds }, above = 0) {
+  const before = { ...opened, revision: Math.max(opened.revision, above) };
   // A deletion that was saved is final, so a sound that undo brought back is new.
   const sounds = panel.entries
     .map(toSound)
@@ -64,5 +68,6 @@ export function panelToGroup(panel, { board: before, shownIds }) {
     }
     board = moveSound(board, sound.id, place);
   });
-  return { board, shownIds: ids };
+  const changed = board.revision > before.revision;
+  return { board: changed ? board : opened, shownIds: ids };
 }
