@@ -157,6 +157,21 @@ test(
   },
 );
 
+test("a silent file is called silent, and leaving during a take asks first", async (t) => {
+  const editor = await editorFor(t, suite);
+  await editor.add({ "Nothing.wav": toneFile(440, 1, 0) });
+  await editor.press("Export MP3");
+  await editor.fault("The audio in the export window is silent.");
+  await editor.saved();
+  await editor.press("Record");
+  await editor.hasRecorded(0.4);
+  const asking = editor.page.waitForEvent("dialog");
+  await editor.page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await asking).dismiss();
+  await editor.press("Stop");
+  await editor.hasClips(2);
+});
+
 test("a blocked microphone says so, and adding a file still works", async (t) => {
   const editor = await editorFor(t, suite, { permissions: [] });
   await editor.press("Record");

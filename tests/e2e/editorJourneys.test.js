@@ -140,6 +140,15 @@ test("an opened group comes back as a newer revision, which Open in the app merg
   await opened.press("Merge into existing group");
   await opened.onBoard();
   assert.deepEqual(await opened.soundNames(), ["Dinner", "Bed"]);
+
+  await editor.page.bringToFront();
+  await editor.pick({ "Family.bingbong": original });
+  await editor.sees("undo starts afresh");
+  await editor.press("Bed");
+  await editor.press("Edit Bed");
+  await editor.press("Remove");
+  const again = await readGroupFile(await editor.download("Save group file"));
+  assert(again.board.revision > board.revision);
 });
 
 test("by keyboard alone: record, edit, choose a voice and save a button", async (t) => {
@@ -164,7 +173,7 @@ test("by keyboard alone: record, edit, choose a voice and save a button", async 
   await tabTo(editor.clips.first());
   await editor.keys("Shift+ArrowRight", "ArrowDown");
   assert.match((await editor.timeline())[0].name, /Track 2, 0:00.10/);
-  await editor.keys(">", ">", "s");
+  await editor.keys(">", ">", ">", ">", "s");
   await editor.hasClips(2);
   await editor.keys("Delete");
   await editor.hasClips(1);
@@ -267,4 +276,17 @@ test("after one visit it works offline: example, library, generators, remixes, p
   await editor.button("Sad trombone").waitFor();
   assert.equal(await editor.clips.count(), 0);
   assert.equal(new URL(editor.page.url()).hash, "");
+
+  await editor.press("Boing");
+  await editor.press("Remix Boing");
+  await editor.press("Giant");
+  await editor.press("Make a button");
+  await editor.press("Replace the sound of “Boing”");
+  await editor.sees("“Boing” is on the board");
+  await editor.press("Burp");
+  await editor.press("Remix Burp");
+  await editor.sees("it left the timeline");
+  await editor.hasClips(1);
+  await editor.press("Mix both");
+  await editor.hasClips(2);
 });

@@ -138,6 +138,7 @@ test("a project file gives the same sound elsewhere, and holds nothing of the gr
 
   const elsewhere = await editorFor(t, suite);
   await elsewhere.add({ "renamed.zip": file });
+  await elsewhere.sees("came from a group, and is now a pack");
   assert.deepEqual(
     await elsewhere.download("Export WAV"),
     await editor.download("Export WAV"),

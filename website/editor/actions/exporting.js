@@ -19,7 +19,13 @@ import { filesWorker } from "../workers/clients.js";
 /** The audio that Play plays in the export window. */
 export async function finishedSound(project) {
   const mix = await mixOf(project);
-  if (mix?.mixPeak > 0) return mix.audio;
+  if (mix?.loudness > -Infinity) return mix.audio;
+  if (mix) {
+    throw new UserError(
+      "The audio in the export window is silent.",
+      "Pick a part that has a waveform, or add another sound.",
+    );
+  }
   throw new UserError(
     "There is no sound in the export window.",
     "Move the window over a clip, and check that its track is not muted.",
@@ -46,7 +52,8 @@ export const exportWav = () =>
   exportAs("wav", (audio) => filesWorker("encodeWav", audio));
 
 export function saveProjectFile() {
-  const project = dropUnusedSources(useEditor.getState().project);
+  const { project: open, group } = useEditor.getState();
+  const project = { ...dropUnusedSources(open), fromGroup: Boolean(group) };
   const name = `${fileStem(titleOf(project))}.bingmix`;
   return runTask(`Saving ${name}`, async () => {
     const files = filesOf(storedIds(project));
@@ -54,5 +61,10 @@ export function saveProjectFile() {
       name,
       await filesWorker("archive", "writeProject", project, files),
     );
+    if (!group) return;
+    notify("The project file leaves out the group's key.", {
+      detail:
+        "Its board will reopen as a pack. To update the group, use Save group file.",
+    });
   });
 }

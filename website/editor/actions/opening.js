@@ -32,7 +32,11 @@ async function openBoard({ board, group, files }) {
   if (group || now.group || hadBoard) {
     const project = replaceBoard(now.project, board);
     if (!(await startDraft({ project, group }, files))) return;
-    if (hadBoard) notify("The board you had open is kept in Your projects.");
+    if (hadBoard || now.history.past.length > 0) {
+      notify(`${board.name} opened as a new project, so undo starts afresh.`, {
+        detail: `${hadBoard ? "The board" : "What"} you had open is kept in Your projects.`,
+      });
+    }
   } else {
     storeFiles(files);
     edit(`Open ${board.name}`, (project) => replaceBoard(project, board));
@@ -42,10 +46,16 @@ async function openBoard({ board, group, files }) {
 
 async function openArchive(file) {
   const contents = await filesWorker("archive", "read", file);
-  const { project, files } = contents;
-  if (!project) return openBoard(contents);
+  if (!contents.project) return openBoard(contents);
+  const { files } = contents;
+  const { fromGroup, ...project } = contents.project;
   await openSourcesOf(project, (id) => files.get(id));
-  await startDraft({ project }, files);
+  if ((await startDraft({ project }, files)) && fromGroup) {
+    notify("This board came from a group, and is now a pack.", {
+      detail:
+        "A project file holds no key. To change the group, open its group file.",
+    });
+  }
 }
 
 async function openFile(file, place) {

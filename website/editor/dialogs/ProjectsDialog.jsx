@@ -20,10 +20,26 @@ import { titleOf } from "../utils/projectTitle.js";
 
 const WHEN = new Intl.DateTimeFormat("en", {
   dateStyle: "medium",
-  timeStyle: "short",
+  timeStyle: "medium",
 });
 
-function DraftRow({ draft: { id, title, savedAt }, onDeleted }) {
+const counted = (items, noun) =>
+  items?.length > 0 && `${items.length} ${noun}${items.length > 1 ? "s" : ""}`;
+
+/** What tells a draft from others of the same title. */
+function describe({ savedAt, saved: { project }, group }) {
+  return [
+    group && `Holds the key of “${group.board.name}”`,
+    counted(project.clips, "clip"),
+    counted(project.board.entries, "button"),
+    WHEN.format(savedAt),
+  ]
+    .filter(Boolean)
+    .join(" · ");
+}
+
+function DraftRow({ draft, onDeleted }) {
+  const { id, title } = draft;
   const [asking, setAsking] = useState(false);
 
   function open() {
@@ -56,7 +72,7 @@ function DraftRow({ draft: { id, title, savedAt }, onDeleted }) {
   ) : (
     <li className={panel.row}>
       <button type="button" className={panel.rowText} onClick={open}>
-        <strong>{title}</strong> <small>{WHEN.format(savedAt)}</small>
+        <strong>{title}</strong> <small>{describe(draft)}</small>
       </button>
       <Button
         label={`Delete ${title}`}

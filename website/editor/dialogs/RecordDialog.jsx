@@ -34,16 +34,20 @@ function useRecording() {
     let limit;
     takeSpeakers(null);
     warmUp(audioWorker);
+    // Until it is on the timeline, the take is only in this page.
+    const askFirst = (event) => event.preventDefault();
     const starting = startRecording();
     starting
       .then((started) => {
         setRecording(started);
+        addEventListener("beforeunload", askFirst);
         limit = setTimeout(started.stop, MAX_RECORDING_SECONDS * 1000);
         return started.finished;
       })
       .then(addRecording, showError)
       .finally(() => {
         clearTimeout(limit);
+        removeEventListener("beforeunload", askFirst);
         if (open) closeDialog();
       });
     return () => {

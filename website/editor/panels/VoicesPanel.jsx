@@ -9,10 +9,11 @@ import { LayoutGrid } from "lucide-react";
 import { hearClip } from "../actions/editing.js";
 import Button from "../components/Button.jsx";
 import CommandButton from "../components/CommandButton.jsx";
-import { applyVoice } from "../model/clipEffects.js";
+import { applyVoice, isAdjusted } from "../model/clipEffects.js";
 import { exportRange } from "../model/exportWindow.js";
 import { VOICES } from "../model/voices.js";
 import { edit, targetIds, useEditor } from "../store/editorStore.js";
+import { notify } from "../store/notices.js";
 import { fitExport, useView } from "../store/viewStore.js";
 import { nthSwatch, paintedIn } from "../utils/swatches.js";
 import { focusPanel } from "./focusPanel.js";
@@ -28,12 +29,23 @@ function exportEndsInView() {
 
 function choose(clip, voice) {
   const ids = targetIds(useEditor.getState());
+  const adjusted = useEditor
+    .getState()
+    .project.clips.some((one) => ids.includes(one.id) && isAdjusted(one));
   const fitted = exportEndsInView();
   edit(`${voice.label} voice`, (project) =>
     ids.reduce((next, id) => applyVoice(next, id, voice.id), project),
   );
   if (fitted && !exportEndsInView()) fitExport();
   hearClip(clip.id);
+  if (adjusted) {
+    notify(
+      `${voice.label} replaced the pitch, speed and effects you had set.`,
+      {
+        detail: "Undo brings them back.",
+      },
+    );
+  }
 }
 
 export default function VoicesPanel({ clip }) {
