@@ -1,10 +1,20 @@
-/* Not inherited, or every scroll would restyle every clip. */
+/* Not inherited, or every scroll would restyle every part of every clip. */
 @property --grid {
   syntax: "*";
   inherits: false;
 }
 
 @property --grid-start {
+  syntax: "*";
+  inherits: false;
+}
+
+@property --left {
+  syntax: "*";
+  inherits: false;
+}
+
+@property --width {
   syntax: "*";
   inherits: false;
 }

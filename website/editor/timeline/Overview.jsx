@@ -4,7 +4,7 @@
  * dragging here picks the part; where everything fits the window, it scrolls.
  */
 
-import { useLayoutEffect, useRef } from "react";
+import { useEffect, useRef } from "react";
 
 import colors from "../../../src/constants/colors.js";
 import { extremesBetween } from "../audio/peaks.js";
@@ -30,6 +30,8 @@ import styles from "./Overview.module.css";
 
 const HEIGHT = 36;
 const GRAB_PIXELS = 12;
+// It reads every clip, which is too much for each frame of a drag.
+const REDRAW_MS = 100;
 
 function draw(canvas, width, seconds, clips, waveforms) {
   const step = seconds / width;
@@ -113,10 +115,18 @@ export default function Overview() {
     ...clips.map(({ sourceId }) => waveforms[sourceId]?.progress ?? 0),
   );
 
-  useLayoutEffect(
-    () => draw(canvas.current, width, seconds, clips, waveforms),
-    [width, seconds, clips, waveforms],
-  );
+  const drawnAt = useRef(0);
+  useEffect(() => {
+    if (width === 0) return;
+    const timer = setTimeout(
+      () => {
+        drawnAt.current = performance.now();
+        draw(canvas.current, width, seconds, clips, waveforms);
+      },
+      drawnAt.current + REDRAW_MS - performance.now(),
+    );
+    return () => clearTimeout(timer);
+  }, [width, seconds, clips, waveforms]);
 
   function moveTo(start) {
     placeWindow(start);

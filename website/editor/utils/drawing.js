@@ -6,10 +6,14 @@
 /** Sizes and clears a canvas, and gives its context, which counts in CSS pixels. */
 export function freshContext(canvas, width, height) {
   const ratio = Math.min(2, devicePixelRatio);
-  canvas.width = Math.max(1, Math.round(width * ratio));
-  canvas.height = Math.round(height * ratio);
+  const across = Math.max(1, Math.round(width * ratio));
+  const down = Math.round(height * ratio);
+  // Setting a size, even the same one, makes a new bitmap and a new layout.
+  if (canvas.width !== across) canvas.width = across;
+  if (canvas.height !== down) canvas.height = down;
   const context = canvas.getContext("2d");
-  context.scale(ratio, ratio);
+  context.setTransform(ratio, 0, 0, ratio, 0, 0);
+  context.clearRect(0, 0, across, down);
   return context;
 }
 
