@@ -1,10 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { readGroupFile, writeGroupFile } from "../../core/groupFile.js";
 import { editorFor } from "../editor/support/editor.js";
 import { toneFile } from "../editor/support/sounds.js";
 import { until } from "../support/app.js";
 import { appSuite } from "../support/appSuite.js";
+import { makeContents } from "../support/boards.js";
 
 const suite = appSuite();
 
@@ -36,6 +38,10 @@ test("keys act on the clip that has the focus, which is never lost, and what cha
   await editor.keys(...Array(3).fill("Control+z"));
   await editor.hasClips(1);
   await until(lastIsInView);
+
+  await editor.clips.first().click({ button: "right" });
+  await editor.page.getByRole("menuitemcheckbox", { name: "Reverse" }).click();
+  await hasFocusOn(editor, "[aria-label^='Beep, Reversed']");
 
   await editor.openPanel("Remix");
   await editor.setValue("Bars", 4);
@@ -73,4 +79,25 @@ test("a value field takes units, Escape and undo, and an error goes once later w
   assert.equal(await after("1", "Enter", "Control+z"), "0.5 s");
   assert.equal(await after("2 kg", "Enter"), "0.5 s");
   await editor.sees("Type a value from 0 s to 2 s");
+});
+
+test("offline, an address with a query opens, a group's last sound can be removed, and the app is said to be out of reach", async (t) => {
+  const contents = await makeContents(["Dinner"]);
+  const editor = await editorFor(t, suite, { serviceWorkers: "allow" });
+  await until(() =>
+    editor.page.evaluate(() => Boolean(navigator.serviceWorker.controller)),
+  );
+  await editor.context.setOffline(true);
+  await editor.home("?x=1");
+  await editor.pick({ "Family.bingbong": await writeGroupFile(contents) });
+  for (const name of ["Dinner", "Edit Dinner", "Remove", "Open in the app"])
+    await editor.press(name);
+  await editor.fault("The app can't be reached");
+  const { board } = await readGroupFile(
+    await editor.download("Save group file"),
+  );
+  assert.deepEqual(
+    [board.sounds, board.removed],
+    [[], [contents.board.sounds[0].id]],
+  );
 });

@@ -5,7 +5,7 @@
  * fadeOut as they are heard.
  */
 
-import { memo, useEffect, useRef } from "react";
+import { memo, useDeferredValue, useEffect, useRef } from "react";
 
 import { cursor } from "../actions/editing.js";
 import { keepingInView } from "../actions/keepingInView.js";
@@ -20,6 +20,7 @@ import { inkOf, nthSwatch, paintedIn } from "../utils/swatches.js";
 import arrowKeys from "./arrowKeys.js";
 import styles from "./Clip.module.css";
 import { followSelection, noteFocus } from "./clipFocus.js";
+import { openClipMenu } from "./ClipMenu.jsx";
 import ClipWave from "./ClipWave.jsx";
 import Envelope, { addPoint, pressEnvelope } from "./Envelope.jsx";
 import { boxOf, xOf } from "./geometry.js";
@@ -68,6 +69,9 @@ function Clip({
   const face = useRef();
   const [start, end] = [clip.start, clipEnd(clip)];
   const box = boxOf(view, start, end);
+  const tail = boxOf(view, end, end + clipTail(clip));
+  // Dozens of new clips get their contents in a later render, which React can pause.
+  const dressed = useDeferredValue(true, false) && box.width > 0;
   const swatch = nthSwatch(row);
   const badges = badgesOf(clip);
   const at = (time) => ({ "--x": `${xOf(view, time) - box.left}px` });
@@ -107,10 +111,11 @@ function Clip({
         ...box.style,
         ...paintedIn(swatch),
         "--number": row,
-        "--tail": `${boxOf(view, end, end + clipTail(clip)).width}px`,
       }}
+      onContextMenu={(event) => openClipMenu(event, clip.id)}
       onFocus={({ target }) => noteFocus(target, clip.id)}
     >
+      {tail.width > 0 && <span className={styles.tail} style={tail.style} />}
       <div
         ref={face}
         role="button"
@@ -130,10 +135,16 @@ function Clip({
           Enter: onEnter,
         })}
       >
-        <span data-name className={styles.name}>
-          {clip.name} <em>{badges}</em>
-        </span>
-        {box.width > 0 && (
+        {dressed && (
+          <span
+            data-name
+            className={styles.name}
+            style={{ "--hidden": `${Math.max(0, -box.left)}px` }}
+          >
+            {clip.name} <em>{badges}</em>
+          </span>
+        )}
+        {dressed && (
           <ClipWave
             clip={clip}
             fadeIn={fadeIn}
@@ -147,7 +158,7 @@ function Clip({
           />
         )}
       </div>
-      {tool === "move" && box.width > 0 && (
+      {tool === "move" && dressed && (
         <>
           <i
             className={styles.trimStart}

@@ -15,21 +15,18 @@
 }
 
 /* Echo and reverb ring on past the end. */
-.clip::before {
-  content: "";
+.tail {
   position: absolute;
   inset: calc(var(--name) + 10px) auto 12px 100%;
-  width: var(--tail);
-  background: var(--swatch);
+  width: var(--width);
+  background: color-mix(in srgb, var(--swatch) 25%, transparent);
   clip-path: polygon(0 0, 25% 35%, 100% 50%, 25% 65%, 0 100%);
-  opacity: 0.25;
   pointer-events: none;
 }
 
 .face {
   position: absolute;
   inset: 2px 0 3px;
-  overflow: clip;
   border-radius: 6px;
   background: color-mix(in srgb, var(--swatch) 16%, transparent);
   cursor: var(--clip-cursor, grab);
@@ -71,12 +68,13 @@
   display: block;
   height: var(--name);
   overflow: hidden;
+  border-radius: 6px 6px 0 0;
   background: var(--swatch);
   color: var(--on-swatch);
   font-size: 12px;
   font-weight: 700;
   line-height: var(--name);
-  text-indent: max(8px, 8px - var(--left));
+  text-indent: calc(8px + var(--hidden));
   text-overflow: ellipsis;
   white-space: nowrap;
 }

@@ -7,7 +7,7 @@
  * (pixels a second), ink, showsEnvelope, className.
  */
 
-import { useDeferredValue, useEffect } from "react";
+import { useEffect } from "react";
 
 import { extremesBetween } from "../audio/peaks.js";
 import { noteDrawn, useWaveforms } from "../audio/sources.js";
@@ -69,10 +69,8 @@ export default function ClipWave({
 }) {
   const peaks = useWaveforms((all) => all[clip.sourceId])?.peaks;
 
-  // Dozens of new clips get their waveforms in a render that React can pause.
-  const settled = useDeferredValue(true, false);
   useEffect(() => {
-    if (settled) noteDrawn(clip.sourceId, sourceTimeAt(clip, from));
+    noteDrawn(clip.sourceId, sourceTimeAt(clip, from));
   });
 
   const duration = clipDuration(clip);
@@ -109,7 +107,7 @@ export default function ClipWave({
       preserveAspectRatio="none"
       aria-hidden
     >
-      {peaks && settled && (
+      {peaks && (
         <polygon data-waveform fill={ink} points={outline(width, extremesAt)} />
       )}
       <path

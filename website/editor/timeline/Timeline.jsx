@@ -9,6 +9,7 @@ import { audibleTracks } from "../model/tracks.js";
 import { useEditor } from "../store/editorStore.js";
 import { useView } from "../store/viewStore.js";
 import useWidth from "../utils/useWidth.js";
+import ClipMenu from "./ClipMenu.jsx";
 import ExportLane from "./ExportLane.jsx";
 import Lanes from "./Lanes.jsx";
 import Marks from "./Marks.jsx";
@@ -66,6 +67,7 @@ export default function Timeline() {
         <Marks />
       </div>
       <ToolHelp />
+      <ClipMenu />
     </section>
   );
 }
