@@ -14,7 +14,6 @@
   display: flex;
   flex-direction: column;
   min-height: 0;
-  container: stage / inline-size;
 }
 
 /* A phone on its side has no room to stack them either. */

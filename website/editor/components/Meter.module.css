@@ -67,7 +67,7 @@
   background: var(--swatch-yellow);
 }
 
-@container stage (width < 540px) {
+@container transport (width < 540px) {
   .meter {
     flex-basis: 100%;
     grid-template-columns: minmax(0, 1fr) auto;

@@ -46,32 +46,34 @@ export default function Transport() {
   const playing = useEditor((state) => state.playing);
   const exported = useEditor(describeExport);
   return (
-    <div className={styles.transport}>
-      <div className={styles.sources}>
-        <CommandButton id="addAudio" look="outline" text="wide" />
-        <CommandButton
-          id="record"
-          look="outline"
-          text="wide"
-          className={styles.record}
-        />
+    <div className={styles.frame}>
+      <div className={styles.transport}>
+        <div className={styles.sources}>
+          <CommandButton id="addAudio" look="outline" text="wide" />
+          <CommandButton
+            id="record"
+            look="outline"
+            text="wide"
+            className={styles.record}
+          />
+        </div>
+        <div className={styles.buttons}>
+          <CommandButton id="toStart" className={styles.toStart} />
+          <CommandButton
+            id="play"
+            label={playing ? "Pause" : "Play"}
+            icon={playing ? Pause : Play}
+            look="primary"
+            className={styles.play}
+          />
+          <CommandButton id="looping" />
+        </div>
+        <p className={styles.times}>
+          <Clock playing={playing} />
+          <span>{exported}</span>
+        </p>
+        <Meter playing={playing} />
       </div>
-      <div className={styles.buttons}>
-        <CommandButton id="toStart" className={styles.toStart} />
-        <CommandButton
-          id="play"
-          label={playing ? "Pause" : "Play"}
-          icon={playing ? Pause : Play}
-          look="primary"
-          className={styles.play}
-        />
-        <CommandButton id="looping" />
-      </div>
-      <p className={styles.times}>
-        <Clock playing={playing} />
-        <span>{exported}</span>
-      </p>
-      <Meter playing={playing} />
     </div>
   );
 }

@@ -1,3 +1,8 @@
+/* Not the whole stage: the timeline lays out slower inside a container. */
+.frame {
+  container: transport / inline-size;
+}
+
 .transport {
   display: flex;
   align-items: center;
@@ -48,7 +53,7 @@
   font-weight: 700;
 }
 
-@container stage (width < 540px) {
+@container transport (width < 540px) {
   .transport {
     flex-wrap: wrap;
     gap: 0 4px;
@@ -70,7 +75,7 @@
   }
 }
 
-@container stage (width < 385px) {
+@container transport (width < 385px) {
   .buttons .toStart {
     display: none;
   }
