@@ -6,7 +6,7 @@
 
 import { SAMPLE_RATE, toFrames } from "../model/frames.js";
 import { peakOf, toDecibels, toGain } from "./audio.js";
-import { highPass, runBiquad } from "./dsp/biquad.js";
+import { highPass, NEVER_ZERO } from "./dsp/biquad.js";
 import { windowedSinc } from "./dsp/interpolate.js";
 
 export const TARGET_LOUDNESS = -16;
@@ -33,32 +33,52 @@ function headShelf() {
   ].map((coefficient) => coefficient / (1 + damping + k * k));
 }
 
-const K_WEIGHTING = [
-  headShelf(),
-  [1, -2, 1, ...highPass(38.13547, 0.500327).slice(3)],
-];
+const SHELF = Float64Array.from(headShelf());
+// The standard takes only its poles: the zeros' weights are 1, -2 and 1.
+const HIGH_PASS = Float64Array.from(highPass(38.13547, 0.500327));
 
 const toLoudness = (power) => -0.691 + 10 * Math.log10(power);
 const sum = (values) => values.reduce((total, value) => total + value, 0);
 const mean = (values) => sum(values) / values.length;
 
+/**
+ * Adds one channel's weighted energy to each hop. Every edit waits for this, so
+ * both filters run in one loop, where the processor overlaps them.
+ */
+function addEnergies(energies, samples, shelf, pass) {
+  const b0 = shelf[0],
+    b1 = shelf[1],
+    b2 = shelf[2],
+    a1 = shelf[3],
+    a2 = shelf[4];
+  const c1 = pass[3],
+    c2 = pass[4];
+  let shelf1 = 0,
+    shelf2 = 0,
+    pass1 = 0,
+    pass2 = 0;
+  for (let hop = 0; hop < energies.length; hop++) {
+    let energy = 0;
+    for (let i = hop * HOP, end = i + HOP; i < end; i++) {
+      const input = (i < samples.length ? samples[i] : 0) + NEVER_ZERO;
+      const shelved = b0 * input + shelf1;
+      shelf1 = b1 * input + shelf2 - a1 * shelved;
+      shelf2 = b2 * input - a2 * shelved;
+      const weighted = shelved + pass1;
+      pass1 = pass2 - 2 * shelved - c1 * weighted;
+      pass2 = shelved - c2 * weighted;
+      energy += weighted * weighted;
+    }
+    energies[hop] += energy;
+  }
+}
+
 /** The weighted energy in each whole tenth of a second. */
 function hopEnergies(channels) {
   const hops = Math.max(HOPS_PER_BLOCK, Math.floor(channels[0].length / HOP));
   const energies = new Float64Array(hops);
-  const part = new Float32Array(HOP);
-  for (const samples of channels) {
-    const states = K_WEIGHTING.map(() => [0, 0]);
-    for (let hop = 0; hop < hops; hop++) {
-      part.fill(0).set(samples.subarray(hop * HOP, (hop + 1) * HOP));
-      K_WEIGHTING.forEach((filter, index) =>
-        runBiquad(part, filter, states[index]),
-      );
-      let energy = 0;
-      for (let i = 0; i < HOP; i++) energy += part[i] * part[i];
-      energies[hop] += energy;
-    }
-  }
+  for (const samples of channels)
+    addEnergies(energies, samples, SHELF, HIGH_PASS);
   return energies;
 }
 

@@ -4,6 +4,8 @@
  * Props: panel (its ID).
  */
 
+import { useEffect, useState } from "react";
+
 import { splitOutRange } from "../actions/editing.js";
 import Button from "../components/Button.jsx";
 import LoadBoundary from "../components/LoadBoundary.jsx";
@@ -60,6 +62,13 @@ export default function SidePanel({ panel }) {
   const clip = useEditor((state) => (needsClip ? currentClip(state) : null));
   const usable = PANELS.filter((other) => hasClips || !other.needsClip);
 
+  // Laid out a frame after the timeline: both at once would hold the page up.
+  const [filled, setFilled] = useState(false);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setTimeout(setFilled, 0, true));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+
   function onKeyDown(event) {
     const at = usable.findIndex(({ id }) => id === panel);
     const to = { ArrowRight: at + 1, ArrowLeft: at - 1, Home: 0, End: -1 }[
@@ -102,7 +111,8 @@ export default function SidePanel({ panel }) {
       >
         {needsClip && <RangeOffer />}
         <LoadBoundary>
-          {needsClip && !clip ? <ClipChooser /> : <Content clip={clip} />}
+          {filled &&
+            (needsClip && !clip ? <ClipChooser /> : <Content clip={clip} />)}
         </LoadBoundary>
       </div>
     </aside>

@@ -3,7 +3,7 @@
  * Band-limited resampling by any ratio, with a polyphase windowed sinc.
  */
 
-import { copyFrames } from "../audio.js";
+import { copyFrames, silence } from "../audio.js";
 import { windowedSinc } from "./interpolate.js";
 
 // With this many phases 8, 16, 22.05, 32, 48 and 96 kHz convert exactly.
@@ -35,25 +35,34 @@ function tableFor(step) {
   return table;
 }
 
-function convolve(padded, table, taps, from, step, frames) {
-  const output = new Float32Array(frames);
+/** Two channels at once, as each weight then has to be fetched only once. */
+function convolve(left, right, table, taps, from, step, frames) {
+  const [outLeft, outRight] = silence(2, frames);
   for (let i = 0; i < frames; i++) {
     const place = Math.round((from + i * step) * PHASES);
     const index = Math.floor(place / PHASES) | 0;
     const row = ((place - index * PHASES) * taps) | 0;
-    let sum = 0;
+    let sumLeft = 0;
+    let sumRight = 0;
     for (let tap = 0; tap < taps; tap += 4) {
-      const at = index + tap;
-      const weight = row + tap;
-      sum +=
-        padded[at] * table[weight] +
-        padded[at + 1] * table[weight + 1] +
-        (padded[at + 2] * table[weight + 2] +
-          padded[at + 3] * table[weight + 3]);
+      const at = (index + tap) | 0;
+      const weight = (row + tap) | 0;
+      const a = table[weight],
+        b = table[(weight + 1) | 0],
+        c = table[(weight + 2) | 0],
+        d = table[(weight + 3) | 0];
+      const at1 = (at + 1) | 0,
+        at2 = (at + 2) | 0,
+        at3 = (at + 3) | 0;
+      sumLeft += left[at] * a + left[at1] * b + (left[at2] * c + left[at3] * d);
+      if (right)
+        sumRight +=
+          right[at] * a + right[at1] * b + (right[at2] * c + right[at3] * d);
     }
-    output[i] = sum;
+    outLeft[i] = sumLeft;
+    outRight[i] = sumRight;
   }
-  return output;
+  return right ? [outLeft, outRight] : [outLeft];
 }
 
 /** `frames` frames read at `from`, `from + step` and so on. */
@@ -63,7 +72,18 @@ export function resample(channels, step, frames, from = 0) {
   }
   const reach = resampleReach(step);
   const end = Math.ceil(from + frames * step) + reach + 1;
-  return copyFrames(channels, 1 - reach, end).map((padded) =>
-    convolve(padded, tableFor(step), 2 * reach, from, step, frames),
+  const padded = copyFrames(channels, 1 - reach, end);
+  return padded.flatMap((left, index) =>
+    index % 2
+      ? []
+      : convolve(
+          left,
+          padded[index + 1],
+          tableFor(step),
+          2 * reach,
+          from,
+          step,
+          frames,
+        ),
   );
 }

@@ -8,6 +8,13 @@ import FFT from "fft.js";
 
 const squared = (real, imaginary) => real * real + imaginary * imaginary;
 
+function fillSide(window, side, samples, start, taper) {
+  const end = Math.min(taper.length, samples.length - start);
+  for (let i = Math.max(0, -start); i < end; i++) {
+    window[2 * i + side] = samples[start + i] * taper[i];
+  }
+}
+
 export function createAnalyser([left, right], size) {
   const fft = new FFT(size);
   const taper = Float64Array.from(
@@ -19,11 +26,8 @@ export function createAnalyser([left, right], size) {
   /** The spectrum of the window from frame `start`, silent outside the sound. */
   function spectrumAt(start, spectrum = new Float64Array(2 * size)) {
     window.fill(0);
-    const end = Math.min(size, left.length - start);
-    for (let i = Math.max(0, -start); i < end; i++) {
-      window[2 * i] = left[start + i] * taper[i];
-      if (right) window[2 * i + 1] = right[start + i] * taper[i];
-    }
+    fillSide(window, 0, left, start, taper);
+    if (right) fillSide(window, 1, right, start, taper);
     fft.transform(spectrum, window);
     return spectrum;
   }

@@ -31,6 +31,10 @@ function phaseGap(wanted, found, bin) {
   );
 }
 
+// Sines of small angles are much quicker to take.
+const wrapped = (angle) =>
+  angle - 2 * Math.PI * Math.round(angle / (2 * Math.PI));
+
 function turnBin(target, spectrum, at, cos, sin) {
   target[at] = spectrum[at] * cos - spectrum[at + 1] * sin;
   target[at + 1] = spectrum[at] * sin + spectrum[at + 1] * cos;
@@ -46,6 +50,13 @@ function eachPeak(powers, visit) {
     while (to < last && powers[to + 1] < powers[to]) to++;
     visit(peak, from, to);
     from = to + 1;
+  }
+}
+
+function addSide(samples, at, wave, side, taper) {
+  const end = Math.min(taper.length, samples.length - at);
+  for (let i = Math.max(0, -at); i < end; i++) {
+    samples[at + i] += wave[2 * i + side] * taper[i] * (1 / TAPER_SUM);
   }
 }
 
@@ -68,7 +79,9 @@ export function vocode(channels, frames, size) {
     powersOf(spectrumAt(start - hop, lead), leadPowers);
     eachPeak(powers, (peak, from, to) => {
       const attack = powers[peak] > ATTACK * leadPowers[peak];
-      const turn = attack ? 0 : turns[peak] + phaseGap(before, lead, peak);
+      const turn = attack
+        ? 0
+        : wrapped(turns[peak] + phaseGap(before, lead, peak));
       const cos = Math.cos(turn);
       const sin = Math.sin(turn);
       for (let bin = from; bin <= to; bin++) {
@@ -78,12 +91,7 @@ export function vocode(channels, frames, size) {
       }
     });
     fft.inverseTransform(wave, turned);
-    const end = Math.min(size, frames - at);
-    output.forEach((samples, side) => {
-      for (let i = Math.max(0, -at); i < end; i++) {
-        samples[at + i] += (wave[2 * i + side] * taper[i]) / TAPER_SUM;
-      }
-    });
+    output.forEach((samples, side) => addSide(samples, at, wave, side, taper));
   }
   return output;
 }
