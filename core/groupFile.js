@@ -25,7 +25,7 @@ import {
   MAX_SOUND_BYTES,
   MAX_SOUND_MS,
   MEGABYTE,
-  SOUND_PADDING_MS,
+  MAX_DECODED_SOUND_MS,
 } from "./limits.js";
 import { invalidFile, readManifest, writeManifest } from "./manifest.js";
 import { fileStem } from "./text.js";
@@ -86,7 +86,7 @@ function createAudioReader(audio, hashAudio) {
     if (inflated > MAX_GROUP_FILE_BYTES) throw fileTooLarge();
     const probe = bytes && probeAudio(bytes);
     if (!probe) return { audio: null };
-    if (probe.durationMs > MAX_SOUND_MS + SOUND_PADDING_MS) {
+    if (probe.durationMs > MAX_DECODED_SOUND_MS) {
       throw tooLarge(`The sound "${label}"`, `${MAX_SOUND_MS / 1000} s`);
     }
     const name = await audioName(bytes, probe.format, hashAudio);

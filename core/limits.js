@@ -16,7 +16,7 @@ export const MAX_NICKNAME_LENGTH = 24;
 export const MAX_SOUNDS = 48;
 export const MAX_SOUND_MS = 10 * SECOND;
 // Encoders pad the end, so a 10 s clip may decode a little longer.
-export const SOUND_PADDING_MS = 50;
+export const MAX_DECODED_SOUND_MS = MAX_SOUND_MS + 50;
 export const MAX_SOUND_BYTES = 2 * MEGABYTE;
 
 // Group files

@@ -3,6 +3,7 @@
  * Cuts an MP3 by copying frames: no encoder, no loss of quality and no tags.
  */
 
+import { clamp } from "./clamp.js";
 import {
   DECODER_DELAY,
   describeFrame,
@@ -13,8 +14,6 @@ import { writeLengthHeader } from "./mp3Header.js";
 
 // A decoder needs half a frame of overlap and its filter's history to settle.
 const WARM_UP_SAMPLES = 576 + DECODER_DELAY;
-
-const clamp = (value, low, high) => Math.min(Math.max(value, low), high);
 
 function frameAt({ bytes, offsets }, number) {
   const at = offsets[number];

@@ -4,7 +4,8 @@
  * `durationMs`; a view is the range that the waveform shows.
  */
 
-import { MAX_SOUND_MS, SOUND_PADDING_MS } from "./limits.js";
+import { clamp } from "./clamp.js";
+import { MAX_SOUND_MS, MAX_DECODED_SOUND_MS } from "./limits.js";
 
 // Times are shown in tenths of a second, so they move in tenths too.
 export const TRIM_STEP_MS = 100;
@@ -14,7 +15,6 @@ const WHOLE_VIEW_MS = 20_000;
 const ZOOMED_VIEW_MS = 16_000;
 const VIEW_MARGIN_MS = 1000;
 
-const clamp = (value, low, high) => Math.min(Math.max(value, low), high);
 const snap = (ms) => Math.round(ms / TRIM_STEP_MS) * TRIM_STEP_MS;
 
 export const lengthOf = ({ startMs, endMs }) => endMs - startMs;
@@ -22,8 +22,7 @@ export const lengthOf = ({ startMs, endMs }) => endMs - startMs;
 export const wholeRange = (durationMs) => ({ startMs: 0, endMs: durationMs });
 
 /** A 10 s file with its encoder's padding is not too long. */
-export const isTooLong = (range) =>
-  lengthOf(range) > MAX_SOUND_MS + SOUND_PADDING_MS;
+export const isTooLong = (range) => lengthOf(range) > MAX_DECODED_SOUND_MS;
 
 export const fitToLimit = ({ startMs, endMs }) => ({
   startMs,

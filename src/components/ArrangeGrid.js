@@ -10,13 +10,12 @@
 import { useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { clamp } from "../../core/clamp";
 import layout from "../constants/layout";
 import { placeSound } from "../store/soundActions";
 import { showError } from "../utils/toasts";
 import useTileWidth from "../utils/useTileWidth";
 import ArrangeTile from "./ArrangeTile";
-
-const clamp = (value, most) => Math.max(0, Math.min(most, value));
 
 export default function ArrangeGrid({ sounds, lifted, onLift, onEdit }) {
   const width =
@@ -43,13 +42,15 @@ export default function ArrangeGrid({ sounds, lifted, onLift, onEdit }) {
     const rowsMoved = Math.round((dy * rows) / size.current.height);
     const column = clamp(
       (sound.position % columns) + columnsMoved,
+      0,
       columns - 1,
     );
     const row = clamp(
       Math.floor(sound.position / columns) + rowsMoved,
+      0,
       rows - 1,
     );
-    return move(sound, clamp(row * columns + column, sounds.length - 1));
+    return move(sound, clamp(row * columns + column, 0, sounds.length - 1));
   }
 
   return (

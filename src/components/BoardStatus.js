@@ -63,10 +63,7 @@ export default function BoardStatus({ group, instruction }) {
   const outgoing = useAppStore(({ outgoing }) =>
     outgoing?.groupId === group.id ? outgoing : null,
   );
-  const blockedUntil = useAppStore((state) =>
-    selectBlockedUntil(state, group.id),
-  );
-  const until = activeMembers(group).length > 0 ? blockedUntil : 0;
+  const until = useAppStore((state) => selectBlockedUntil(state, group));
   const now = useNow(
     (now) => until > now && until - (secondsLeft(until, now) - 1) * 1000,
   );

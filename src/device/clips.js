@@ -6,7 +6,11 @@
 
 import { probeAudio } from "../../core/audioProbe";
 import { UserError } from "../../core/errors";
-import { MAX_SOUND_MS, MEGABYTE, SOUND_PADDING_MS } from "../../core/limits";
+import {
+  MAX_SOUND_MS,
+  MEGABYTE,
+  MAX_DECODED_SOUND_MS,
+} from "../../core/limits";
 import { cutMp3 } from "../../core/mp3Cut";
 import { indexMp3 } from "../../core/mp3Index";
 import { fitToLimit, lengthOf } from "../../core/trimRange";
@@ -15,7 +19,7 @@ import { decodeAudio } from "./audioDecoder";
 // Over two hours at the highest bitrate.
 export const MAX_MP3_BYTES = 300 * MEGABYTE;
 
-const BOUND = { maxMs: MAX_SOUND_MS + SOUND_PADDING_MS };
+const BOUND = { maxMs: MAX_DECODED_SOUND_MS };
 const M4A_SAMPLE_RATE = 44100;
 // A longer view is drawn from one short slice for each bar.
 const MAX_DECODED_MS = 30_000;

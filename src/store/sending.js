@@ -17,14 +17,17 @@ import { noteOnTopic, updateDevice } from "./records";
 
 const setOutgoing = (outgoing) => useAppStore.setState({ outgoing });
 
-export const selectBlockedUntil = (state, groupId) =>
-  blockedUntil(
-    Object.values(state.groups),
-    state.topicBusyUntil[groupId],
-    Date.now(),
-  );
-
 const hasOthers = (group) => activeMembers(group).length > 0;
+
+/** When the group may next be sent to, or 0 for now. A solo board never waits. */
+export const selectBlockedUntil = (state, group) =>
+  hasOthers(group)
+    ? blockedUntil(
+        Object.values(state.groups),
+        state.topicBusyUntil[group.id],
+        Date.now(),
+      )
+    : 0;
 
 /** Alone with no way to learn otherwise, a hold just plays here. */
 const isSurelyAlone = (group, online) =>
@@ -38,7 +41,7 @@ export function canHold(groupId) {
     isSurelyAlone(group, state.online) ||
     (state.online &&
       state.outgoing?.state !== "pending" &&
-      !(hasOthers(group) && selectBlockedUntil(state, groupId)))
+      !selectBlockedUntil(state, group))
   );
 }
 
@@ -96,7 +99,7 @@ async function deliver(group, sound, envelope) {
   const bing = startBing({
     groupId: group.id,
     soundId: sound.id,
-    blocked: hasOthers(group) && selectBlockedUntil(state, group.id) > 0,
+    blocked: selectBlockedUntil(state, group) > 0,
     now: Date.now(),
   });
   setOutgoing(bing);

@@ -6,9 +6,9 @@
 
 import { useRef } from "react";
 
+import { clamp } from "../../../core/clamp.js";
 import { playLevels } from "../audio/player.js";
 import { usePreview } from "../audio/preview.js";
-import { clamp } from "../model/params.js";
 import { notify } from "../store/notices.js";
 import useEveryFrame from "../utils/useEveryFrame.js";
 import styles from "./Meter.module.css";

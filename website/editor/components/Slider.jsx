@@ -8,7 +8,7 @@
 
 import { useId, useState } from "react";
 
-import { clamp } from "../model/params.js";
+import { clamp } from "../../../core/clamp.js";
 import { notify } from "../store/notices.js";
 import { formatValue } from "../utils/format.js";
 import parseValue from "../utils/parseValue.js";

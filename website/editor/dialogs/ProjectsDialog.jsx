@@ -6,6 +6,7 @@
 import { Trash2 } from "lucide-react";
 import { useEffect, useState } from "react";
 
+import { counted } from "../../../core/text.js";
 import Button from "../components/Button.jsx";
 import CommandButton from "../components/CommandButton.jsx";
 import Dialog from "../components/Dialog.jsx";
@@ -23,15 +24,15 @@ const WHEN = new Intl.DateTimeFormat("en", {
   timeStyle: "medium",
 });
 
-const counted = (items, noun) =>
-  items?.length > 0 && `${items.length} ${noun}${items.length > 1 ? "s" : ""}`;
+const countOf = (items, noun) =>
+  items?.length > 0 && counted(items.length, noun);
 
 /** What tells a draft from others of the same title. */
 function describe({ savedAt, saved: { project }, group }) {
   return [
     group && `Holds the key of “${group.board.name}”`,
-    counted(project.clips, "clip"),
-    counted(project.board.entries, "button"),
+    countOf(project.clips, "clip"),
+    countOf(project.board.entries, "button"),
     WHEN.format(savedAt),
   ]
     .filter(Boolean)

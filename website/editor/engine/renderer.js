@@ -7,6 +7,7 @@
  * and volume are applied only in the mix, so most edits redo little or nothing.
  */
 
+import { clamp } from "../../../core/clamp.js";
 import { MEGABYTE } from "../../../core/limits.js";
 import {
   clipsHeard,
@@ -15,7 +16,6 @@ import {
   MAX_EXPORT,
 } from "../model/exportWindow.js";
 import { SAMPLE_RATE, toFrames } from "../model/frames.js";
-import { clamp } from "../model/params.js";
 import { findClip } from "../model/project.js";
 import { clipDuration, clipEnd, clipTail, INSTANT } from "../model/timing.js";
 import {

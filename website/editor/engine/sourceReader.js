@@ -5,8 +5,8 @@
  * converts nothing twice and the halves of a split meet exactly.
  */
 
+import { clamp } from "../../../core/clamp.js";
 import { SAMPLE_RATE, toFrames } from "../model/frames.js";
-import { clamp } from "../model/params.js";
 import { copyFrames, mixInto, silence } from "./audio.js";
 import { downmix } from "./dsp/downmix.js";
 import { resample, resampleReach } from "./dsp/resample.js";

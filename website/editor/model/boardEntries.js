@@ -4,11 +4,11 @@
  * named here are kept, so a group's topic, key and members cannot get in.
  */
 
+import { clamp } from "../../../core/clamp.js";
 import { BOARD_FULL } from "../../../core/board.js";
 import { UserError } from "../../../core/errors.js";
 import { MAX_SOUNDS } from "../../../core/limits.js";
 import { dropItems, patch, patchItem } from "./changes.js";
-import { clamp } from "./params.js";
 
 function entryFields({ id, label, emoji, colour, audioId, durationMs }) {
   return { id, label, emoji, colour, audioId, durationMs };

@@ -3,12 +3,13 @@
  * Adding, moving, trimming, looping, setting and deleting clips.
  */
 
+import { clamp } from "../../../core/clamp.js";
 import { UserError } from "../../../core/errors.js";
 import { dropItems, patchClip } from "./changes.js";
 import { clampEffects } from "./effects.js";
 import { cropEnvelope } from "./envelope.js";
 import { MAX_EXPORT, resetWindow } from "./exportWindow.js";
-import { clamp, clampParam, clampParams, slider } from "./params.js";
+import { clampParam, clampParams, slider } from "./params.js";
 import { atSpeed, fitFades, partOf } from "./reshape.js";
 import { refillClip, retimeClip } from "./retime.js";
 import {

@@ -4,8 +4,8 @@
  * first and after the last.
  */
 
+import { clamp } from "../../../core/clamp.js";
 import { patchClip } from "./changes.js";
-import { clamp } from "./params.js";
 import { clipDuration } from "./timing.js";
 
 export const MAX_ENVELOPE_GAIN = 2;

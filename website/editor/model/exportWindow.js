@@ -4,9 +4,10 @@
  * have a `fadeIn` and a `fadeOut`, heard where it cuts into a clip.
  */
 
+import { clamp } from "../../../core/clamp.js";
 import { MAX_SOUND_MS } from "../../../core/limits.js";
 import { patch } from "./changes.js";
-import { clamp, clampParam } from "./params.js";
+import { clampParam } from "./params.js";
 import { clipEnd, clipTail, MAX_TIME } from "./timing.js";
 import { audibleTracks } from "./tracks.js";
 

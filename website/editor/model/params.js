@@ -4,9 +4,7 @@
  * which input is checked.
  */
 
-export function clamp(value, min, max) {
-  return Math.min(max, Math.max(min, value));
-}
+import { clamp } from "../../../core/clamp.js";
 
 /** A number between `min` and `max`. `more` may set `step` and `scale`. */
 export function slider(id, label, [min, initial, max], unit, more) {

@@ -3,8 +3,8 @@
  * Changes to one clip's extent that keep its fades and envelope in step.
  */
 
+import { clamp } from "../../../core/clamp.js";
 import { cropEnvelope } from "./envelope.js";
-import { clamp } from "./params.js";
 import { clipDuration, MAX_TIME, passDuration } from "./timing.js";
 
 /** Shortens the fades until both fit in the clip. */

@@ -4,9 +4,9 @@
  * along and the export window stays on the same material.
  */
 
+import { clamp } from "../../../core/clamp.js";
 import { patchClip } from "./changes.js";
 import { clipsHeard, MAX_EXPORT, stretchWindow } from "./exportWindow.js";
-import { clamp } from "./params.js";
 import { clipDuration, clipEnd, MAX_TIME } from "./timing.js";
 
 // Edges this close touch.

@@ -5,7 +5,7 @@
 
 import { create } from "zustand";
 
-import { clamp } from "../model/params.js";
+import { clamp } from "../../../core/clamp.js";
 import { exportRange } from "../model/exportWindow.js";
 import { projectEnd } from "../model/project.js";
 import { useEditor } from "./editorStore.js";

@@ -9,11 +9,11 @@
 
 import { useEffect } from "react";
 
+import { clamp } from "../../../core/clamp.js";
 import { extremesBetween } from "../audio/peaks.js";
 import { noteDrawn, useWaveforms } from "../audio/sources.js";
 import { envelopeGainAt, MAX_ENVELOPE_GAIN } from "../model/envelope.js";
 import { fadeGain } from "../model/fades.js";
-import { clamp } from "../model/params.js";
 import { clipDuration, passDuration, sourceTimeAt } from "../model/timing.js";
 
 // Heights are in thousandths of the box, so that whole numbers are fine enough.

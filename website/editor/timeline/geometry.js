@@ -3,7 +3,7 @@
  * Between times and tracks, and places on screen.
  */
 
-import { clamp } from "../model/params.js";
+import { clamp } from "../../../core/clamp.js";
 import { pixelsPerSecond, useView } from "../store/viewStore.js";
 
 // What reaches out of view is cut off this far out, so no box is ever huge.

@@ -3,7 +3,7 @@
  * Writes WAV files: 16-bit for people, or 32-bit float to lose nothing.
  */
 
-import { clamp } from "../../model/params.js";
+import { clamp } from "../../../../core/clamp.js";
 import { framesOf } from "../audio.js";
 
 const HEADER_BYTES = 44;

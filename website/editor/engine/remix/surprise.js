@@ -4,9 +4,9 @@
  * decides their details.
  */
 
+import { clamp } from "../../../../core/clamp.js";
 import { MAX_EXPORT } from "../../model/exportWindow.js";
 import { toFrames } from "../../model/frames.js";
-import { clamp } from "../../model/params.js";
 import { createPattern } from "../../model/pattern.js";
 import { VOICES } from "../../model/voices.js";
 import {
