@@ -5,7 +5,7 @@
 
 import { registerRootComponent } from "expo";
 import App from "./App";
-import { registerBackgroundWork } from "./src/device/lifecycle";
+import { registerBackgroundWork } from "./src/device/system/lifecycle";
 import { whenCaughtUp } from "./src/store/connections";
 import { startApp } from "./src/store/startApp";
 

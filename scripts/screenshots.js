@@ -5,7 +5,7 @@
  */
 
 import { join } from "node:path";
-import { readGroupFile, writeGroupFile } from "../core/groupFile.js";
+import { readGroupFile, writeGroupFile } from "../core/file/groupFile.js";
 import { ROOT } from "../server/paths.js";
 import { openApp } from "../tests/support/app.js";
 import { DESKTOP, launchBrowser } from "../tests/support/browser.js";

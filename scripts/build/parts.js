@@ -99,13 +99,7 @@ export const PARTS = [
   },
   {
     name: "packs",
-    sources: [
-      ...TOOLS,
-      "core",
-      "website/editor/engine",
-      "website/editor/model",
-      "website/sounds",
-    ],
+    sources: [...TOOLS, "core", "website/studio", "website/sounds"],
     async build(folder) {
       const sounds = await import("../../website/sounds/build.node.js");
       await sounds.buildSounds(folder);

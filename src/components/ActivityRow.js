@@ -7,9 +7,9 @@
 
 import Play from "lucide-react-native/icons/play";
 
-import { findSound } from "../../core/board";
-import { describeSound } from "../../core/group";
-import { memberName } from "../../core/members";
+import { findSound } from "../../core/board/board";
+import { describeSound } from "../../core/group/group";
+import { memberName } from "../../core/group/members";
 import colors from "../constants/colors";
 import { getDevice } from "../store/appStore";
 import { playSound } from "../store/playback";

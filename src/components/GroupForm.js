@@ -12,12 +12,12 @@ import { useRef, useState } from "react";
 import { MAX_GROUP_NAME_LENGTH } from "../../core/limits";
 import { groupNameProblem } from "../../core/text";
 import { showError } from "../utils/toasts";
-import useDiscardGuard from "../utils/useDiscardGuard";
 import ActionButton from "./ActionButton";
 import ConfirmDialog from "./ConfirmDialog";
 import EmojiPicker from "./EmojiPicker";
 import Page from "./Page";
 import TextField from "./TextField";
+import useDiscardGuard from "./useDiscardGuard";
 
 export default function GroupForm({ initial, onSave, onSaved }) {
   const [name, setName] = useState(initial.name);

@@ -9,8 +9,8 @@
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { animalName } from "../../core/group/members";
 import { MAX_NICKNAME_LENGTH } from "../../core/limits";
-import { animalName } from "../../core/members";
 import { optionalNickname } from "../../core/text";
 import layout from "../constants/layout";
 import { useAppStore } from "../store/appStore";

@@ -12,7 +12,7 @@
 import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { hearsArrowKeys } from "../device/focus";
+import { hearsArrowKeys } from "../device/system/focus";
 import Touchable from "./Touchable";
 
 const STEPS = { ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1 };

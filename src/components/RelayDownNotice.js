@@ -5,7 +5,7 @@
  *  - relay
  */
 
-import { relayHost } from "../../core/relayAddress";
+import { relayHost } from "../../core/wire/relayAddress";
 import { useAppStore } from "../store/appStore";
 import { resumeConnections } from "../store/connections";
 import Notice from "./Notice";

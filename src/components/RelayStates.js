@@ -7,8 +7,8 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Server from "lucide-react-native/icons/server";
 
-import { sharedRelays } from "../../core/group";
-import { relayHost } from "../../core/relayAddress";
+import { sharedRelays } from "../../core/group/group";
+import { relayHost } from "../../core/wire/relayAddress";
 import { useAppStore, useSortedGroups } from "../store/appStore";
 import Row from "./Row";
 import Section from "./Section";

@@ -12,7 +12,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import Volume2 from "lucide-react-native/icons/volume-2";
 import { StyleSheet, View } from "react-native";
 
-import { labelColourOn } from "../../core/colours";
+import { labelColourOn } from "../../core/board/colours";
 import colors from "../constants/colors";
 import layout from "../constants/layout";
 import AppText from "./AppText";

@@ -6,13 +6,13 @@
  */
 
 import { UserError } from "../../core/errors";
-import { withLocalSounds } from "../../core/group";
+import { withLocalSounds } from "../../core/group/group";
 import {
   listAudio,
   readAudio,
   removeAudio,
   writeAudio,
-} from "../device/audioFiles";
+} from "../device/files/audioFiles";
 import { allGroups, getGroup, setEntry, useAppStore } from "./appStore";
 import { groupIdOf } from "./recordFormat";
 import { changeGroup } from "./records";

@@ -3,8 +3,8 @@
  * Keeps one link for each relay that the groups use.
  */
 
-import { watchNetwork } from "../device/network";
-import { watchSocketOwnership } from "../device/socketOwner";
+import { watchNetwork } from "../device/system/network";
+import { watchSocketOwnership } from "../device/system/socketOwner";
 import { allGroups, getDevice, useAppStore } from "./appStore";
 import { createRelayLink } from "./relayLink";
 

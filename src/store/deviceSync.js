@@ -6,17 +6,17 @@
 
 import { shallow } from "zustand/shallow";
 import {
-  keepScreenAwake,
-  listenInBackground,
-  watchLifecycle,
-} from "../device/lifecycle";
-import {
   canPrompt,
   getPermission,
   openSystemSettings,
   requestPermission,
   syncNotificationSounds,
-} from "../device/notifications";
+} from "../device/notifications/notifications";
+import {
+  keepScreenAwake,
+  listenInBackground,
+  watchLifecycle,
+} from "../device/system/lifecycle";
 import { useAppStore } from "./appStore";
 import { pauseConnections, resumeConnections } from "./connections";
 import { updateDevice } from "./records";

@@ -3,13 +3,13 @@
  * What a user can do to a group and to its list of devices.
  */
 
-import { createBoard, renameBoard } from "../../core/board";
-import { createGroup, freshTopicState } from "../../core/group";
+import { createBoard, renameBoard } from "../../core/board/board";
+import { createGroup, freshTopicState } from "../../core/group/group";
+import { withMember } from "../../core/group/members";
 import { newTopic, newUuid } from "../../core/identity";
-import { withMember } from "../../core/members";
-import { builtInRelay } from "../device/links";
-import { randomBytes } from "../device/random";
-import { askToKeepStorage } from "../device/storage";
+import { askToKeepStorage } from "../device/files/storage";
+import { builtInRelay } from "../device/system/links";
+import { randomBytes } from "../device/system/random";
 import { allGroups, getDevice, getGroup } from "./appStore";
 import { changeBoard, editBoard, readGroupAudio } from "./boardChanges";
 import { updateDevice, updateGroup } from "./records";

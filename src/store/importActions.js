@@ -6,16 +6,16 @@
 
 import { Asset } from "expo-asset";
 
-import { putSound } from "../../core/board";
+import { putSound } from "../../core/board/board";
+import { mergeBoards } from "../../core/board/merge";
 import { UserError } from "../../core/errors";
-import { isPack, readGroupFile } from "../../core/groupFile";
+import { isPack, readGroupFile } from "../../core/file/groupFile";
+import { applyFileMembers } from "../../core/group/members";
 import { newUuid } from "../../core/identity";
 import { MAX_GROUP_FILE_BYTES } from "../../core/limits";
-import { applyFileMembers } from "../../core/members";
-import { mergeBoards } from "../../core/merge";
-import { hashAudio } from "../device/audioFiles";
-import { readFile } from "../device/files";
-import { randomBytes } from "../device/random";
+import { hashAudio } from "../device/files/audioFiles";
+import { readFile } from "../device/files/files";
+import { randomBytes } from "../device/system/random";
 import { getDevice, groupOnTopic } from "./appStore";
 import { editBoard } from "./boardChanges";
 import { addGroup, addPrivateGroup, defaultRelay } from "./groupActions";

@@ -4,13 +4,13 @@
  * screen: `{id, reading}`, then `{id, contents, isLink}` or `{id, error}`.
  */
 
-import { createBoard } from "../../core/board";
-import { readGroupFile } from "../../core/groupFile";
-import { readJoinLink } from "../../core/joinLink";
+import { createBoard } from "../../core/board/board";
+import { readGroupFile } from "../../core/file/groupFile";
 import { MAX_GROUP_FILE_BYTES } from "../../core/limits";
-import { hashAudio } from "../device/audioFiles";
-import { onFileDropped, pickFile, readFile } from "../device/files";
-import { watchLinks } from "../device/links";
+import { readJoinLink } from "../../core/wire/joinLink";
+import { hashAudio } from "../device/files/audioFiles";
+import { onFileDropped, pickFile, readFile } from "../device/files/files";
+import { watchLinks } from "../device/system/links";
 import { useAppStore } from "./appStore";
 
 const LIMIT = { maxBytes: MAX_GROUP_FILE_BYTES };

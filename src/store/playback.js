@@ -3,7 +3,7 @@
  * Plays a group's sound on this device, and tracks what is playing.
  */
 
-import { playAudio, releaseAudio } from "../device/player";
+import { playAudio, releaseAudio } from "../device/audio/player";
 import { showProblem } from "../utils/toasts";
 import { setEntry, useAppStore } from "./appStore";
 

@@ -3,12 +3,15 @@
  * The one path from a relay's frames to a notification. It needs no screen.
  */
 
+import { applyCards } from "../../core/group/members";
+import { isQuietTime } from "../../core/group/quietHours";
+import { planNotifications, receiveBings } from "../../core/group/receive";
 import { SEND_INTERVAL_MS } from "../../core/limits";
-import { applyCards } from "../../core/members";
-import { isQuietTime } from "../../core/quietHours";
-import { planNotifications, receiveBings } from "../../core/receive";
-import { playsInPage, showNotification } from "../device/notifications";
-import { allowAudio, isAudioBlocked } from "../device/player";
+import { allowAudio, isAudioBlocked } from "../device/audio/player";
+import {
+  playsInPage,
+  showNotification,
+} from "../device/notifications/notifications";
 import { isAwayFromBoard, showBoard } from "../utils/navigation";
 import { showArrival } from "../utils/toasts";
 import {

@@ -5,13 +5,13 @@
  */
 
 import { UserError } from "../../core/errors";
+import { DEFAULT_QUIET_HOURS } from "../../core/group/quietHours";
 import {
   isDeviceTag,
   isKey,
   isTopicId,
   newDeviceTag,
 } from "../../core/identity";
-import { DEFAULT_QUIET_HOURS } from "../../core/quietHours";
 
 const VERSION = 1;
 const GROUP_LISTS = [

@@ -4,13 +4,13 @@
  * it and writes it back in one step, and only then shows in the store.
  */
 
-import { randomBytes } from "../device/random";
 import {
   changeStored,
   onStoredElsewhere,
   readAllStored,
   readStored,
-} from "../device/storage";
+} from "../device/files/storage";
+import { randomBytes } from "../device/system/random";
 import { createQueue } from "../utils/queue";
 import { setEntry, useAppStore } from "./appStore";
 import {

@@ -3,10 +3,10 @@
  * Makes a relay's subscriptions match this device's groups, a call at a time.
  */
 
-import { seal } from "../../core/encryption";
-import { withoutRegistration } from "../../core/members";
-import { memberCard } from "../../core/messages";
-import { randomBytes } from "../device/random";
+import { withoutRegistration } from "../../core/group/members";
+import { seal } from "../../core/wire/encryption";
+import { memberCard } from "../../core/wire/messages";
+import { randomBytes } from "../device/system/random";
 import { allGroups, getDevice, setEntry, useAppStore } from "./appStore";
 import { noteOnTopic, updateDevice } from "./records";
 

@@ -4,10 +4,10 @@
  */
 
 import { isTopicId, newRelayIdentity } from "../../core/identity";
-import { randomBytes } from "../device/random";
-import { backoffMs } from "../push/backoff";
-import { createLocalHub } from "../push/localTransport";
-import { createRelayTransport } from "../push/relayTransport";
+import { randomBytes } from "../device/system/random";
+import { backoffMs } from "../sync/transport/backoff";
+import { createLocalHub } from "../sync/transport/localTransport";
+import { createRelayTransport } from "../sync/transport/relayTransport";
 import { createQueue } from "../utils/queue";
 import { getDevice, setEntry } from "./appStore";
 import { receiveCards, receiveFrames } from "./receiving";

@@ -3,12 +3,12 @@
  * What a completed hold does. The store's `outgoing` follows its state.
  */
 
-import { activeMembers, withoutRegistration } from "../../core/members";
-import { sealBing } from "../../core/messages";
-import { describeArrival, withActivity } from "../../core/receive";
-import { blockedUntil, settleBing, startBing } from "../../core/send";
-import { hapticTick } from "../device/haptics";
-import { randomBytes } from "../device/random";
+import { activeMembers, withoutRegistration } from "../../core/group/members";
+import { describeArrival, withActivity } from "../../core/group/receive";
+import { blockedUntil, settleBing, startBing } from "../../core/group/send";
+import { sealBing } from "../../core/wire/messages";
+import { hapticTick } from "../device/system/haptics";
+import { randomBytes } from "../device/system/random";
 import { hideToast, showArrival, showProblem } from "../utils/toasts";
 import { getDevice, getGroup, setEntry, useAppStore } from "./appStore";
 import { linkTo } from "./connections";

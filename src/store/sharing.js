@@ -7,9 +7,9 @@ import {
   groupFileName,
   splitForSharing,
   writeGroupFile,
-} from "../../core/groupFile";
-import { activeMembers } from "../../core/members";
-import { shareFile } from "../device/files";
+} from "../../core/file/groupFile";
+import { activeMembers } from "../../core/group/members";
+import { shareFile } from "../device/files/files";
 import { showError } from "../utils/toasts";
 import { getDevice, getGroup } from "./appStore";
 import { readGroupAudio } from "./boardChanges";

@@ -3,11 +3,16 @@
  * What a user can do to one sound.
  */
 
-import { audioName } from "../../core/audioName";
-import { findSound, moveSound, putSound, removeSound } from "../../core/board";
+import { audioName } from "../../core/audio/audioName";
+import {
+  findSound,
+  moveSound,
+  putSound,
+  removeSound,
+} from "../../core/board/board";
 import { newUuid } from "../../core/identity";
-import { hashAudio } from "../device/audioFiles";
-import { randomBytes } from "../device/random";
+import { hashAudio } from "../device/files/audioFiles";
+import { randomBytes } from "../device/system/random";
 import { editBoard } from "./boardChanges";
 import { updateGroup } from "./records";
 

@@ -5,7 +5,7 @@
 
 import { createNavigationContainerRef } from "@react-navigation/native";
 
-import { onNotificationOpened } from "../device/notifications";
+import { onNotificationOpened } from "../device/notifications/notifications";
 import { useAppStore } from "../store/appStore";
 import { watchIncoming } from "../store/incoming";
 

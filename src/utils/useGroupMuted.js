@@ -3,7 +3,7 @@
  * Whether a group is muted, kept true to the moment that a timed mute ends.
  */
 
-import { isGroupMuted } from "../../core/group";
+import { isGroupMuted } from "../../core/group/group";
 import useNow from "./useNow";
 
 export default function useGroupMuted(group) {

@@ -2,9 +2,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 
-import { probeAudio } from "../../core/audioProbe.js";
-import { cutMp3 } from "../../core/mp3Cut.js";
-import { indexMp3 } from "../../core/mp3Index.js";
+import { probeAudio } from "../../core/audio/audioProbe.js";
+import { cutMp3 } from "../../core/audio/mp3Cut.js";
+import { indexMp3 } from "../../core/audio/mp3Index.js";
 import { assertNear, ffmpeg, risingTone } from "../support/ffmpeg.js";
 import { join } from "../support/mp3Samples.js";
 

@@ -2,19 +2,19 @@ import assert from "node:assert/strict";
 import { createDecipheriv, createHash, randomUUID } from "node:crypto";
 import { test } from "node:test";
 
-import { seal, unseal } from "../../core/encryption.js";
 import {
   isUuid,
   newRelayIdentity,
   newTopic,
   newUuid,
 } from "../../core/identity.js";
+import { seal, unseal } from "../../core/wire/encryption.js";
 import {
   memberCard,
   openBing,
   openCard,
   sealBing,
-} from "../../core/messages.js";
+} from "../../core/wire/messages.js";
 import { makeContents, randomBytes } from "../support/boards.js";
 
 const group = { ...newTopic(randomBytes), revision: 7 };

@@ -3,7 +3,8 @@ import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import fc from "fast-check";
 
-import { boardDigest, PACK_IDENTITY } from "../../core/board.js";
+import { boardDigest, PACK_IDENTITY } from "../../core/board/board.js";
+import { mergeBoards } from "../../core/board/merge.js";
 import { UserError } from "../../core/errors.js";
 import {
   groupFileName,
@@ -11,11 +12,10 @@ import {
   readGroupFile,
   splitForSharing,
   writeGroupFile,
-} from "../../core/groupFile.js";
+} from "../../core/file/groupFile.js";
+import { readManifest } from "../../core/file/manifest.js";
 import { newTopic } from "../../core/identity.js";
 import { MAX_SHARED_FILE_BYTES, MEGABYTE } from "../../core/limits.js";
-import { readManifest } from "../../core/manifest.js";
-import { mergeBoards } from "../../core/merge.js";
 import {
   makeContents,
   makeFile,

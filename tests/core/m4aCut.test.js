@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { probeAudio } from "../../core/audioProbe.js";
-import { cutM4a } from "../../core/m4aCut.js";
+import { probeAudio } from "../../core/audio/audioProbe.js";
+import { cutM4a } from "../../core/audio/m4aCut.js";
 import {
   assertNear,
   decode,

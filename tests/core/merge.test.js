@@ -12,10 +12,10 @@ import {
   roomLeft,
   visibleSounds,
   waitingSounds,
-} from "../../core/board.js";
+} from "../../core/board/board.js";
+import { describeChanges, mergeBoards } from "../../core/board/merge.js";
+import { readManifest, writeManifest } from "../../core/file/manifest.js";
 import { newTopic } from "../../core/identity.js";
-import { readManifest, writeManifest } from "../../core/manifest.js";
-import { describeChanges, mergeBoards } from "../../core/merge.js";
 import { randomBytes } from "../support/boards.js";
 
 const idOf = (n) =>

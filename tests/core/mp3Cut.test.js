@@ -2,8 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 
-import { cutMp3 } from "../../core/mp3Cut.js";
-import { indexMp3 } from "../../core/mp3Index.js";
+import { cutMp3 } from "../../core/audio/mp3Cut.js";
+import { indexMp3 } from "../../core/audio/mp3Index.js";
 import {
   assertNear,
   decode,

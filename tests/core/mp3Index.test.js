@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 
-import { indexMp3 } from "../../core/mp3Index.js";
+import { indexMp3 } from "../../core/audio/mp3Index.js";
 import { assertNear, ffmpeg, risingTone } from "../support/ffmpeg.js";
 import {
   apeTag,

@@ -2,10 +2,8 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 
-import { removeSound } from "../../core/board.js";
-import { seal } from "../../core/encryption.js";
-import { createGroup, withLocalSounds } from "../../core/group.js";
-import { newTopic } from "../../core/identity.js";
+import { removeSound } from "../../core/board/board.js";
+import { createGroup, withLocalSounds } from "../../core/group/group.js";
 import {
   activeMembers,
   applyCards,
@@ -14,15 +12,17 @@ import {
   memberName,
   withMember,
   withoutRegistration,
-} from "../../core/members.js";
-import { memberCard, sealBing } from "../../core/messages.js";
-import { planNotifications, receiveBings } from "../../core/receive.js";
+} from "../../core/group/members.js";
+import { planNotifications, receiveBings } from "../../core/group/receive.js";
 import {
   blockedUntil,
   describeReach,
   settleBing,
   startBing,
-} from "../../core/send.js";
+} from "../../core/group/send.js";
+import { newTopic } from "../../core/identity.js";
+import { seal } from "../../core/wire/encryption.js";
+import { memberCard, sealBing } from "../../core/wire/messages.js";
 import { makeContents, randomBytes } from "../support/boards.js";
 
 const [ME, FOX, PANDA] = ["ff", "00", "01"].map((start) =>

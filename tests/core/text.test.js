@@ -7,15 +7,9 @@ import {
   labelColourOn,
   normaliseColour,
   SWATCHES,
-} from "../../core/colours.js";
+} from "../../core/board/colours.js";
+import { isQuietTime } from "../../core/group/quietHours.js";
 import { newTopic } from "../../core/identity.js";
-import {
-  joinLink,
-  readJoinLink,
-  writeJoinFragment,
-} from "../../core/joinLink.js";
-import { isQuietTime } from "../../core/quietHours.js";
-import { normaliseRelay } from "../../core/relayAddress.js";
 import {
   fileStem,
   groupNameProblem,
@@ -23,6 +17,12 @@ import {
   labelProblem,
   tidyText,
 } from "../../core/text.js";
+import {
+  joinLink,
+  readJoinLink,
+  writeJoinFragment,
+} from "../../core/wire/joinLink.js";
+import { normaliseRelay } from "../../core/wire/relayAddress.js";
 import { randomBytes } from "../support/boards.js";
 
 test("characters are counted as people see them", () => {

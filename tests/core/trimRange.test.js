@@ -13,7 +13,7 @@ import {
   slideTo,
   viewOf,
   wholeRange,
-} from "../../core/trimRange.js";
+} from "../../core/audio/trimRange.js";
 
 test("whatever is dragged, the range stays in order, in the file and in view", () => {
   const duration = fc.oneof(

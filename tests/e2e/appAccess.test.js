@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { PACK_IDENTITY } from "../../core/board.js";
-import { writeGroupFile } from "../../core/groupFile.js";
+import { PACK_IDENTITY } from "../../core/board/board.js";
+import { writeGroupFile } from "../../core/file/groupFile.js";
 import { appSuite } from "../support/appSuite.js";
 import { makeContents, makeFile, numbered } from "../support/boards.js";
 import { assertAccessible } from "../support/browser.js";

@@ -3,9 +3,9 @@ import { test } from "node:test";
 import jsQR from "jsqr";
 import { PNG } from "pngjs";
 
-import { writeGroupFile } from "../../core/groupFile.js";
-import { writeJoinFragment } from "../../core/joinLink.js";
+import { writeGroupFile } from "../../core/file/groupFile.js";
 import { MEGABYTE } from "../../core/limits.js";
+import { writeJoinFragment } from "../../core/wire/joinLink.js";
 import { until } from "../support/app.js";
 import { appSuite } from "../support/appSuite.js";
 import {

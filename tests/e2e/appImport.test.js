@@ -1,10 +1,13 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { PACK_IDENTITY, putSound, removeSound } from "../../core/board.js";
-import { writeGroupFile } from "../../core/groupFile.js";
-import { mergeBoards } from "../../core/merge.js";
-import { startRelay } from "../push/support.js";
+import {
+  PACK_IDENTITY,
+  putSound,
+  removeSound,
+} from "../../core/board/board.js";
+import { mergeBoards } from "../../core/board/merge.js";
+import { writeGroupFile } from "../../core/file/groupFile.js";
 import { until } from "../support/app.js";
 import { appSuite } from "../support/appSuite.js";
 import {
@@ -16,6 +19,7 @@ import {
   withSound,
 } from "../support/boards.js";
 import { needsSharedCases, readShared } from "../support/sharedCases.js";
+import { startRelay } from "../sync/support.js";
 
 const suite = appSuite();
 const INVALID = "This file isn't a valid group file.";

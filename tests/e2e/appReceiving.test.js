@@ -2,11 +2,11 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 
-import { writeGroupFile } from "../../core/groupFile.js";
-import { startRelay } from "../push/support.js";
+import { writeGroupFile } from "../../core/file/groupFile.js";
 import { until } from "../support/app.js";
 import { appSuite } from "../support/appSuite.js";
 import { makeContents, makeFile } from "../support/boards.js";
+import { startRelay } from "../sync/support.js";
 
 const suite = appSuite(["--host-resolver-rules=MAP lan.test 127.0.0.1"]);
 

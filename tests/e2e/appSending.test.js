@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { writeGroupFile } from "../../core/groupFile.js";
-import { openBing } from "../../core/messages.js";
+import { writeGroupFile } from "../../core/file/groupFile.js";
+import { openBing } from "../../core/wire/messages.js";
 import { until } from "../support/app.js";
 import { appSuite } from "../support/appSuite.js";
 import { makeContents, manifestOf, numbered } from "../support/boards.js";

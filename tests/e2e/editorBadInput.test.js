@@ -4,7 +4,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { test } from "node:test";
 
-import { readGroupFile } from "../../core/groupFile.js";
+import { readGroupFile } from "../../core/file/groupFile.js";
 import { MEGABYTE } from "../../core/limits.js";
 import { editorFor } from "../editor/support/editor.js";
 import { toneAt, toneFile } from "../editor/support/sounds.js";

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { readGroupFile, writeGroupFile } from "../../core/groupFile.js";
+import { readGroupFile, writeGroupFile } from "../../core/file/groupFile.js";
 import { editorFor } from "../editor/support/editor.js";
 import { toneFile } from "../editor/support/sounds.js";
 import { until } from "../support/app.js";

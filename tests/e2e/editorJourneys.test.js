@@ -1,7 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { isPack, readGroupFile, writeGroupFile } from "../../core/groupFile.js";
+import {
+  isPack,
+  readGroupFile,
+  writeGroupFile,
+} from "../../core/file/groupFile.js";
 import { editorFor } from "../editor/support/editor.js";
 import { toneAt, toneFile } from "../editor/support/sounds.js";
 import { AppTab, until } from "../support/app.js";

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import JSZip from "jszip";
 
-import { writeGroupFile } from "../../core/groupFile.js";
+import { writeGroupFile } from "../../core/file/groupFile.js";
 import { editorFor } from "../editor/support/editor.js";
 import { toneAt, toneFile } from "../editor/support/sounds.js";
 import { until } from "../support/app.js";

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { readFile } from "node:fs/promises";
 import { after, test } from "node:test";
-import { PACK_IDENTITY } from "../../core/board.js";
-import { readGroupFile } from "../../core/groupFile.js";
+import { PACK_IDENTITY } from "../../core/board/board.js";
+import { readGroupFile } from "../../core/file/groupFile.js";
 import { visit, watchFaults } from "../site/visitor.js";
 import { openApp } from "../support/app.js";
 import {

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { readGroupFile } from "../../core/groupFile.js";
+import { readGroupFile } from "../../core/file/groupFile.js";
 import { until } from "../support/app.js";
 import { appSuite } from "../support/appSuite.js";
 import { assertAccessible } from "../support/browser.js";

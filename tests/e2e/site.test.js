@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import fastifyStatic from "@fastify/static";
 import Fastify from "fastify";
-import { joinLink, writeJoinFragment } from "../../core/joinLink.js";
+import { joinLink, writeJoinFragment } from "../../core/wire/joinLink.js";
 import { fingerprint, listFiles } from "../../scripts/build/files.js";
 import { distDir } from "../../server/paths.js";
 import { visit } from "../site/visitor.js";

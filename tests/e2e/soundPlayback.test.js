@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { writeGroupFile } from "../../core/groupFile.js";
+import { writeGroupFile } from "../../core/file/groupFile.js";
 import { MEGABYTE } from "../../core/limits.js";
 import { until } from "../support/app.js";
 import { appSuite } from "../support/appSuite.js";

@@ -3,8 +3,8 @@ import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import fc from "fast-check";
 
-import { findSound, putSound } from "../../core/board.js";
-import { mergeBoards } from "../../core/merge.js";
+import { findSound, putSound } from "../../core/board/board.js";
+import { mergeBoards } from "../../core/board/merge.js";
 import {
   boardToPanel,
   panelToGroup,

@@ -1,12 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { generate } from "../../website/editor/engine/generators/index.js";
-import { applyVoice } from "../../website/editor/model/clipEffects.js";
-import { EFFECTS } from "../../website/editor/model/effects.js";
-import { GENERATORS } from "../../website/editor/model/generators.js";
+import { generate } from "../../website/studio/engine/generators/index.js";
+import { applyVoice } from "../../website/studio/model/clipEffects.js";
+import { EFFECTS } from "../../website/studio/model/effects.js";
+import { GENERATORS } from "../../website/studio/model/generators.js";
 
-import { VOICES } from "../../website/editor/model/voices.js";
+import { VOICES } from "../../website/studio/model/voices.js";
 import {
   assertBelow,
   assertNear,

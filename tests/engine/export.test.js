@@ -1,15 +1,15 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { probeAudio } from "../../core/audioProbe.js";
-import { encodeWav } from "../../website/editor/engine/encode/wav.js";
+import { probeAudio } from "../../core/audio/audioProbe.js";
+import { loadMp3Encoder } from "../../website/sounds/renderPack.node.js";
+import { loadSample } from "../../website/sounds/samples.node.js";
+import { encodeWav } from "../../website/studio/engine/encode/wav.js";
 import {
   measureLoudness,
   measureTruePeak,
-} from "../../website/editor/engine/loudness.js";
-import { resizeWindow } from "../../website/editor/model/exportWindow.js";
-import { loadMp3Encoder } from "../../website/sounds/renderPack.node.js";
-import { loadSample } from "../../website/sounds/samples.node.js";
+} from "../../website/studio/engine/loudness.js";
+import { resizeWindow } from "../../website/studio/model/exportWindow.js";
 import { inspect } from "./ffmpeg.js";
 import {
   assertBelow,

@@ -13,7 +13,7 @@ import {
   redoLabel,
   undo,
   undoLabel,
-} from "../../website/editor/model/history.js";
+} from "../../website/studio/model/history.js";
 import { edits, runEdits, SEEDED } from "./projects.js";
 
 const drag = (history, ...states) =>

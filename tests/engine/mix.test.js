@@ -1,25 +1,25 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { createRenderer } from "../../website/editor/engine/renderer.js";
-import { cutRange, splitClips } from "../../website/editor/model/arrange.js";
-import { setEffect } from "../../website/editor/model/clipEffects.js";
+import { createRenderer } from "../../website/studio/engine/renderer.js";
+import { cutRange, splitClips } from "../../website/studio/model/arrange.js";
+import { setEffect } from "../../website/studio/model/clipEffects.js";
 import {
   addClip,
   loopClip,
   moveClips,
   trimClip,
   updateClip,
-} from "../../website/editor/model/clips.js";
+} from "../../website/studio/model/clips.js";
 import {
   moveWindow,
   resizeWindow,
-} from "../../website/editor/model/exportWindow.js";
+} from "../../website/studio/model/exportWindow.js";
 import {
   addSource,
   createProject,
-} from "../../website/editor/model/project.js";
-import { updateTrack } from "../../website/editor/model/tracks.js";
+} from "../../website/studio/model/project.js";
+import { updateTrack } from "../../website/studio/model/tracks.js";
 import {
   assertBelow,
   assertNear,

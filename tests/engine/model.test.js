@@ -4,23 +4,23 @@ import { test } from "node:test";
 import fc from "fast-check";
 
 import { UserError } from "../../core/errors.js";
-import { createRenderer } from "../../website/editor/engine/renderer.js";
+import { createRenderer } from "../../website/studio/engine/renderer.js";
 import {
   copyClips,
   cutRange,
   duplicateClips,
   pasteClips,
   splitClips,
-} from "../../website/editor/model/arrange.js";
+} from "../../website/studio/model/arrange.js";
 import {
   moveEntry,
   putEntry,
-} from "../../website/editor/model/boardEntries.js";
+} from "../../website/studio/model/boardEntries.js";
 import {
   applyVoice,
   removeEffect,
   setEffect,
-} from "../../website/editor/model/clipEffects.js";
+} from "../../website/studio/model/clipEffects.js";
 import {
   addClip,
   deleteClips,
@@ -28,25 +28,25 @@ import {
   moveClips,
   trimClip,
   updateClip,
-} from "../../website/editor/model/clips.js";
-import { envelopeGainAt } from "../../website/editor/model/envelope.js";
+} from "../../website/studio/model/clips.js";
+import { envelopeGainAt } from "../../website/studio/model/envelope.js";
 import {
   exportRange,
   resizeWindow,
-} from "../../website/editor/model/exportWindow.js";
+} from "../../website/studio/model/exportWindow.js";
 import {
   addedClipIds,
   createProject,
   findClip,
-} from "../../website/editor/model/project.js";
-import { snapMove, snapTargets } from "../../website/editor/model/snapping.js";
+} from "../../website/studio/model/project.js";
+import { snapMove, snapTargets } from "../../website/studio/model/snapping.js";
 import {
   clipDuration,
   clipEnd,
   passDuration,
   sourceTimeAt,
-} from "../../website/editor/model/timing.js";
-import { trackIndex, updateTrack } from "../../website/editor/model/tracks.js";
+} from "../../website/studio/model/timing.js";
+import { trackIndex, updateTrack } from "../../website/studio/model/tracks.js";
 import { edits, entry, projectWith, runEdits, SEEDED } from "./projects.js";
 import { assertNear } from "./signals.js";
 

@@ -4,7 +4,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { after, test } from "node:test";
 
-import { isPack, readGroupFile } from "../../core/groupFile.js";
+import { isPack, readGroupFile } from "../../core/file/groupFile.js";
 import { buildSounds } from "../../website/sounds/build.node.js";
 import { hz } from "../../website/sounds/instruments/kit.js";
 import { harp } from "../../website/sounds/instruments/strings.js";

@@ -3,21 +3,21 @@ import { test } from "node:test";
 
 import fc from "fast-check";
 
-import { splitClips } from "../../website/editor/model/arrange.js";
-import { applyVoice } from "../../website/editor/model/clipEffects.js";
+import { splitClips } from "../../website/studio/model/arrange.js";
+import { applyVoice } from "../../website/studio/model/clipEffects.js";
 import {
   replaceClipAudio,
   updateClip,
-} from "../../website/editor/model/clips.js";
+} from "../../website/studio/model/clips.js";
 import {
   exportRange,
   resizeWindow,
-} from "../../website/editor/model/exportWindow.js";
+} from "../../website/studio/model/exportWindow.js";
 import {
   pickedSettings,
   updatePicked,
-} from "../../website/editor/model/pickedPart.js";
-import { clipEnd, sourceTimeAt } from "../../website/editor/model/timing.js";
+} from "../../website/studio/model/pickedPart.js";
+import { clipEnd, sourceTimeAt } from "../../website/studio/model/timing.js";
 import { projectWith, SEEDED } from "./projects.js";
 import { assertBelow, assertNear, part, rms, sine } from "./signals.js";
 import { studio } from "./studio.js";

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import reverse from "../../website/editor/engine/effects/reverse.js";
+import reverse from "../../website/studio/engine/effects/reverse.js";
 import {
   assertBelow,
   assertNear,

@@ -1,37 +1,37 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { withoutOffset } from "../../website/editor/engine/dcOffset.js";
-import { copyClips, pasteClips } from "../../website/editor/model/arrange.js";
+import { withoutOffset } from "../../website/studio/engine/dcOffset.js";
+import { copyClips, pasteClips } from "../../website/studio/model/arrange.js";
 import {
   putEntry,
   removeEntry,
-} from "../../website/editor/model/boardEntries.js";
+} from "../../website/studio/model/boardEntries.js";
 import {
   applyVoice,
   isAdjusted,
   setEffect,
-} from "../../website/editor/model/clipEffects.js";
-import { addClip } from "../../website/editor/model/clips.js";
+} from "../../website/studio/model/clipEffects.js";
+import { addClip } from "../../website/studio/model/clips.js";
 import {
   clipsHeard,
   exportRange,
-} from "../../website/editor/model/exportWindow.js";
+} from "../../website/studio/model/exportWindow.js";
 import {
   createPattern,
   toggleStep,
-} from "../../website/editor/model/pattern.js";
+} from "../../website/studio/model/pattern.js";
 import {
   markPlaced,
   placedEntry,
-} from "../../website/editor/model/placedMix.js";
-import { addSource } from "../../website/editor/model/project.js";
+} from "../../website/studio/model/placedMix.js";
+import { addSource } from "../../website/studio/model/project.js";
 import {
   parseProject,
   serialiseProject,
-} from "../../website/editor/model/projectSchema.js";
-import { addTake, nextTakeName } from "../../website/editor/model/takes.js";
-import { MAX_TRACKS, trackIndex } from "../../website/editor/model/tracks.js";
+} from "../../website/studio/model/projectSchema.js";
+import { addTake, nextTakeName } from "../../website/studio/model/takes.js";
+import { MAX_TRACKS, trackIndex } from "../../website/studio/model/tracks.js";
 import { entry, projectWith } from "./projects.js";
 import { assertBelow, difference, hiss, RATE, sine } from "./signals.js";
 

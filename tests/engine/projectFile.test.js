@@ -8,20 +8,20 @@ import { UserError } from "../../core/errors.js";
 import {
   putEntry,
   replaceBoard,
-} from "../../website/editor/model/boardEntries.js";
-import { exportRange } from "../../website/editor/model/exportWindow.js";
+} from "../../website/studio/model/boardEntries.js";
+import { exportRange } from "../../website/studio/model/exportWindow.js";
 import {
   dropUnusedSources,
   storedIds,
-} from "../../website/editor/model/project.js";
+} from "../../website/studio/model/project.js";
 import {
   readProjectFile,
   writeProjectFile,
-} from "../../website/editor/model/projectFile.js";
+} from "../../website/studio/model/projectFile.js";
 import {
   parseProject,
   serialiseProject,
-} from "../../website/editor/model/projectSchema.js";
+} from "../../website/studio/model/projectSchema.js";
 import { edits, entry, projectWith, runEdits, SEEDED } from "./projects.js";
 
 const bytesOf = (id) => new TextEncoder().encode(`audio of ${id}`);

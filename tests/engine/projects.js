@@ -5,23 +5,23 @@
 
 import fc from "fast-check";
 
-import * as arrange from "../../website/editor/model/arrange.js";
-import * as board from "../../website/editor/model/boardEntries.js";
-import * as clipEffects from "../../website/editor/model/clipEffects.js";
-import * as clips from "../../website/editor/model/clips.js";
-import { EFFECTS } from "../../website/editor/model/effects.js";
-import * as envelope from "../../website/editor/model/envelope.js";
+import * as arrange from "../../website/studio/model/arrange.js";
+import * as board from "../../website/studio/model/boardEntries.js";
+import * as clipEffects from "../../website/studio/model/clipEffects.js";
+import * as clips from "../../website/studio/model/clips.js";
+import { EFFECTS } from "../../website/studio/model/effects.js";
+import * as envelope from "../../website/studio/model/envelope.js";
 import {
   moveWindow,
   resizeWindow,
-} from "../../website/editor/model/exportWindow.js";
-import { updatePicked } from "../../website/editor/model/pickedPart.js";
+} from "../../website/studio/model/exportWindow.js";
+import { updatePicked } from "../../website/studio/model/pickedPart.js";
 import {
   addSource,
   createProject,
-} from "../../website/editor/model/project.js";
-import * as tracks from "../../website/editor/model/tracks.js";
-import { VOICES } from "../../website/editor/model/voices.js";
+} from "../../website/studio/model/project.js";
+import * as tracks from "../../website/studio/model/tracks.js";
+import { VOICES } from "../../website/studio/model/voices.js";
 
 export const SEEDED = { seed: 20270106, numRuns: 300 };
 

@@ -1,18 +1,18 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { renderPattern } from "../../website/editor/engine/remix/sequencer.js";
+import { renderPattern } from "../../website/studio/engine/remix/sequencer.js";
 import {
   cutSlice,
   sliceAtOnsets,
   sliceEvenly,
-} from "../../website/editor/engine/remix/slices.js";
-import { surprise } from "../../website/editor/engine/remix/surprise.js";
-import { transform } from "../../website/editor/engine/remix/transform.js";
+} from "../../website/studio/engine/remix/slices.js";
+import { surprise } from "../../website/studio/engine/remix/surprise.js";
+import { transform } from "../../website/studio/engine/remix/transform.js";
 import {
   createPattern,
   toggleStep,
-} from "../../website/editor/model/pattern.js";
+} from "../../website/studio/model/pattern.js";
 import {
   assertBelow,
   assertNear,

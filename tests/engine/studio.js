@@ -3,14 +3,14 @@
  * A project with a renderer that reads from memory and notes what it read.
  */
 
-import { describeAudio } from "../../website/editor/engine/audio.js";
-import { createRenderer } from "../../website/editor/engine/renderer.js";
-import { addClip } from "../../website/editor/model/clips.js";
-import { heardRange } from "../../website/editor/model/exportWindow.js";
+import { describeAudio } from "../../website/studio/engine/audio.js";
+import { createRenderer } from "../../website/studio/engine/renderer.js";
+import { addClip } from "../../website/studio/model/clips.js";
+import { heardRange } from "../../website/studio/model/exportWindow.js";
 import {
   addSource,
   createProject,
-} from "../../website/editor/model/project.js";
+} from "../../website/studio/model/project.js";
 import { mono } from "./signals.js";
 
 /** Each clip is `{sound, ...settings}`; `sound` is samples or audio. */

@@ -11,8 +11,8 @@ import {
   readAudio,
   removeAudio,
   writeAudio,
-} from "../../src/device/audioFiles";
-import { pickFile, readFile, shareFile } from "../../src/device/files";
+} from "../../src/device/files/audioFiles";
+import { pickFile, readFile, shareFile } from "../../src/device/files/files";
 import * as storage from "./support/disk";
 
 const { CACHE, disk, DOCUMENTS, filesUnder, toPath, toUri } = storage;

@@ -1,4 +1,4 @@
-import { writeJoinFragment } from "../../core/joinLink";
+import { writeJoinFragment } from "../../core/wire/joinLink";
 import { DOCUMENTS, toUri } from "./support/disk";
 import Phone from "./support/Phone";
 import { createFriend, relayForTests } from "./support/relay";

@@ -1,14 +1,14 @@
 import { audio } from "expo-av";
 import { AppState } from "react-native";
 
-import { audioUri, writeAudio } from "../../src/device/audioFiles";
 import {
   playAudio,
   playClip,
   preloadAudio,
   releaseAudio,
   stopAudio,
-} from "../../src/device/player";
+} from "../../src/device/audio/player";
+import { audioUri, writeAudio } from "../../src/device/files/audioFiles";
 import { risingTone } from "../support/ffmpeg";
 import { CACHE, filesUnder } from "./support/disk";
 import { until } from "./support/until";

@@ -1,4 +1,4 @@
-import { readGroupFile } from "../../core/groupFile";
+import { readGroupFile } from "../../core/file/groupFile";
 import Phone from "./support/Phone";
 import { clip, createFriend, relayForTests } from "./support/relay";
 

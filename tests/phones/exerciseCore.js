@@ -5,20 +5,20 @@
  */
 
 import { base64, hex } from "@scure/base";
-import { audioName } from "../../core/audioName.js";
-import { probeAudio } from "../../core/audioProbe.js";
-import { boardDigest, createBoard, putSound } from "../../core/board.js";
-import { createGroup } from "../../core/group.js";
-import { readGroupFile, writeGroupFile } from "../../core/groupFile.js";
+import { audioName } from "../../core/audio/audioName.js";
+import { probeAudio } from "../../core/audio/audioProbe.js";
+import { cutM4a } from "../../core/audio/m4aCut.js";
+import { cutMp3 } from "../../core/audio/mp3Cut.js";
+import { indexMp3 } from "../../core/audio/mp3Index.js";
+import { boardDigest, createBoard, putSound } from "../../core/board/board.js";
+import { mergeBoards } from "../../core/board/merge.js";
+import { readGroupFile, writeGroupFile } from "../../core/file/groupFile.js";
+import { createGroup } from "../../core/group/group.js";
+import { planNotifications, receiveBings } from "../../core/group/receive.js";
 import { newDeviceTag, newTopic, newUuid } from "../../core/identity.js";
-import { joinLink, readJoinLink } from "../../core/joinLink.js";
-import { cutM4a } from "../../core/m4aCut.js";
-import { mergeBoards } from "../../core/merge.js";
-import { sealBing } from "../../core/messages.js";
-import { cutMp3 } from "../../core/mp3Cut.js";
-import { indexMp3 } from "../../core/mp3Index.js";
-import { planNotifications, receiveBings } from "../../core/receive.js";
 import { countCharacters } from "../../core/text.js";
+import { joinLink, readJoinLink } from "../../core/wire/joinLink.js";
+import { sealBing } from "../../core/wire/messages.js";
 
 export async function exerciseCore({ mp3, m4a }) {
   let seed = 1;

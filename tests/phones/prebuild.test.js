@@ -281,7 +281,8 @@ describe("iOS", () => {
 test("each platform links the native libraries that its code imports, and not the other's", () => {
   const folder = join(ROOT, "src/device");
   const importedBy = (other) =>
-    readdirSync(folder)
+    readdirSync(folder, { recursive: true })
+      .filter((file) => file.endsWith(".js"))
       .filter((file) => !file.includes(".web.") && !file.includes(`.${other}.`))
       .flatMap((file) => [
         ...readFileSync(join(folder, file), "utf8").matchAll(

@@ -7,8 +7,8 @@ import assert from "node:assert/strict";
 import { randomBytes as nodeRandomBytes } from "node:crypto";
 import { after, before } from "node:test";
 
-import { seal } from "../../core/encryption.js";
-import { memberCard, sealBing } from "../../core/messages.js";
+import { seal } from "../../core/wire/encryption.js";
+import { memberCard, sealBing } from "../../core/wire/messages.js";
 import Device from "../relay/support/Device.js";
 import { openApp } from "./app.js";
 import { randomBytes } from "./boards.js";

@@ -6,10 +6,10 @@
 import { randomBytes as nodeRandomBytes, randomUUID } from "node:crypto";
 import JSZip from "jszip";
 
-import { audioName } from "../../core/audioName.js";
-import { createBoard, putSound } from "../../core/board.js";
-import { SWATCHES } from "../../core/colours.js";
-import { writeGroupFile } from "../../core/groupFile.js";
+import { audioName } from "../../core/audio/audioName.js";
+import { createBoard, putSound } from "../../core/board/board.js";
+import { SWATCHES } from "../../core/board/colours.js";
+import { writeGroupFile } from "../../core/file/groupFile.js";
 import { newTopic } from "../../core/identity.js";
 import { ffmpeg } from "./ffmpeg.js";
 

@@ -3,7 +3,7 @@
  * Sound buttons that play a preview, one at a time. Needs parts/tile.html.
  */
 
-import { labelColourOn } from "../../core/colours.js";
+import { labelColourOn } from "../../core/board/colours.js";
 
 const template = document.getElementById("tile");
 const alert = document.getElementById("playback-error");

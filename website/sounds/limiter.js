@@ -3,8 +3,8 @@
  * A look-ahead limiter, with which a knock can be as loud as a horn.
  */
 
-import { applyGains, levelsOf } from "../editor/engine/audio.js";
-import { paceForTime } from "../editor/engine/dsp/smoothing.js";
+import { applyGains, levelsOf } from "../studio/engine/audio.js";
+import { paceForTime } from "../studio/engine/dsp/smoothing.js";
 
 const [ATTACK, RELEASE] = [paceForTime(1.5), paceForTime(15)];
 

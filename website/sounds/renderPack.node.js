@@ -9,12 +9,16 @@ import { createRequire } from "node:module";
 
 import { sha256 } from "@noble/hashes/sha2.js";
 
-import { audioName } from "../../core/audioName.js";
-import { createBoard, PACK_IDENTITY, putSound } from "../../core/board.js";
-import { SWATCHES } from "../../core/colours.js";
-import { writeGroupFile } from "../../core/groupFile.js";
+import { audioName } from "../../core/audio/audioName.js";
+import {
+  createBoard,
+  PACK_IDENTITY,
+  putSound,
+} from "../../core/board/board.js";
+import { SWATCHES } from "../../core/board/colours.js";
+import { writeGroupFile } from "../../core/file/groupFile.js";
 import { newUuid } from "../../core/identity.js";
-import { createMp3Encoder } from "../editor/engine/encode/mp3.js";
+import { createMp3Encoder } from "../studio/engine/encode/mp3.js";
 import { renderRecipe } from "./renderRecipe.js";
 import { creditFor, loadSample } from "./samples.node.js";
 

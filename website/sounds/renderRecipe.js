@@ -12,15 +12,15 @@ import {
   peakOf,
   softenEdges,
   toGain,
-} from "../editor/engine/audio.js";
-import { withEffects } from "../editor/engine/effects/index.js";
-import trimSilence from "../editor/engine/effects/trimSilence.js";
-import { levelling, TARGET_LOUDNESS } from "../editor/engine/loudness.js";
-import { createRandom } from "../editor/engine/random.js";
-import { createRenderer } from "../editor/engine/renderer.js";
-import { addClip } from "../editor/model/clips.js";
-import { toFrames } from "../editor/model/frames.js";
-import { addSource, createProject } from "../editor/model/project.js";
+} from "../studio/engine/audio.js";
+import { withEffects } from "../studio/engine/effects/index.js";
+import trimSilence from "../studio/engine/effects/trimSilence.js";
+import { levelling, TARGET_LOUDNESS } from "../studio/engine/loudness.js";
+import { createRandom } from "../studio/engine/random.js";
+import { createRenderer } from "../studio/engine/renderer.js";
+import { addClip } from "../studio/model/clips.js";
+import { toFrames } from "../studio/model/frames.js";
+import { addSource, createProject } from "../studio/model/project.js";
 import { limit } from "./limiter.js";
 
 // A sharp sound may stay this far under the target before it is limited.

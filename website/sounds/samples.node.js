@@ -9,7 +9,7 @@ import path from "node:path";
 
 import { FLACDecoder } from "@wasm-audio-decoders/flac";
 
-import { normalise } from "../editor/engine/audio.js";
+import { normalise } from "../studio/engine/audio.js";
 
 const PACKAGE = path.dirname(
   createRequire(import.meta.url).resolve("supersonic-scsynth-samples"),

@@ -4,7 +4,7 @@
  * tokens, as CSS variables.
  */
 
-import { SWATCHES, labelColourOn } from "../../core/colours.js";
+import { SWATCHES, labelColourOn } from "../../core/board/colours.js";
 import colors from "../../src/constants/colors.js";
 import layout from "../../src/constants/layout.js";
 import typography from "../../src/constants/typography.js";

@@ -7,7 +7,7 @@
 
 import { Platform } from "react-native";
 
-import { probeAudio } from "../../../core/audioProbe";
+import { probeAudio } from "../../../core/audio/audioProbe";
 import { risingTone } from "../../support/ffmpeg";
 import { CACHE, readBytes, toPath, toUri, writeBytes } from "../support/disk";
 import phoneState from "../support/phoneState";

@@ -3,7 +3,7 @@
  * A phone with the app installed: what its owner and its system can do to it.
  */
 
-import { readGroupFile } from "../../../core/groupFile";
+import { readGroupFile } from "../../../core/file/groupFile";
 import { mayStartService, startService } from "./androidService";
 import createProcess from "./createProcess";
 import launch from "./launch";

@@ -74,8 +74,8 @@ export default function launch(parts, process, { screen }) {
         require("../../../src/store/sharing"),
         require("../../../src/store/soundActions"),
         require("../../../src/store/startApp"),
-        require("../../../src/device/audioFiles"),
-        require("../../../src/device/notifications"),
+        require("../../../src/device/files/audioFiles"),
+        require("../../../src/device/notifications/notifications"),
         require("../../../src/utils/describeError"),
         { storage: require("./disk") },
       );

@@ -5,14 +5,14 @@
 
 import { randomFillSync } from "node:crypto";
 import { join } from "node:path";
-import { audioName } from "../../../core/audioName";
-import { createBoard, putSound } from "../../../core/board";
-import { SWATCHES } from "../../../core/colours";
-import { seal } from "../../../core/encryption";
-import { writeGroupFile } from "../../../core/groupFile";
+import { audioName } from "../../../core/audio/audioName";
+import { createBoard, putSound } from "../../../core/board/board";
+import { SWATCHES } from "../../../core/board/colours";
+import { writeGroupFile } from "../../../core/file/groupFile";
 import * as identity from "../../../core/identity";
-import { memberCard, sealBing } from "../../../core/messages";
-import { createRelayTransport } from "../../../src/push/relayTransport";
+import { seal } from "../../../core/wire/encryption";
+import { memberCard, sealBing } from "../../../core/wire/messages";
+import { createRelayTransport } from "../../../src/sync/transport/relayTransport";
 import { risingTone } from "../../support/ffmpeg";
 import { startSite } from "../../support/site";
 import { until } from "./until";

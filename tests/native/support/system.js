@@ -8,7 +8,7 @@ import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { Platform } from "react-native";
 import appConfig from "../../../app.config";
-import { probeAudio } from "../../../core/audioProbe";
+import { probeAudio } from "../../../core/audio/audioProbe";
 import { disk, DOCUMENTS, LIBRARY } from "./disk";
 import phoneState from "./phoneState";
 

@@ -3,12 +3,12 @@
  * Puts sounds on the timeline: files, recordings, and what the engine has made.
  */
 
+import { addClip, replaceClipAudio } from "../../studio/model/clips.js";
+import { resetWindow } from "../../studio/model/exportWindow.js";
+import { addedClipIds, addSource } from "../../studio/model/project.js";
+import { addTake, nextTakeName } from "../../studio/model/takes.js";
 import { openSource } from "../audio/sources.js";
 import { checkSize, MAX_FILE_BYTES, MIN_RECORDING_SECONDS } from "../limits.js";
-import { addClip, replaceClipAudio } from "../model/clips.js";
-import { resetWindow } from "../model/exportWindow.js";
-import { addedClipIds, addSource } from "../model/project.js";
-import { addTake, nextTakeName } from "../model/takes.js";
 import { storeFile } from "../storage/files.js";
 import { edit, openPanel, select, useEditor } from "../store/editorStore.js";
 import { notify, runTask, showError } from "../store/notices.js";

@@ -4,9 +4,9 @@
  */
 
 import { UserError } from "../../../core/errors.js";
-import { putEntry } from "../model/boardEntries.js";
-import { addClip, clearClips } from "../model/clips.js";
-import { markPlaced, placedEntry } from "../model/placedMix.js";
+import { putEntry } from "../../studio/model/boardEntries.js";
+import { addClip, clearClips } from "../../studio/model/clips.js";
+import { markPlaced, placedEntry } from "../../studio/model/placedMix.js";
 import {
   filesOf,
   groupAudioIds,

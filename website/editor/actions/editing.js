@@ -3,19 +3,24 @@
  * Edits to whatever is selected: a range if there is one, or else clips.
  */
 
-import { callOnProject } from "../audio/engine.js";
-import { play, playPosition, seek } from "../audio/player.js";
 import {
   copyClips,
   cutRange,
   duplicateClips,
   pasteClips,
   splitClips,
-} from "../model/arrange.js";
-import { deleteClips, loopClip, trimClip, updateClip } from "../model/clips.js";
-import { MAX_EXPORT, resizeWindow } from "../model/exportWindow.js";
-import { findClip, projectEnd } from "../model/project.js";
-import { clipDuration, clipEnd } from "../model/timing.js";
+} from "../../studio/model/arrange.js";
+import {
+  deleteClips,
+  loopClip,
+  trimClip,
+  updateClip,
+} from "../../studio/model/clips.js";
+import { MAX_EXPORT, resizeWindow } from "../../studio/model/exportWindow.js";
+import { findClip, projectEnd } from "../../studio/model/project.js";
+import { clipDuration, clipEnd } from "../../studio/model/timing.js";
+import { callOnProject } from "../audio/engine.js";
+import { play, playPosition, seek } from "../audio/player.js";
 import {
   currentClip,
   edit,

@@ -3,8 +3,8 @@
  * A small mix of library sounds, for a first visitor to play with.
  */
 
-import { addClip } from "../model/clips.js";
-import { addSource } from "../model/project.js";
+import { addClip } from "../../studio/model/clips.js";
+import { addSource } from "../../studio/model/project.js";
 import { openPanel, select, useEditor } from "../store/editorStore.js";
 import { runTask } from "../store/notices.js";
 import { fitExport } from "../store/viewStore.js";

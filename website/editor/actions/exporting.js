@@ -5,9 +5,9 @@
 
 import { UserError } from "../../../core/errors.js";
 import { fileStem } from "../../../core/text.js";
+import { durationOf } from "../../studio/engine/audio.js";
+import { dropUnusedSources, storedIds } from "../../studio/model/project.js";
 import { mixOf } from "../audio/preview.js";
-import { durationOf } from "../engine/audio.js";
-import { dropUnusedSources, storedIds } from "../model/project.js";
 import { filesOf } from "../storage/files.js";
 import { useEditor } from "../store/editorStore.js";
 import { notify, runTask } from "../store/notices.js";

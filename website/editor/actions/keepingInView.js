@@ -3,8 +3,8 @@
  * Scrolls the timeline to what an action has changed.
  */
 
-import { addedClipIds, projectEnd } from "../model/project.js";
-import { clipEnd } from "../model/timing.js";
+import { addedClipIds, projectEnd } from "../../studio/model/project.js";
+import { clipEnd } from "../../studio/model/timing.js";
 import { useEditor } from "../store/editorStore.js";
 import {
   fitExport,

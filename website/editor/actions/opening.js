@@ -5,9 +5,9 @@
  */
 
 import { UserError } from "../../../core/errors.js";
+import { replaceBoard } from "../../studio/model/boardEntries.js";
+import { createProject } from "../../studio/model/project.js";
 import { openSourcesOf } from "../audio/sources.js";
-import { replaceBoard } from "../model/boardEntries.js";
-import { createProject } from "../model/project.js";
 import { startDraft } from "../storage/autosave.js";
 import { storeFiles } from "../storage/files.js";
 import { edit, openPanel, useEditor } from "../store/editorStore.js";

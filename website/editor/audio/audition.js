@@ -6,7 +6,7 @@
 
 import { create } from "zustand";
 
-import { durationOf } from "../engine/audio.js";
+import { durationOf } from "../../studio/engine/audio.js";
 import { showError } from "../store/notices.js";
 import { channelsOf, decodeAudio } from "./decoding.js";
 import {

@@ -3,7 +3,7 @@
  * The browser's own decoders, which work off the main thread.
  */
 
-import { SAMPLE_RATE } from "../model/frames.js";
+import { SAMPLE_RATE } from "../../studio/model/frames.js";
 
 /** Gives an AudioBuffer at `sampleRate`. It takes `arrayBuffer` away from the caller. */
 export const decodeAudio = (arrayBuffer, sampleRate = SAMPLE_RATE) =>

@@ -5,8 +5,8 @@
  * An edit takes over in mid-flight, from the same place.
  */
 
-import { exportRange } from "../model/exportWindow.js";
-import { projectEnd } from "../model/project.js";
+import { exportRange } from "../../studio/model/exportWindow.js";
+import { projectEnd } from "../../studio/model/project.js";
 import { useEditor } from "../store/editorStore.js";
 import { showError } from "../store/notices.js";
 import { callOnProject } from "./engine.js";

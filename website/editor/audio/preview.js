@@ -6,7 +6,7 @@
 
 import { create } from "zustand";
 
-import { exportRange } from "../model/exportWindow.js";
+import { exportRange } from "../../studio/model/exportWindow.js";
 import { useEditor, windowFollowed } from "../store/editorStore.js";
 import { showError } from "../store/notices.js";
 import { fitExport, useView } from "../store/viewStore.js";

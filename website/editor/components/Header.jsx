@@ -5,7 +5,7 @@
 
 import { Check, Menu as MenuIcon, TriangleAlert } from "lucide-react";
 
-import { redoLabel, undoLabel } from "../model/history.js";
+import { redoLabel, undoLabel } from "../../studio/model/history.js";
 import { useAutosave } from "../storage/autosave.js";
 import { useEditor } from "../store/editorStore.js";
 import { titleOf } from "../utils/projectTitle.js";

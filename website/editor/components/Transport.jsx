@@ -6,8 +6,8 @@
 import { Pause, Play } from "lucide-react";
 import { useRef } from "react";
 
+import { exportRange } from "../../studio/model/exportWindow.js";
 import { cursor } from "../actions/editing.js";
-import { exportRange } from "../model/exportWindow.js";
 import { useEditor } from "../store/editorStore.js";
 import { formatTime } from "../utils/format.js";
 import useEveryFrame from "../utils/useEveryFrame.js";

@@ -6,8 +6,8 @@
 
 import { useLayoutEffect, useMemo, useRef } from "react";
 
+import { durationOf } from "../../studio/engine/audio.js";
 import { extremesBetween, peaksOf } from "../audio/peaks.js";
-import { durationOf } from "../engine/audio.js";
 import { drawWave, freshContext } from "../utils/drawing.js";
 import useWidth from "../utils/useWidth.js";
 

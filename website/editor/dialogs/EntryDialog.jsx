@@ -7,10 +7,14 @@
 import { ArrowLeft, ArrowRight, Trash2 } from "lucide-react";
 
 import { labelProblem } from "../../../core/text.js";
+import {
+  moveEntry,
+  putEntry,
+  removeEntry,
+} from "../../studio/model/boardEntries.js";
 import Button from "../components/Button.jsx";
 import Dialog from "../components/Dialog.jsx";
 import NameField from "../components/NameField.jsx";
-import { moveEntry, putEntry, removeEntry } from "../model/boardEntries.js";
 import LookFields from "../panels/board/LookFields.jsx";
 import panel from "../panels/panel.module.css";
 import { closeDialog, edit, undo, useEditor } from "../store/editorStore.js";

@@ -7,11 +7,11 @@ import { Trash2 } from "lucide-react";
 import { useEffect, useState } from "react";
 
 import { counted } from "../../../core/text.js";
+import { renameProject } from "../../studio/model/project.js";
 import Button from "../components/Button.jsx";
 import CommandButton from "../components/CommandButton.jsx";
 import Dialog from "../components/Dialog.jsx";
 import NameField from "../components/NameField.jsx";
-import { renameProject } from "../model/project.js";
 import panel from "../panels/panel.module.css";
 import { resumeDraft, saveNow, useAutosave } from "../storage/autosave.js";
 import { deleteDraft, listDrafts } from "../storage/drafts.js";

@@ -8,13 +8,13 @@ import { Square } from "lucide-react";
 import { useEffect, useRef, useState } from "react";
 
 import colors from "../../../src/constants/colors.js";
+import { MAX_EXPORT } from "../../studio/model/exportWindow.js";
 import { addRecording } from "../actions/adding.js";
 import { takeSpeakers } from "../audio/output.js";
 import { startRecording } from "../audio/recorder.js";
 import Button from "../components/Button.jsx";
 import Dialog from "../components/Dialog.jsx";
 import { MAX_RECORDING_SECONDS } from "../limits.js";
-import { MAX_EXPORT } from "../model/exportWindow.js";
 import { closeDialog } from "../store/editorStore.js";
 import { showError } from "../store/notices.js";
 import { drawWave, freshContext } from "../utils/drawing.js";

@@ -6,10 +6,10 @@
 
 import { Trash2 } from "lucide-react";
 
+import { removeTrack, updateTrack } from "../../studio/model/tracks.js";
 import Button from "../components/Button.jsx";
 import Dialog from "../components/Dialog.jsx";
 import NameField from "../components/NameField.jsx";
-import { removeTrack, updateTrack } from "../model/tracks.js";
 import panel from "../panels/panel.module.css";
 import { closeDialog, edit, useEditor } from "../store/editorStore.js";
 import {

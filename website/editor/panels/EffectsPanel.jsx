@@ -8,19 +8,19 @@
 import { Eraser } from "lucide-react";
 import { useState } from "react";
 
+import { removeEffect, setEffect } from "../../studio/model/clipEffects.js";
+import { CLIP_PARAMS, loopClip } from "../../studio/model/clips.js";
+import { EFFECTS } from "../../studio/model/effects.js";
+import { clearEnvelope } from "../../studio/model/envelope.js";
+import { MAX_EXPORT } from "../../studio/model/exportWindow.js";
+import { slider } from "../../studio/model/params.js";
+import { pickedSettings, updatePicked } from "../../studio/model/pickedPart.js";
+import { clipDuration, passDuration } from "../../studio/model/timing.js";
 import { hearClip } from "../actions/editing.js";
 import Button from "../components/Button.jsx";
 import CommandButton from "../components/CommandButton.jsx";
 import NameField from "../components/NameField.jsx";
 import ParamControls from "../components/ParamControls.jsx";
-import { removeEffect, setEffect } from "../model/clipEffects.js";
-import { CLIP_PARAMS, loopClip } from "../model/clips.js";
-import { EFFECTS } from "../model/effects.js";
-import { clearEnvelope } from "../model/envelope.js";
-import { MAX_EXPORT } from "../model/exportWindow.js";
-import { slider } from "../model/params.js";
-import { pickedSettings, updatePicked } from "../model/pickedPart.js";
-import { clipDuration, passDuration } from "../model/timing.js";
 import { edit, endGesture, useEditor } from "../store/editorStore.js";
 import styles from "./EffectsPanel.module.css";
 import panel from "./panel.module.css";

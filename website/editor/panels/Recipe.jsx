@@ -7,11 +7,11 @@
 
 import { useCallback, useRef, useState } from "react";
 
+import { defaultsOf } from "../../studio/model/params.js";
 import { audition } from "../audio/audition.js";
 import Button from "../components/Button.jsx";
 import ParamControls from "../components/ParamControls.jsx";
 import Wave from "../components/Wave.jsx";
-import { defaultsOf } from "../model/params.js";
 import AuditionButton from "./AuditionButton.jsx";
 import panel from "./panel.module.css";
 import styles from "./Recipe.module.css";

@@ -6,12 +6,12 @@
 
 import { LayoutGrid } from "lucide-react";
 
+import { applyVoice, isAdjusted } from "../../studio/model/clipEffects.js";
+import { exportRange } from "../../studio/model/exportWindow.js";
+import { VOICES } from "../../studio/model/voices.js";
 import { hearClip } from "../actions/editing.js";
 import Button from "../components/Button.jsx";
 import CommandButton from "../components/CommandButton.jsx";
-import { applyVoice, isAdjusted } from "../model/clipEffects.js";
-import { exportRange } from "../model/exportWindow.js";
-import { VOICES } from "../model/voices.js";
 import { edit, targetIds, useEditor } from "../store/editorStore.js";
 import { notify } from "../store/notices.js";
 import { fitExport, useView } from "../store/viewStore.js";

@@ -7,9 +7,12 @@
 
 import { create } from "zustand";
 
+import { dropUnusedSources, storedIds } from "../../studio/model/project.js";
+import {
+  parseProject,
+  serialiseProject,
+} from "../../studio/model/projectSchema.js";
 import { closeSource } from "../audio/sources.js";
-import { dropUnusedSources, storedIds } from "../model/project.js";
-import { parseProject, serialiseProject } from "../model/projectSchema.js";
 import { opened, openDialog, useEditor } from "../store/editorStore.js";
 import { dismiss, notify, showError } from "../store/notices.js";
 import { fitExport } from "../store/viewStore.js";

@@ -5,8 +5,8 @@
 
 import { create } from "zustand";
 
-import * as history from "../model/history.js";
-import { createProject, findClip } from "../model/project.js";
+import * as history from "../../studio/model/history.js";
+import { createProject, findClip } from "../../studio/model/project.js";
 
 /** The state in which a project is opened. `group` is the opened group, if any. */
 export const opened = ({ project = createProject(), group = null }) => ({

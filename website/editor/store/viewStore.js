@@ -6,8 +6,8 @@
 import { create } from "zustand";
 
 import { clamp } from "../../../core/clamp.js";
-import { exportRange } from "../model/exportWindow.js";
-import { projectEnd } from "../model/project.js";
+import { exportRange } from "../../studio/model/exportWindow.js";
+import { projectEnd } from "../../studio/model/project.js";
 import { useEditor } from "./editorStore.js";
 
 const MIN_SECONDS = 0.05;

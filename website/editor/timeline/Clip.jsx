@@ -7,11 +7,11 @@
 
 import { memo, useDeferredValue, useEffect, useRef } from "react";
 
+import { moveClips, trimClip } from "../../studio/model/clips.js";
+import { clipEnd, clipTail } from "../../studio/model/timing.js";
+import { VOICES } from "../../studio/model/voices.js";
 import { cursor } from "../actions/editing.js";
 import { keepingInView } from "../actions/keepingInView.js";
-import { moveClips, trimClip } from "../model/clips.js";
-import { clipEnd, clipTail } from "../model/timing.js";
-import { VOICES } from "../model/voices.js";
 import { edit, select, useEditor } from "../store/editorStore.js";
 import { pixelsPerSecond, reveal } from "../store/viewStore.js";
 import classes from "../utils/classes.js";

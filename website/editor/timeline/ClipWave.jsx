@@ -10,11 +10,18 @@
 import { useEffect } from "react";
 
 import { clamp } from "../../../core/clamp.js";
+import {
+  envelopeGainAt,
+  MAX_ENVELOPE_GAIN,
+} from "../../studio/model/envelope.js";
+import { fadeGain } from "../../studio/model/fades.js";
+import {
+  clipDuration,
+  passDuration,
+  sourceTimeAt,
+} from "../../studio/model/timing.js";
 import { extremesBetween } from "../audio/peaks.js";
 import { noteDrawn, useWaveforms } from "../audio/sources.js";
-import { envelopeGainAt, MAX_ENVELOPE_GAIN } from "../model/envelope.js";
-import { fadeGain } from "../model/fades.js";
-import { clipDuration, passDuration, sourceTimeAt } from "../model/timing.js";
 
 // Heights are in thousandths of the box, so that whole numbers are fine enough.
 const HEIGHT = 1000;

@@ -12,8 +12,8 @@ import {
   MAX_ENVELOPE_GAIN,
   moveEnvelopePoint,
   removeEnvelopePoint,
-} from "../model/envelope.js";
-import { clipDuration } from "../model/timing.js";
+} from "../../studio/model/envelope.js";
+import { clipDuration } from "../../studio/model/timing.js";
 import { edit, select } from "../store/editorStore.js";
 import { formatTime } from "../utils/format.js";
 import arrowKeys from "./arrowKeys.js";

@@ -8,9 +8,9 @@ import { Download } from "lucide-react";
 import { useLayoutEffect, useRef } from "react";
 
 import colors from "../../../src/constants/colors.js";
+import { exportRange, resizeWindow } from "../../studio/model/exportWindow.js";
 import { extremesBetween } from "../audio/peaks.js";
 import { usePreview } from "../audio/preview.js";
-import { exportRange, resizeWindow } from "../model/exportWindow.js";
 import { edit, useEditor } from "../store/editorStore.js";
 import {
   pixelsPerSecond,

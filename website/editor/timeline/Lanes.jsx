@@ -3,8 +3,8 @@
  * The tracks' lanes, with the grid and every clip.
  */
 
-import { clipFades } from "../model/fades.js";
-import { audibleTracks, trackIndex } from "../model/tracks.js";
+import { clipFades } from "../../studio/model/fades.js";
+import { audibleTracks, trackIndex } from "../../studio/model/tracks.js";
 import { useEditor } from "../store/editorStore.js";
 import { pixelsPerSecond, useView } from "../store/viewStore.js";
 import Clip from "./Clip.jsx";

@@ -8,11 +8,11 @@ import { useEffect, useRef } from "react";
 
 import { clamp } from "../../../core/clamp.js";
 import colors from "../../../src/constants/colors.js";
+import { MAX_EXPORT, moveWindow } from "../../studio/model/exportWindow.js";
+import { projectEnd } from "../../studio/model/project.js";
+import { clipEnd, sourceTimeAt } from "../../studio/model/timing.js";
 import { extremesBetween } from "../audio/peaks.js";
 import { useWaveforms } from "../audio/sources.js";
-import { MAX_EXPORT, moveWindow } from "../model/exportWindow.js";
-import { projectEnd } from "../model/project.js";
-import { clipEnd, sourceTimeAt } from "../model/timing.js";
 import { edit, useEditor } from "../store/editorStore.js";
 import {
   fitExport,

@@ -5,7 +5,7 @@
 
 import { useDeferredValue, useLayoutEffect, useRef } from "react";
 
-import { audibleTracks } from "../model/tracks.js";
+import { audibleTracks } from "../../studio/model/tracks.js";
 import { useEditor } from "../store/editorStore.js";
 import { useView } from "../store/viewStore.js";
 import useWidth from "../utils/useWidth.js";

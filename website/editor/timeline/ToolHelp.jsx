@@ -5,9 +5,9 @@
 
 import { X } from "lucide-react";
 
+import { MAX_EXPORT } from "../../studio/model/exportWindow.js";
+import { projectEnd } from "../../studio/model/project.js";
 import CommandButton from "../components/CommandButton.jsx";
-import { MAX_EXPORT } from "../model/exportWindow.js";
-import { projectEnd } from "../model/project.js";
 import { useEditor } from "../store/editorStore.js";
 import { formatLength } from "../utils/format.js";
 import styles from "./ToolHelp.module.css";

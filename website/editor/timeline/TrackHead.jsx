@@ -8,8 +8,8 @@
 import { Headphones, VolumeX } from "lucide-react";
 import { memo } from "react";
 
+import { TRACK_VOLUME, updateTrack } from "../../studio/model/tracks.js";
 import Slider from "../components/Slider.jsx";
-import { TRACK_VOLUME, updateTrack } from "../model/tracks.js";
 import { edit, endGesture, openDialog } from "../store/editorStore.js";
 import { nthSwatch, paintedIn } from "../utils/swatches.js";
 import styles from "./TrackHead.module.css";

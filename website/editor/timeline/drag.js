@@ -6,7 +6,7 @@
 
 import { create } from "zustand";
 
-import { snapMove, snapTargets } from "../model/snapping.js";
+import { snapMove, snapTargets } from "../../studio/model/snapping.js";
 import { cancelGesture, endGesture, useEditor } from "../store/editorStore.js";
 import { pixelsPerSecond, showStretch, useView } from "../store/viewStore.js";
 import { timeAt } from "./geometry.js";

@@ -4,10 +4,10 @@
  * project as it was at the press, so that overshooting and coming back loses nothing.
  */
 
+import { moveClips, trimClip, updateClip } from "../../studio/model/clips.js";
+import { moveWindow, resizeWindow } from "../../studio/model/exportWindow.js";
+import { clipDuration, clipEnd } from "../../studio/model/timing.js";
 import { play, seek } from "../audio/player.js";
-import { moveClips, trimClip, updateClip } from "../model/clips.js";
-import { moveWindow, resizeWindow } from "../model/exportWindow.js";
-import { clipDuration, clipEnd } from "../model/timing.js";
 import { edit, select, useEditor } from "../store/editorStore.js";
 import { pixelsPerSecond, showStretch, useView } from "../store/viewStore.js";
 import { snapper, startDrag } from "./drag.js";

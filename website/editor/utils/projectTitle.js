@@ -3,7 +3,7 @@
  * What a project is called, in lists and file names.
  */
 
-import { createProject } from "../model/project.js";
+import { createProject } from "../../studio/model/project.js";
 
 const UNNAMED = createProject().name;
 

@@ -3,7 +3,7 @@
  * The sound buttons' colours, as used for tracks and pads.
  */
 
-import { labelColourOn, SWATCHES } from "../../../core/colours.js";
+import { labelColourOn, SWATCHES } from "../../../core/board/colours.js";
 import colors from "../../../src/constants/colors.js";
 
 // Neighbours differ in lightness as well as in hue.

@@ -4,21 +4,21 @@
  * from a stored ID to its Blob.
  */
 
-import { openArchive } from "../../../core/archive.js";
+import { openArchive } from "../../../core/file/archive.js";
 import {
   groupFileName,
   isPack,
   readGroupFile,
   splitForSharing,
   writeGroupFile,
-} from "../../../core/groupFile.js";
-import { checkSize } from "../limits.js";
+} from "../../../core/file/groupFile.js";
 import {
   MAX_PROJECT_BYTES,
   PROJECT_EXTENSION,
   readProjectFile,
   writeProjectFile,
-} from "../model/projectFile.js";
+} from "../../studio/model/projectFile.js";
+import { checkSize } from "../limits.js";
 import { boardToPanel, panelToGroup, panelToPack } from "./boardRevision.js";
 
 // Browsers add ".zip" to the name of a download whose type is a zip's.

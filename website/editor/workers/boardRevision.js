@@ -15,7 +15,7 @@ import {
   renameBoard,
   soundContent,
   visibleSounds,
-} from "../../../core/board.js";
+} from "../../../core/board/board.js";
 import { newId } from "../utils/random.js";
 
 export function boardToPanel(board) {

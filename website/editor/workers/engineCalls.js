@@ -3,18 +3,18 @@
  * What the page may ask of the engine, inside the audio worker.
  */
 
-import { peaksOf } from "../audio/peaks.js";
-import { withoutOffset } from "../engine/dcOffset.js";
-import { generate } from "../engine/generators/index.js";
-import { renderPattern } from "../engine/remix/sequencer.js";
+import { withoutOffset } from "../../studio/engine/dcOffset.js";
+import { generate } from "../../studio/engine/generators/index.js";
+import { renderPattern } from "../../studio/engine/remix/sequencer.js";
 import {
   cutSlice,
   sliceAtOnsets,
   sliceEvenly,
-} from "../engine/remix/slices.js";
-import { surprise } from "../engine/remix/surprise.js";
-import { transform } from "../engine/remix/transform.js";
-import { createRenderer } from "../engine/renderer.js";
+} from "../../studio/engine/remix/slices.js";
+import { surprise } from "../../studio/engine/remix/surprise.js";
+import { transform } from "../../studio/engine/remix/transform.js";
+import { createRenderer } from "../../studio/engine/renderer.js";
+import { peaksOf } from "../audio/peaks.js";
 import { readSource } from "./sourceShelf.js";
 
 const renderer = createRenderer({ readSource: withoutOffset(readSource) });

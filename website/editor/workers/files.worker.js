@@ -5,11 +5,11 @@
 
 import mp3Wasm from "wasm-media-encoders/wasm/mp3?url";
 
-import { audioName } from "../../../core/audioName.js";
-import { audioOf } from "../engine/audio.js";
-import { createMp3Encoder } from "../engine/encode/mp3.js";
-import { encodeWav } from "../engine/encode/wav.js";
-import { SAMPLE_RATE } from "../model/frames.js";
+import { audioName } from "../../../core/audio/audioName.js";
+import { audioOf } from "../../studio/engine/audio.js";
+import { createMp3Encoder } from "../../studio/engine/encode/mp3.js";
+import { encodeWav } from "../../studio/engine/encode/wav.js";
+import { SAMPLE_RATE } from "../../studio/model/frames.js";
 import { serve } from "./rpc.js";
 
 let encoder;

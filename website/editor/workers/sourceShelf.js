@@ -4,9 +4,9 @@
  * when it is read. Any other format arrives from the page already decoded.
  */
 
+import { cutMp3 } from "../../../core/audio/mp3Cut.js";
+import { indexMp3 } from "../../../core/audio/mp3Index.js";
 import { UserError } from "../../../core/errors.js";
-import { cutMp3 } from "../../../core/mp3Cut.js";
-import { indexMp3 } from "../../../core/mp3Index.js";
 import { CHUNK_FRAMES } from "../limits.js";
 
 // About 140 s of stereo in 50 MB: more than one read can ask for.

@@ -3,8 +3,11 @@
  * Shows the invitation in the link's fragment, or what is wrong with the link.
  */
 
-import { readJoinLink, writeJoinFragment } from "../../../core/joinLink.js";
-import { relayHost } from "../../../core/relayAddress.js";
+import {
+  readJoinLink,
+  writeJoinFragment,
+} from "../../../core/wire/joinLink.js";
+import { relayHost } from "../../../core/wire/relayAddress.js";
 
 const element = (id) => document.getElementById(id);
 

@@ -10,15 +10,15 @@ import {
   silence,
   softenEdges,
   toRatio,
-} from "../../editor/engine/audio.js";
+} from "../../studio/engine/audio.js";
 import {
   bandPass,
   runBiquad,
   runFilters,
-} from "../../editor/engine/dsp/biquad.js";
-import { noise, overTime, shaped } from "../../editor/engine/dsp/oscillator.js";
-import { createRandom } from "../../editor/engine/random.js";
-import { SAMPLE_RATE, toFrames } from "../../editor/model/frames.js";
+} from "../../studio/engine/dsp/biquad.js";
+import { noise, overTime, shaped } from "../../studio/engine/dsp/oscillator.js";
+import { createRandom } from "../../studio/engine/random.js";
+import { SAMPLE_RATE, toFrames } from "../../studio/model/frames.js";
 
 const SWEEP_BLOCK = 16;
 const SEMITONES = { C: 0, D: 2, E: 4, F: 5, G: 7, A: 9, B: 11 };

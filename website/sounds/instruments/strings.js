@@ -4,10 +4,10 @@
  * and loses its highs a little each time.
  */
 
-import { softenEdges } from "../../editor/engine/audio.js";
-import { highPass, lowPass, peaking } from "../../editor/engine/dsp/biquad.js";
-import { noise } from "../../editor/engine/dsp/oscillator.js";
-import { SAMPLE_RATE, toFrames } from "../../editor/model/frames.js";
+import { softenEdges } from "../../studio/engine/audio.js";
+import { highPass, lowPass, peaking } from "../../studio/engine/dsp/biquad.js";
+import { noise } from "../../studio/engine/dsp/oscillator.js";
+import { SAMPLE_RATE, toFrames } from "../../studio/model/frames.js";
 import { decay, filtered, levelled } from "./kit.js";
 
 /** The string pulled aside at `position` of its length, a little roughened. */

@@ -4,8 +4,8 @@
  * its modes' frequencies, and `rings` their seconds to fall 60 dB.
  */
 
-import { softenEdges } from "../../editor/engine/audio.js";
-import { SAMPLE_RATE, toFrames } from "../../editor/model/frames.js";
+import { softenEdges } from "../../studio/engine/audio.js";
+import { SAMPLE_RATE, toFrames } from "../../studio/model/frames.js";
 import { blend, decay, hiss, levelled } from "./kit.js";
 
 const HIGHEST_MODE = 16000;

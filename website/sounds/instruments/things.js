@@ -3,8 +3,8 @@
  * Small everyday sounds that more than one recipe uses.
  */
 
-import { amplify } from "../../editor/engine/audio.js";
-import { oscillator, shaped } from "../../editor/engine/dsp/oscillator.js";
+import { amplify } from "../../studio/engine/audio.js";
+import { oscillator, shaped } from "../../studio/engine/dsp/oscillator.js";
 import { curve, decay, evenly, held, layer, repeat } from "./kit.js";
 import { gong } from "./struck.js";
 import { whistle } from "./winds.js";

@@ -8,12 +8,12 @@ import {
   highPass,
   highShelf,
   lowPass,
-} from "../../editor/engine/dsp/biquad.js";
+} from "../../studio/engine/dsp/biquad.js";
 import {
   noise,
   oscillator,
   shaped,
-} from "../../editor/engine/dsp/oscillator.js";
+} from "../../studio/engine/dsp/oscillator.js";
 import { blend, curve, filtered, levelled, swept, wander } from "./kit.js";
 
 // The first four formants of a man's voice, in hertz.

@@ -8,12 +8,12 @@ import {
   highPass,
   lowPass,
   peaking,
-} from "../../editor/engine/dsp/biquad.js";
+} from "../../studio/engine/dsp/biquad.js";
 import {
   oscillator,
   overTime,
   shaped,
-} from "../../editor/engine/dsp/oscillator.js";
+} from "../../studio/engine/dsp/oscillator.js";
 import {
   blend,
   filtered,

@@ -3,8 +3,8 @@
  * The sounds of a household.
  */
 
-import { bandPass, lowPass } from "../../editor/engine/dsp/biquad.js";
-import { shaped } from "../../editor/engine/dsp/oscillator.js";
+import { bandPass, lowPass } from "../../studio/engine/dsp/biquad.js";
+import { shaped } from "../../studio/engine/dsp/oscillator.js";
 import {
   blend,
   clicks,

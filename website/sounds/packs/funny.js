@@ -3,8 +3,8 @@
  * Punchlines, pratfalls and rude noises.
  */
 
-import { lowPass } from "../../editor/engine/dsp/biquad.js";
-import { shaped } from "../../editor/engine/dsp/oscillator.js";
+import { lowPass } from "../../studio/engine/dsp/biquad.js";
+import { shaped } from "../../studio/engine/dsp/oscillator.js";
 import {
   blend,
   clicks,

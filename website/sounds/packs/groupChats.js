@@ -3,13 +3,13 @@
  * Verdicts, hype and props for game night.
  */
 
-import { lowPass } from "../../editor/engine/dsp/biquad.js";
+import { lowPass } from "../../studio/engine/dsp/biquad.js";
 import {
   noise,
   oscillator,
   shaped,
-} from "../../editor/engine/dsp/oscillator.js";
-import { generate } from "../../editor/engine/generators/index.js";
+} from "../../studio/engine/dsp/oscillator.js";
+import { generate } from "../../studio/engine/generators/index.js";
 import {
   blend,
   clicks,

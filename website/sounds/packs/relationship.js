@@ -3,12 +3,12 @@
  * Small signs of affection. The lullaby is by Brahms, and out of copyright.
  */
 
-import { bandPass, lowPass } from "../../editor/engine/dsp/biquad.js";
+import { bandPass, lowPass } from "../../studio/engine/dsp/biquad.js";
 import {
   noise,
   oscillator,
   shaped,
-} from "../../editor/engine/dsp/oscillator.js";
+} from "../../studio/engine/dsp/oscillator.js";
 import {
   blend,
   clicks,

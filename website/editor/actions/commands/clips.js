@@ -16,7 +16,7 @@ import {
   Trash2,
 } from "lucide-react";
 
-import { addTrack } from "../../model/tracks.js";
+import { addTrack } from "../../../studio/model/tracks.js";
 import { currentClip, edit, select } from "../../store/editorStore.js";
 import * as editing from "../editing.js";
 import { keepingInView } from "../keepingInView.js";

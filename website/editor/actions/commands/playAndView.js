@@ -13,8 +13,8 @@ import {
   ZoomOut,
 } from "lucide-react";
 
+import { projectEnd } from "../../../studio/model/project.js";
 import { togglePlay } from "../../audio/player.js";
-import { projectEnd } from "../../model/project.js";
 import { useEditor } from "../../store/editorStore.js";
 import {
   fitExport,

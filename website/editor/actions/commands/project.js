@@ -17,12 +17,12 @@ import {
   Undo2,
 } from "lucide-react";
 
-import { redoLabel, undoLabel } from "../../model/history.js";
+import { redoLabel, undoLabel } from "../../../studio/model/history.js";
 import { startDraft } from "../../storage/autosave.js";
 import { openDialog, redo, undo } from "../../store/editorStore.js";
 import { exportMp3, exportWav, saveProjectFile } from "../exporting.js";
-import { pickArchive, pickAudio } from "../opening.js";
 import { keepingInView } from "../keepingInView.js";
+import { pickArchive, pickAudio } from "../opening.js";
 import { hasClips } from "./conditions.js";
 
 const hasWork = (now) => hasClips(now) || now.project.board.entries.length > 0;

@@ -14,6 +14,7 @@ import {
 
 import { UserError } from "../../../../core/errors.js";
 import { MAX_SOUNDS } from "../../../../core/limits.js";
+import { updateBoard } from "../../../studio/model/boardEntries.js";
 import {
   addEntryToTimeline,
   entryAudio,
@@ -24,7 +25,6 @@ import { audioIn, toggleAudition, useAudition } from "../../audio/audition.js";
 import Button from "../../components/Button.jsx";
 import CommandButton from "../../components/CommandButton.jsx";
 import NameField from "../../components/NameField.jsx";
-import { updateBoard } from "../../model/boardEntries.js";
 import { edit, openDialog, useEditor } from "../../store/editorStore.js";
 import { showError } from "../../store/notices.js";
 import panel from "../panel.module.css";

@@ -6,7 +6,7 @@
 
 import { useId } from "react";
 
-import { SWATCHES } from "../../../../core/colours.js";
+import { SWATCHES } from "../../../../core/board/colours.js";
 import classes from "../../utils/classes.js";
 import { paintedIn } from "../../utils/swatches.js";
 import EmojiField from "./EmojiField.jsx";

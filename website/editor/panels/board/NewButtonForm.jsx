@@ -10,11 +10,11 @@ import { create } from "zustand";
 
 import { labelProblem, tidyText } from "../../../../core/text.js";
 import EMOJI from "../../../../src/constants/emoji.js";
+import { VOICES } from "../../../studio/model/voices.js";
 import { clearTimeline, putMixOnBoard } from "../../actions/board.js";
 import { soundsAlike } from "../../audio/preview.js";
 import Button from "../../components/Button.jsx";
 import TextField from "../../components/TextField.jsx";
-import { VOICES } from "../../model/voices.js";
 import { useEditor } from "../../store/editorStore.js";
 import { newId } from "../../utils/random.js";
 import { nthSwatch } from "../../utils/swatches.js";

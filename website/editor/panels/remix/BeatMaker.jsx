@@ -7,18 +7,18 @@
 import { Check, Dices, Eraser } from "lucide-react";
 import { useCallback, useEffect, useState } from "react";
 
-import { audition, useAudition } from "../../audio/audition.js";
-import Button from "../../components/Button.jsx";
-import Choices from "../../components/Choices.jsx";
-import ParamControls from "../../components/ParamControls.jsx";
-import { MAX_EXPORT } from "../../model/exportWindow.js";
-import { slider } from "../../model/params.js";
+import { MAX_EXPORT } from "../../../studio/model/exportWindow.js";
+import { slider } from "../../../studio/model/params.js";
 import {
   barCount,
   createPattern,
   SEQUENCER_PARAMS,
   toggleStep,
-} from "../../model/pattern.js";
+} from "../../../studio/model/pattern.js";
+import { audition, useAudition } from "../../audio/audition.js";
+import Button from "../../components/Button.jsx";
+import Choices from "../../components/Choices.jsx";
+import ParamControls from "../../components/ParamControls.jsx";
 import { edit, endGesture, useEditor } from "../../store/editorStore.js";
 import classes from "../../utils/classes.js";
 import AuditionButton from "../AuditionButton.jsx";

@@ -7,11 +7,11 @@
 import { Check } from "lucide-react";
 import { useCallback, useEffect, useState } from "react";
 
+import { TRANSFORMS } from "../../../studio/model/transforms.js";
 import { keepRemix } from "../../actions/adding.js";
 import { stopAudition } from "../../audio/audition.js";
 import { callOnProject } from "../../audio/engine.js";
 import Choices from "../../components/Choices.jsx";
-import { TRANSFORMS } from "../../model/transforms.js";
 import { useEditor } from "../../store/editorStore.js";
 import panel from "../panel.module.css";
 import Recipe from "../Recipe.jsx";

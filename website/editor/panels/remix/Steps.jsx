@@ -6,8 +6,8 @@
 
 import { useRef } from "react";
 
+import { barCount, STEPS } from "../../../studio/model/pattern.js";
 import { auditionProgress, useAudition } from "../../audio/audition.js";
-import { barCount, STEPS } from "../../model/pattern.js";
 import { nthSwatch, paintedIn } from "../../utils/swatches.js";
 import useEveryFrame from "../../utils/useEveryFrame.js";
 import styles from "./BeatMaker.module.css";

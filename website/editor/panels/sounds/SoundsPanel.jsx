@@ -6,10 +6,10 @@
 import { Plus } from "lucide-react";
 import { useState } from "react";
 
+import { GENERATORS } from "../../../studio/model/generators.js";
 import { placeSource, sourceOfAudio } from "../../actions/adding.js";
 import { callEngine } from "../../audio/engine.js";
 import Choices from "../../components/Choices.jsx";
-import { GENERATORS } from "../../model/generators.js";
 import { runTask } from "../../store/notices.js";
 import panel from "../panel.module.css";
 import Recipe from "../Recipe.jsx";

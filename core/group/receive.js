@@ -1,0 +1,95 @@
+/**
+ * receive.js
+ * The rules of receiving, the same on every platform: what is dropped, what is
+ * listed, what is shown, and what may make a sound.
+ */
+
+import { findSound } from "../board/board.js";
+import { ACTIVITY_LENGTH, FRESH_BING_MS, KEPT_BINGS } from "../limits.js";
+import { openBing } from "../wire/messages.js";
+import { describeSound, groupTitle, isGroupMuted } from "./group.js";
+import { findMember, memberName, withMember } from "./members.js";
+
+// Ten times what a relay keeps, and so can replay.
+const REMEMBERED_NONCES = 10 * KEPT_BINGS;
+
+/** Lists `{id, soundId, senderTag, at, missed}` first in the group's Activity. */
+export const withActivity = (group, entry) => ({
+  ...group,
+  activity: [entry, ...group.activity].slice(0, ACTIVITY_LENGTH),
+});
+
+// By when it was sent: a mute that has ended since still covers it.
+const isMuted = (group, { soundId, senderTag }, sentAt) =>
+  isGroupMuted(group, sentAt) ||
+  findSound(group, soundId)?.muted ||
+  findMember(group, senderTag)?.muted;
+
+function withSender(group, senderTag, { backlog, at }) {
+  // A backlog can hold the last words of someone who has since left.
+  const gone = backlog && findMember(group, senderTag)?.status === "left";
+  const changes = {
+    status: gone ? "left" : "active",
+    heardFrom: true,
+    lastSeenAt: new Date(at).toISOString(),
+  };
+  return withMember(group, senderTag, changes, at);
+}
+
+/**
+ * Applies a topic's frames, oldest first. `relayNow` is the relay's clock.
+ * Gives the new group, and in `arrivals` the bings that the user should learn of.
+ */
+export function receiveBings(group, frames, context) {
+  const { deviceTag, now, relayNow, backlog, quiet } = context;
+  const arrivals = [];
+  let next = group;
+  for (const frame of frames) {
+    next = { ...next, cursor: frame.at };
+    if (next.handledNonces.includes(frame.nonceB64)) continue;
+    const bing = openBing(frame, group.keyB64);
+    if (!bing || bing.senderTag === deviceTag) continue;
+    const at = now - Math.max(0, relayNow - frame.at);
+    next = withSender(next, bing.senderTag, { backlog, at });
+    next.handledNonces = [...next.handledNonces, frame.nonceB64].slice(
+      -REMEMBERED_NONCES,
+    );
+    if (isMuted(next, bing, at)) continue;
+    const entry = { id: frame.nonceB64, ...bing, at, missed: backlog || quiet };
+    next = { ...withActivity(next, entry), unread: true };
+    arrivals.push(entry);
+  }
+  return { group: next, arrivals };
+}
+
+/** The notification for one sound of a group. */
+export function describeArrival(group, { soundId, senderTag }, more = 0) {
+  const sound = findSound(group, soundId);
+  return {
+    groupId: group.id,
+    title: groupTitle(group),
+    body: describeSound(group, soundId) + (more > 0 ? ` +${more} more` : ""),
+    subtitle: memberName(group, senderTag),
+    sound: sound?.audio ? sound : null,
+  };
+}
+
+/**
+ * One notification for each `{group, arrivals}`, naming its newest sound,
+ * oldest first. Only the newest of all may sound, and only while fresh.
+ */
+export function planNotifications(results, { now, mayPlay }) {
+  const newest = results
+    .filter(({ arrivals }) => arrivals.length > 0)
+    .map(({ group, arrivals }) => ({
+      group,
+      entry: arrivals[arrivals.length - 1],
+      more: arrivals.length - 1,
+    }))
+    .sort((a, b) => a.entry.at - b.entry.at);
+  return newest.map(({ group, entry, more }, index) => ({
+    ...describeArrival(group, entry, more),
+    silent:
+      !mayPlay || index < newest.length - 1 || now - entry.at >= FRESH_BING_MS,
+  }));
+}

@@ -1,0 +1,57 @@
+/**
+ * messages.js
+ * The two things that members tell each other: bings and member cards.
+ */
+
+import { boardDigest } from "../board/board.js";
+import { isDeviceTag, isRevision, isUuid } from "../identity.js";
+import { seal, unseal } from "./encryption.js";
+
+/** The body of a send: `{topicId, nonceB64, cipherB64}`. */
+export function sealBing(group, { soundId, senderTag, now }, randomBytes) {
+  const bing = {
+    v: 1,
+    soundId,
+    revision: group.revision,
+    senderTag,
+    sentAt: new Date(now).toISOString(),
+  };
+  return { topicId: group.topicId, ...seal(bing, group.keyB64, randomBytes) };
+}
+
+/** `{soundId, senderTag}`, or null if it does not decrypt to a bing. */
+export function openBing(sealed, keyB64) {
+  const bing = unseal(sealed, keyB64);
+  const valid =
+    bing?.v === 1 &&
+    isUuid(bing.soundId) &&
+    isRevision(bing.revision) &&
+    isDeviceTag(bing.senderTag);
+  if (!valid) return null;
+  return {
+    soundId: bing.soundId.toLowerCase(),
+    senderTag: bing.senderTag.toLowerCase(),
+  };
+}
+
+export const memberCard = (group, deviceTag) => ({
+  v: 1,
+  deviceTag,
+  revision: group.revision,
+  digest: boardDigest(group),
+  needsFile: group.needsFile,
+});
+
+/** The card's fields, or null if it does not decrypt to a card. */
+export function openCard(sealed, keyB64) {
+  const card = unseal(sealed, keyB64);
+  const valid =
+    card?.v === 1 && isDeviceTag(card.deviceTag) && isRevision(card.revision);
+  if (!valid) return null;
+  return {
+    deviceTag: card.deviceTag.toLowerCase(),
+    revision: card.revision,
+    digest: typeof card.digest === "string" ? card.digest : null,
+    needsFile: card.needsFile === true,
+  };
+}

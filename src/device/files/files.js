@@ -1,0 +1,95 @@
+/**
+ * files.js
+ * Files that come from, or go to, other apps on the phone.
+ */
+
+import { copyFile, read } from "@dr.pogodin/react-native-fs";
+import { getDocumentAsync } from "expo-document-picker";
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+
+import { MEGABYTE } from "../../../core/limits";
+import { refuseOver, unreadable } from "./fileErrors";
+import {
+  discard,
+  explainWriteFailure,
+  pathOf,
+  scratchFile,
+  uniqueName,
+  writeScratchFile,
+} from "./scratchFiles";
+
+// Content decides what a file is. Android types what it does not know, such as
+// a download, as octet-stream, and greys out whatever the filter leaves out.
+const TYPES = { mp3: ["audio/*", "application/octet-stream"], any: ["*/*"] };
+// Android's Java heap, through which each read passes, is smaller than a long MP3.
+const CHUNK_BYTES = 8 * MEGABYTE;
+
+/** Gives `{name, bytes}`, or null if the picker is closed. */
+export async function pickFile({ maxBytes, kind }) {
+  const { canceled, assets } = await getDocumentAsync({
+    type: TYPES[kind],
+    // Android would copy even a huge file first, on the main thread.
+    copyToCacheDirectory: false,
+  });
+  if (canceled) return null;
+  const [{ name, uri }] = assets;
+  return { name, bytes: await readFile(uri, { maxBytes }) };
+}
+
+async function readInChunks(file) {
+  const bytes = new Uint8Array(file.size);
+  const handle = file.open();
+  try {
+    for (let at = 0; at < bytes.length; at += CHUNK_BYTES) {
+      bytes.set(handle.readBytes(CHUNK_BYTES), at);
+      if (at > 0) await new Promise((resolve) => setTimeout(resolve));
+    }
+  } finally {
+    handle.close();
+  }
+  return bytes;
+}
+
+/** iOS copies a file that another app opens here into Inbox, which is backed up. */
+function clearFromInbox(uri) {
+  const inbox = `${pathOf(Paths.document.uri)}Inbox/`;
+  if (pathOf(uri).includes(inbox)) discard(new File(uri));
+}
+
+/** Reads a `file://` or `content://` URI. */
+export async function readFile(uri, { maxBytes }) {
+  let copy;
+  try {
+    // Messengers' URIs tell no size, so ask for the byte past the limit.
+    // Where there is none, Android fails and iOS gives nothing.
+    const extra = await read(pathOf(uri), 1, maxBytes, "base64").catch(
+      () => "",
+    );
+    if (extra) refuseOver(maxBytes, maxBytes + 1);
+    // expo-file-system opens only the app's own files.
+    copy = scratchFile(uniqueName(""));
+    await copyFile(pathOf(uri), pathOf(copy.uri)).catch((error) => {
+      throw explainWriteFailure(error, 0);
+    });
+    refuseOver(maxBytes, copy.size);
+    const bytes = await readInChunks(copy);
+    clearFromInbox(uri);
+    return bytes;
+  } catch (error) {
+    throw unreadable(error);
+  } finally {
+    if (copy) discard(copy);
+  }
+}
+
+/** Opens the share sheet. The file outlives it, as the other app reads it later. */
+export async function shareFile(name, bytes) {
+  await shareAsync(writeScratchFile(name, bytes).uri, {
+    mimeType: "application/octet-stream",
+    dialogTitle: name,
+  });
+}
+
+/** Nothing is dropped on a phone. */
+export const onFileDropped = () => () => {};

@@ -1,0 +1,102 @@
+/**
+ * files.web.js
+ * Files that are picked, dropped, linked to or downloaded in a browser.
+ */
+
+import { UserError } from "../../../core/errors";
+import { refuseOver, unreadable } from "./fileErrors";
+
+const ACCEPTED = { mp3: "audio/mpeg,.mp3", any: "" };
+// A download reads its blob after the click has returned.
+const DOWNLOAD_MS = 60_000;
+
+async function readBlob(blob, maxBytes) {
+  refuseOver(maxBytes, blob.size);
+  try {
+    return new Uint8Array(await blob.arrayBuffer());
+  } catch (error) {
+    throw unreadable(error);
+  }
+}
+
+/** Gives `{name, bytes}`, or null if the picker is closed. */
+export async function pickFile({ maxBytes, kind }) {
+  const input = Object.assign(document.createElement("input"), {
+    type: "file",
+    accept: ACCEPTED[kind],
+    hidden: true,
+  });
+  // Safari forgets an input that is not in the page.
+  document.body.append(input);
+  await new Promise((resolve) => {
+    input.onchange = input.oncancel = resolve;
+    input.click();
+  });
+  input.remove();
+  const [file] = input.files;
+  if (!file) return null;
+  return { name: file.name, bytes: await readBlob(file, maxBytes) };
+}
+
+/** Reads an address on this site, or one of its `blob:` URLs. */
+export async function readFile(uri, { maxBytes }) {
+  try {
+    if (new URL(uri, location.href).origin !== location.origin) {
+      throw new UserError("Only files from this site can be opened by a link.");
+    }
+    // The mode also refuses a redirect to another site.
+    const response = await fetch(uri, { mode: "same-origin" });
+    if (!response.ok) throw new Error(response.statusText);
+    let size = 0;
+    const limited = response.body.pipeThrough(
+      new TransformStream({
+        transform(chunk, controller) {
+          refuseOver(maxBytes, (size += chunk.length));
+          controller.enqueue(chunk);
+        },
+      }),
+    );
+    const blob = await new Response(limited).blob().catch((error) => {
+      // A Response hides why its stream failed.
+      refuseOver(maxBytes, size);
+      throw error;
+    });
+    return await readBlob(blob, maxBytes);
+  } catch (error) {
+    throw unreadable(error);
+  }
+}
+
+export async function shareFile(name, bytes) {
+  const href = URL.createObjectURL(
+    new Blob([bytes], { type: "application/octet-stream" }),
+  );
+  Object.assign(document.createElement("a"), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_MS);
+}
+
+let dropListeners = [];
+
+function acceptDrag(event) {
+  if (event.dataTransfer.types.includes("Files")) event.preventDefault();
+}
+
+function deliverDrop(event) {
+  const [file] = event.dataTransfer.files;
+  if (!file) return;
+  event.preventDefault();
+  dropListeners.at(-1)?.({
+    name: file.name,
+    read: ({ maxBytes }) => readBlob(file, maxBytes),
+  });
+}
+
+/** Only the newest listener hears a drop, so that a screen can take them over. */
+export function onFileDropped(listener) {
+  window.addEventListener("dragover", acceptDrag);
+  window.addEventListener("drop", deliverDrop);
+  dropListeners.push(listener);
+  return () => {
+    dropListeners = dropListeners.filter((other) => other !== listener);
+  };
+}

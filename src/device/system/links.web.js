@@ -1,0 +1,44 @@
+/**
+ * links.web.js
+ * Addresses in a browser. The website hands over a join link's fragment, or
+ * `#file=<address>`, in this page's own fragment.
+ */
+
+import { normaliseRelay } from "../../../core/wire/relayAddress";
+
+export const builtInRelay = normaliseRelay(location.origin);
+
+export const siteFor = () => location.origin;
+
+/** A fragment may hold a key, so it is taken out of the address bar. */
+function takeFragment() {
+  const fragment = location.hash.slice(1);
+  if (fragment) {
+    history.replaceState(history.state, "", location.href.split("#")[0]);
+  }
+  return fragment;
+}
+
+// Taken before navigation starts, which would copy it into its own history.
+let firstFragment = takeFragment();
+const keepForLater = (fragment) => (firstFragment = fragment);
+let onFragment = keepForLater;
+
+// Ahead of navigation's own listener, which would take it for a press of Back.
+window.addEventListener("popstate", (event) => {
+  if (!location.hash) return;
+  event.stopImmediatePropagation();
+  onFragment(takeFragment());
+});
+
+export function watchLinks({ onJoinLink, onFile }) {
+  function open(fragment) {
+    const file = new URLSearchParams(fragment).get("file");
+    if (file) onFile(file);
+    else if (fragment) onJoinLink(fragment);
+  }
+  onFragment = open;
+  open(firstFragment);
+  firstFragment = "";
+  return () => (onFragment = keepForLater);
+}

@@ -1,0 +1,71 @@
+/**
+ * BoardDock.js
+ * The bar under the Board: its status, Stop, and Add sound.
+ * Props:
+ *  - group, instruction: for BoardStatus
+ *  - onAdd
+ */
+
+import Plus from "lucide-react-native/icons/plus";
+import VolumeX from "lucide-react-native/icons/volume-x";
+import { StyleSheet, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+
+import IconButton from "../../components/IconButton";
+import colors from "../../constants/colors";
+import layout from "../../constants/layout";
+import { stopAudio } from "../../device/audio/player";
+import { useAppStore } from "../../store/appStore";
+import BoardStatus from "./BoardStatus";
+
+export default function BoardDock({ group, instruction, onAdd }) {
+  const playing = useAppStore((state) => state.playing !== null);
+  return (
+    <SafeAreaView edges={["bottom"]} style={styles.dock}>
+      <View style={styles.bar}>
+        <BoardStatus group={group} instruction={instruction} />
+        {playing && (
+          <IconButton
+            label="Stop playing"
+            icon={VolumeX}
+            onPress={stopAudio}
+            style={[styles.round, styles.stop]}
+          />
+        )}
+        <IconButton
+          label="Add sound"
+          icon={Plus}
+          tone="white"
+          onPress={onAdd}
+          style={[styles.round, styles.add]}
+        />
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: {
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  bar: {
+    width: "100%",
+    maxWidth: layout.boardWidth,
+    minHeight: 72,
+    alignSelf: "center",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: layout.gap,
+    paddingHorizontal: layout.margin,
+    paddingVertical: 6,
+  },
+  round: { width: 52, height: 52, borderRadius: 26 },
+  stop: {
+    borderWidth: 1,
+    borderColor: colors.primary,
+    backgroundColor: colors.white,
+  },
+  add: { backgroundColor: colors.primary },
+});

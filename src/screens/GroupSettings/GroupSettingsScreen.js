@@ -1,0 +1,118 @@
+/**
+ * GroupSettingsScreen.js
+ * A group's name, mutes and members, and the ways out of it.
+ */
+
+import Copy from "lucide-react-native/icons/copy";
+import LogOut from "lucide-react-native/icons/log-out";
+import Trash from "lucide-react-native/icons/trash";
+import { useState } from "react";
+
+import { relayHost } from "../../../core/wire/relayAddress";
+import ConfirmDialog from "../../components/ConfirmDialog";
+import EmojiBadge from "../../components/EmojiBadge";
+import Page from "../../components/Page";
+import Row from "../../components/Row";
+import Section from "../../components/Section";
+import SwitchRow from "../../components/SwitchRow";
+import { useGroup } from "../../store/appStore";
+import {
+  copyGroupPrivately,
+  deleteGroup,
+  leaveGroup,
+} from "../../store/groupActions";
+import { muteSound } from "../../store/soundActions";
+import { showBoard, showGroups } from "../../utils/navigation";
+import MembersSection from "./MembersSection";
+import MuteSection from "./MuteSection";
+
+const EXITS = [
+  {
+    label: "Make a private copy",
+    icon: Copy,
+    confirmLabel: "Make the copy",
+    message:
+      "The copy has the same sounds and a new key. Only people you share it with can join. This group stays as it is.",
+    run: (groupId) => copyGroupPrivately(groupId).then(showBoard),
+  },
+  {
+    label: "Leave group",
+    icon: LogOut,
+    danger: true,
+    onlyShared: true,
+    confirmLabel: "Leave",
+    message:
+      "You stop receiving this group's sounds, and keep its buttons as a board of your own.",
+    run: (groupId) => leaveGroup(groupId).then(() => showBoard(groupId)),
+  },
+  {
+    label: "Delete group",
+    icon: Trash,
+    danger: true,
+    confirmLabel: "Delete",
+    message:
+      "The group and its sounds are removed from this device. Other members keep their copies.",
+    run: (groupId) => deleteGroup(groupId).then(showGroups),
+  },
+];
+
+export default function GroupSettingsScreen({ navigation, route }) {
+  const { groupId } = route.params;
+  const group = useGroup(groupId);
+  const [exit, setExit] = useState(null);
+  return (
+    <Page>
+      <Section>
+        <Row
+          leading={<EmojiBadge emoji={group.emoji} large />}
+          label={group.name}
+          detail="Rename or change emoji"
+          onPress={() => navigation.navigate("Rename group", { groupId })}
+        />
+      </Section>
+      <MuteSection group={group} />
+      <MembersSection group={group} />
+      {group.sounds.length > 0 && (
+        <Section
+          title="Mute single sounds"
+          note="Mutes stay on this device, and nobody is told."
+        >
+          {group.sounds.map(({ id, emoji, colour, label, muted }) => (
+            <SwitchRow
+              key={id}
+              leading={<EmojiBadge emoji={emoji} colour={colour} />}
+              label={label}
+              name={`Mute ${label}`}
+              value={muted}
+              onChange={(value) => muteSound(groupId, id, value)}
+            />
+          ))}
+        </Section>
+      )}
+      <Section note={group.relay && `Relay: ${relayHost(group.relay)}`}>
+        {EXITS.filter(({ onlyShared }) => group.shared || !onlyShared).map(
+          (one) => (
+            <Row
+              key={one.label}
+              label={one.label}
+              icon={one.icon}
+              danger={one.danger}
+              onPress={() => setExit(one)}
+            />
+          ),
+        )}
+      </Section>
+      {exit && (
+        <ConfirmDialog
+          visible
+          title={`${exit.label}?`}
+          message={exit.message}
+          confirmLabel={exit.confirmLabel}
+          danger={exit.danger}
+          onConfirm={() => exit.run(groupId).finally(() => setExit(null))}
+          onCancel={() => setExit(null)}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,50 @@
+/**
+ * GroupRow.js
+ * One group in the Groups list.
+ * Props:
+ *  - group, onPress
+ */
+
+import BellOff from "lucide-react-native/icons/bell-off";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { StyleSheet, View } from "react-native";
+
+import { visibleSounds } from "../../../core/board/board";
+import { describeMembership } from "../../../core/group/members";
+import { counted } from "../../../core/text";
+import EmojiBadge from "../../components/EmojiBadge";
+import Row from "../../components/Row";
+import colors from "../../constants/colors";
+import useGroupMuted from "../../utils/useGroupMuted";
+
+export default function GroupRow({ group, onPress }) {
+  const muted = useGroupMuted(group);
+  const detail = `${counted(visibleSounds(group).length, "sound")} · ${describeMembership(group)}`;
+  return (
+    <Row
+      leading={<EmojiBadge emoji={group.emoji} large />}
+      label={group.name}
+      detail={detail}
+      name={[group.name, detail, muted && "muted", group.unread && "unread"]
+        .filter(Boolean)
+        .join(", ")}
+      onPress={onPress}
+      trailing={
+        <>
+          {group.unread && <View style={styles.unread} />}
+          {muted && <BellOff aria-hidden size={20} color={colors.muted} />}
+          <ChevronRight aria-hidden size={20} color={colors.muted} />
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  unread: {
+    width: 12,
+    height: 12,
+    borderRadius: 6,
+    backgroundColor: colors.danger,
+  },
+});

@@ -1,0 +1,67 @@
+/**
+ * ImportScreen.js
+ * Shows what a file or link holds, before anything is stored or contacted.
+ */
+
+import FileDown from "lucide-react-native/icons/file-down";
+import { useEffect, useMemo } from "react";
+import { ActivityIndicator } from "react-native";
+
+import ActionButton from "../../components/ActionButton";
+import Notice from "../../components/Notice";
+import Page from "../../components/Page";
+import colors from "../../constants/colors";
+import { groupOnTopic, useAppStore, useGroup } from "../../store/appStore";
+import { discardIncoming, pickGroupFile } from "../../store/incoming";
+import { describeError } from "../../utils/describeError";
+import { showBoard } from "../../utils/navigation";
+import ImportAsNew from "./ImportAsNew";
+import ImportAsUpdate from "./ImportAsUpdate";
+
+export default function ImportScreen() {
+  const incoming = useAppStore((state) => state.incoming);
+  const { id, reading, error, contents, isLink } = incoming ?? {};
+  // Looked up once, or joining would turn this screen into a merge as it closes.
+  const groupId = useMemo(
+    () => contents && groupOnTopic(contents.board.topicId)?.id,
+    [contents],
+  );
+  const group = useGroup(groupId);
+  useEffect(() => discardIncoming, []);
+
+  if (reading) {
+    return (
+      <Page>
+        <ActivityIndicator
+          aria-label="Reading"
+          size="large"
+          color={colors.primary}
+        />
+      </Page>
+    );
+  }
+  if (!contents) {
+    const { message, detail } = describeError(error);
+    return (
+      <Page>
+        {error && <Notice tone="problem" title={message} detail={detail} />}
+        <ActionButton
+          kind="secondary"
+          icon={FileDown}
+          label="Choose a file"
+          onPress={pickGroupFile}
+        />
+      </Page>
+    );
+  }
+  const Choices = group ? ImportAsUpdate : ImportAsNew;
+  return (
+    <Choices
+      key={id}
+      group={group}
+      contents={contents}
+      isLink={isLink}
+      onDone={showBoard}
+    />
+  );
+}

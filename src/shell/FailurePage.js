@@ -1,0 +1,39 @@
+/**
+ * FailurePage.js
+ * Stands in for the whole app when it cannot go on. Nothing stored is touched.
+ * Props:
+ *  - error, resetError
+ */
+
+import { StyleSheet } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+
+import ActionButton from "../components/ActionButton";
+import EmptyState from "../components/EmptyState";
+import Page from "../components/Page";
+import { UnreadableRecord } from "../store/recordFormat";
+import { setDeviceAside } from "../store/records";
+import { describeError } from "../utils/describeError";
+
+export default function FailurePage({ error, resetError }) {
+  const { message, detail = "Your groups have not been changed." } =
+    describeError(error);
+  return (
+    <SafeAreaView role="main" edges={["top"]} style={styles.page}>
+      <Page>
+        <EmptyState emoji="🔧" title={message} message={detail}>
+          <ActionButton label="Try again" onPress={resetError} />
+          {error instanceof UnreadableRecord && (
+            <ActionButton
+              kind="secondary"
+              label="Keep my groups and start as a new device"
+              onPress={() => setDeviceAside().then(resetError)}
+            />
+          )}
+        </EmptyState>
+      </Page>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flex: 1 } });

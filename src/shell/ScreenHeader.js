@@ -1,0 +1,65 @@
+/**
+ * ScreenHeader.js
+ * The green header. The stock one lets a long name run under its buttons in a
+ * browser, and has a Back too small for a thumb.
+ * Props come from the navigator:
+ *  - navigation, route, back
+ *  - options: its `title` and `headerRight`, and `wide` to match the Board
+ */
+
+import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import { StyleSheet, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+
+import AppText from "../components/AppText";
+import IconButton from "../components/IconButton";
+import colors from "../constants/colors";
+import layout from "../constants/layout";
+
+export default function ScreenHeader({ navigation, route, options, back }) {
+  return (
+    <SafeAreaView
+      role="banner"
+      edges={["top", "left", "right"]}
+      style={styles.header}
+    >
+      <View style={[styles.bar, options.wide && styles.wide]}>
+        {back && (
+          <IconButton
+            label="Back"
+            icon={ArrowLeft}
+            tone="white"
+            onPress={() => navigation.goBack()}
+          />
+        )}
+        <AppText
+          role="heading"
+          variant="title"
+          tone="white"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
+          {options.title ?? route.name}
+        </AppText>
+        {options.headerRight?.({ tintColor: colors.white })}
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { backgroundColor: colors.primary },
+  wide: { maxWidth: layout.boardWidth },
+  bar: {
+    width: "100%",
+    maxWidth: layout.pageWidth,
+    alignSelf: "center",
+    minHeight: 56,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+    paddingHorizontal: 4,
+  },
+  title: { flex: 1 },
+});

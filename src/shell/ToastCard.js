@@ -1,0 +1,105 @@
+/**
+ * ToastCard.js
+ * One toast. Its props come from utils/toasts.js:
+ *  - tone: "news" or "problem"
+ *  - lead, title, aside, detail
+ *  - action: {label, run}
+ */
+
+import X from "lucide-react-native/icons/x";
+import { useEffect } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+
+import AppText from "../components/AppText";
+import IconButton from "../components/IconButton";
+import Touchable from "../components/Touchable";
+import colors from "../constants/colors";
+import layout from "../constants/layout";
+import { hideToast } from "../utils/toasts";
+
+export default function ToastCard({
+  tone,
+  lead,
+  title,
+  aside,
+  detail,
+  action,
+}) {
+  const spoken = [lead, title, detail].filter(Boolean).join(". ");
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(spoken);
+  }, [spoken]);
+
+  const text = (
+    <View style={styles.text}>
+      {lead && (
+        <AppText variant="caption" tone="line">
+          {lead}
+        </AppText>
+      )}
+      <AppText variant="strong" tone="white">
+        {title}
+        {aside && (
+          <AppText variant="caption" tone="line">{`  ${aside}`}</AppText>
+        )}
+      </AppText>
+      {detail && <AppText tone="white">{detail}</AppText>}
+    </View>
+  );
+
+  function act() {
+    hideToast();
+    return action.run();
+  }
+
+  // VoiceOver sees a toast as one element and presses its middle, so the action
+  // takes the whole width.
+  return (
+    <View role="alert" style={[styles.card, styles[tone]]}>
+      {action ? (
+        <Touchable aria-label={action.label} onPress={act} style={styles.body}>
+          {text}
+          <AppText variant="strong" tone="white" style={styles.action}>
+            {action.label}
+          </AppText>
+        </Touchable>
+      ) : (
+        <View style={styles.body}>{text}</View>
+      )}
+      <IconButton
+        label="Close message"
+        icon={X}
+        tone="white"
+        onPress={hideToast}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    width: "92%",
+    maxWidth: 480,
+    flexDirection: "row",
+    alignItems: "center",
+    borderRadius: layout.radiusLarge,
+  },
+  news: { backgroundColor: colors.text },
+  problem: { backgroundColor: colors.dangerText },
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: layout.gap,
+    paddingVertical: 12,
+    paddingLeft: layout.margin,
+  },
+  text: { flex: 1, gap: 2 },
+  action: {
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderWidth: 1,
+    borderColor: colors.white,
+    borderRadius: layout.radius,
+  },
+});

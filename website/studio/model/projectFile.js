@@ -1,0 +1,90 @@
+/**
+ * projectFile.js
+ * A project with its audio in one zip: `project.json`, and each source and
+ * board sound as it was given, under `audio/<id>`.
+ */
+
+import { UserError } from "../../../core/errors.js";
+import {
+  buildArchive,
+  entryKey,
+  inflate,
+  openArchive,
+  TOO_LARGE,
+} from "../../../core/file/archive.js";
+import { MEGABYTE } from "../../../core/limits.js";
+import { dropUnusedSources, storedIds } from "./project.js";
+import {
+  notAProject,
+  parseProject,
+  serialiseProject,
+} from "./projectSchema.js";
+
+export const PROJECT_EXTENSION = ".bingmix";
+export const MAX_PROJECT_BYTES = 1024 * MEGABYTE;
+
+const DOCUMENT = "project.json";
+const MAX_DOCUMENT_BYTES = 16 * MEGABYTE;
+
+const audioPath = (id) => `audio/${id}`;
+const tooLarge = () =>
+  new UserError(
+    `This project is over the limit of ${MAX_PROJECT_BYTES / MEGABYTE} MB.`,
+  );
+
+/** `readBytes(id)` resolves to the bytes of a source or a board sound. */
+export async function writeProjectFile(project, readBytes) {
+  // Reading it back first lets nothing in that the format does not name, and
+  // nothing out that could not be opened again.
+  const clean = parseProject(serialiseProject(dropUnusedSources(project)));
+  const files = [[DOCUMENT, JSON.stringify(serialiseProject(clean))]];
+  let room = MAX_PROJECT_BYTES - MAX_DOCUMENT_BYTES;
+  for (const id of storedIds(clean)) {
+    const bytes = await readBytes(id);
+    room -= bytes.length;
+    if (room < 0) throw tooLarge();
+    files.push([audioPath(id), bytes]);
+  }
+  return buildArchive(files);
+}
+
+async function readDocument(entry) {
+  const bytes = await inflate(entry, MAX_DOCUMENT_BYTES);
+  try {
+    return JSON.parse(new TextDecoder().decode(bytes));
+  } catch {
+    throw notAProject(`Its ${DOCUMENT} is damaged.`);
+  }
+}
+
+/** `{project, files}`, where `files` maps IDs to bytes. All or nothing. */
+export async function readProjectFile(bytes) {
+  if (bytes.length > MAX_PROJECT_BYTES) throw tooLarge();
+  const entries = await openArchive(bytes).catch(() => {
+    throw notAProject("It is another kind of file, or was cut short.");
+  });
+  // Zipping the unpacked folder again puts everything one level down.
+  const path = [...entries.keys()].find((key) =>
+    `/${key}`.endsWith(`/${DOCUMENT}`),
+  );
+  if (!path) throw notAProject(`It has no ${DOCUMENT}.`);
+  const project = parseProject(await readDocument(entries.get(path)));
+  const folder = path.slice(0, -DOCUMENT.length);
+
+  const files = new Map();
+  let room = MAX_PROJECT_BYTES;
+  for (const id of storedIds(project)) {
+    const entry = entries.get(folder + entryKey(audioPath(id)));
+    const audio = entry && (await inflate(entry, room));
+    if (audio === TOO_LARGE) throw tooLarge();
+    if (!audio) {
+      const name =
+        project.sources[id]?.name ??
+        project.board.entries.find(({ audioId }) => audioId === id).label;
+      throw notAProject(`The audio of "${name}" is missing or damaged.`);
+    }
+    room -= audio.length;
+    files.set(id, audio);
+  }
+  return { project, files };
+}
