@@ -9,13 +9,14 @@ import { ROOT } from "../server/paths.js";
 
 /**
  * Resolves once the program has succeeded. With `quiet` its output is held
- * back, and becomes part of the error if it fails.
+ * back: it is the result, or part of the error if the program fails.
  */
-export async function run(command, args, { env, quiet = false } = {}) {
+export async function run(command, args, { env, quiet, timeout } = {}) {
   const child = spawn(command, args, {
     cwd: ROOT,
     env: { ...process.env, ...env },
     stdio: quiet ? ["ignore", "pipe", "pipe"] : "inherit",
+    timeout,
   });
   let output = "";
   for (const stream of [child.stdout, child.stderr]) {
@@ -24,6 +25,8 @@ export async function run(command, args, { env, quiet = false } = {}) {
   const [code, signal] = await once(child, "close");
   if (code !== 0) {
     const line = [command, ...args].join(" ");
-    throw new Error(`\`${line}\` ended with ${signal ?? code}\n${output}`);
+    const message = `\`${line}\` ended with ${signal ?? code}\n${output}`;
+    throw Object.assign(new Error(message), { output });
   }
+  return output;
 }

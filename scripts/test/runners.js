@@ -1,60 +1,76 @@
 /**
  * runners.js
- * Runs test files with node:test or Jest. Each gives `{passed, failed, skipped}`.
+ * Runs the build, node:test or Jest in a process of its own. Each gives
+ * `{passed, failed, skipped, output}`.
  */
 
 import { mkdtempSync, readFileSync, rmSync } from "node:fs";
-import { availableParallelism, tmpdir } from "node:os";
+import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { run } from "../run.js";
 
-// A file may run a browser and a server besides itself, so each gets two cores.
-const CONCURRENCY = Math.max(2, Math.floor(availableParallelism() / 2));
-// A file that hangs fails by name, well before CI gives up.
-const FILE_TIMEOUT_MS = 5 * 60 * 1000;
+// A job that hangs fails by name, before CI gives up.
+const TIMEOUT_MS = 15 * 60 * 1000;
+const NODE_SUMMARY =
+  /^ℹ (tests|suites|pass|fail|cancelled|skipped|todo|duration_ms) [\d.]+\n/gm;
+
+const runNode = (args, options) =>
+  run(process.execPath, args, { quiet: true, ...options }).then(
+    (output) => ({ failed: 0, output }),
+    (error) => ({ failed: 1, output: error.output ?? error.message }),
+  );
 
 /** A runner that crashes, or leaves no report, counts as a failure. */
-async function tally(argumentsFor, readReport) {
+async function tally(argumentsFor, readReport, options) {
   const folder = mkdtempSync(join(tmpdir(), "soundboard-tests-"));
   const report = join(folder, "report.json");
+  const { failed, output } = await runNode(argumentsFor(report), options);
   try {
-    const succeeded = await run(process.execPath, argumentsFor(report)).then(
-      () => true,
-      () => false,
-    );
     const counts = readReport(JSON.parse(readFileSync(report, "utf8")));
-    return { ...counts, failed: Math.max(counts.failed, succeeded ? 0 : 1) };
+    return { ...counts, failed: Math.max(counts.failed, failed), output };
   } catch {
-    console.error("The test runner ended without a report.");
-    return { passed: 0, failed: 1, skipped: 0 };
+    return {
+      failed: 1,
+      output: `${output}\nThe test runner ended without a report.`,
+    };
   } finally {
     rmSync(folder, { recursive: true });
   }
 }
 
-export const runNodeTests = (files) =>
-  tally(
+export async function runBuild() {
+  const { failed, output } = await runNode(["scripts/build.js"]);
+  return { failed, output: output || "Nothing was stale." };
+}
+
+export async function runNodeTest(file, env) {
+  const result = await tally(
     (report) => [
       "--test",
-      `--test-concurrency=${CONCURRENCY}`,
-      `--test-timeout=${FILE_TIMEOUT_MS}`,
+      `--test-timeout=${TIMEOUT_MS}`,
       "--test-reporter=spec",
       "--test-reporter-destination=stdout",
       `--test-reporter=${import.meta.resolve("./tallyReporter.js")}`,
       `--test-reporter-destination=${report}`,
-      ...files,
+      file,
     ],
     (counts) => counts,
+    { env },
   );
+  return { ...result, output: result.output.replace(NODE_SUMMARY, "") };
+}
 
-export const runJest = (files) =>
+export const runJest = (platform, files, env) =>
   tally(
     (report) => [
       "node_modules/jest/bin/jest.js",
       "--ci",
-      `--maxWorkers=${CONCURRENCY}`,
+      "--verbose",
+      "--runInBand",
+      `--selectProjects=${platform}`,
       "--json",
       `--outputFile=${report}`,
+      "--runTestsByPath",
       ...files,
     ],
     (results) => ({
@@ -62,4 +78,5 @@ export const runJest = (files) =>
       failed: results.numFailedTests + results.numRuntimeErrorTestSuites,
       skipped: results.numPendingTests + results.numTodoTests,
     }),
+    { env, timeout: TIMEOUT_MS },
   );

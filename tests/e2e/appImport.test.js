@@ -290,10 +290,7 @@ test(
       "renamed-text": INVALID,
     };
     for (const [name, message] of Object.entries(refusals)) {
-      // That sample is in fact a whole zip, so it is cut here.
-      await app.pickFile(
-        sample(name).slice(0, name === "cut-short" ? 4000 : undefined),
-      );
+      await app.pickFile(sample(name));
       await app.sees(message);
       await app.back();
     }

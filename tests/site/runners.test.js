@@ -13,8 +13,9 @@ function tally(source) {
   const folder = scratchFolder({
     "a.test.mjs": `import { describe, test } from "node:test";\n${source}`,
     "run.mjs": `
-      import { runNodeTests } from "${import.meta.resolve("../../scripts/test/runners.js")}";
-      console.log(JSON.stringify(await runNodeTests([process.argv[2]])));`,
+      import { runNodeTest } from "${import.meta.resolve("../../scripts/test/runners.js")}";
+      const { output, ...counts } = await runNodeTest(process.argv[2]);
+      console.log(JSON.stringify(counts));`,
   });
   const { stdout } = spawnSync(
     process.execPath,
