@@ -16,7 +16,7 @@ import ErrorBoundary from "react-native-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
-import colors from "./src/constants/colors";
+import { isLight } from "./core/board/colours";
 import { screenHistory } from "./src/device/system/screenHistory";
 import ActivityScreen from "./src/screens/Activity/ActivityScreen";
 import BoardScreen from "./src/screens/Board/BoardScreen";
@@ -37,18 +37,17 @@ import ToastHost from "./src/shell/ToastHost";
 import { useAppStore } from "./src/store/appStore";
 import { startApp, tidyUp } from "./src/store/startApp";
 import { followOpenings, navigationRef } from "./src/utils/navigation";
+import { themedStyles, ThemeProvider, useColors } from "./src/utils/theme";
 
 const Stack = createNativeStackNavigator();
 
-const screenOptions = {
-  header: (props) => <ScreenHeader {...props} />,
-  contentStyle: { backgroundColor: colors.white },
-};
+const header = (props) => <ScreenHeader {...props} />;
 
 // A group's name stays out of the browser's history.
 const documentTitle = { formatter: () => "Group Soundboard" };
 
 function Screens() {
+  const styles = useStyles();
   const [ready, setReady] = useState(false);
   useEffect(() => {
     if (!ready) return;
@@ -64,7 +63,7 @@ function Screens() {
       onReady={() => setReady(true)}
     >
       <Stack.Navigator
-        screenOptions={screenOptions}
+        screenOptions={{ header, contentStyle: styles.screen }}
         screenLayout={(props) => <ScreenFrame {...props} />}
       >
         <Stack.Screen
@@ -91,7 +90,9 @@ function Screens() {
   );
 }
 
-export default function App() {
+function Root() {
+  const colors = useColors();
+  const styles = useStyles();
   const [fontsLoaded, fontError] = useFonts({
     Figtree_400Regular,
     Figtree_700Bold,
@@ -99,11 +100,12 @@ export default function App() {
   const loaded = useAppStore((state) => state.loaded);
   const loadError = useAppStore((state) => state.loadError);
   useEffect(() => void startApp(), []);
+  const topColor = loadError ? colors.background : colors.header;
 
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
-        <StatusBar style={loadError ? "dark" : "light"} />
+        <StatusBar style={isLight(topColor) ? "dark" : "light"} />
         {loadError && <FailurePage error={loadError} resetError={startApp} />}
         {loaded && (fontsLoaded || fontError) && (
           <ErrorBoundary FallbackComponent={FailurePage}>
@@ -116,6 +118,17 @@ export default function App() {
   );
 }
 
-const styles = StyleSheet.create({
-  root: { flex: 1, backgroundColor: colors.white },
-});
+export default function App() {
+  return (
+    <ThemeProvider>
+      <Root />
+    </ThemeProvider>
+  );
+}
+
+const useStyles = themedStyles((colors) =>
+  StyleSheet.create({
+    root: { flex: 1, backgroundColor: colors.background },
+    screen: { backgroundColor: colors.background },
+  }),
+);

@@ -4,7 +4,7 @@
  * APP_ID sets the package name and bundle identifier.
  */
 
-const colors = require("./src/constants/colors.js").default;
+const { brandColors: colors } = require("./src/constants/colors.js");
 const { version } = require("./package.json");
 
 const APP_ID = process.env.APP_ID ?? "app.groupsoundboard";
@@ -17,7 +17,7 @@ module.exports = {
   scheme: "groupsoundboard",
   orientation: "portrait",
   userInterfaceStyle: "light",
-  backgroundColor: colors.white,
+  backgroundColor: colors.background,
   icon: `${ICONS}/icon.png`,
   ios: {
     bundleIdentifier: APP_ID,
@@ -32,14 +32,14 @@ module.exports = {
     adaptiveIcon: {
       foregroundImage: `${ICONS}/adaptive-icon.png`,
       monochromeImage: `${ICONS}/adaptive-icon.png`,
-      backgroundColor: colors.primary,
+      backgroundColor: colors.header,
     },
   },
   web: {
     bundler: "metro",
     output: "single",
     favicon: `${ICONS}/favicon.png`,
-    themeColor: colors.primary,
+    themeColor: colors.header,
   },
   experiments: { baseUrl: "/app" },
   plugins: [
@@ -61,14 +61,14 @@ module.exports = {
     ],
     [
       "expo-notifications",
-      { icon: `${ICONS}/notification-icon.png`, color: colors.primary },
+      { icon: `${ICONS}/notification-icon.png`, color: colors.header },
     ],
     [
       "expo-splash-screen",
       {
         image: `${ICONS}/splash.png`,
         imageWidth: 200,
-        backgroundColor: colors.primary,
+        backgroundColor: colors.header,
       },
     ],
     [

@@ -6,7 +6,7 @@
 
 import { writeFileSync } from "node:fs";
 import { fileURLToPath } from "node:url";
-import colors from "../src/constants/colors.js";
+import { brandColors as colors } from "../src/constants/colors.js";
 import { launchBrowser } from "../tests/support/browser.js";
 
 const folder = fileURLToPath(new URL("../src/assets/icons/", import.meta.url));
@@ -17,14 +17,14 @@ const NOTE = `<circle cx="70" cy="33" r="12"/><path d="M75 33V2.5q0-3 3-2.4l17 4
 
 /** The mark, centred on a 100 by 100 canvas of which it spans `share`. */
 const mark = (share) =>
-  `<g fill="${colors.white}" transform="translate(50 50) scale(${share}) translate(-50 -50)">` +
+  `<g fill="${colors.onHeader}" transform="translate(50 50) scale(${share}) translate(-50 -50)">` +
   button(0, 0) +
   button(0, 55) +
   button(55, 55) +
   `${NOTE}</g>`;
 
 const ground = (radius) =>
-  `<linearGradient id="green" x2="0" y2="1"><stop stop-color="${colors.primaryLight}"/><stop offset="1" stop-color="${colors.primaryDark}"/></linearGradient>` +
+  `<linearGradient id="green" x2="0" y2="1"><stop stop-color="${colors.headerTop}"/><stop offset="1" stop-color="${colors.headerBottom}"/></linearGradient>` +
   `<rect width="100" height="100" rx="${radius}" fill="url(#green)"/>`;
 
 const svg = (content) =>

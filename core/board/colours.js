@@ -41,7 +41,10 @@ export function contrast(first, second) {
   return Math.max(a, b) / Math.min(a, b);
 }
 
+/** Whether a colour is so light that what is drawn on it must be dark. */
+export const isLight = (hex) => contrast(hex, "#FFFFFF") < 4.5;
+
 /** Black or white: one of them reaches 4.5:1 on any colour that a file brings. */
 export function labelColourOn(hex) {
-  return contrast(hex, "#FFFFFF") >= 4.5 ? "#FFFFFF" : "#000000";
+  return isLight(hex) ? "#000000" : "#FFFFFF";
 }

@@ -4,23 +4,23 @@
  * Props:
  *  - label, onPress, disabled
  *  - icon: a lucide component
- *  - kind: "primary", "secondary", "danger" or "plain"
+ *  - kind: "accent", "secondary", "danger" or "plain"
  *  - name: the accessible name, where the label alone is not enough
  */
 
 import { useRef, useState } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
-import colors from "../constants/colors";
 import layout from "../constants/layout";
+import { themedStyles, useColors } from "../utils/theme";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
 
 const TONES = {
-  primary: "white",
-  secondary: "primary",
-  danger: "white",
-  plain: "primary",
+  primary: "onAccent",
+  secondary: "accent",
+  danger: "onDanger",
+  plain: "accent",
 };
 
 export default function ActionButton({
@@ -32,6 +32,8 @@ export default function ActionButton({
   disabled,
   style,
 }) {
+  const colors = useColors();
+  const styles = useStyles();
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
   const tone = TONES[kind];
@@ -67,20 +69,22 @@ export default function ActionButton({
   );
 }
 
-const styles = StyleSheet.create({
-  button: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "center",
-    gap: 8,
-    minHeight: 48,
-    paddingHorizontal: layout.margin,
-    paddingVertical: 8,
-    borderRadius: layout.radius,
-  },
-  primary: { backgroundColor: colors.primary },
-  secondary: { borderWidth: 1, borderColor: colors.primary },
-  danger: { backgroundColor: colors.dangerText },
-  plain: { minHeight: layout.touchTarget, paddingHorizontal: layout.gap },
-  label: { flexShrink: 1 },
-});
+const useStyles = themedStyles((colors) =>
+  StyleSheet.create({
+    button: {
+      flexDirection: "row",
+      alignItems: "center",
+      justifyContent: "center",
+      gap: 8,
+      minHeight: 48,
+      paddingHorizontal: layout.margin,
+      paddingVertical: 8,
+      borderRadius: layout.radius,
+    },
+    primary: { backgroundColor: colors.accent },
+    secondary: { borderWidth: 1, borderColor: colors.accent },
+    danger: { backgroundColor: colors.dangerStrong },
+    plain: { minHeight: layout.touchTarget, paddingHorizontal: layout.gap },
+    label: { flexShrink: 1 },
+  }),
+);

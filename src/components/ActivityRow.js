@@ -10,10 +10,10 @@ import Play from "lucide-react-native/icons/play";
 import { findSound } from "../../core/board/board";
 import { describeSound } from "../../core/group/group";
 import { memberName } from "../../core/group/members";
-import colors from "../constants/colors";
 import { getDevice } from "../store/appStore";
 import { playSound } from "../store/playback";
 import { formatMoment } from "../utils/formatMoment";
+import { useColors } from "../utils/theme";
 import EmojiBadge from "./EmojiBadge";
 import Row from "./Row";
 
@@ -21,6 +21,7 @@ export default function ActivityRow({
   group,
   entry: { soundId, senderTag, at },
 }) {
+  const colors = useColors();
   const sound = findSound(group, soundId);
   const sender =
     senderTag === getDevice().deviceTag ? "You" : memberName(group, senderTag);
@@ -40,7 +41,7 @@ export default function ActivityRow({
       label={sound.label}
       detail={detail}
       name={`Replay ${sound.label}, ${detail}`}
-      trailing={<Play aria-hidden size={20} color={colors.primary} />}
+      trailing={<Play aria-hidden size={20} color={colors.accent} />}
       onPress={() => playSound(sound)}
     />
   );

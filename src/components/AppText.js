@@ -3,14 +3,14 @@
  * Text in the app's font. Other props go to Text.
  * Props:
  *  - variant: a key of constants/typography.js
- *  - tone: a key of constants/colors.js
+ *  - tone: a role of constants/colors.js
  *  - centred
  */
 
 import { StyleSheet, Text } from "react-native";
 
-import colors from "../constants/colors";
 import typography from "../constants/typography";
+import { themedStyles } from "../utils/theme";
 
 export default function AppText({
   variant = "body",
@@ -19,6 +19,7 @@ export default function AppText({
   style,
   ...rest
 }) {
+  const tones = useTones();
   return (
     <Text
       style={[variants[variant], tones[tone], centred && styles.centred, style]}
@@ -28,9 +29,11 @@ export default function AppText({
 }
 
 const variants = StyleSheet.create({ ...typography });
-const tones = StyleSheet.create(
-  Object.fromEntries(
-    Object.entries(colors).map(([name, color]) => [name, { color }]),
+const useTones = themedStyles((colors) =>
+  StyleSheet.create(
+    Object.fromEntries(
+      Object.entries(colors).map(([name, color]) => [name, { color }]),
+    ),
   ),
 );
 const styles = StyleSheet.create({ centred: { textAlign: "center" } });

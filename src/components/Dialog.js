@@ -13,18 +13,20 @@ import {
 } from "react-native";
 import Modal from "react-native-modal";
 
-import colors from "../constants/colors";
 import layout from "../constants/layout";
+import { themedStyles, useColors } from "../utils/theme";
 import AppText from "./AppText";
 
 export default function Dialog({ title, children, onClose }) {
+  const colors = useColors();
+  const styles = useStyles();
   return (
     <Modal
       isVisible
       aria-label={title}
-
       animationIn="fadeIn"
       animationInTiming={150}
+      backdropColor={colors.shade}
       backdropOpacity={0.5}
       backdropTransitionInTiming={150}
       onBackdropPress={onClose}
@@ -47,15 +49,17 @@ export default function Dialog({ title, children, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({
-  middle: { flex: 1, justifyContent: "center", pointerEvents: "box-none" },
-  card: {
-    width: "100%",
-    maxWidth: 420,
-    maxHeight: "100%",
-    alignSelf: "center",
-    borderRadius: layout.radiusLarge,
-    backgroundColor: colors.white,
-  },
-  content: { gap: layout.margin, padding: 20 },
-});
+const useStyles = themedStyles((colors) =>
+  StyleSheet.create({
+    middle: { flex: 1, justifyContent: "center", pointerEvents: "box-none" },
+    card: {
+      width: "100%",
+      maxWidth: 420,
+      maxHeight: "100%",
+      alignSelf: "center",
+      borderRadius: layout.radiusLarge,
+      backgroundColor: colors.background,
+    },
+    content: { gap: layout.margin, padding: 20 },
+  }),
+);

@@ -9,9 +9,9 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { emojiProblem, isEmoji, lastCharacter } from "../../core/text";
-import colors from "../constants/colors";
 import categories from "../constants/emoji";
 import layout from "../constants/layout";
+import { themedStyles } from "../utils/theme";
 import ActionButton from "./ActionButton";
 import AppText from "./AppText";
 import RadioGrid from "./RadioGrid";
@@ -19,15 +19,8 @@ import TextField from "./TextField";
 
 const [favourites, ...others] = categories;
 
-const renderEmoji = (emoji, chosen) => (
-  <View style={[styles.face, chosen && styles.chosen]}>
-    <AppText allowFontScaling={false} style={styles.emoji}>
-      {emoji}
-    </AppText>
-  </View>
-);
-
 export default function EmojiPicker({ value, onChange }) {
+  const styles = useStyles();
   const [open, setOpen] = useState(false);
   const shortList = favourites.emoji.includes(value)
     ? favourites.emoji
@@ -37,6 +30,14 @@ export default function EmojiPicker({ value, onChange }) {
     const typed = lastCharacter(text.replace(value, "").trim());
     if (isEmoji(typed) && !emojiProblem(typed)) onChange(typed);
   }
+
+  const renderEmoji = (emoji, chosen) => (
+    <View style={[styles.face, chosen && styles.chosen]}>
+      <AppText allowFontScaling={false} style={styles.emoji}>
+        {emoji}
+      </AppText>
+    </View>
+  );
 
   const grid = (title, emoji) => (
     <RadioGrid
@@ -83,25 +84,27 @@ export default function EmojiPicker({ value, onChange }) {
   );
 }
 
-const styles = StyleSheet.create({
-  top: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "space-between",
-  },
+const useStyles = themedStyles((colors) =>
+  StyleSheet.create({
+    top: {
+      flexDirection: "row",
+      alignItems: "center",
+      justifyContent: "space-between",
+    },
 
-  cell: { width: "14.28%", height: 48 },
-  face: {
-    flex: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    borderWidth: 2,
-    borderColor: colors.white,
-    borderRadius: layout.radius,
-    backgroundColor: colors.surface,
-  },
-  chosen: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
-  emoji: { fontSize: 24 },
-  more: { gap: layout.margin, marginTop: layout.margin },
-  category: { gap: 4 },
-});
+    cell: { width: "14.28%", height: 48 },
+    face: {
+      flex: 1,
+      alignItems: "center",
+      justifyContent: "center",
+      borderWidth: 2,
+      borderColor: colors.background,
+      borderRadius: layout.radius,
+      backgroundColor: colors.surface,
+    },
+    chosen: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+    emoji: { fontSize: 24 },
+    more: { gap: layout.margin, marginTop: layout.margin },
+    category: { gap: 4 },
+  }),
+);

@@ -4,22 +4,23 @@
  * Props:
  *  - label: its accessible name
  *  - icon: a lucide component
- *  - tone: a key of constants/colors.js
+ *  - tone: a role of constants/colors.js
  *  - onPress, disabled, style
  */
 
 import { StyleSheet } from "react-native";
 
-import colors from "../constants/colors";
+import { useColors } from "../utils/theme";
 import Touchable from "./Touchable";
 
 export default function IconButton({
   label,
   icon: Icon,
-  tone = "primary",
+  tone = "accent",
   style,
   ...rest
 }) {
+  const colors = useColors();
   return (
     <Touchable aria-label={label} style={[styles.button, style]} {...rest}>
       <Icon aria-hidden size={22} color={colors[tone]} />

@@ -6,12 +6,13 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
-import colors from "../constants/colors";
 import layout from "../constants/layout";
 import { useAppStore } from "../store/appStore";
+import { themedStyles } from "../utils/theme";
 import NicknameForm from "./NicknameForm";
 
 export default function NicknamePrompt() {
+  const styles = useStyles();
   const asked = useAppStore(({ device }) => device.nicknameAsked);
   const focused = useIsFocused();
   if (asked || !focused) return null;
@@ -22,10 +23,12 @@ export default function NicknamePrompt() {
   );
 }
 
-const styles = StyleSheet.create({
-  card: {
-    padding: layout.margin,
-    borderRadius: layout.radiusLarge,
-    backgroundColor: colors.primaryTint,
-  },
-});
+const useStyles = themedStyles((colors) =>
+  StyleSheet.create({
+    card: {
+      padding: layout.margin,
+      borderRadius: layout.radiusLarge,
+      backgroundColor: colors.accentTint,
+    },
+  }),
+);

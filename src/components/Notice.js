@@ -14,13 +14,13 @@ import Info from "lucide-react-native/icons/info";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { StyleSheet, View } from "react-native";
 
-import colors from "../constants/colors";
 import layout from "../constants/layout";
+import { themedStyles, useColors } from "../utils/theme";
 import ActionButton from "./ActionButton";
 import AppText from "./AppText";
 
 const TONES = {
-  news: { ink: "primary", icon: Info },
+  news: { ink: "accent", icon: Info },
   warning: { ink: "warningText", icon: TriangleAlert },
   problem: { ink: "dangerText", icon: CircleAlert },
 };
@@ -33,6 +33,8 @@ export default function Notice({
   action,
   children,
 }) {
+  const colors = useColors();
+  const styles = useStyles();
   const { ink } = TONES[tone];
   const Icon = icon ?? TONES[tone].icon;
   return (
@@ -61,26 +63,28 @@ export default function Notice({
   );
 }
 
-const styles = StyleSheet.create({
-  notice: { paddingLeft: 12, paddingRight: 4, borderRadius: layout.radius },
-  news: { backgroundColor: colors.primaryTint },
-  warning: { backgroundColor: colors.warningTint },
-  problem: { backgroundColor: colors.dangerTint },
-  // With large text the action drops to a line of its own.
-  line: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "flex-end",
-  },
-  message: {
-    flexDirection: "row",
-    flexGrow: 1,
-    flexBasis: 190,
-    alignItems: "center",
-    gap: layout.gap,
-    paddingVertical: layout.gap,
-    paddingRight: 8,
-  },
-  text: { flex: 1, gap: 2 },
-});
+const useStyles = themedStyles((colors) =>
+  StyleSheet.create({
+    notice: { paddingLeft: 12, paddingRight: 4, borderRadius: layout.radius },
+    news: { backgroundColor: colors.accentTint },
+    warning: { backgroundColor: colors.warningTint },
+    problem: { backgroundColor: colors.dangerTint },
+    // With large text the action drops to a line of its own.
+    line: {
+      flexDirection: "row",
+      flexWrap: "wrap",
+      alignItems: "center",
+      justifyContent: "flex-end",
+    },
+    message: {
+      flexDirection: "row",
+      flexGrow: 1,
+      flexBasis: 190,
+      alignItems: "center",
+      gap: layout.gap,
+      paddingVertical: layout.gap,
+      paddingRight: 8,
+    },
+    text: { flex: 1, gap: 2 },
+  }),
+);

@@ -16,10 +16,11 @@ import {
 } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
-import colors from "../constants/colors";
 import layout from "../constants/layout";
+import { themedStyles } from "../utils/theme";
 
 export default function Page({ children, footer }) {
+  const styles = useStyles();
   const headerHeight = useContext(HeaderHeightContext) ?? 0;
   return (
     <KeyboardAvoidingView
@@ -41,15 +42,17 @@ export default function Page({ children, footer }) {
   );
 }
 
-const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: colors.white },
-  column: {
-    width: "100%",
-    maxWidth: layout.pageWidth,
-    alignSelf: "center",
-    paddingHorizontal: layout.margin,
-  },
-  content: { gap: 20, paddingVertical: layout.margin },
-  footer: { borderTopWidth: 1, borderColor: colors.line },
-  actions: { gap: layout.gap, paddingVertical: layout.gap },
-});
+const useStyles = themedStyles((colors) =>
+  StyleSheet.create({
+    page: { flex: 1, backgroundColor: colors.background },
+    column: {
+      width: "100%",
+      maxWidth: layout.pageWidth,
+      alignSelf: "center",
+      paddingHorizontal: layout.margin,
+    },
+    content: { gap: 20, paddingVertical: layout.margin },
+    footer: { borderTopWidth: 1, borderColor: colors.line },
+    actions: { gap: layout.gap, paddingVertical: layout.gap },
+  }),
+);

@@ -13,8 +13,8 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
 
-import colors from "../constants/colors";
 import layout from "../constants/layout";
+import { useColors } from "../utils/theme";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
 
@@ -29,6 +29,7 @@ export default function Row({
   onPress,
   ...rest
 }) {
+  const colors = useColors();
   const chevron = onPress && (
     <ChevronRight aria-hidden size={20} color={colors.muted} />
   );
@@ -38,7 +39,7 @@ export default function Row({
         <Icon
           aria-hidden
           size={20}
-          color={danger ? colors.dangerText : colors.primary}
+          color={danger ? colors.dangerText : colors.accent}
         />
       )}
       {leading}

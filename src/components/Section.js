@@ -10,11 +10,12 @@
 import { Children } from "react";
 import { StyleSheet, View } from "react-native";
 
-import colors from "../constants/colors";
 import layout from "../constants/layout";
+import { themedStyles } from "../utils/theme";
 import AppText from "./AppText";
 
 export default function Section({ title, note, children }) {
+  const styles = useStyles();
   const rows = Children.toArray(children);
   return (
     <View style={styles.section}>
@@ -41,13 +42,15 @@ export default function Section({ title, note, children }) {
   );
 }
 
-const styles = StyleSheet.create({
-  section: { gap: 8 },
-  card: {
-    borderWidth: 1,
-    borderColor: colors.line,
-    borderRadius: layout.radius,
-    backgroundColor: colors.surface,
-  },
-  line: { borderTopWidth: 1, borderColor: colors.line },
-});
+const useStyles = themedStyles((colors) =>
+  StyleSheet.create({
+    section: { gap: 8 },
+    card: {
+      borderWidth: 1,
+      borderColor: colors.line,
+      borderRadius: layout.radius,
+      backgroundColor: colors.surface,
+    },
+    line: { borderTopWidth: 1, borderColor: colors.line },
+  }),
+);

@@ -13,8 +13,8 @@ import Volume2 from "lucide-react-native/icons/volume-2";
 import { StyleSheet, View } from "react-native";
 
 import { labelColourOn } from "../../core/board/colours";
-import colors from "../constants/colors";
 import layout from "../constants/layout";
+import { useColors } from "../utils/theme";
 import AppText from "./AppText";
 
 export default function SoundTile({
@@ -27,6 +27,7 @@ export default function SoundTile({
   style,
   children,
 }) {
+  const colors = useColors();
   const backgroundColor = muted ? colors.line : colour;
   const color = muted ? colors.secondary : labelColourOn(colour);
   return (

@@ -7,7 +7,7 @@
 
 import { StyleSheet, View } from "react-native";
 
-import colors from "../constants/colors";
+import { themedStyles } from "../utils/theme";
 import Row from "./Row";
 
 export default function SwitchRow({
@@ -17,6 +17,7 @@ export default function SwitchRow({
   onChange,
   ...rest
 }) {
+  const styles = useStyles();
   return (
     <Row
       role="switch"
@@ -35,18 +36,20 @@ export default function SwitchRow({
   );
 }
 
-const styles = StyleSheet.create({
-  track: {
-    width: 46,
-    padding: 3,
-    borderRadius: 14,
-    backgroundColor: colors.outline,
-  },
-  on: { alignItems: "flex-end", backgroundColor: colors.primaryLight },
-  thumb: {
-    width: 22,
-    height: 22,
-    borderRadius: 11,
-    backgroundColor: colors.white,
-  },
-});
+const useStyles = themedStyles((colors) =>
+  StyleSheet.create({
+    track: {
+      width: 46,
+      padding: 3,
+      borderRadius: 14,
+      backgroundColor: colors.outline,
+    },
+    on: { alignItems: "flex-end", backgroundColor: colors.accentSoft },
+    thumb: {
+      width: 22,
+      height: 22,
+      borderRadius: 11,
+      backgroundColor: colors.onAccent,
+    },
+  }),
+);

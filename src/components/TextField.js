@@ -10,9 +10,9 @@
 import { StyleSheet, TextInput, View } from "react-native";
 
 import { countCharacters } from "../../core/text";
-import colors from "../constants/colors";
 import layout from "../constants/layout";
 import typography from "../constants/typography";
+import { themedStyles, useColors } from "../utils/theme";
 import AppText from "./AppText";
 
 export default function TextField({
@@ -23,6 +23,8 @@ export default function TextField({
   limit,
   ...rest
 }) {
+  const colors = useColors();
+  const styles = useStyles();
   const used = limit ? countCharacters(value.trim()) : 0;
   return (
     <View style={styles.field}>
@@ -59,22 +61,24 @@ export default function TextField({
   );
 }
 
-const styles = StyleSheet.create({
-  field: { gap: 6 },
-  top: {
-    flexDirection: "row",
-    justifyContent: "space-between",
-    alignItems: "baseline",
-  },
-  input: {
-    ...typography.body,
-    minHeight: 48,
-    paddingHorizontal: 12,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: layout.radius,
-    backgroundColor: colors.white,
-    color: colors.text,
-  },
-  invalid: { borderColor: colors.dangerText },
-});
+const useStyles = themedStyles((colors) =>
+  StyleSheet.create({
+    field: { gap: 6 },
+    top: {
+      flexDirection: "row",
+      justifyContent: "space-between",
+      alignItems: "baseline",
+    },
+    input: {
+      ...typography.body,
+      minHeight: 48,
+      paddingHorizontal: 12,
+      borderWidth: 1,
+      borderColor: colors.outline,
+      borderRadius: layout.radius,
+      backgroundColor: colors.background,
+      color: colors.text,
+    },
+    invalid: { borderColor: colors.dangerText },
+  }),
+);

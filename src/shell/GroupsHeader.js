@@ -12,18 +12,19 @@ import { SafeAreaView } from "react-native-safe-area-context";
 
 import AppText from "../components/AppText";
 import IconButton from "../components/IconButton";
-import colors from "../constants/colors";
 import layout from "../constants/layout";
+import { useColors } from "../utils/theme";
 
 export default function GroupsHeader({ navigation }) {
+  const colors = useColors();
   return (
-    <LinearGradient colors={[colors.primaryLight, colors.primaryDark]}>
+    <LinearGradient colors={[colors.headerTop, colors.headerBottom]}>
       <SafeAreaView role="banner" edges={["top", "left", "right"]}>
         <View style={styles.bar}>
           <AppText
             role="heading"
             variant="display"
-            tone="white"
+            tone="onHeader"
             maxFontSizeMultiplier={1.4}
             style={styles.title}
           >
@@ -32,7 +33,7 @@ export default function GroupsHeader({ navigation }) {
           <IconButton
             label="Settings"
             icon={Settings}
-            tone="white"
+            tone="onHeader"
             onPress={() => navigation.navigate("Settings")}
           />
         </View>

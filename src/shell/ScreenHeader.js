@@ -13,10 +13,12 @@ import { SafeAreaView } from "react-native-safe-area-context";
 
 import AppText from "../components/AppText";
 import IconButton from "../components/IconButton";
-import colors from "../constants/colors";
 import layout from "../constants/layout";
+import { themedStyles, useColors } from "../utils/theme";
 
 export default function ScreenHeader({ navigation, route, options, back }) {
+  const colors = useColors();
+  const styles = useStyles();
   return (
     <SafeAreaView
       role="banner"
@@ -28,38 +30,40 @@ export default function ScreenHeader({ navigation, route, options, back }) {
           <IconButton
             label="Back"
             icon={ArrowLeft}
-            tone="white"
+            tone="onHeader"
             onPress={() => navigation.goBack()}
           />
         )}
         <AppText
           role="heading"
           variant="title"
-          tone="white"
+          tone="onHeader"
           numberOfLines={1}
           maxFontSizeMultiplier={1.4}
           style={styles.title}
         >
           {options.title ?? route.name}
         </AppText>
-        {options.headerRight?.({ tintColor: colors.white })}
+        {options.headerRight?.({ tintColor: colors.onHeader })}
       </View>
     </SafeAreaView>
   );
 }
 
-const styles = StyleSheet.create({
-  header: { backgroundColor: colors.primary },
-  wide: { maxWidth: layout.boardWidth },
-  bar: {
-    width: "100%",
-    maxWidth: layout.pageWidth,
-    alignSelf: "center",
-    minHeight: 56,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 4,
-    paddingHorizontal: 4,
-  },
-  title: { flex: 1 },
-});
+const useStyles = themedStyles((colors) =>
+  StyleSheet.create({
+    header: { backgroundColor: colors.header },
+    wide: { maxWidth: layout.boardWidth },
+    bar: {
+      width: "100%",
+      maxWidth: layout.pageWidth,
+      alignSelf: "center",
+      minHeight: 56,
+      flexDirection: "row",
+      alignItems: "center",
+      gap: 4,
+      paddingHorizontal: 4,
+    },
+    title: { flex: 1 },
+  }),
+);

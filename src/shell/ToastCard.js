@@ -13,8 +13,8 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import AppText from "../components/AppText";
 import IconButton from "../components/IconButton";
 import Touchable from "../components/Touchable";
-import colors from "../constants/colors";
 import layout from "../constants/layout";
+import { themedStyles } from "../utils/theme";
 import { hideToast } from "../utils/toasts";
 
 export default function ToastCard({
@@ -25,6 +25,7 @@ export default function ToastCard({
   detail,
   action,
 }) {
+  const styles = useStyles();
   const spoken = [lead, title, detail].filter(Boolean).join(". ");
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(spoken);
@@ -33,17 +34,20 @@ export default function ToastCard({
   const text = (
     <View style={styles.text}>
       {lead && (
-        <AppText variant="caption" tone="line">
+        <AppText variant="caption" tone="onToastMuted">
           {lead}
         </AppText>
       )}
-      <AppText variant="strong" tone="white">
+      <AppText variant="strong" tone="onToast">
         {title}
         {aside && (
-          <AppText variant="caption" tone="line">{`  ${aside}`}</AppText>
+          <AppText
+            variant="caption"
+            tone="onToastMuted"
+          >{`  ${aside}`}</AppText>
         )}
       </AppText>
-      {detail && <AppText tone="white">{detail}</AppText>}
+      {detail && <AppText tone="onToast">{detail}</AppText>}
     </View>
   );
 
@@ -59,7 +63,7 @@ export default function ToastCard({
       {action ? (
         <Touchable aria-label={action.label} onPress={act} style={styles.body}>
           {text}
-          <AppText variant="strong" tone="white" style={styles.action}>
+          <AppText variant="strong" tone="onToast" style={styles.action}>
             {action.label}
           </AppText>
         </Touchable>
@@ -69,37 +73,39 @@ export default function ToastCard({
       <IconButton
         label="Close message"
         icon={X}
-        tone="white"
+        tone="onToast"
         onPress={hideToast}
       />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  card: {
-    width: "92%",
-    maxWidth: 480,
-    flexDirection: "row",
-    alignItems: "center",
-    borderRadius: layout.radiusLarge,
-  },
-  news: { backgroundColor: colors.text },
-  problem: { backgroundColor: colors.dangerText },
-  body: {
-    flex: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: layout.gap,
-    paddingVertical: 12,
-    paddingLeft: layout.margin,
-  },
-  text: { flex: 1, gap: 2 },
-  action: {
-    paddingHorizontal: 12,
-    paddingVertical: 8,
-    borderWidth: 1,
-    borderColor: colors.white,
-    borderRadius: layout.radius,
-  },
-});
+const useStyles = themedStyles((colors) =>
+  StyleSheet.create({
+    card: {
+      width: "92%",
+      maxWidth: 480,
+      flexDirection: "row",
+      alignItems: "center",
+      borderRadius: layout.radiusLarge,
+    },
+    news: { backgroundColor: colors.toast },
+    problem: { backgroundColor: colors.dangerStrong },
+    body: {
+      flex: 1,
+      flexDirection: "row",
+      alignItems: "center",
+      gap: layout.gap,
+      paddingVertical: 12,
+      paddingLeft: layout.margin,
+    },
+    text: { flex: 1, gap: 2 },
+    action: {
+      paddingHorizontal: 12,
+      paddingVertical: 8,
+      borderWidth: 1,
+      borderColor: colors.onToast,
+      borderRadius: layout.radius,
+    },
+  }),
+);

@@ -3,7 +3,7 @@
 :root {
   --text-small: 0.75rem;
   --control: var(--touch-target);
-  accent-color: var(--color-primary);
+  accent-color: var(--color-accent);
   -webkit-tap-highlight-color: transparent;
 }
 

@@ -9,7 +9,7 @@ import { join } from "node:path";
 import * as icons from "lucide-react";
 import { createElement } from "react";
 import { renderToStaticMarkup } from "react-dom/server";
-import colors from "../../src/constants/colors.js";
+import { brandColors } from "../../src/constants/colors.js";
 
 const readPart = (name) =>
   readFileSync(join(import.meta.dirname, "parts", `${name}.html`), "utf8");
@@ -24,7 +24,7 @@ function fillIn(html, { path }) {
   return html
     .replace(/\{\{part:(\w+)\}\}/g, (_, name) => readPart(name))
     .replace(/\{\{icon:(\w+)\}\}/g, (_, name) => drawIcon(name))
-    .replace(/\{\{color:(\w+)\}\}/g, (_, name) => colors[name])
+    .replace(/\{\{color:(\w+)\}\}/g, (_, name) => brandColors[name])
     .replaceAll("{{root}}", root)
     .replaceAll(here, `${here} aria-current="page"`);
 }

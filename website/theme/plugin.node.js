@@ -5,14 +5,22 @@
  */
 
 import { SWATCHES, labelColourOn } from "../../core/board/colours.js";
-import colors from "../../src/constants/colors.js";
+import { themes } from "../../src/constants/colors.js";
 import layout from "../../src/constants/layout.js";
 import typography from "../../src/constants/typography.js";
 
 const kebab = (name) => name.replace(/[A-Z]/g, "-$&").toLowerCase();
 
-const TOKENS = [
-  ...Object.entries(colors).map(([name, hex]) => [`color-${name}`, hex]),
+const variables = (pairs) =>
+  pairs.map(([name, value]) => `--${kebab(name)}: ${value};`).join("");
+
+const colorsOf = (scheme) =>
+  `color-scheme: only ${scheme};` +
+  variables(
+    Object.entries(themes[scheme]).map(([role, hex]) => [`color-${role}`, hex]),
+  );
+
+const SHARED = variables([
   ...Object.entries(layout).map(([name, size]) => [name, `${size}px`]),
   // In rem, so that text follows the browser's font size.
   ...Object.entries(typography).map(([name, { fontSize }]) => [
@@ -23,15 +31,25 @@ const TOKENS = [
     [`swatch${name}`, hex],
     [`onSwatch${name}`, labelColourOn(hex)],
   ]),
-].map(([name, value]) => ({ prop: `--${kebab(name)}`, value }));
+]);
+
+const TOKENS =
+  SHARED +
+  Object.keys(themes)
+    .map((scheme) =>
+      scheme === "light"
+        ? colorsOf(scheme)
+        : `@media (prefers-color-scheme: ${scheme}) {${colorsOf(scheme)}}`,
+    )
+    .join("");
 
 export default function theme() {
   const tokens = {
     postcssPlugin: "tokens",
     AtRule: {
-      tokens(rule, { decl }) {
-        const { source } = rule;
-        rule.replaceWith(TOKENS.map((token) => decl({ ...token, source })));
+      tokens(rule, { parse }) {
+        const from = rule.source.input.file;
+        rule.replaceWith(parse(TOKENS, { from }).nodes);
       },
     },
   };

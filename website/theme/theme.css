@@ -8,7 +8,6 @@
   --font:
     "Figtree Variable", Arial, Roboto, "Apple Color Emoji", "Segoe UI Emoji",
     "Noto Color Emoji", sans-serif;
-  color-scheme: only light;
 }
 
 *,
@@ -19,7 +18,7 @@
 
 body {
   margin: 0;
-  background: var(--color-white);
+  background: var(--color-background);
   color: var(--color-text);
   font: var(--text-body) / 1.4 var(--font);
   text-size-adjust: 100%;

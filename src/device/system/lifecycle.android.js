@@ -11,7 +11,7 @@ import notifee, {
   TimeUnit,
   TriggerType,
 } from "react-native-notify-kit";
-import colors from "../../constants/colors";
+import { brandColors } from "../../constants/colors";
 import { createQueue } from "../../utils/queue";
 
 const CHANNEL = {
@@ -32,7 +32,7 @@ const SERVICE = {
     asForegroundService: true,
     onlyAlertOnce: true,
     smallIcon: "notification_icon",
-    color: colors.primary,
+    color: brandColors.header,
   },
 };
 

@@ -20,7 +20,7 @@ import Animated, {
 import { labelColourOn } from "../../../core/board/colours";
 import SoundTile from "../../components/SoundTile";
 import Touchable from "../../components/Touchable";
-import colors from "../../constants/colors";
+import { themedStyles, useColors } from "../../utils/theme";
 
 const AT_REST = { x: 0, y: 0 };
 
@@ -33,6 +33,8 @@ export default function ArrangeTile({
   onDragStart,
   onDrop,
 }) {
+  const colors = useColors();
+  const styles = useStyles();
   const offset = useSharedValue(AT_REST);
   // A browser also clicks the handle at the end of a drag.
   const dragged = useRef(false);
@@ -77,7 +79,7 @@ export default function ArrangeTile({
             style={styles.handle}
           >
             <View style={styles.knob}>
-              <Move aria-hidden size={18} color={colors.primary} />
+              <Move aria-hidden size={18} color={colors.accent} />
             </View>
           </Touchable>
         </View>
@@ -86,12 +88,18 @@ export default function ArrangeTile({
   );
 }
 
-const styles = StyleSheet.create({
-  grow: { flexGrow: 1 },
-  tile: { paddingTop: 34 },
-  lifted: { outlineWidth: 3, outlineStyle: "solid", outlineColor: colors.text },
-  pencil: { position: "absolute", top: 12, left: 12 },
-  corner: { position: "absolute", top: 0, right: 0 },
-  handle: { alignItems: "center", justifyContent: "center" },
-  knob: { padding: 6, borderRadius: 15, backgroundColor: colors.white },
-});
+const useStyles = themedStyles((colors) =>
+  StyleSheet.create({
+    grow: { flexGrow: 1 },
+    tile: { paddingTop: 34 },
+    lifted: {
+      outlineWidth: 3,
+      outlineStyle: "solid",
+      outlineColor: colors.text,
+    },
+    pencil: { position: "absolute", top: 12, left: 12 },
+    corner: { position: "absolute", top: 0, right: 0 },
+    handle: { alignItems: "center", justifyContent: "center" },
+    knob: { padding: 6, borderRadius: 15, backgroundColor: colors.background },
+  }),
+);

@@ -12,13 +12,14 @@ import { StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import IconButton from "../../components/IconButton";
-import colors from "../../constants/colors";
 import layout from "../../constants/layout";
 import { stopAudio } from "../../device/audio/player";
 import { useAppStore } from "../../store/appStore";
+import { themedStyles } from "../../utils/theme";
 import BoardStatus from "./BoardStatus";
 
 export default function BoardDock({ group, instruction, onAdd }) {
+  const styles = useStyles();
   const playing = useAppStore((state) => state.playing !== null);
   return (
     <SafeAreaView edges={["bottom"]} style={styles.dock}>
@@ -35,7 +36,7 @@ export default function BoardDock({ group, instruction, onAdd }) {
         <IconButton
           label="Add sound"
           icon={Plus}
-          tone="white"
+          tone="onAccent"
           onPress={onAdd}
           style={[styles.round, styles.add]}
         />
@@ -44,28 +45,30 @@ export default function BoardDock({ group, instruction, onAdd }) {
   );
 }
 
-const styles = StyleSheet.create({
-  dock: {
-    borderTopWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.surface,
-  },
-  bar: {
-    width: "100%",
-    maxWidth: layout.boardWidth,
-    minHeight: 72,
-    alignSelf: "center",
-    flexDirection: "row",
-    alignItems: "center",
-    gap: layout.gap,
-    paddingHorizontal: layout.margin,
-    paddingVertical: 6,
-  },
-  round: { width: 52, height: 52, borderRadius: 26 },
-  stop: {
-    borderWidth: 1,
-    borderColor: colors.primary,
-    backgroundColor: colors.white,
-  },
-  add: { backgroundColor: colors.primary },
-});
+const useStyles = themedStyles((colors) =>
+  StyleSheet.create({
+    dock: {
+      borderTopWidth: 1,
+      borderColor: colors.line,
+      backgroundColor: colors.surface,
+    },
+    bar: {
+      width: "100%",
+      maxWidth: layout.boardWidth,
+      minHeight: 72,
+      alignSelf: "center",
+      flexDirection: "row",
+      alignItems: "center",
+      gap: layout.gap,
+      paddingHorizontal: layout.margin,
+      paddingVertical: 6,
+    },
+    round: { width: 52, height: 52, borderRadius: 26 },
+    stop: {
+      borderWidth: 1,
+      borderColor: colors.accent,
+      backgroundColor: colors.background,
+    },
+    add: { backgroundColor: colors.accent },
+  }),
+);

@@ -57,7 +57,7 @@ export default function BoardScreen({ navigation, route }) {
       <IconButton
         label={label}
         icon={icon}
-        tone="white"
+        tone="onHeader"
         onPress={() => navigation.navigate(screen, { groupId })}
       />
     );

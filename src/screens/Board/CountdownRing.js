@@ -20,7 +20,7 @@ import Svg, { Circle } from "react-native-svg";
 import { SEND_INTERVAL_MS } from "../../../core/limits";
 import { counted } from "../../../core/text";
 import AppText from "../../components/AppText";
-import colors from "../../constants/colors";
+import { useColors } from "../../utils/theme";
 
 const SIZE = 44;
 const RING = {
@@ -34,6 +34,7 @@ const LENGTH = 2 * Math.PI * RING.r;
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 export default function CountdownRing({ until, seconds }) {
+  const colors = useColors();
   const stepwise = useReducedMotion();
   const left = useSharedValue(1);
 
@@ -58,12 +59,12 @@ export default function CountdownRing({ until, seconds }) {
         <Circle {...RING} stroke={colors.line} />
         <AnimatedCircle
           {...RING}
-          stroke={colors.primaryLight}
+          stroke={colors.accentSoft}
           strokeDasharray={LENGTH}
           animatedProps={arc}
         />
       </Svg>
-      <AppText variant="title" tone="primary" allowFontScaling={false}>
+      <AppText variant="title" tone="accent" allowFontScaling={false}>
         {seconds}
       </AppText>
     </View>

@@ -19,15 +19,15 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
-import { labelColourOn } from "../../../core/board/colours";
+import { isLight } from "../../../core/board/colours";
 import { HOLD_MS } from "../../../core/limits";
 import IconButton from "../../components/IconButton";
 import SoundTile from "../../components/SoundTile";
-import colors from "../../constants/colors";
 import layout from "../../constants/layout";
 import { useAppStore } from "../../store/appStore";
 import { playSound } from "../../store/playback";
 import { canHold, holdSound } from "../../store/sending";
+import { themedStyles } from "../../utils/theme";
 
 // A finger that travels further than this is scrolling.
 const SLOP = 10;
@@ -40,6 +40,7 @@ const FILLING = {
 const ACTIONS = [{ name: "activate" }, { name: "send", label: "Send" }];
 
 function SoundButton({ sound, offersSend, onOfferSend }) {
+  const styles = useStyles();
   const { id, groupId, filePath, label, emoji, colour, muted } = sound;
   const playing = useAppStore(
     ({ playing }) => playing?.soundId === id && playing.groupId === groupId,
@@ -81,7 +82,7 @@ function SoundButton({ sound, offersSend, onOfferSend }) {
     transform: [{ scaleY: fill.get() }],
   }));
   // Moves the ground away from the label's colour, so the label stays readable.
-  const lightFill = !muted && labelColourOn(colour) === colors.black;
+  const lightFill = !muted && isLight(colour);
 
   function sendOnShiftEnter(event) {
     if (event.key !== "Enter" || !event.shiftKey) return;
@@ -147,23 +148,29 @@ function SoundButton({ sound, offersSend, onOfferSend }) {
 
 export default memo(SoundButton);
 
-const styles = StyleSheet.create({
-  grow: { flexGrow: 1 },
-  button: { flexGrow: 1, borderRadius: layout.radiusLarge, cursor: "pointer" },
-  fill: {
-    ...StyleSheet.absoluteFillObject,
-    transformOrigin: "bottom",
-    opacity: 0.35,
-    backgroundColor: colors.black,
-  },
-  lightFill: { opacity: 0.55, backgroundColor: colors.white },
-  send: {
-    position: "absolute",
-    top: 0,
-    right: 0,
-    borderWidth: 1,
-    borderColor: colors.primary,
-    borderRadius: layout.radiusLarge,
-    backgroundColor: colors.white,
-  },
-});
+const useStyles = themedStyles((colors) =>
+  StyleSheet.create({
+    grow: { flexGrow: 1 },
+    button: {
+      flexGrow: 1,
+      borderRadius: layout.radiusLarge,
+      cursor: "pointer",
+    },
+    fill: {
+      ...StyleSheet.absoluteFillObject,
+      transformOrigin: "bottom",
+      opacity: 0.35,
+      backgroundColor: colors.shade,
+    },
+    lightFill: { opacity: 0.55, backgroundColor: colors.glow },
+    send: {
+      position: "absolute",
+      top: 0,
+      right: 0,
+      borderWidth: 1,
+      borderColor: colors.accent,
+      borderRadius: layout.radiusLarge,
+      backgroundColor: colors.background,
+    },
+  }),
+);

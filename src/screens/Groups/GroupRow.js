@@ -14,10 +14,12 @@ import { describeMembership } from "../../../core/group/members";
 import { counted } from "../../../core/text";
 import EmojiBadge from "../../components/EmojiBadge";
 import Row from "../../components/Row";
-import colors from "../../constants/colors";
+import { themedStyles, useColors } from "../../utils/theme";
 import useGroupMuted from "../../utils/useGroupMuted";
 
 export default function GroupRow({ group, onPress }) {
+  const colors = useColors();
+  const styles = useStyles();
   const muted = useGroupMuted(group);
   const detail = `${counted(visibleSounds(group).length, "sound")} · ${describeMembership(group)}`;
   return (
@@ -40,11 +42,13 @@ export default function GroupRow({ group, onPress }) {
   );
 }
 
-const styles = StyleSheet.create({
-  unread: {
-    width: 12,
-    height: 12,
-    borderRadius: 6,
-    backgroundColor: colors.danger,
-  },
-});
+const useStyles = themedStyles((colors) =>
+  StyleSheet.create({
+    unread: {
+      width: 12,
+      height: 12,
+      borderRadius: 6,
+      backgroundColor: colors.danger,
+    },
+  }),
+);

@@ -10,9 +10,10 @@ import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 
 import Row from "../../components/Row";
-import colors from "../../constants/colors";
+import { useColors } from "../../utils/theme";
 
 export default function ChoiceRow({ role = "radio", chosen, ...rest }) {
+  const colors = useColors();
   const Mark = chosen ? CircleCheck : Circle;
   return (
     <Row
@@ -22,7 +23,7 @@ export default function ChoiceRow({ role = "radio", chosen, ...rest }) {
         <Mark
           aria-hidden
           size={24}
-          color={chosen ? colors.primary : colors.outline}
+          color={chosen ? colors.accent : colors.outline}
         />
       }
       {...rest}

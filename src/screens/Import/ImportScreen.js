@@ -10,15 +10,16 @@ import { ActivityIndicator } from "react-native";
 import ActionButton from "../../components/ActionButton";
 import Notice from "../../components/Notice";
 import Page from "../../components/Page";
-import colors from "../../constants/colors";
 import { groupOnTopic, useAppStore, useGroup } from "../../store/appStore";
 import { discardIncoming, pickGroupFile } from "../../store/incoming";
 import { describeError } from "../../utils/describeError";
 import { showBoard } from "../../utils/navigation";
+import { useColors } from "../../utils/theme";
 import ImportAsNew from "./ImportAsNew";
 import ImportAsUpdate from "./ImportAsUpdate";
 
 export default function ImportScreen() {
+  const colors = useColors();
   const incoming = useAppStore((state) => state.incoming);
   const { id, reading, error, contents, isLink } = incoming ?? {};
   // Looked up once, or joining would turn this screen into a merge as it closes.
@@ -35,7 +36,7 @@ export default function ImportScreen() {
         <ActivityIndicator
           aria-label="Reading"
           size="large"
-          color={colors.primary}
+          color={colors.accent}
         />
       </Page>
     );

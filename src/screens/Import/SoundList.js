@@ -9,10 +9,11 @@ import { StyleSheet, View } from "react-native";
 
 import AppText from "../../components/AppText";
 import EmojiBadge from "../../components/EmojiBadge";
-import colors from "../../constants/colors";
 import layout from "../../constants/layout";
+import { themedStyles } from "../../utils/theme";
 
 export default function SoundList({ title, sounds }) {
+  const styles = useStyles();
   if (sounds.length === 0) return null;
   return (
     <View style={styles.list}>
@@ -31,17 +32,19 @@ export default function SoundList({ title, sounds }) {
   );
 }
 
-const styles = StyleSheet.create({
-  list: { gap: 8 },
-  chips: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-  chip: {
-    maxWidth: "100%",
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 8,
-    paddingRight: 12,
-    borderRadius: layout.radius,
-    backgroundColor: colors.surface,
-  },
-  label: { flexShrink: 1 },
-});
+const useStyles = themedStyles((colors) =>
+  StyleSheet.create({
+    list: { gap: 8 },
+    chips: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+    chip: {
+      maxWidth: "100%",
+      flexDirection: "row",
+      alignItems: "center",
+      gap: 8,
+      paddingRight: 12,
+      borderRadius: layout.radius,
+      backgroundColor: colors.surface,
+    },
+    label: { flexShrink: 1 },
+  }),
+);

@@ -55,7 +55,7 @@ export default function QuietHoursSection() {
               label={end.label}
               name={`${end.label} ${formatMinute(hours[end.key])}`}
               trailing={
-                <AppText variant="strong" tone="primary">
+                <AppText variant="strong" tone="accent">
                   {formatMinute(hours[end.key])}
                 </AppText>
               }

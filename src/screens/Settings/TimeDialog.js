@@ -14,18 +14,19 @@ import ActionButton from "../../components/ActionButton";
 import AppText from "../../components/AppText";
 import Dialog from "../../components/Dialog";
 import Touchable from "../../components/Touchable";
-import colors from "../../constants/colors";
 import layout from "../../constants/layout";
 import {
   formatHour,
   formatMinute,
   MINUTES_PER_HOUR,
 } from "../../utils/formatMinute";
+import { themedStyles } from "../../utils/theme";
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 const QUARTERS = [0, 15, 30, 45];
 
 function Choices({ name, values, chosen, format, onChoose }) {
+  const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={name} style={styles.grid}>
       {values.map((value) => (
@@ -36,7 +37,7 @@ function Choices({ name, values, chosen, format, onChoose }) {
           onPress={() => onChoose(value)}
           style={[styles.cell, value === chosen && styles.chosen]}
         >
-          <AppText centred tone={value === chosen ? "white" : "text"}>
+          <AppText centred tone={value === chosen ? "onAccent" : "text"}>
             {format(value)}
           </AppText>
         </Touchable>
@@ -46,6 +47,7 @@ function Choices({ name, values, chosen, format, onChoose }) {
 }
 
 export default function TimeDialog({ title, minute, onPick, onClose }) {
+  const styles = useStyles();
   const [hour, setHour] = useState(Math.floor(minute / MINUTES_PER_HOUR));
   const [past, setPast] = useState(minute % MINUTES_PER_HOUR);
   const picked = hour * MINUTES_PER_HOUR + past;
@@ -82,16 +84,22 @@ export default function TimeDialog({ title, minute, onPick, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({
-  grid: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    padding: 4,
-    borderRadius: layout.radius,
-    backgroundColor: colors.surface,
-  },
-  cell: { width: "25%", justifyContent: "center", borderRadius: layout.radius },
-  chosen: { backgroundColor: colors.primary },
-  actions: { flexDirection: "row", gap: layout.gap },
-  action: { flex: 1 },
-});
+const useStyles = themedStyles((colors) =>
+  StyleSheet.create({
+    grid: {
+      flexDirection: "row",
+      flexWrap: "wrap",
+      padding: 4,
+      borderRadius: layout.radius,
+      backgroundColor: colors.surface,
+    },
+    cell: {
+      width: "25%",
+      justifyContent: "center",
+      borderRadius: layout.radius,
+    },
+    chosen: { backgroundColor: colors.accent },
+    actions: { flexDirection: "row", gap: layout.gap },
+    action: { flex: 1 },
+  }),
+);

@@ -10,7 +10,7 @@ import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
-import colors from "../../constants/colors";
+import { themedStyles, useColors } from "../../utils/theme";
 
 const QUIET_ZONE = 4;
 
@@ -26,22 +26,26 @@ function trace(text) {
 }
 
 export default function QrCode({ text, label }) {
+  const colors = useColors();
+  const styles = useStyles();
   const { path, side } = useMemo(() => trace(text), [text]);
   return (
     <View accessible role="img" aria-label={label} style={styles.code}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${side} ${side}`}>
-        <Path d={path} fill={colors.black} />
+        <Path d={path} fill={colors.qrCode} />
       </Svg>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  code: {
-    width: "100%",
-    maxWidth: 280,
-    aspectRatio: 1,
-    alignSelf: "center",
-    backgroundColor: colors.white,
-  },
-});
+const useStyles = themedStyles((colors) =>
+  StyleSheet.create({
+    code: {
+      width: "100%",
+      maxWidth: 280,
+      aspectRatio: 1,
+      alignSelf: "center",
+      backgroundColor: colors.qrGround,
+    },
+  }),
+);

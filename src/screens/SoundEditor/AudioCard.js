@@ -10,10 +10,11 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import AppText from "../../components/AppText";
-import colors from "../../constants/colors";
 import layout from "../../constants/layout";
+import { themedStyles } from "../../utils/theme";
 
 export default function AudioCard({ title, aside, children }) {
+  const styles = useStyles();
   const [width, setWidth] = useState(0);
   return (
     <View style={styles.card}>
@@ -34,19 +35,21 @@ export default function AudioCard({ title, aside, children }) {
   );
 }
 
-const styles = StyleSheet.create({
-  card: {
-    // As tall as a trimmer, so that the form below stays where it is.
-    minHeight: 202,
-    gap: layout.gap,
-    padding: 12,
-    overflow: "hidden",
-    borderWidth: 1,
-    borderColor: colors.line,
-    borderRadius: layout.radius,
-    backgroundColor: colors.surface,
-  },
-  top: { flexDirection: "row", gap: layout.gap },
-  title: { flex: 1 },
-  aside: { fontVariant: ["tabular-nums"] },
-});
+const useStyles = themedStyles((colors) =>
+  StyleSheet.create({
+    card: {
+      // As tall as a trimmer, so that the form below stays where it is.
+      minHeight: 202,
+      gap: layout.gap,
+      padding: 12,
+      overflow: "hidden",
+      borderWidth: 1,
+      borderColor: colors.line,
+      borderRadius: layout.radius,
+      backgroundColor: colors.surface,
+    },
+    top: { flexDirection: "row", gap: layout.gap },
+    title: { flex: 1 },
+    aside: { fontVariant: ["tabular-nums"] },
+  }),
+);

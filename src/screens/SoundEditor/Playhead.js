@@ -15,11 +15,12 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
-import colors from "../../constants/colors";
+import { themedStyles } from "../../utils/theme";
 
 const THICKNESS = 2;
 
 export default function Playhead({ width, durationMs }) {
+  const styles = useStyles();
   const progress = useSharedValue(0);
   useEffect(() => {
     progress.value = withTiming(1, {
@@ -35,6 +36,8 @@ export default function Playhead({ width, durationMs }) {
   return <Animated.View style={[styles.line, position]} />;
 }
 
-const styles = StyleSheet.create({
-  line: { flex: 1, width: THICKNESS, backgroundColor: colors.text },
-});
+const useStyles = themedStyles((colors) =>
+  StyleSheet.create({
+    line: { flex: 1, width: THICKNESS, backgroundColor: colors.text },
+  }),
+);

@@ -12,8 +12,8 @@ import { StyleSheet, View } from "react-native";
 import { formatTime, wholeRange } from "../../../core/audio/trimRange";
 import { MAX_SOUND_MS } from "../../../core/limits";
 import AppText from "../../components/AppText";
-import colors from "../../constants/colors";
 import layout from "../../constants/layout";
+import { themedStyles, useColors } from "../../utils/theme";
 import AudioCard from "./AudioCard";
 import { TRACK_HEIGHT } from "./TrimTrack";
 import { METER_BARS } from "./useRecorder";
@@ -27,6 +27,8 @@ const toShare = (level = 0) =>
   Math.min(1, Math.max(0, 1 + (20 * Math.log10(level)) / METER_DECIBELS));
 
 export default function RecordingMeter({ progress, title, hint }) {
+  const colors = useColors();
+  const styles = useStyles();
   const { elapsedMs = 0, level, levels = [] } = progress ?? {};
   const heights = Array.from({ length: METER_BARS }, (_, bar) =>
     toShare(levels[bar]),
@@ -79,21 +81,23 @@ export default function RecordingMeter({ progress, title, hint }) {
   );
 }
 
-const styles = StyleSheet.create({
-  wave: { height: TRACK_HEIGHT },
-  foot: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: layout.gap,
-    minHeight: layout.touchTarget,
-  },
-  hint: { flex: 1 },
-  meter: {
-    flex: 1,
-    height: 8,
-    overflow: "hidden",
-    borderRadius: 4,
-    backgroundColor: colors.line,
-  },
-  level: { flex: 1, backgroundColor: colors.danger },
-});
+const useStyles = themedStyles((colors) =>
+  StyleSheet.create({
+    wave: { height: TRACK_HEIGHT },
+    foot: {
+      flexDirection: "row",
+      alignItems: "center",
+      gap: layout.gap,
+      minHeight: layout.touchTarget,
+    },
+    hint: { flex: 1 },
+    meter: {
+      flex: 1,
+      height: 8,
+      overflow: "hidden",
+      borderRadius: 4,
+      backgroundColor: colors.line,
+    },
+    level: { flex: 1, backgroundColor: colors.danger },
+  }),
+);

@@ -14,8 +14,8 @@ import {
   slideTo,
   wholeRange,
 } from "../../../core/audio/trimRange";
-import colors from "../../constants/colors";
 import layout from "../../constants/layout";
+import { themedStyles } from "../../utils/theme";
 import TimeSlider from "./TimeSlider";
 import useLevels from "./useLevels";
 import Waveform from "./Waveform";
@@ -26,6 +26,7 @@ const WAVE_HEIGHT = 22;
 const STEPS = 100;
 
 export default function SongOverview({ source, range, onChange, width }) {
+  const styles = useStyles();
   const { durationMs } = source;
   const whole = wholeRange(durationMs);
   const levels = useLevels(source, whole);
@@ -70,13 +71,15 @@ export default function SongOverview({ source, range, onChange, width }) {
   );
 }
 
-const styles = StyleSheet.create({
-  overview: { height: layout.touchTarget, justifyContent: "center" },
-  mark: {
-    position: "absolute",
-    height: WAVE_HEIGHT + 12,
-    borderWidth: 2,
-    borderColor: colors.primary,
-    borderRadius: 6,
-  },
-});
+const useStyles = themedStyles((colors) =>
+  StyleSheet.create({
+    overview: { height: layout.touchTarget, justifyContent: "center" },
+    mark: {
+      position: "absolute",
+      height: WAVE_HEIGHT + 12,
+      borderWidth: 2,
+      borderColor: colors.accent,
+      borderRadius: 6,
+    },
+  }),
+);

@@ -65,7 +65,7 @@ export default function SoundEditorScreen({ navigation, route }) {
           <IconButton
             label="Delete sound"
             icon={Trash}
-            tone="white"
+            tone="onHeader"
             onPress={() => setDeleting(true)}
           />
         ),

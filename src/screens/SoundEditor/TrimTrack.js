@@ -21,8 +21,8 @@ import {
   slideTo,
   stepFor,
 } from "../../../core/audio/trimRange";
-import colors from "../../constants/colors";
 import layout from "../../constants/layout";
+import { themedStyles, useColors } from "../../utils/theme";
 import Playhead from "./Playhead";
 import TimeSlider from "./TimeSlider";
 import useLevels from "./useLevels";
@@ -41,13 +41,15 @@ export default function TrimTrack({
   width,
   playing,
 }) {
+  const colors = useColors();
+  const styles = useStyles();
   const { durationMs } = source;
   const levels = useLevels(source, view);
   const waveWidth = width - 2 * GRIP_WIDTH;
   const msPerPoint = lengthOf(view) / waveWidth;
   const left = GRIP_WIDTH + (range.startMs - view.startMs) / msPerPoint;
   const length = lengthOf(range) / msPerPoint;
-  const tone = isTooLong(range) ? "warningText" : "primary";
+  const tone = isTooLong(range) ? "warningText" : "accent";
   // The grips lie outside the range. Their targets reach into it, but never meet.
   const reach = Math.min(layout.touchTarget - GRIP_WIDTH, length / 3);
   const outside = layout.touchTarget - reach;
@@ -128,27 +130,29 @@ export default function TrimTrack({
 
 const fullHeight = { position: "absolute", top: 0, bottom: 0 };
 
-const styles = StyleSheet.create({
-  track: { height: TRACK_HEIGHT },
-  wave: { position: "absolute", top: layout.gap, left: GRIP_WIDTH },
-  frame: {
-    ...fullHeight,
-    borderTopWidth: FRAME_WIDTH,
-    borderBottomWidth: FRAME_WIDTH,
-  },
-  handle: { ...fullHeight, width: layout.touchTarget, zIndex: 1 },
-  grip: {
-    ...fullHeight,
-    width: GRIP_WIDTH,
-    alignItems: "center",
-    justifyContent: "center",
-  },
-  startGrip: { borderTopLeftRadius: 8, borderBottomLeftRadius: 8 },
-  endGrip: { borderTopRightRadius: 8, borderBottomRightRadius: 8 },
-  ridge: {
-    width: 3,
-    height: 24,
-    borderRadius: 2,
-    backgroundColor: colors.white,
-  },
-});
+const useStyles = themedStyles((colors) =>
+  StyleSheet.create({
+    track: { height: TRACK_HEIGHT },
+    wave: { position: "absolute", top: layout.gap, left: GRIP_WIDTH },
+    frame: {
+      ...fullHeight,
+      borderTopWidth: FRAME_WIDTH,
+      borderBottomWidth: FRAME_WIDTH,
+    },
+    handle: { ...fullHeight, width: layout.touchTarget, zIndex: 1 },
+    grip: {
+      ...fullHeight,
+      width: GRIP_WIDTH,
+      alignItems: "center",
+      justifyContent: "center",
+    },
+    startGrip: { borderTopLeftRadius: 8, borderBottomLeftRadius: 8 },
+    endGrip: { borderTopRightRadius: 8, borderBottomRightRadius: 8 },
+    ridge: {
+      width: 3,
+      height: 24,
+      borderRadius: 2,
+      backgroundColor: colors.onAccent,
+    },
+  }),
+);

@@ -5,13 +5,13 @@
  *  - levels: {startMs, endMs, heights}, with heights from 0 to 1; null while loading
  *  - view, range: the part that is drawn, and the part that is chosen
  *  - width, height
- *  - tone: the chosen bars' colour, a key of constants/colors.js
+ *  - tone: the chosen bars' colour, a role of constants/colors.js
  */
 
 import Svg, { Path } from "react-native-svg";
 
 import { lengthOf } from "../../../core/audio/trimRange";
-import colors from "../../constants/colors";
+import { useColors } from "../../utils/theme";
 
 const BAR_SHARE = 0.6;
 const MAX_BAR_WIDTH = 5;
@@ -22,8 +22,9 @@ export default function Waveform({
   range,
   width,
   height,
-  tone = "primary",
+  tone = "accent",
 }) {
+  const colors = useColors();
   if (!levels || width <= 0) return null;
   const { heights } = levels;
   const barMs = lengthOf(levels) / heights.length;

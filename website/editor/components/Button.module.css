@@ -15,14 +15,14 @@
 }
 
 .primary {
-  background: var(--color-primary);
-  color: var(--color-white);
-  --hover: var(--color-primary-dark);
+  background: var(--color-accent);
+  color: var(--color-on-accent);
+  --hover: var(--color-accent-strong);
 }
 
 .outline {
   border-color: var(--color-outline);
-  background: var(--color-white);
+  background: var(--color-background);
   --hover: var(--color-surface);
 }
 
@@ -31,16 +31,16 @@
 }
 
 .light {
-  background: var(--color-white);
-  color: var(--color-primary);
-  --hover: var(--color-primary-tint);
+  background: var(--color-on-header);
+  color: var(--color-header);
+  --hover: var(--color-on-header-muted);
 }
 
 .button[aria-pressed="true"] {
-  border-color: var(--color-primary);
-  background: var(--color-primary-tint);
-  color: var(--color-primary);
-  --hover: var(--color-primary-tint);
+  border-color: var(--color-accent);
+  background: var(--color-accent-tint);
+  color: var(--color-accent);
+  --hover: var(--color-accent-tint);
 }
 
 @media (hover: hover) {

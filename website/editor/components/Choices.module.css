@@ -13,7 +13,7 @@
   padding: 0 var(--gap);
   border: 1px solid var(--color-line);
   border-radius: var(--radius);
-  background: var(--color-white);
+  background: var(--color-background);
   font-size: var(--text-caption);
   font-weight: 600;
 }
@@ -30,7 +30,7 @@
 }
 
 .chip:has(:checked) {
-  border-color: var(--color-primary);
-  background: var(--color-primary-tint);
-  color: var(--color-primary);
+  border-color: var(--color-accent);
+  background: var(--color-accent-tint);
+  color: var(--color-accent);
 }

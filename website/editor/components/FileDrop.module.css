@@ -8,8 +8,8 @@
   gap: var(--gap);
   border: 3px dashed;
   border-radius: var(--radius-large);
-  background: color-mix(in srgb, var(--color-primary-tint) 70%, transparent);
-  color: var(--color-primary);
+  background: color-mix(in srgb, var(--color-accent-tint) 70%, transparent);
+  color: var(--color-accent);
   font-size: var(--text-title);
   font-weight: 700;
   pointer-events: none;

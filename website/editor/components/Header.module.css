@@ -1,12 +1,12 @@
 .header {
-  --focus: var(--color-white);
+  --focus: var(--color-on-header);
   display: flex;
   align-items: center;
   gap: 2px;
   min-height: 56px;
   padding: env(safe-area-inset-top) var(--gap) 0 6px;
-  background: var(--color-primary);
-  color: var(--color-white);
+  background: var(--color-header);
+  color: var(--color-on-header);
 }
 
 .titles {

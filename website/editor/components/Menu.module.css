@@ -16,7 +16,7 @@
   overflow-y: auto;
   border: 1px solid var(--color-outline);
   border-radius: var(--radius);
-  background: var(--color-white);
+  background: var(--color-background);
   color: var(--color-text);
 }
 
@@ -44,7 +44,7 @@
 }
 
 .item svg {
-  color: var(--color-primary);
+  color: var(--color-accent);
 }
 
 .item span {

@@ -15,7 +15,7 @@
   height: 7px;
   background: linear-gradient(
     to right,
-    var(--color-primary-light) 70%,
+    var(--color-accent-soft) 70%,
     var(--swatch-yellow) 70% 90%,
     var(--color-warning-text) 90%
   );

@@ -19,8 +19,8 @@
   padding-left: var(--margin);
   border: 1px solid;
   border-radius: var(--radius);
-  background: var(--color-primary-tint);
-  color: var(--color-primary-dark);
+  background: var(--color-accent-tint);
+  color: var(--color-accent-strong);
   font-size: var(--text-caption);
 }
 

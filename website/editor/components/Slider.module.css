@@ -10,7 +10,7 @@
   --track: linear-gradient(
     to right,
     var(--color-line) var(--from),
-    var(--color-primary) var(--from) var(--to),
+    var(--color-accent) var(--from) var(--to),
     var(--color-line) var(--to)
   );
   --thumb: 18px;
@@ -29,9 +29,9 @@
 .slider::-webkit-slider-thumb {
   width: var(--thumb);
   height: var(--thumb);
-  border: 2px solid var(--color-primary);
+  border: 2px solid var(--color-accent);
   border-radius: 50%;
-  background: var(--color-white);
+  background: var(--color-background);
   appearance: none;
 }
 
@@ -39,9 +39,9 @@
   box-sizing: border-box;
   width: var(--thumb);
   height: var(--thumb);
-  border: 2px solid var(--color-primary);
+  border: 2px solid var(--color-accent);
   border-radius: 50%;
-  background: var(--color-white);
+  background: var(--color-background);
 }
 
 .value {

@@ -38,7 +38,7 @@
   width: 1.8%;
   height: calc(var(--height) * 11%);
   border-radius: 3px;
-  background: var(--color-primary-light);
+  background: var(--color-accent-soft);
 }
 
 .picture b {
@@ -89,7 +89,7 @@
 }
 
 .ways svg:first-child {
-  color: var(--color-primary);
+  color: var(--color-accent);
 }
 
 .ways span {

@@ -7,8 +7,8 @@
 import { Square } from "lucide-react";
 import { useEffect, useRef, useState } from "react";
 
-import colors from "../../../src/constants/colors.js";
 import { MAX_EXPORT } from "../../studio/model/exportWindow.js";
+import { pageColors } from "../../theme/pageColors.js";
 import { addRecording } from "../actions/adding.js";
 import { takeSpeakers } from "../audio/output.js";
 import { startRecording } from "../audio/recorder.js";
@@ -78,7 +78,7 @@ export default function RecordDialog() {
     const width = canvas.current.clientWidth;
     const context = freshContext(canvas.current, width, HEIGHT);
     const first = Math.max(0, newest - Math.floor(width / BAR_PIXELS));
-    context.fillStyle = colors.danger;
+    context.fillStyle = pageColors().danger;
     drawWave(context, width, HEIGHT, (x) => {
       const level =
         x % BAR_PIXELS < 3

@@ -9,7 +9,7 @@
 }
 
 .groups h3 {
-  color: var(--color-primary);
+  color: var(--color-accent);
 }
 
 .groups dl div {

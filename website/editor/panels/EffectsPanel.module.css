@@ -6,7 +6,7 @@
   border-radius: 13px;
   background: radial-gradient(
       circle,
-      var(--color-white) 9.5px,
+      var(--color-on-accent) 9.5px,
       transparent 10.5px
     )
     0 / 26px no-repeat var(--color-outline);
@@ -16,7 +16,7 @@
 }
 
 .switch:checked {
-  background-color: var(--color-primary);
+  background-color: var(--color-accent);
   background-position: 100%;
 }
 

@@ -21,7 +21,7 @@
 .picture {
   margin-bottom: 4px;
   height: 48px;
-  color: var(--color-primary-light);
+  color: var(--color-accent-soft);
 }
 
 .wave {

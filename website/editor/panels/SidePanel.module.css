@@ -28,7 +28,7 @@
 
 .tabs button[aria-selected="true"] {
   border-bottom-color: currentColor;
-  color: var(--color-primary);
+  color: var(--color-accent);
 }
 
 .content {
@@ -54,8 +54,8 @@
   justify-content: space-between;
   gap: var(--gap);
   padding: 6px var(--margin);
-  background: var(--color-primary-tint);
-  color: var(--color-primary-dark);
+  background: var(--color-accent-tint);
+  color: var(--color-accent-strong);
   font-size: var(--text-caption);
 }
 

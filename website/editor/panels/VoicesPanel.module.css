@@ -28,7 +28,7 @@
 
 @media (hover: hover) {
   .voice:hover {
-    background: color-mix(in srgb, var(--swatch) 20%, var(--color-white));
+    background: color-mix(in srgb, var(--swatch) 20%, var(--color-background));
   }
 }
 

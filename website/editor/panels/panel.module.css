@@ -98,7 +98,7 @@ button.danger {
   gap: 6px;
   padding: 8px var(--margin);
   border-top: 1px solid var(--color-line);
-  background: var(--color-white);
+  background: var(--color-background);
 }
 
 @media (width < 900px) {

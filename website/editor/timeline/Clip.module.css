@@ -56,7 +56,7 @@
 
 .unheard .face {
   --swatch: var(--color-muted);
-  --on-swatch: var(--color-white);
+  --on-swatch: var(--color-background);
 }
 
 .unheard .wave {
@@ -115,7 +115,7 @@
   margin: auto;
   border: 2px solid var(--color-text);
   border-radius: 6px;
-  background: var(--color-white);
+  background: var(--color-background);
 }
 
 .trimStart,

@@ -26,5 +26,5 @@
   height: 12px;
   border: 2px solid var(--color-text);
   border-radius: 50%;
-  background: var(--color-white);
+  background: var(--color-background);
 }

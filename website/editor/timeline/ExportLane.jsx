@@ -7,8 +7,8 @@
 import { Download } from "lucide-react";
 import { useLayoutEffect, useRef } from "react";
 
-import colors from "../../../src/constants/colors.js";
 import { exportRange, resizeWindow } from "../../studio/model/exportWindow.js";
+import { pageColors } from "../../theme/pageColors.js";
 import { extremesBetween } from "../audio/peaks.js";
 import { usePreview } from "../audio/preview.js";
 import { edit, useEditor } from "../store/editorStore.js";
@@ -37,7 +37,7 @@ function MixWave({ view }) {
     if (!mix) return;
     const { left, width, skipped } = boxOf(view, mix.start, mix.end);
     const step = 1 / pixelsPerSecond(view);
-    context.fillStyle = colors.white;
+    context.fillStyle = pageColors().onAccent;
     context.translate(Math.round(left), 0);
     drawWave(context, width, WAVE_HEIGHT, (x) =>
       extremesBetween(mix.peaks, skipped + x * step, skipped + (x + 1) * step),

@@ -6,7 +6,7 @@
   border: solid var(--color-line);
   border-width: 0 1px 1px 0;
   background: var(--color-surface);
-  color: var(--color-primary);
+  color: var(--color-accent);
   font-size: var(--text-caption);
   font-variant-numeric: tabular-nums;
   white-space: nowrap;
@@ -34,13 +34,13 @@
 }
 
 .window {
-  border: 1px dashed var(--color-primary-light);
-  background: var(--color-primary-tint);
+  border: 1px dashed var(--color-accent-soft);
+  background: var(--color-accent-tint);
   cursor: grab;
 }
 
 .sound {
-  background: var(--color-primary);
+  background: var(--color-accent);
   pointer-events: none;
 }
 
@@ -74,8 +74,8 @@
   inset: 2px auto 2px calc(50% - 5px);
   width: 10px;
   border-radius: 5px;
-  background: linear-gradient(var(--color-white) 0 0) center / 2px 14px
-    no-repeat var(--color-primary-dark);
+  background: linear-gradient(var(--color-on-accent) 0 0) center / 2px 14px
+    no-repeat var(--color-accent-strong);
 }
 
 .start {

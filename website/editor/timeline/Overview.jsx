@@ -7,10 +7,10 @@
 import { useEffect, useRef } from "react";
 
 import { clamp } from "../../../core/clamp.js";
-import colors from "../../../src/constants/colors.js";
 import { MAX_EXPORT, moveWindow } from "../../studio/model/exportWindow.js";
 import { projectEnd } from "../../studio/model/project.js";
 import { clipEnd, sourceTimeAt } from "../../studio/model/timing.js";
+import { pageColors } from "../../theme/pageColors.js";
 import { extremesBetween } from "../audio/peaks.js";
 import { useWaveforms } from "../audio/sources.js";
 import { edit, useEditor } from "../store/editorStore.js";
@@ -51,7 +51,7 @@ function draw(canvas, width, seconds, clips, waveforms) {
   }
   const scale = 0.85 / Math.max(0.05, ...heights);
   const context = freshContext(canvas, width, HEIGHT);
-  context.fillStyle = colors.outline;
+  context.fillStyle = pageColors().outline;
   drawWave(context, width, HEIGHT, (x) => [
     -heights[x] * scale,
     heights[x] * scale,

@@ -52,9 +52,9 @@
   top: 3px;
   bottom: 5px;
   min-width: 10px;
-  border: 2px solid var(--color-primary);
+  border: 2px solid var(--color-accent);
   border-radius: 6px;
-  background: color-mix(in srgb, var(--color-primary-light) 10%, transparent);
+  background: color-mix(in srgb, var(--color-accent-soft) 10%, transparent);
 }
 
 .view {

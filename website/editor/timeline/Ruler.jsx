@@ -5,7 +5,7 @@
 
 import { useLayoutEffect, useRef } from "react";
 
-import colors from "../../../src/constants/colors.js";
+import { pageColors } from "../../theme/pageColors.js";
 import { seek } from "../audio/player.js";
 import { useEditor } from "../store/editorStore.js";
 import { pixelsPerSecond, timelineEnd, useView } from "../store/viewStore.js";
@@ -23,6 +23,7 @@ function draw(canvas, view) {
   const { major, minor, decimals } = tickSeconds(pixelsPerSecond(view));
   const perLabel = Math.round(major / minor);
   context.font = getComputedStyle(canvas).font;
+  const colors = pageColors();
   const first = Math.max(0, Math.floor(view.start / major) * perLabel);
   for (let tick = first; tick * minor < view.start + view.seconds; tick++) {
     const x = Math.round(xOf(view, tick * minor));

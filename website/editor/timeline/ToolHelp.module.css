@@ -3,8 +3,8 @@
   display: var(--timeline-parts, flex);
   align-items: center;
   justify-content: center;
-  background: var(--color-primary-tint);
-  color: var(--color-primary-dark);
+  background: var(--color-accent-tint);
+  color: var(--color-accent-strong);
   font-size: var(--text-caption);
 }
 

@@ -53,7 +53,7 @@
   width: 26px;
   border: 1px solid var(--color-line);
   border-radius: 6px;
-  background: var(--color-white);
+  background: var(--color-background);
   color: var(--color-muted);
   font-size: 12px;
   font-weight: 700;
@@ -62,7 +62,7 @@
 .controls button[aria-pressed="true"] {
   border-color: transparent;
   background: var(--color-secondary);
-  color: var(--color-white);
+  color: var(--color-background);
 }
 
 @media (width < 900px) {

@@ -3,8 +3,12 @@
  * The sound buttons' colours, as used for tracks and pads.
  */
 
-import { labelColourOn, SWATCHES } from "../../../core/board/colours.js";
-import colors from "../../../src/constants/colors.js";
+import {
+  isLight,
+  labelColourOn,
+  SWATCHES,
+} from "../../../core/board/colours.js";
+import { pageColors } from "../../theme/pageColors.js";
 
 // Neighbours differ in lightness as well as in hue.
 const ORDER = [
@@ -33,6 +37,4 @@ export const paintedIn = (hex) => ({
 
 /** The swatch, dark enough to draw a waveform on its own tint. */
 export const inkOf = (hex) =>
-  labelColourOn(hex) === colors.white
-    ? hex
-    : `color-mix(in srgb, ${hex} 72%, ${colors.black})`;
+  isLight(hex) ? `color-mix(in srgb, ${hex} 72%, ${pageColors().shade})` : hex;

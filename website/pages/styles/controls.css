@@ -18,10 +18,10 @@
   gap: 8px;
   min-height: 48px;
   padding: 8px 18px;
-  border: 1.5px solid var(--color-primary);
+  border: 1.5px solid var(--color-accent);
   border-radius: var(--radius);
-  background: var(--color-white);
-  color: var(--color-primary);
+  background: var(--color-background);
+  color: var(--color-accent);
   font-weight: 700;
   text-decoration: none;
   cursor: pointer;
@@ -32,16 +32,16 @@
   }
 
   &:hover {
-    background: var(--color-primary-tint);
+    background: var(--color-accent-tint);
   }
 
   &.primary {
-    background: var(--color-primary);
-    color: var(--color-white);
+    background: var(--color-accent);
+    color: var(--color-on-accent);
   }
 
   &.primary:hover {
-    background: var(--color-primary-dark);
+    background: var(--color-accent-strong);
   }
 }
 
@@ -57,7 +57,7 @@
   width: var(--size);
   height: var(--size);
   border-radius: var(--radius-large);
-  background: var(--color-primary-tint);
+  background: var(--color-accent-tint);
   font-size: calc(var(--size) * 0.55);
   line-height: 1;
 
@@ -90,7 +90,7 @@
   }
 
   svg {
-    color: var(--color-primary);
+    color: var(--color-accent);
   }
 }
 
@@ -117,7 +117,7 @@
   padding: var(--margin);
   border-radius: var(--radius);
   background: var(--color-danger);
-  color: var(--color-white);
+  color: var(--color-on-danger);
 }
 
 .tiles {

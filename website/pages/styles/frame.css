@@ -48,7 +48,7 @@ h3 {
 }
 
 a {
-  color: var(--color-primary);
+  color: var(--color-accent);
 }
 
 svg {
@@ -116,9 +116,9 @@ svg {
 }
 
 .masthead {
-  --focus: var(--color-white);
-  background: var(--color-primary);
-  color: var(--color-white);
+  --focus: var(--color-on-header);
+  background: var(--color-header);
+  color: var(--color-on-header);
 
   a:not(:hover, [aria-current]),
   .brand {

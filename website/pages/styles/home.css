@@ -1,10 +1,10 @@
 /* The home page's sections. */
 
 .hero {
-  --focus: var(--color-white);
+  --focus: var(--color-on-header);
   overflow: hidden;
-  background: linear-gradient(var(--color-primary), var(--color-primary-dark));
-  color: var(--color-white);
+  background: linear-gradient(var(--color-header), var(--color-header-bottom));
+  color: var(--color-on-header);
 
   .wrap {
     display: grid;
@@ -28,28 +28,28 @@
 
   .caption {
     margin-top: var(--margin);
-    color: var(--color-primary-tint);
+    color: var(--color-on-header-muted);
     font-size: var(--text-caption);
   }
 
   .button,
   .button:hover {
-    border-color: var(--color-white);
+    border-color: var(--color-on-header);
     background: none;
-    color: var(--color-white);
+    color: var(--color-on-header);
   }
 
   .button:hover {
-    background: var(--color-primary-light);
+    background: var(--color-header-top);
   }
 
   .button.primary {
-    background: var(--color-white);
-    color: var(--color-primary);
+    background: var(--color-on-header);
+    color: var(--color-header);
   }
 
   .button.primary:hover {
-    background: var(--color-primary-tint);
+    background: var(--color-on-header-muted);
   }
 
   @media (width < 480px) {
@@ -127,8 +127,8 @@
     height: var(--touch-target);
     padding: var(--gap);
     border-radius: var(--radius);
-    background: var(--color-primary-tint);
-    color: var(--color-primary);
+    background: var(--color-accent-tint);
+    color: var(--color-accent);
   }
 
   p {
@@ -142,15 +142,15 @@
   }
 
   &.safe {
-    background: var(--color-primary-tint);
+    background: var(--color-accent-tint);
   }
 
   &.safe li {
-    border-color: var(--color-white);
+    border-color: var(--color-background);
   }
 
   &.safe svg {
-    color: var(--color-primary);
+    color: var(--color-accent);
   }
 }
 

@@ -19,7 +19,7 @@
   }
 
   a:hover {
-    background: var(--color-primary-tint);
+    background: var(--color-accent-tint);
   }
 
   @media (width < 560px) {

@@ -11,8 +11,8 @@
   gap: var(--gap);
   padding: 8px 8px 8px var(--margin);
   border-radius: var(--radius);
-  background: var(--color-primary-tint);
-  color: var(--color-primary-dark);
+  background: var(--color-accent-tint);
+  color: var(--color-accent-strong);
   font-size: var(--text-caption);
   font-weight: 600;
 }
@@ -33,7 +33,7 @@
 }
 
 .button[aria-pressed="true"] {
-  outline: 3px solid var(--color-primary);
+  outline: 3px solid var(--color-accent);
   outline-offset: 2px;
 }
 

@@ -25,7 +25,7 @@
   padding: 8px 8px 8px 20px;
   border: 2px solid transparent;
   border-radius: var(--radius);
-  background: color-mix(in srgb, var(--swatch) 22%, var(--color-white));
+  background: color-mix(in srgb, var(--swatch) 22%, var(--color-background));
   color: var(--ink);
 }
 

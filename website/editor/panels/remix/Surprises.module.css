@@ -16,5 +16,5 @@
   display: block;
   width: 100%;
   height: 40px;
-  color: var(--color-primary-light);
+  color: var(--color-accent-soft);
 }

@@ -19,6 +19,6 @@
 }
 
 .sound svg {
-  color: var(--color-primary);
+  color: var(--color-accent);
   fill: currentColor;
 }

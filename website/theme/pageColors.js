@@ -1,0 +1,10 @@
+/**
+ * pageColors.js
+ * The colours that the style sheets show just now, for drawing on a canvas.
+ */
+
+import { colorsFor } from "../../src/constants/colors.js";
+
+const dark = matchMedia("(prefers-color-scheme: dark)");
+
+export const pageColors = () => colorsFor(dark.matches ? "dark" : "light");
