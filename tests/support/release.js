@@ -129,14 +129,20 @@ async function replaceStorage({ databases, local, bytes }) {
   }
 }
 
-/** Replaces all that the site at `url` has stored. Leaves `page` on a page with no script. */
+/** Replaces all that the site at `url` has stored. Leaves `page` on a blank page there. */
 export async function seedBrowser(page, url, { databases, local }) {
   const bytes = {};
   const text = JSON.stringify(databases, (key, value) => {
     if (key === "$bytes") bytes[value] = [...fixtureBytes(`bytes/${value}`)];
     return value;
   });
-  await page.goto(`${url}/licences.txt`);
+  // With an icon of its own, the browser asks the site for none.
+  const body = '<link rel="icon" href="data:,">';
+  await page.route(`${url}/blank`, (route) =>
+    route.fulfill({ contentType: "text/html", body }),
+  );
+  await page.goto(`${url}/blank`);
+  await page.unroute(`${url}/blank`);
   await page.evaluate(replaceStorage, { databases: text, local, bytes });
 }
 
