@@ -18,6 +18,7 @@ import {
 import { formatTime } from "../utils/format.js";
 import { focusPanel, tabIdOf } from "./focusPanel.js";
 import shared from "./panel.module.css";
+import { PANEL_CONTENTS } from "./panelContents.js";
 import { PANELS } from "./panels.js";
 import styles from "./SidePanel.module.css";
 
@@ -58,7 +59,8 @@ function RangeOffer() {
 
 export default function SidePanel({ panel }) {
   const hasClips = useEditor(({ project }) => project.clips.length > 0);
-  const { Content, needsClip } = PANELS.find(({ id }) => id === panel);
+  const Content = PANEL_CONTENTS[panel];
+  const { needsClip } = PANELS.find(({ id }) => id === panel);
   const clip = useEditor((state) => (needsClip ? currentClip(state) : null));
   const usable = PANELS.filter((other) => hasClips || !other.needsClip);
 

@@ -1,6 +1,7 @@
 /**
  * panels.js
- * The side panels, in the order of their tabs. Each is fetched when first opened.
+ * The side panels' tabs, in order. What they show is in panelContents.js, since
+ * commands read this list and the panels use commands.
  */
 
 import {
@@ -10,43 +11,11 @@ import {
   SlidersHorizontal,
   Smile,
 } from "lucide-react";
-import { lazy } from "react";
-
-import VoicesPanel from "./VoicesPanel.jsx";
 
 export const PANELS = [
-  // Not fetched later, since it is wanted the moment that there is a sound.
-  {
-    id: "voices",
-    label: "Voices",
-    icon: Smile,
-    needsClip: true,
-    Content: VoicesPanel,
-  },
-  {
-    id: "effects",
-    label: "Effects",
-    icon: SlidersHorizontal,
-    needsClip: true,
-    Content: lazy(() => import("./EffectsPanel.jsx")),
-  },
-  {
-    id: "remix",
-    label: "Remix",
-    icon: Drum,
-    needsClip: true,
-    Content: lazy(() => import("./remix/RemixPanel.jsx")),
-  },
-  {
-    id: "sounds",
-    label: "Sounds",
-    icon: Library,
-    Content: lazy(() => import("./sounds/SoundsPanel.jsx")),
-  },
-  {
-    id: "board",
-    label: "Board",
-    icon: LayoutGrid,
-    Content: lazy(() => import("./board/BoardPanel.jsx")),
-  },
+  { id: "voices", label: "Voices", icon: Smile, needsClip: true },
+  { id: "effects", label: "Effects", icon: SlidersHorizontal, needsClip: true },
+  { id: "remix", label: "Remix", icon: Drum, needsClip: true },
+  { id: "sounds", label: "Sounds", icon: Library },
+  { id: "board", label: "Board", icon: LayoutGrid },
 ];
