@@ -2,9 +2,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { probeAudio } from "../../core/audio/audioProbe.js";
+import { encodeWav } from "../../core/audio/wav.js";
 import { loadMp3Encoder } from "../../website/sounds/renderPack.node.js";
 import { loadSample } from "../../website/sounds/samples.node.js";
-import { encodeWav } from "../../website/studio/engine/encode/wav.js";
 import {
   measureLoudness,
   measureTruePeak,

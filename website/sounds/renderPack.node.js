@@ -18,7 +18,7 @@ import {
 import { SWATCHES } from "../../core/board/colours.js";
 import { writeGroupFile } from "../../core/file/groupFile.js";
 import { newUuid } from "../../core/identity.js";
-import { createMp3Encoder } from "../studio/engine/encode/mp3.js";
+import { createMp3Encoder } from "../studio/engine/levelledMp3.js";
 import { renderRecipe } from "./renderRecipe.js";
 import { creditFor, loadSample } from "./samples.node.js";
 

@@ -4,37 +4,16 @@
  * cannot all play, with no length in them, so the take is turned into an MP3.
  */
 
-import { concatBytes } from "@noble/hashes/utils.js";
-
+import { encodeMp3 } from "../../../core/audio/mp3Encode";
 import { UserError } from "../../../core/errors";
 import { MAX_SOUND_MS } from "../../../core/limits";
 import { decodeAudio } from "./audioDecoder";
-import { microphoneDenied, microphoneUnavailable } from "./microphoneErrors";
+import { startTake } from "./take.web";
 
 const PROGRESS_MS = 50;
 // The rate at which browsers record, so that nothing is resampled.
 const SAMPLE_RATE = 48000;
-const KBPS = 128;
-
-// Made for calls, the first two take a clap or a whistle for noise.
-const CONSTRAINTS = {
-  echoCancellation: false,
-  noiseSuppression: false,
-  channelCount: 1,
-};
-
-async function openStream() {
-  if (!navigator.mediaDevices) {
-    throw microphoneUnavailable("Browsers record only on HTTPS sites.");
-  }
-  try {
-    return await navigator.mediaDevices.getUserMedia({ audio: CONSTRAINTS });
-  } catch (error) {
-    throw error.name === "NotAllowedError"
-      ? microphoneDenied("Allow it in the site settings, beside the address.")
-      : microphoneUnavailable();
-  }
-}
+const QUALITY = { bitrate: 128 };
 
 // Large, so it is kept out of the app's start-up.
 const fetchEncoder = () => import("wasm-media-encoders");
@@ -58,50 +37,27 @@ async function toMp3(blob, encoder) {
   const recorded = new Uint8Array(await blob.arrayBuffer());
   const { channels } = await decodeAudio(recorded, SAMPLE_RATE);
   const samples = channels[0].subarray(0, (SAMPLE_RATE * MAX_SOUND_MS) / 1000);
-  encoder.configure({ sampleRate: SAMPLE_RATE, channels: 1, bitrate: KBPS });
-  // The encoder reuses the memory that it gives back.
-  return concatBytes(encoder.encode([samples]).slice(), encoder.finalize());
-}
-
-function watchLevel(stream, onProgress) {
-  const context = new AudioContext();
-  // Its window is longer than the wait between looks, so no clap is missed.
-  const analyser = new AnalyserNode(context, { fftSize: 4096 });
-  context.createMediaStreamSource(stream).connect(analyser);
-  const samples = new Float32Array(analyser.fftSize);
-  const startedAt = performance.now();
-  const timer = setInterval(() => {
-    analyser.getFloatTimeDomainData(samples);
-    const level = Math.max(...samples.map(Math.abs));
-    onProgress({ elapsedMs: performance.now() - startedAt, level });
-  }, PROGRESS_MS);
-  return () => {
-    clearInterval(timer);
-    context.close();
-  };
+  const audio = { sampleRate: SAMPLE_RATE, channels: [samples] };
+  return encodeMp3(encoder, audio, QUALITY);
 }
 
 /** Gives `{close({keep})}`, which gives the file's bytes, or null if there are none. */
 export async function openMicrophone({ onProgress, onInterrupted }) {
   // The encoder comes first, so that no take is lost for want of it.
   const encoder = await loadEncoder();
-  const stream = await openStream();
-  const recorder = new MediaRecorder(stream);
-  const recorded = new Promise((resolve) => {
-    recorder.ondataavailable = ({ data }) => resolve(data);
-  });
+  const take = await startTake();
   // It also stops by itself, when the microphone is unplugged.
-  recorder.onstop = onInterrupted;
-  recorder.start();
-  const stopWatching = watchLevel(stream, onProgress);
+  take.finished.then(onInterrupted);
+  const watching = setInterval(
+    () => onProgress({ elapsedMs: take.seconds() * 1000, level: take.level() }),
+    PROGRESS_MS,
+  );
 
   async function close({ keep }) {
-    stopWatching();
-    recorder.stop();
-    stream.getTracks().forEach((track) => track.stop());
-    if (!keep) return null;
-    const blob = await recorded;
-    return blob.size > 0 ? toMp3(blob, encoder) : null;
+    clearInterval(watching);
+    take.stop();
+    const { file } = await take.finished;
+    return keep && file.size > 0 ? toMp3(file, encoder) : null;
   }
   return { close };
 }

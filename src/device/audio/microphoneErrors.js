@@ -1,18 +1,19 @@
 /**
  * microphoneErrors.js
- * What both twins of microphone.js say when they cannot record.
+ * What phones and browsers say when they cannot record.
  */
 
 import { UserError } from "../../../core/errors";
 
 const OR_IMPORT = "You can still import an MP3.";
 
-export const microphoneDenied = (remedy) =>
+export const microphoneDenied = (remedy, instead = OR_IMPORT) =>
   Object.assign(
-    new UserError("The microphone is blocked.", `${remedy} ${OR_IMPORT}`),
+    new UserError("The microphone is blocked.", `${remedy} ${instead}`),
     { denied: true },
   );
 
 export const microphoneUnavailable = (
   cause = "Check that there is one, and that no call or other app is using it.",
-) => new UserError("Couldn't start the microphone.", `${cause} ${OR_IMPORT}`);
+  instead = OR_IMPORT,
+) => new UserError("Couldn't start the microphone.", `${cause} ${instead}`);

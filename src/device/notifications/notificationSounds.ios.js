@@ -12,8 +12,9 @@ import {
   readdir,
   unlink,
 } from "@dr.pogodin/react-native-fs";
+
+import { encodeWav, toMono } from "../../../core/audio/wav";
 import { createQueue } from "../../utils/queue";
-import { encodeMonoWav } from "../../utils/wav";
 import { decodeAudio } from "../audio/audioDecoder";
 import { readAudio } from "../files/audioFiles";
 import {
@@ -38,7 +39,7 @@ async function copy(sound) {
   if (await exists(path)) return;
   const audio = await decodeAudio(await readAudio(sound.filePath), SAMPLE_RATE);
   // Moved into place whole, so that a kill or a full disk leaves no stump.
-  const draft = writeScratchFile(uniqueName(".wav"), encodeMonoWav(audio));
+  const draft = writeScratchFile(uniqueName(".wav"), encodeWav(toMono(audio)));
   try {
     await makeFolder();
     await moveFile(pathOf(draft.uri), path);

@@ -3,7 +3,7 @@
  * Plain tones to edit, and measuring what comes out.
  */
 
-import { encodeWav } from "../../../website/studio/engine/encode/wav.js";
+import { encodeWav } from "../../../core/audio/wav.js";
 import { levelAt, mono, part, sine } from "../../engine/signals.js";
 
 export const toneFile = (hz, seconds, level) =>

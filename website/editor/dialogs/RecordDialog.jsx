@@ -7,11 +7,11 @@
 import { Square } from "lucide-react";
 import { useEffect, useRef, useState } from "react";
 
+import { startTake } from "../../../src/device/audio/take.web.js";
 import { MAX_EXPORT } from "../../studio/model/exportWindow.js";
 import { pageColors } from "../../theme/pageColors.js";
 import { addRecording } from "../actions/adding.js";
 import { takeSpeakers } from "../audio/output.js";
-import { startRecording } from "../audio/recorder.js";
 import Button from "../components/Button.jsx";
 import Dialog from "../components/Dialog.jsx";
 import { MAX_RECORDING_SECONDS } from "../limits.js";
@@ -36,7 +36,10 @@ function useRecording() {
     warmUp(audioWorker);
     // Until it is on the timeline, the take is only in this page.
     const askFirst = (event) => event.preventDefault();
-    const starting = startRecording();
+    const starting = startTake({
+      autoGainControl: true,
+      instead: "You can still add an audio file.",
+    });
     starting
       .then((started) => {
         setRecording(started);

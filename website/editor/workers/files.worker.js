@@ -6,9 +6,9 @@
 import mp3Wasm from "wasm-media-encoders/wasm/mp3?url";
 
 import { audioName } from "../../../core/audio/audioName.js";
+import { encodeWav } from "../../../core/audio/wav.js";
 import { audioOf } from "../../studio/engine/audio.js";
-import { createMp3Encoder } from "../../studio/engine/encode/mp3.js";
-import { encodeWav } from "../../studio/engine/encode/wav.js";
+import { createMp3Encoder } from "../../studio/engine/levelledMp3.js";
 import { SAMPLE_RATE } from "../../studio/model/frames.js";
 import { serve } from "./rpc.js";
 
