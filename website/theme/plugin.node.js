@@ -4,7 +4,7 @@
  * tokens, as CSS variables.
  */
 
-import { SWATCHES, labelColourOn } from "../../core/board/colours.js";
+import { SWATCHES } from "../../core/board/colours.js";
 import { themes } from "../../src/constants/colors.js";
 import layout from "../../src/constants/layout.js";
 import typography from "../../src/constants/typography.js";
@@ -27,10 +27,7 @@ const SHARED = variables([
     `text-${name}`,
     `${fontSize / 16}rem`,
   ]),
-  ...SWATCHES.flatMap(({ name, hex }) => [
-    [`swatch${name}`, hex],
-    [`onSwatch${name}`, labelColourOn(hex)],
-  ]),
+  ...SWATCHES.map(({ name, hex }) => [`swatch${name}`, hex]),
 ]);
 
 const TOKENS =
