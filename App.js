@@ -30,13 +30,14 @@ import SettingsScreen from "./src/screens/Settings/SettingsScreen";
 import ShareGroupScreen from "./src/screens/ShareGroup/ShareGroupScreen";
 import SoundEditorScreen from "./src/screens/SoundEditor/SoundEditorScreen";
 import FailurePage from "./src/shell/FailurePage";
+import { followOpenings } from "./src/shell/followOpenings";
 import GroupsHeader from "./src/shell/GroupsHeader";
 import ScreenFrame from "./src/shell/ScreenFrame";
 import ScreenHeader from "./src/shell/ScreenHeader";
 import ToastHost from "./src/shell/ToastHost";
 import { useAppStore } from "./src/store/appStore";
 import { startApp, tidyUp } from "./src/store/startApp";
-import { followOpenings, navigationRef } from "./src/utils/navigation";
+import { navigationRef } from "./src/utils/navigation";
 import { themedStyles, ThemeProvider, useColors } from "./src/utils/theme";
 
 const Stack = createNativeStackNavigator();

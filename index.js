@@ -6,8 +6,8 @@
 import { registerRootComponent } from "expo";
 import App from "./App";
 import { registerBackgroundWork } from "./src/device/system/lifecycle";
-import { whenCaughtUp } from "./src/store/connections";
 import { startApp } from "./src/store/startApp";
+import { whenCaughtUp } from "./src/sync/connections";
 
 registerBackgroundWork({ start: startApp, whenCaughtUp });
 registerRootComponent(App);

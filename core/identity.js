@@ -25,6 +25,10 @@ export function newUuid(randomBytes) {
   return hex.encode(bytes).replace(/^(.{8})(.{4})(.{4})(.{4})/, "$1-$2-$3-$4-");
 }
 
+/** The same text always gives the same UUID. */
+export const uuidFrom = (text) =>
+  newUuid((count) => sha256(new TextEncoder().encode(text)).slice(0, count));
+
 export const newTopic = (randomBytes) => ({
   topicId: hex.encode(randomBytes(16)),
   keyB64: base64.encode(randomBytes(KEY_BYTES)),

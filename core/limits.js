@@ -18,17 +18,25 @@ export const MAX_SOUND_MS = 10 * SECOND;
 // Encoders pad the end, so a 10 s clip may decode a little longer.
 export const MAX_DECODED_SOUND_MS = MAX_SOUND_MS + 50;
 export const MAX_SOUND_BYTES = 2 * MEGABYTE;
+// Sounds that merges left off a full board: nine more boards' worth.
+export const MAX_WAITING_SOUNDS = 9 * MAX_SOUNDS;
+export const MAX_STORED_SOUNDS = MAX_SOUNDS + MAX_WAITING_SOUNDS;
+// Only a file from before this many deletions can bring a deleted sound back.
+export const MAX_REMOVALS = 10000;
+// Room for some 700 moves into one gap, after which all places are dealt again.
+export const MAX_PLACE_DIGITS = 200;
+// For revisions and times: far below where adding one would stop being exact.
+export const MAX_COUNTER = 2 ** 48;
+export const DELETED_LIFETIME_DAYS = 30;
+export const DELETED_LIFETIME_MS = DELETED_LIFETIME_DAYS * DAY;
 
 // Group files
 export const GROUP_FILE_FORMAT = 1;
 export const MAX_SHARED_FILE_BYTES = 15 * MEGABYTE;
-// Sounds that merges left off a full board: nine more boards' worth.
-export const MAX_WAITING_SOUNDS = 9 * MAX_SOUNDS;
-// Room for all of those, twice over for macOS's extra entries.
+// Room for every stored sound, twice over for macOS's extra entries.
 export const MAX_ARCHIVE_ENTRIES = 1000;
-// Far below where adding one would stop being exact.
-export const MAX_REVISION = 2 ** 48;
-export const MAX_MANIFEST_BYTES = 256 * 1024;
+// Room for a board that is at each of its limits at once.
+export const MAX_MANIFEST_BYTES = 4 * MEGABYTE;
 // Room for 48 sounds of the largest size.
 export const MAX_GROUP_FILE_BYTES = 100 * MEGABYTE;
 

@@ -2,20 +2,26 @@
  * board.js
  * A board is what members have in common, and these are the edits to it.
  *
- *   {name, emoji, revision, nameRevision, emojiRevision, orderRevision,
- *    order: [id], removed: [id],
- *    sounds: [{id, label, emoji, colour, durationMs, audio, revision}]}
+ *   {name, emoji, revision, stamps, removed: {id: time},
+ *    sounds: [{id, label, emoji, colour, durationMs, audio, place, stamps}]}
  *
- * `audio` is a name from audioName.js, or null when damaged. Where it is older
- * than the rest of its sound, `audioFrom` is the version that brought it.
- * `sounds` is kept in the order shown. Every edit takes the next revision and
- * stamps the part that it changed. Other fields pass through untouched.
+ * `audio` is a name from audioName.js, or null when damaged. `sounds` is kept in
+ * the order shown. An edit takes the next revision and stamps only the parts
+ * that it changed (stamps.js). Other fields pass through untouched.
  */
 
 import { UserError } from "../errors.js";
 import { fingerprint } from "../identity.js";
-import { MAX_SOUNDS } from "../limits.js";
+import { MAX_REMOVALS, MAX_SOUNDS } from "../limits.js";
 import { tidyText } from "../text.js";
+import { inPlaceOrder, placeAt, placeBetween } from "./places.js";
+import {
+  BOARD_PARTS,
+  countOn,
+  nextStamp,
+  SOUND_PARTS,
+  stampEach,
+} from "./stamps.js";
 
 /** A pack has no group of its own: each import gets a fresh topic and key. */
 export const PACK_IDENTITY = {
@@ -32,11 +38,8 @@ export function createBoard({ name, emoji, revision = 1, ...identity }) {
     name: tidyText(name),
     emoji,
     revision,
-    nameRevision: revision,
-    emojiRevision: revision,
-    orderRevision: revision,
-    order: [],
-    removed: [],
+    stamps: stampEach(BOARD_PARTS, revision),
+    removed: {},
     sounds: [],
   };
 }
@@ -52,39 +55,50 @@ export const roomLeft = (board) =>
 export const findSound = (board, soundId) =>
   board.sounds.find(({ id }) => id === soundId);
 
-/** Sorts by `order`. Sounds that it does not name come last, by ID. */
-export function arrange(sounds, order) {
-  const places = new Map(order.map((id, place) => [id, place]));
-  const placeOf = ({ id }) => places.get(id) ?? order.length;
-  return [...sounds].sort(
-    (a, b) => placeOf(a) - placeOf(b) || (a.id < b.id ? -1 : 1),
+export const isRemoved = (board, soundId) => soundId in board.removed;
+
+/** Removals as a board keeps them: the newest, from `[id, time]` pairs. */
+export const keptRemovals = (pairs) =>
+  Object.fromEntries(
+    [...pairs]
+      .sort(([a, timeA], [b, timeB]) => timeB - timeA || (a < b ? -1 : 1))
+      .slice(0, MAX_REMOVALS),
   );
+
+const revised = (board, changes) => ({
+  ...board,
+  ...changes,
+  revision: countOn(board.revision),
+});
+
+/** `item` with those of `values` that differ, stamped. The same `item` if none does. */
+function withParts(item, values, stamp) {
+  const changes = Object.entries(values).filter(
+    ([part, value]) => value !== undefined && value !== item[part],
+  );
+  if (changes.length === 0) return item;
+  const parts = changes.map(([part]) => part);
+  return {
+    ...item,
+    ...Object.fromEntries(changes),
+    stamps: { ...item.stamps, ...stampEach(parts, stamp) },
+  };
 }
 
-const withOrder = (board, sounds, revision) => ({
-  ...board,
-  sounds,
-  order: sounds.map(({ id }) => id),
-  orderRevision: revision,
-  revision,
-});
+/** Gives `sounds[index]` a place between its neighbours, or all of them new places. */
+function placed(sounds, index, stamp) {
+  const [before, sound, after] = [-1, 0, 1].map((by) => sounds[index + by]);
+  const place = placeBetween(before?.place, after?.place, sound.id);
+  return sounds.map((one, at) => {
+    if (place && one !== sound) return one;
+    return withParts(one, { place: place ?? placeAt(at + 1, one.id) }, stamp);
+  });
+}
 
-/** The version of a sound, without its audio. */
-export const faceOf = ({ revision, colour, emoji, label }) => ({
-  revision,
-  colour,
-  emoji,
-  label,
-});
-
-/** Adds a sound at the end, or replaces the one with the same ID. */
-export function putSound(board, fields) {
+/** Adds a sound at its `place` or else at the end, even past the board's limit. */
+export function insertSound(board, fields, by) {
   const { id, label, emoji, colour, durationMs, audio } = fields;
-  if (board.removed.includes(id)) {
-    throw new UserError("This sound has been deleted from the group.");
-  }
-  const revision = board.revision + 1;
-  const before = findSound(board, id);
+  const added = nextStamp(board, by);
   const sound = {
     id,
     label: tidyText(label),
@@ -92,54 +106,74 @@ export function putSound(board, fields) {
     colour,
     durationMs: Math.round(durationMs),
     audio,
-    revision,
-    // A new label must not undo a recording that a friend made meanwhile.
-    ...(audio &&
-      audio === before?.audio && {
-        audioFrom: faceOf(before.audioFrom ?? before),
-      }),
+    place: fields.place ?? placeAt(added[0], id),
+    // Adding is no edit: a friend's change to the same pack sound must stand.
+    stamps: { added, ...stampEach(SOUND_PARTS, [0, by.author]) },
   };
-  if (before) {
-    const sounds = board.sounds.map((old) => (old.id === id ? sound : old));
-    return { ...board, sounds, revision };
-  }
-  if (roomLeft(board) === 0) {
+  const sounds = [...board.sounds, sound];
+  const last = board.sounds[board.sounds.length - 1];
+  const fits = fields.place || !last || last.place < sound.place;
+  return revised(board, {
+    sounds: fits
+      ? inPlaceOrder(sounds)
+      : placed(sounds, sounds.length - 1, added),
+  });
+}
+
+export function demandRoom(board, count = 1) {
+  if (count > roomLeft(board)) {
     throw new UserError(BOARD_FULL, "Delete one to make room.");
   }
-  return withOrder(board, [...board.sounds, sound], revision);
 }
 
-export function removeSound(board, soundId) {
+/** Adds a sound at the end, or changes the given fields of the one with its ID. */
+export function putSound(board, { place, ...fields }, by) {
+  const { id, label, emoji, colour, durationMs, audio } = fields;
+  if (isRemoved(board, id)) {
+    throw new UserError("This sound has been deleted from the group.");
+  }
+  const before = findSound(board, id);
+  if (!before) {
+    demandRoom(board);
+    return insertSound(board, fields, by);
+  }
+  const sound = withParts(
+    before,
+    { label: label && tidyText(label), emoji, colour, audio },
+    nextStamp(board, by),
+  );
+  if (sound === before) return board;
+  if (sound.audio !== before.audio) sound.durationMs = Math.round(durationMs);
+  return revised(board, {
+    sounds: board.sounds.map((old) => (old === before ? sound : old)),
+  });
+}
+
+export function removeSound(board, soundId, by) {
   if (!findSound(board, soundId)) return board;
-  return {
-    ...board,
+  const [time] = nextStamp(board, by);
+  return revised(board, {
     sounds: board.sounds.filter(({ id }) => id !== soundId),
-    removed: [...board.removed, soundId].sort(),
-    revision: board.revision + 1,
-  };
+    removed: keptRemovals([...Object.entries(board.removed), [soundId, time]]),
+  });
 }
 
-export function moveSound(board, soundId, place) {
+export function moveSound(board, soundId, position, by) {
   const sound = findSound(board, soundId);
-  if (!sound || board.sounds[place] === sound) return board;
+  const index = Math.min(position, board.sounds.length - 1);
+  if (!sound || board.sounds[index] === sound) return board;
   const sounds = board.sounds.filter((other) => other !== sound);
-  sounds.splice(place, 0, sound);
-  return withOrder(board, sounds, board.revision + 1);
+  sounds.splice(index, 0, sound);
+  return revised(board, {
+    sounds: placed(sounds, index, nextStamp(board, by)),
+  });
 }
 
-/** Stamps only what differs, so that it does not undo a friend's other change. */
-export function renameBoard(board, { name, emoji }) {
-  const revision = board.revision + 1;
-  const tidy = tidyText(name);
-  return {
-    ...board,
-    ...(tidy !== board.name && {
-      name: tidy,
-      nameRevision: revision,
-      revision,
-    }),
-    ...(emoji !== board.emoji && { emoji, emojiRevision: revision, revision }),
-  };
+/** Changes the `name`, the `emoji` or both. */
+export function renameBoard(board, { name, emoji }, by) {
+  const values = { name: name && tidyText(name), emoji };
+  const renamed = withParts(board, values, nextStamp(board, by));
+  return renamed === board ? board : revised(renamed);
 }
 
 /** What people see and hear of a sound, as comparable text. */

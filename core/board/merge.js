@@ -4,78 +4,80 @@
  * result does not depend on who imports whose file first, or how often.
  */
 
-import { arrange, faceOf, findSound, soundContent } from "./board.js";
+import { MAX_STORED_SOUNDS } from "../limits.js";
+import { findSound, isRemoved, keptRemovals, soundContent } from "./board.js";
+import { missingFrom } from "./copies.js";
+import { inPlaceOrder } from "./places.js";
+import { stampAgainst } from "./revisions.js";
+import { BOARD_PARTS, clockOf, SOUND_PARTS, stampRank } from "./stamps.js";
 
-/** Whichever has the greater rank. A rank is a list, compared item by item. */
-function greater(a, b, rankOf) {
-  const [rankA, rankB] = [rankOf(a), rankOf(b)];
+// Damaged audio is null, and loses to any recording.
+const rankOf = (item, part) => [
+  item[part] === null ? 0 : 1,
+  ...stampRank(item.stamps[part]),
+  item[part],
+];
+
+/** Whichever has the later version of a part. */
+function later(a, b, part) {
+  const [rankA, rankB] = [rankOf(a, part), rankOf(b, part)];
   const differs = rankA.findIndex((item, index) => item !== rankB[index]);
   return differs === -1 || rankA[differs] > rankB[differs] ? a : b;
 }
 
-const faceRank = ({ revision, colour, emoji, label }) => [
-  revision,
-  JSON.stringify({ colour, emoji, label }),
-];
+/** `a`, with each of these parts that is later in `b`. */
+const mergeParts = (a, b, parts) =>
+  parts
+    .filter((part) => later(a, b, part) !== a)
+    .reduce(
+      (item, part) => ({
+        ...item,
+        ...(part in b && { [part]: b[part] }),
+        ...(part === "audio" && { durationMs: b.durationMs }),
+        stamps: { ...item.stamps, [part]: b.stamps[part] },
+      }),
+      a,
+    );
 
-// Audio ranks as the version that brought it, so that neither a later label nor
-// a damaged copy pushes out a recording.
-const audioRank = (sound) => [
-  sound.audio ? 1 : 0,
-  ...faceRank(sound.audioFrom ?? sound),
-  sound.audio,
-  sound.durationMs,
-];
-
-function mergeSound(a, b) {
-  const face = faceOf(greater(a, b, faceRank));
-  const heard = greater(a, b, audioRank);
-  const audioFrom = faceOf(heard.audioFrom ?? heard);
-  const borrowed = JSON.stringify(audioFrom) !== JSON.stringify(face);
-  return {
-    id: a.id,
-    ...face,
-    durationMs: heard.durationMs,
-    audio: heard.audio,
-    ...(borrowed && { audioFrom }),
-  };
-}
-
-function newerPart(a, b, part) {
-  const stamp = `${part}Revision`;
-  const winner = greater(a, b, (board) => [
-    board[stamp],
-    // The closing bracket is dropped so that a list beats its own beginning.
-    JSON.stringify(board[part]).replace(/]$/, ""),
-  ]);
-  return { [part]: winner[part], [stamp]: winner[stamp] };
+function mergeRemovals(a, b) {
+  const times = new Map(Object.entries(a.removed));
+  for (const [id, time] of Object.entries(b.removed)) {
+    times.set(id, Math.max(time, times.get(id) ?? 0));
+  }
+  return times;
 }
 
 /** `local` with the news of `incoming`. Its topic, key and other fields stay. */
 export function mergeBoards(local, incoming) {
-  const removed = new Set([...local.removed, ...incoming.removed]);
-  const sounds = new Map();
-  for (const sound of [...local.sounds, ...incoming.sounds]) {
-    if (removed.has(sound.id)) continue;
-    sounds.set(sound.id, mergeSound(sounds.get(sound.id) ?? sound, sound));
+  const theirs = incoming.unstamped ? stampAgainst(local, incoming) : incoming;
+  const removals = mergeRemovals(local, theirs);
+  const byId = new Map(local.sounds.map((sound) => [sound.id, sound]));
+  for (const sound of theirs.sounds) {
+    const ours = byId.get(sound.id) ?? sound;
+    byId.set(sound.id, mergeParts(ours, sound, ["added", ...SOUND_PARTS]));
   }
-  const ordering = newerPart(local, incoming, "order");
+  const sounds = inPlaceOrder(byId.values()).filter(
+    ({ id }) => !removals.has(id),
+  );
+  // What no file could hold is deleted, or its holders would offer it for ever.
+  const now = Math.max(clockOf(local), clockOf(theirs));
+  for (const { id } of sounds.splice(MAX_STORED_SOUNDS)) removals.set(id, now);
   return {
-    ...local,
-    ...newerPart(local, incoming, "name"),
-    ...newerPart(local, incoming, "emoji"),
-    ...ordering,
-    revision: Math.max(local.revision, incoming.revision),
-    removed: [...removed].sort(),
-    sounds: arrange([...sounds.values()], ordering.order),
+    ...mergeParts(local, theirs, BOARD_PARTS),
+    revision: Math.max(local.revision, theirs.revision),
+    removed: keptRemovals(removals),
+    sounds,
   };
 }
 
-/** What differs between a board and its merged self, for people to review. */
-export function describeChanges(before, after) {
+/** What merging `incoming` would do to a board, for people to review. */
+export function previewMerge(before, incoming) {
+  const after = mergeBoards(before, incoming);
   const kept = after.sounds.filter(({ id }) => findSound(before, id));
   const keptBefore = before.sounds.filter(({ id }) => findSound(after, id));
+  const unmerged = incoming.sounds.filter(({ id }) => isRemoved(after, id));
   return {
+    after,
     added: after.sounds.filter(({ id }) => !findSound(before, id)),
     changed: kept.filter(
       (sound) =>
@@ -85,6 +87,11 @@ export function describeChanges(before, after) {
       ({ id, audio }) => audio && audio !== findSound(after, id).audio,
     ),
     removed: before.sounds.filter(({ id }) => !findSound(after, id)),
+    // The file still has these, so they could be brought back.
+    deletedSince: missingFrom(after, unmerged).filter(
+      ({ id, audio }) => audio && isRemoved(before, id),
+    ),
+    overflowing: unmerged.filter(({ id }) => !isRemoved(before, id)),
     renamed: before.name !== after.name || before.emoji !== after.emoji,
     reordered: kept.some(({ id }, place) => id !== keptBefore[place].id),
   };

@@ -28,7 +28,8 @@ import {
   openArchive,
   TOO_LARGE,
 } from "./archive.js";
-import { invalidFile, readManifest, writeManifest } from "./manifest.js";
+import { invalidFile } from "./invalidFile.js";
+import { readManifest, writeManifest } from "./manifest.js";
 
 const MANIFEST = "manifest.json";
 // Two zip headers, each with a 68-character name.
@@ -47,9 +48,6 @@ const tooLarge = (what, limit) =>
 const fileTooLarge = () =>
   tooLarge("This file", `${MAX_GROUP_FILE_BYTES / MEGABYTE} MB`);
 
-const manifestTooLarge = () =>
-  tooLarge("This group's list of sounds", `${MAX_MANIFEST_BYTES / 1024} KB`);
-
 /** Zipping a folder puts the manifest one level down, so the shallowest counts. */
 async function findManifest(entries) {
   const [path] = [...entries.keys()]
@@ -57,7 +55,10 @@ async function findManifest(entries) {
     .sort((a, b) => a.length - b.length);
   if (!path) throw invalidFile(`It has no ${MANIFEST}.`);
   const bytes = await inflate(entries.get(path), MAX_MANIFEST_BYTES);
-  if (bytes === TOO_LARGE) throw manifestTooLarge();
+  if (bytes === TOO_LARGE) {
+    const limit = `${MAX_MANIFEST_BYTES / MEGABYTE} MB`;
+    throw tooLarge("This group's list of sounds", limit);
+  }
   try {
     const text = new TextDecoder("utf-8", { fatal: true }).decode(bytes);
     return {
@@ -129,7 +130,6 @@ const manifestBytes = (board) =>
 /** The file's bytes. A sound with nothing in `audio` is written as damaged. */
 export async function writeGroupFile({ board, audio }) {
   const manifest = manifestBytes(board);
-  if (manifest.length > MAX_MANIFEST_BYTES) throw manifestTooLarge();
   const names = new Set(board.sounds.map((sound) => sound.audio));
   const files = [...audio].filter(([name]) => names.has(name));
   return buildArchive([[MANIFEST, manifest], ...files]);

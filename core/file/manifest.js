@@ -3,12 +3,7 @@
  * A group file's manifest.json, to and from a board. See docs/file-format.md.
  */
 
-import {
-  arrange,
-  PACK_IDENTITY,
-  visibleSounds,
-  waitingSounds,
-} from "../board/board.js";
+import { PACK_IDENTITY, visibleSounds, waitingSounds } from "../board/board.js";
 import { normaliseColour } from "../board/colours.js";
 import { UserError } from "../errors.js";
 import {
@@ -20,7 +15,7 @@ import {
 } from "../identity.js";
 import {
   GROUP_FILE_FORMAT,
-  MAX_REVISION,
+  MAX_COUNTER,
   MAX_SOUNDS,
   MAX_SUBSCRIPTIONS_PER_TOPIC,
   MAX_WAITING_SOUNDS,
@@ -33,13 +28,8 @@ import {
   tidyText,
 } from "../text.js";
 import { normaliseRelay } from "../wire/relayAddress.js";
-
-export const invalidFile = (detail) =>
-  new UserError("This file isn't a valid group file.", detail);
-
-function demand(condition, detail) {
-  if (!condition) throw invalidFile(detail);
-}
+import { withHistory } from "./history.js";
+import { demand, readList } from "./invalidFile.js";
 
 function readText(text, problemOf, place = "") {
   const problem = problemOf(text);
@@ -47,48 +37,24 @@ function readText(text, problemOf, place = "") {
   return tidyText(text);
 }
 
-function readList(list, field) {
-  demand(Array.isArray(list), `Its "${field}" is not a list.`);
-  return list;
-}
-
-function readIds(list, field) {
-  demand(readList(list, field).every(isUuid), `Its "${field}" has a bad ID.`);
-  return [...new Set(list.map((id) => id.toLowerCase()))];
-}
-
-/** No part can be newer than its file, or the next local edit would lose to it. */
-function readStamp(stamp, fileRevision) {
-  if (stamp === undefined || stamp === null) return fileRevision;
-  demand(isRevision(stamp), "A revision in it is not a whole number.");
-  return Math.min(stamp, fileRevision);
-}
-
-function readFace(face, fileRevision, place) {
-  const colour = normaliseColour(face.colour);
-  demand(colour, `${place}The colour is not like #E12504.`);
-  return {
-    revision: readStamp(face.revision, fileRevision),
-    colour,
-    emoji: readText(face.emoji, emojiProblem, place),
-    label: readText(face.label, labelProblem, place),
-  };
-}
-
-function readSound(sound, index, fileRevision) {
+function readSound(sound, index) {
   const place = `Sound ${index + 1}: `;
   demand(isUuid(sound?.id), `${place}The ID is not a UUID.`);
-  const { durationMs, file, audioFrom } = sound;
+  const { durationMs, file } = sound;
+  const colour = normaliseColour(sound.colour);
+  demand(colour, `${place}The colour is not like #E12504.`);
   return {
     id: sound.id.toLowerCase(),
-    ...readFace(sound, fileRevision, place),
+    label: readText(sound.label, labelProblem, place),
+    emoji: readText(sound.emoji, emojiProblem, place),
+    colour,
     durationMs: Number.isFinite(durationMs) ? Math.round(durationMs) : 0,
     file: typeof file === "string" ? file : "",
-    ...(audioFrom && { audioFrom: readFace(audioFrom, fileRevision, place) }),
   };
 }
 
-function readSounds(manifest) {
+/** The sounds as the file has them, those that wait included. */
+function listSounds(manifest) {
   const onBoard = readList(manifest.sounds, "sounds");
   if (onBoard.length > MAX_SOUNDS) {
     throw new UserError(
@@ -100,12 +66,7 @@ function readSounds(manifest) {
     waiting.length <= MAX_WAITING_SOUNDS,
     `More than ${MAX_WAITING_SOUNDS} of its sounds wait off the board.`,
   );
-  const sounds = [...onBoard, ...waiting].map((sound, index) =>
-    readSound(sound, index, manifest.revision),
-  );
-  const ids = new Set(sounds.map(({ id }) => id));
-  demand(ids.size === sounds.length, "Two of its sounds have the same ID.");
-  return sounds;
+  return [...onBoard, ...waiting];
 }
 
 // A member that cannot be read costs a nickname at most, so it is passed over.
@@ -147,25 +108,20 @@ export function readManifest(manifest) {
   demand(manifest?.format === GROUP_FILE_FORMAT, "It names no known format.");
   const { revision, part } = manifest;
   demand(isRevision(revision), "Its revision is not a whole number.");
-  demand(revision <= MAX_REVISION, "Its revision is too high.");
-  const sounds = readSounds(manifest);
-  const order = readIds(manifest.order ?? sounds.map(({ id }) => id), "order");
-  const removed = readIds(manifest.removed ?? [], "removed").sort();
-  const gone = new Set(removed);
-  return {
+  demand(revision <= MAX_COUNTER, "Its revision is too high.");
+  const listed = listSounds(manifest);
+  const sounds = listed.map(readSound);
+  const ids = new Set(sounds.map(({ id }) => id));
+  demand(ids.size === sounds.length, "Two of its sounds have the same ID.");
+  const board = {
     ...readIdentity(manifest),
     name: readText(manifest.name, groupNameProblem),
     emoji: readText(manifest.emoji, emojiProblem),
     revision,
-    nameRevision: readStamp(manifest.nameRevision, revision),
-    emojiRevision: readStamp(manifest.emojiRevision, revision),
-    orderRevision: readStamp(manifest.orderRevision, revision),
-    order,
-    removed,
-    sounds: arrange(
-      sounds.filter(({ id }) => !gone.has(id)),
-      order,
-    ),
+    sounds,
+  };
+  return {
+    ...withHistory(board, manifest, listed),
     ...(isRevision(part?.number) &&
       isRevision(part.of) && { part: { number: part.number, of: part.of } }),
   };
@@ -178,15 +134,14 @@ const writeSound = (sound) => ({
   colour: sound.colour,
   file: sound.audio ?? "missing.mp3",
   durationMs: sound.durationMs,
-  revision: sound.revision,
-  audioFrom: sound.audioFrom,
+  place: sound.place,
+  stamps: sound.stamps,
 });
 
 const unlessEmpty = (list) => (list.length > 0 ? list : undefined);
 
 /** Names each field that leaves the device: mutes and local names never do. */
 export function writeManifest(board) {
-  const ids = board.sounds.map(({ id }) => id);
   return {
     format: GROUP_FILE_FORMAT,
     topicId: board.topicId,
@@ -196,11 +151,9 @@ export function writeManifest(board) {
     revision: board.revision,
     sounds: visibleSounds(board).map(writeSound),
     waiting: unlessEmpty(waitingSounds(board).map(writeSound)),
-    nameRevision: board.nameRevision,
-    emojiRevision: board.emojiRevision,
-    orderRevision: board.orderRevision,
-    order: ids.join() === board.order.join() ? undefined : board.order,
-    removed: unlessEmpty(board.removed),
+    stamps: board.stamps,
+    removed: unlessEmpty(Object.keys(board.removed)),
+    removedAt: unlessEmpty(Object.values(board.removed)),
     relay: board.relay ?? undefined,
     members: unlessEmpty(
       (board.members ?? []).map(({ deviceTag, nickname }) => ({

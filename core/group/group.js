@@ -3,7 +3,7 @@
  * A group is a board plus what only this device knows about it.
  */
 
-import { findSound } from "../board/board.js";
+import { findSound, isRemoved, soundContent } from "../board/board.js";
 
 /** All that belongs to one topic, and so starts again under a new one. */
 export const freshTopicState = () => ({
@@ -18,19 +18,32 @@ export const freshTopicState = () => ({
   unread: false,
 });
 
-/** Gives each sound of an edited or merged group its local fields. */
+/** Where a sound's audio is stored, or null if it has none. */
+export const audioPath = (groupId, { audio }) => audio && `${groupId}/${audio}`;
+
+/** The fields of a sound that follow from where it stands. */
+export const locateSound = (groupId, sound, position) => ({
+  ...sound,
+  groupId,
+  filePath: audioPath(groupId, sound),
+  position,
+});
+
+/**
+ * Gives each sound of an edited or merged group its local fields. `sources`
+ * says, by audio name, where new audio came from.
+ */
 export function withLocalSounds(group, previous, { now, sources = {} }) {
   const sounds = group.sounds.map((sound, position) => {
     const old = previous && findSound(previous, sound.id);
-    const unchanged =
-      old?.revision === sound.revision && old.audio === sound.audio;
+    const unchanged = old && soundContent(old) === soundContent(sound);
     return {
-      ...sound,
-      groupId: group.id,
-      filePath: sound.audio && `${group.id}/${sound.audio}`,
+      ...locateSound(group.id, sound, position),
       muted: old?.muted ?? false,
-      position,
-      source: sources[sound.id] ?? old?.source ?? "imported",
+      source:
+        old?.audio === sound.audio
+          ? old.source
+          : (sources[sound.audio] ?? "imported"),
       updatedAt: unchanged ? old.updatedAt : new Date(now).toISOString(),
     };
   });
@@ -39,12 +52,13 @@ export function withLocalSounds(group, previous, { now, sources = {} }) {
 
 /** A new group round a board, which must bring its `topicId`, `keyB64` and `relay`. */
 export function createGroup(board, { id, now, isDemo = false }) {
-  const { part, ...content } = board;
+  const { part, unstamped, ...content } = board;
   return {
     ...content,
     ...freshTopicState(),
     id,
     isDemo,
+    recentlyDeleted: [],
     muted: false,
     mutedUntil: null,
     playHere: false,
@@ -74,7 +88,7 @@ export const soundTitle = ({ emoji, label }) => `${emoji} ${label}`;
 export function describeSound(group, soundId) {
   const sound = findSound(group, soundId);
   if (sound) return soundTitle(sound);
-  return group.removed.includes(soundId)
+  return isRemoved(group, soundId)
     ? "Removed sound"
     : "New sound — ask for the updated group file";
 }

@@ -10,7 +10,7 @@ import Play from "lucide-react-native/icons/play";
 import { findSound } from "../../core/board/board";
 import { describeSound } from "../../core/group/group";
 import { memberName } from "../../core/group/members";
-import { getDevice } from "../store/appStore";
+import { getDevice } from "../storage/repository";
 import { playSound } from "../store/playback";
 import { formatMoment } from "../utils/formatMoment";
 import { useColors } from "../utils/theme";

@@ -7,7 +7,7 @@
 
 import { relayHost } from "../../core/wire/relayAddress";
 import { useAppStore } from "../store/appStore";
-import { resumeConnections } from "../store/connections";
+import { resumeConnections } from "../sync/connections";
 import Notice from "./Notice";
 
 export default function RelayDownNotice({ relay }) {

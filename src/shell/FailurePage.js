@@ -11,8 +11,8 @@ import { SafeAreaView } from "react-native-safe-area-context";
 import ActionButton from "../components/ActionButton";
 import EmptyState from "../components/EmptyState";
 import Page from "../components/Page";
-import { UnreadableRecord } from "../store/recordFormat";
-import { setDeviceAside } from "../store/records";
+import { UnreadableRecord } from "../storage/recordFormat";
+import { setDeviceAside } from "../storage/repository";
 import { describeError } from "../utils/describeError";
 
 export default function FailurePage({ error, resetError }) {

@@ -1,6 +1,6 @@
 /**
  * appStore.js
- * All state that screens read. records.js alone sets the stored part.
+ * All state that screens read. The stored part mirrors the repository.
  */
 
 import { create } from "zustand";
@@ -28,15 +28,6 @@ export const useAppStore = create(() => ({
   // A file or link that waits on the Import screen
   incoming: null,
 }));
-
-export const getGroup = (groupId) => useAppStore.getState().groups[groupId];
-
-export const allGroups = () => Object.values(useAppStore.getState().groups);
-
-export const getDevice = () => useAppStore.getState().device;
-
-export const groupOnTopic = (topicId) =>
-  allGroups().find((group) => group.topicId === topicId);
 
 /** Oldest first, so that a group stays where the thumb has learnt to find it. */
 export function useSortedGroups() {

@@ -17,9 +17,9 @@ import {
   listenInBackground,
   watchLifecycle,
 } from "../device/system/lifecycle";
+import { updateDevice } from "../storage/repository";
+import { pauseConnections, resumeConnections } from "../sync/connections";
 import { useAppStore } from "./appStore";
-import { pauseConnections, resumeConnections } from "./connections";
-import { updateDevice } from "./records";
 
 const storedPermission = () =>
   useAppStore.getState().device.notificationPermission;

@@ -3,27 +3,39 @@
  * What a user can do to a group and to its list of devices.
  */
 
-import { createBoard, renameBoard } from "../../core/board/board";
+import { renameBoard } from "../../core/board/board";
+import { copyBoard } from "../../core/board/copies";
 import { createGroup, freshTopicState } from "../../core/group/group";
 import { withMember } from "../../core/group/members";
 import { newTopic, newUuid } from "../../core/identity";
 import { askToKeepStorage } from "../device/files/storage";
 import { builtInRelay } from "../device/system/links";
 import { randomBytes } from "../device/system/random";
-import { allGroups, getDevice, getGroup } from "./appStore";
-import { changeBoard, editBoard, readGroupAudio } from "./boardChanges";
-import { updateDevice, updateGroup } from "./records";
+import {
+  changeBoard,
+  editBoard,
+  readGroupAudio,
+} from "../storage/boardChanges";
+import {
+  allGroups,
+  byThisDevice,
+  getDevice,
+  getGroup,
+  updateDevice,
+  updateGroup,
+} from "../storage/repository";
 
 export const defaultRelay = (device = getDevice()) =>
   device.defaultRelay ?? builtInRelay;
 
+/** By audio name, where these sounds came from: `source`, or each one's own. */
+export const sourcesOf = (sounds, source) =>
+  Object.fromEntries(sounds.map((one) => [one.audio, source ?? one.source]));
+
 /** Stores contents as a new group, after `finish(group)`. Gives the group's ID. */
 export async function addGroup({ board, audio }, options = {}) {
-  const { isDemo, source, finish = (group) => group } = options;
+  const { isDemo, sources, finish = (group) => group } = options;
   const id = newUuid(randomBytes);
-  const sources = Object.fromEntries(
-    board.sounds.map((sound) => [sound.id, source ?? sound.source]),
-  );
   const group = finish(createGroup(board, { id, isDemo, now: Date.now() }));
   await changeBoard(id, () => group, { audio, sources });
   askToKeepStorage();
@@ -31,13 +43,16 @@ export async function addGroup({ board, audio }, options = {}) {
 }
 
 /** The same sounds under a new topic and key, with no members. */
-export function addPrivateGroup({ board, audio }, options) {
+export function addPrivateGroup({ board, audio }, { isDemo, source } = {}) {
   const identity = { ...newTopic(randomBytes), relay: defaultRelay() };
-  return addGroup({ board: { ...board, ...identity }, audio }, options);
+  return addGroup(
+    { board: copyBoard(board, identity, byThisDevice()), audio },
+    { isDemo, sources: sourcesOf(board.sounds, source) },
+  );
 }
 
 export const addEmptyGroup = ({ name, emoji }) =>
-  addPrivateGroup({ board: createBoard({ name, emoji }) });
+  addPrivateGroup({ board: { name, emoji, sounds: [] } });
 
 export async function copyGroupPrivately(groupId) {
   const group = getGroup(groupId);
@@ -45,7 +60,7 @@ export async function copyGroupPrivately(groupId) {
 }
 
 export const renameGroup = (groupId, names) =>
-  editBoard(groupId, (group) => renameBoard(group, names));
+  editBoard(groupId, (group, by) => renameBoard(group, names, by));
 
 export const patchGroup = (groupId, patch) =>
   updateGroup(groupId, (group) => ({ ...group, ...patch }));

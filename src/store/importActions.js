@@ -6,19 +6,22 @@
 
 import { Asset } from "expo-asset";
 
-import { putSound } from "../../core/board/board";
+import { addCopies, bringBack, missingFrom } from "../../core/board/copies";
 import { mergeBoards } from "../../core/board/merge";
 import { UserError } from "../../core/errors";
 import { isPack, readGroupFile } from "../../core/file/groupFile";
 import { applyFileMembers } from "../../core/group/members";
-import { newUuid } from "../../core/identity";
 import { MAX_GROUP_FILE_BYTES } from "../../core/limits";
 import { hashAudio } from "../device/files/audioFiles";
 import { readFile } from "../device/files/files";
-import { randomBytes } from "../device/system/random";
-import { getDevice, groupOnTopic } from "./appStore";
-import { editBoard } from "./boardChanges";
-import { addGroup, addPrivateGroup, defaultRelay } from "./groupActions";
+import { editBoard } from "../storage/boardChanges";
+import { getDevice, groupOnTopic } from "../storage/repository";
+import {
+  addGroup,
+  addPrivateGroup,
+  defaultRelay,
+  sourcesOf,
+} from "./groupActions";
 import { prepareToReceive } from "./sharing";
 
 const sourceOf = (board) => (isPack(board) ? "pack" : "imported");
@@ -45,25 +48,24 @@ export async function joinAsNewGroup(contents, { isLink = false } = {}) {
   const relay = board.relay ?? defaultRelay();
   const groupId = await addGroup(
     { board: { ...board, relay }, audio },
-    {
-      source: sourceOf(board),
-      finish: (group) => joined(group, board, isLink),
-    },
+    { finish: (group) => joined(group, board, isLink) },
   );
   prepareToReceive();
   return groupId;
 }
 
-/** Brings the group on the file's topic up to date. */
-export async function mergeSameTopic(groupId, { board, audio }) {
+/** Brings the group on the file's topic up to date, and back the `deleted` sounds of the file. */
+export async function mergeSameTopic(groupId, { board, audio }, deleted = []) {
   await editBoard(
     groupId,
-    (group) => {
+    (group, by) => {
       if (group.topicId !== board.topicId || group.keyB64 !== board.keyB64) {
         throw new UserError("This file belongs to another group.");
       }
       const stillWaiting = group.needsFile && board.sounds.length === 0;
-      return joined(mergeBoards(group, board), board, stillWaiting);
+      const merged = mergeBoards(group, board);
+      const whole = bringBack(merged, missingFrom(merged, deleted), by);
+      return joined(whole, board, stillWaiting);
     },
     { audio },
   );
@@ -71,16 +73,12 @@ export async function mergeSameTopic(groupId, { board, audio }) {
   return groupId;
 }
 
-/** Copies the chosen sounds into another group, under new IDs. */
+/** Copies the chosen sounds into another group. */
 export async function copySounds(groupId, { board, audio }, sounds) {
-  const copies = sounds.map((sound) => ({
-    ...sound,
-    id: newUuid(randomBytes),
-  }));
-  const names = new Set(copies.map((sound) => sound.audio));
-  await editBoard(groupId, (group) => copies.reduce(putSound, group), {
+  const names = new Set(sounds.map((sound) => sound.audio));
+  await editBoard(groupId, (group, by) => addCopies(group, sounds, by), {
     audio: [...audio].filter(([name]) => names.has(name)),
-    sources: Object.fromEntries(copies.map(({ id }) => [id, sourceOf(board)])),
+    sources: sourcesOf(sounds, sourceOf(board)),
   });
   return groupId;
 }

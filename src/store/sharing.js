@@ -10,9 +10,9 @@ import {
 } from "../../core/file/groupFile";
 import { activeMembers } from "../../core/group/members";
 import { shareFile } from "../device/files/files";
+import { readGroupAudio } from "../storage/boardChanges";
+import { getDevice, getGroup } from "../storage/repository";
 import { showError } from "../utils/toasts";
-import { getDevice, getGroup } from "./appStore";
-import { readGroupAudio } from "./boardChanges";
 import { askForPermission } from "./deviceSync";
 import { patchGroup } from "./groupActions";
 

@@ -4,17 +4,13 @@
  */
 
 import { audioName } from "../../core/audio/audioName";
-import {
-  findSound,
-  moveSound,
-  putSound,
-  removeSound,
-} from "../../core/board/board";
+import { moveSound, putSound, removeSound } from "../../core/board/board";
+import { restoreEntry } from "../../core/board/recentlyDeleted";
 import { newUuid } from "../../core/identity";
 import { hashAudio } from "../device/files/audioFiles";
 import { randomBytes } from "../device/system/random";
-import { editBoard } from "./boardChanges";
-import { updateGroup } from "./records";
+import { editBoard } from "../storage/boardChanges";
+import { updateGroup } from "../storage/repository";
 
 /**
  * Takes `{id, label, emoji, colour, clip}`, and gives the ID. With no `id` it
@@ -30,20 +26,31 @@ export async function saveSound(groupId, { id, clip, ...look }) {
   };
   await editBoard(
     groupId,
-    (group) => putSound(group, { ...findSound(group, soundId), ...fields }),
+    (group, by) => putSound(group, fields, by),
     clip && {
       audio: [[audio, clip.bytes]],
-      sources: { [soundId]: clip.source },
+      sources: { [audio]: clip.source },
     },
   );
   return soundId;
 }
 
 export const deleteSound = (groupId, soundId) =>
-  editBoard(groupId, (group) => removeSound(group, soundId));
+  editBoard(groupId, (group, by) => removeSound(group, soundId, by));
 
 export const placeSound = (groupId, soundId, place) =>
-  editBoard(groupId, (group) => moveSound(group, soundId, place));
+  editBoard(groupId, (group, by) => moveSound(group, soundId, place, by));
+
+/** Takes an entry of the group's `recentlyDeleted`. */
+export const restoreSound = (groupId, { key, sound }) =>
+  editBoard(
+    groupId,
+    (group, by) => restoreEntry(group, group.recentlyDeleted, key, by),
+    { sources: { [sound.audio]: sound.source } },
+  );
+
+export const emptyRecentlyDeleted = (groupId) =>
+  editBoard(groupId, (group) => ({ ...group, recentlyDeleted: [] }));
 
 export const muteSound = (groupId, soundId, muted) =>
   updateGroup(groupId, (group) => ({

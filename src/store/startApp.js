@@ -3,18 +3,21 @@
  * Loads the store and starts listening, with or without a screen.
  */
 
+import { sweepAudio } from "../storage/boardChanges";
+import { loadStored } from "../storage/repository";
+import { startConnections } from "../sync/connections";
 import { useAppStore } from "./appStore";
-import { sweepAudio } from "./boardChanges";
-import { startConnections } from "./connections";
 import { startDeviceSync } from "./deviceSync";
-import { loadRecords } from "./records";
+import { startMirroring } from "./mirror";
 
 let starting = null;
 
 async function start() {
+  const stopMirroring = startMirroring();
   try {
-    await loadRecords();
+    await loadStored();
   } catch (loadError) {
+    stopMirroring();
     starting = null;
     useAppStore.setState({ loadError });
     return;

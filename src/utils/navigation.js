@@ -1,13 +1,9 @@
 /**
  * navigation.js
- * Moves between screens from outside them: notifications, links and files.
+ * Moves between screens from outside them.
  */
 
 import { createNavigationContainerRef } from "@react-navigation/native";
-
-import { onNotificationOpened } from "../device/notifications/notifications";
-import { useAppStore } from "../store/appStore";
-import { watchIncoming } from "../store/incoming";
 
 export const navigationRef = createNavigationContainerRef();
 
@@ -30,18 +26,4 @@ export function showBoard(groupId) {
     ({ name, params }) => name === "Board" && params.groupId === groupId,
   ) ?? { name: "Board", params: { groupId } };
   navigationRef.reset({ index: 1, routes: [groups, board] });
-}
-
-/** Opens what the system hands to the app. Gives the way to stop. */
-export function followOpenings() {
-  const stops = [
-    useAppStore.subscribe(({ incoming }, before) => {
-      if (incoming && incoming.id !== before.incoming?.id) {
-        navigationRef.navigate("Import", undefined, { pop: true });
-      }
-    }),
-    watchIncoming(),
-    onNotificationOpened(showBoard),
-  ];
-  return () => stops.forEach((stop) => stop());
 }

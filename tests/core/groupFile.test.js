@@ -196,8 +196,8 @@ test("each refusal names its cause", async () => {
     /"Dinner".*2 MB/,
   );
   await assert.rejects(
-    read(plainFile({ later: " ".repeat(MEGABYTE) })),
-    /256 KB/,
+    read(plainFile({ later: " ".repeat(4 * MEGABYTE) })),
+    /list of sounds.*4 MB/,
   );
   assert.equal(
     (await read(plainFile({}, tone(0, 10)))).board.sounds[0].durationMs,
@@ -245,8 +245,21 @@ test("any value in any field of a manifest is read or clearly refused", () => {
     "relay",
     "part",
     "nameRevision",
+    "stamps",
+    "removedAt",
   ];
-  const soundFields = [...Object.keys(sound()), "revision", "audioFrom"];
+  const soundFields = [
+    ...Object.keys(sound()),
+    "revision",
+    "audioFrom",
+    "place",
+    "stamps",
+  ];
+  const stamped = {
+    ...plain,
+    stamps: { name: [5, ""], emoji: 1 },
+    sounds: [sound({ place: "8", stamps: { label: [7, "0123456789abcdef"] } })],
+  };
   fc.assert(
     fc.property(
       fc.constantFrom(...fields),
@@ -257,6 +270,12 @@ test("any value in any field of a manifest is read or clearly refused", () => {
           value,
           { ...plain, [field]: value },
           { ...plain, sounds: [sound({ [soundField]: value })] },
+          { ...stamped, [field]: value },
+          { ...stamped, stamps: { name: [value, value], emoji: [1, value] } },
+          {
+            ...stamped,
+            sounds: [{ ...stamped.sounds[0], [soundField]: value }],
+          },
         ]) {
           try {
             assert.equal(typeof readManifest(manifest).name, "string");

@@ -1,224 +1,301 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import fc from "fast-check";
 
 import {
   boardDigest,
   createBoard,
+  insertSound,
   moveSound,
   putSound,
   removeSound,
   renameBoard,
-  roomLeft,
   visibleSounds,
   waitingSounds,
 } from "../../core/board/board.js";
-import { describeChanges, mergeBoards } from "../../core/board/merge.js";
-import { readManifest, writeManifest } from "../../core/file/manifest.js";
+import { addCopies, bringBack, copyBoard } from "../../core/board/copies.js";
+import { mergeBoards, previewMerge } from "../../core/board/merge.js";
+import { noteLosses, restoreEntry } from "../../core/board/recentlyDeleted.js";
+import { readGroupFile, writeGroupFile } from "../../core/file/groupFile.js";
+import { writeManifest } from "../../core/file/manifest.js";
 import { newTopic } from "../../core/identity.js";
+import * as limits from "../../core/limits.js";
 import { randomBytes } from "../support/boards.js";
+import {
+  boardOf,
+  by,
+  emptyBoard,
+  fromManifest,
+  idOf,
+  labels,
+  sound,
+  START,
+  upTo,
+  viaFile,
+  withSounds,
+} from "./support.js";
 
-const idOf = (n) =>
-  `${((n * 2654435761) >>> 0).toString(16).padStart(8, "0")}-0000-4000-8000-000000000000`;
-const sound = (n, fields) => ({
-  id: idOf(n),
-  label: `S${n}`,
-  emoji: "🔔",
-  colour: "#E12504",
-  durationMs: 500,
-  audio: `${n}.mp3`,
-  ...fields,
-});
-const empty = createBoard({
-  name: "Family",
-  emoji: "🏠",
-  ...newTopic(randomBytes),
-});
-const boardOf = (count) =>
-  Array.from({ length: count }, (_, n) => sound(n)).reduce(putSound, empty);
-const labels = (sounds) => sounds.map(({ label }) => label);
+const [A, B] = [1, 2];
+const change = (board, name, fields, edit) =>
+  putSound(board, { id: idOf(name), durationMs: 300, ...fields }, edit);
 
-/** The board as a friend gets it through a manifest, perhaps with one sound's audio lost. */
-function viaFile(board, damagedId) {
-  const read = readManifest(JSON.parse(JSON.stringify(writeManifest(board))));
-  const sounds = read.sounds.map(({ file, ...fields }) => ({
-    ...fields,
-    audio: file === "missing.mp3" || fields.id === damagedId ? null : file,
-  }));
-  return { ...read, sounds };
+/** Each imports the other's file. Gives the board that both then have. */
+function swap(a, b) {
+  const ends = [mergeBoards(a, viaFile(b)), mergeBoards(b, viaFile(a))];
+  assert.deepEqual(writeManifest(ends[0]), writeManifest(ends[1]));
+  return ends[0];
 }
 
-test("additions made at the same revision all survive", () => {
-  const [a, b] = [
-    putSound(boardOf(2), sound(10)),
-    putSound(boardOf(2), sound(11)),
-  ];
-  assert.deepEqual(labels(mergeBoards(a, b).sounds).sort(), [
-    "S0",
-    "S1",
-    "S10",
-    "S11",
-  ]);
-  assert.equal(boardDigest(mergeBoards(a, b)), boardDigest(mergeBoards(b, a)));
+const PACK = ["p", "q", "r"].map((name) => sound(name));
+
+for (const fields of [
+  { audio: "trimmed.mp3", durationMs: 300 },
+  { colour: "#006000" },
+  { emoji: "🎲" },
+]) {
+  test(`a new label and a friend's new ${Object.keys(fields)[0]} both stand`, () => {
+    for (const seconds of [1, 2, 3]) {
+      const a = change(boardOf(2), 0, fields, by(A, seconds));
+      const b = change(boardOf(2), 0, { label: "Supper" }, by(B, 2));
+      const { place, stamps, ...merged } = swap(a, b).sounds[0];
+      assert.deepEqual(merged, sound(0, { label: "Supper", ...fields }));
+    }
+  });
+}
+
+test("the later take wins however much else was edited, and the other can be restored", () => {
+  let a = renameBoard(boardOf(2), { name: "Home" }, by(A, 1));
+  a = change(a, 0, { audio: "z-by-a.mp3" }, by(A, 2));
+  const b = change(boardOf(2), 0, { audio: "by-b.mp3" }, by(B, 60));
+  const merged = swap(a, b);
+  assert.deepEqual([merged.name, merged.sounds[0].audio], ["Home", "by-b.mp3"]);
+  assert.deepEqual(labels(previewMerge(a, b).rerecorded), ["S0"]);
+  assert.deepEqual(previewMerge(b, a).rerecorded, []);
+
+  const lost = noteLosses([], a, merged, START);
+  const restored = restoreEntry(merged, lost, lost[0].key, by(A, 30));
+  assert.equal(swap(restored, b).sounds[0].audio, "z-by-a.mp3");
+  assert.deepEqual(
+    noteLosses(lost, merged, restored, START).map(({ sound }) => sound.audio),
+    ["by-b.mp3"],
+  );
 });
 
-test("each part takes its own newest change, and a removal beats any edit", () => {
-  const a = removeSound(
-    renameBoard(boardOf(3), { name: "Home", emoji: "🏠" }),
-    idOf(0),
+test("a move and a friend's additions both stand, whichever came first", () => {
+  for (const seconds of [1, 9]) {
+    const b = withSounds(boardOf(3), ["x", "y"], by(B, 5));
+    const move = (name, to) =>
+      labels(
+        swap(moveSound(boardOf(3), idOf(name), to, by(A, seconds)), b).sounds,
+      );
+    assert.deepEqual(move(2, 0), ["S2", "S0", "S1", "Sx", "Sy"]);
+    assert.deepEqual(move(0, 2), ["S1", "S2", "S0", "Sx", "Sy"]);
+  }
+});
+
+test("two people's moves both stand, and a sound still fits between them", () => {
+  const a = moveSound(boardOf(5), idOf(3), 1, by(A, 1));
+  const b = moveSound(boardOf(5), idOf(4), 1, by(B, 1));
+  const merged = swap(a, b);
+  const [, first, second] = labels(merged.sounds);
+  assert.deepEqual([first, second].sort(), ["S3", "S4"]);
+  const moved = viaFile(moveSound(merged, idOf(2), 2, by(A, 2)));
+  assert.deepEqual(labels(moved.sounds), ["S0", first, "S2", second, "S1"]);
+});
+
+test("sounds added at once keep the order in which they were added", () => {
+  const a = withSounds(boardOf(1), ["c", "a", "b"], by(A, 1));
+  const b = withSounds(boardOf(1), ["z", "x", "y"], by(B, 2));
+  assert.equal(labels(swap(a, b).sounds).join(), "S0,Sc,Sa,Sb,Sz,Sx,Sy");
+});
+
+test("a pack added while waiting on a link comes after the owner's sounds", () => {
+  const owner = moveSound(boardOf(3), idOf(2), 0, by(A, 1));
+  const linked = createBoard({ ...emptyBoard, revision: 0 });
+  const merged = swap(owner, addCopies(linked, PACK, by(B, 2)));
+  assert.equal(labels(merged.sounds).join(), "S2,S0,S1,Sp,Sq,Sr");
+});
+
+test("the same pack added by both is there once, with the edits made meanwhile", () => {
+  let a = addCopies(boardOf(1), PACK, by(A, 1));
+  a = putSound(a, { id: a.sounds[1].id, label: "Mine" }, by(A, 2));
+  a = moveSound(a, a.sounds[3].id, 0, by(A, 3));
+  const b = addCopies(boardOf(1), PACK, by(B, 60));
+  assert.equal(labels(swap(a, b).sounds).join(), "Sr,S0,Mine,Sq");
+
+  const fromPack = copyBoard(
+    { ...emptyBoard, sounds: PACK },
+    emptyBoard,
+    by(A, 1),
   );
-  let b = renameBoard(boardOf(3), { name: "Family", emoji: "🎲" });
-  for (const n of [0, 0, 1]) b = putSound(b, sound(n, { label: "Edited" }));
-  const merged = mergeBoards(a, b);
+  const linked = addCopies(emptyBoard, PACK, by(B, 2));
+  assert.equal(labels(swap(fromPack, linked).sounds).join(), "Sp,Sq,Sr");
+});
+
+test("a deleted pack sound can be added again, and a present one twice", () => {
+  const first = addCopies(emptyBoard, PACK, by(A, 1));
+  const deleted = removeSound(first, first.sounds[0].id, by(A, 2));
+  const again = addCopies(deleted, PACK.slice(0, 2), by(A, 3));
+  assert.equal(labels(swap(again, first).sounds).join(), "Sq,Sr,Sp,Sq");
+});
+
+test("a removal beats any edit, and the preview names each kind of change", () => {
+  let a = renameBoard(boardOf(3), { name: "Home", emoji: "🏠" }, by(A, 5));
+  a = removeSound(a, idOf(0), by(A, 5));
+  let b = renameBoard(boardOf(3), { name: "Family", emoji: "🎲" }, by(B, 9));
+  for (const name of [0, 1]) b = change(b, name, { label: "Edited" }, by(B, 9));
+  const merged = swap(a, b);
   assert.deepEqual(
-    [merged.name, merged.emoji, labels(merged.sounds)],
-    ["Home", "🎲", ["Edited", "S2"]],
+    [merged.name, merged.emoji, labels(merged.sounds), merged.revision],
+    ["Home", "🎲", ["Edited", "S2"], b.revision],
   );
-  assert.equal(merged.revision, b.revision);
-  const { added, changed, removed, renamed, reordered } = describeChanges(
+  const { added, changed, removed, renamed, reordered } = previewMerge(
     boardOf(3),
-    putSound(merged, sound(9)),
+    withSounds(merged, [9], by(A, 10)),
   );
-  assert.deepEqual([added, changed, removed].map(labels), [
-    ["S9"],
-    ["Edited"],
-    ["S0"],
-  ]);
-  assert.deepEqual([renamed, reordered], [true, false]);
-});
-
-test("a tie never pairs one friend's label with another's audio", () => {
-  const dog = putSound(
-    boardOf(1),
-    sound(0, { label: "Dog", audio: "a-bark.mp3" }),
-  );
-  const cat = putSound(
-    boardOf(1),
-    sound(0, { label: "Cat", audio: "z-meow.mp3" }),
-  );
-  const [{ label, audio }] = mergeBoards(cat, dog).sounds;
-  assert.deepEqual([label, audio], ["Dog", "a-bark.mp3"]);
-});
-
-test("a friend's later rename keeps a new recording, and a replaced one is named", () => {
-  const recorded = putSound(boardOf(2), sound(0, { audio: "!new.mp3" }));
-  const renamed = ["Tea", "Supper"].reduce(
-    (board, label) => putSound(board, sound(0, { label })),
-    boardOf(2),
-  );
-  const merged = mergeBoards(recorded, viaFile(renamed));
   assert.deepEqual(
-    [merged.sounds[0].label, merged.sounds[0].audio],
-    ["Supper", "!new.mp3"],
+    [...[added, changed, removed].map(labels), renamed, reordered],
+    [["S9"], ["Edited"], ["S0"], true, false],
   );
-  assert.deepEqual(labels(describeChanges(recorded, merged).rerecorded), []);
-  assert.deepEqual(labels(describeChanges(renamed, merged).rerecorded), [
-    "Supper",
-  ]);
+});
+
+test("an earlier file offers a deleted sound, which comes back once and in its place", () => {
+  const earlier = viaFile(boardOf(3));
+  const deleted = removeSound(boardOf(3), idOf(1), by(A, 1));
+  const { deletedSince } = previewMerge(deleted, earlier);
+  assert.deepEqual(labels(deletedSince), ["S1"]);
+  const [a, b] = [A, B].map((who) =>
+    bringBack(deleted, deletedSince, by(who, 2)),
+  );
+  assert.equal(labels(swap(a, b).sounds).join(), "S0,S1,S2");
+  assert.deepEqual(previewMerge(a, earlier).deletedSince, []);
+});
+
+test("Recently deleted keeps audio for 30 days, and the newest 480 sounds", () => {
+  const board = boardOf(2);
+  const lost = noteLosses([], board, removeSound(board, idOf(0), by(A, 1)), 0);
+  const after = (ms) => noteLosses(lost, emptyBoard, emptyBoard, ms).length;
+  assert.deepEqual([after(30 * 864e5 - 1), after(30 * 864e5)], [1, 0]);
+
+  const many = { sounds: upTo(480).map((name) => sound(`m${name}`)) };
+  const full = noteLosses(lost, many, emptyBoard, 1);
+  assert.deepEqual([full.length, full.at(-1).sound.label], [480, "Sm479"]);
+});
+
+test("a slow clock still beats what its device has seen", () => {
+  const a = change(boardOf(1), 0, { label: "Zebra" }, by(A, 1e8));
+  const b = change(viaFile(a), 0, { label: "Ant" }, by(B, -1e8));
+  assert.deepEqual(labels(swap(a, b).sounds), ["Ant"]);
 });
 
 test("good audio stands in for damaged audio, until the real audio comes", () => {
-  const newer = putSound(
+  const newer = change(
     boardOf(1),
-    sound(0, { label: "New", audio: "!new.mp3" }),
+    0,
+    { label: "New", audio: "!.mp3" },
+    by(A, 1),
   );
   const patched = mergeBoards(boardOf(1), viaFile(newer, idOf(0)));
   assert.deepEqual(
     [patched.sounds[0].label, patched.sounds[0].audio],
     ["New", "0.mp3"],
   );
-  assert.equal(
-    mergeBoards(viaFile(patched), newer).sounds[0].audio,
-    "!new.mp3",
+  assert.equal(mergeBoards(viaFile(patched), newer).sounds[0].audio, "!.mp3");
+});
+
+test("a file with only the spec's fields updates a group just when its revision is higher", () => {
+  const ours = change(boardOf(3), 0, { label: "Ours" }, by(A, 1));
+  const { format, topicId, keyB64 } = writeManifest(ours);
+  const sounds = [sound(2), sound(0, { label: "Theirs" }), sound(1), sound(3)];
+  const mergeAt = (revision) =>
+    mergeBoards(
+      ours,
+      fromManifest({
+        ...{ format, topicId, keyB64, revision, name: "Ours", emoji: "🎲" },
+        sounds: sounds.map(({ audio, ...one }) => ({ ...one, file: audio })),
+      }),
+    );
+  const updated = mergeAt(ours.revision + 1);
+  assert.deepEqual(
+    [updated.emoji, labels(updated.sounds)],
+    ["🎲", labels(sounds)],
   );
+  assert.equal(boardDigest(swap(updated, ours)), boardDigest(updated));
+  assert(labels(mergeAt(ours.revision).sounds).includes("Ours"));
 });
 
 test("past 48, the last sounds wait, travel in files, and return when there is room", () => {
-  assert.throws(() => putSound(boardOf(48), sound(99)), /at most 48/);
-  const merged = viaFile(
-    mergeBoards(
-      putSound(boardOf(47), sound(98)),
-      putSound(boardOf(47), sound(99)),
-    ),
+  assert.throws(() => withSounds(boardOf(48), [99], by(A, 1)), /at most 48/);
+  const merged = swap(
+    withSounds(boardOf(47), [98], by(A, 1)),
+    withSounds(boardOf(47), [99], by(B, 2)),
   );
-  assert.equal(visibleSounds(merged).length, 48);
-  const [waiting] = waitingSounds(merged);
-  assert.equal(visibleSounds(removeSound(merged, idOf(0))).at(-1), waiting);
+  assert.deepEqual(labels(waitingSounds(viaFile(merged))), ["S99"]);
+  const freed = removeSound(merged, idOf(0), by(A, 3));
+  assert.equal(visibleSounds(freed).at(-1).label, "S99");
 });
 
-const step = fc.record({
-  kind: fc.constantFrom(
-    "add",
-    "add",
-    "edit",
-    "record",
-    "remove",
-    "move",
-    "rename",
-    "swap",
-    "swap",
-    "damagedSwap",
-  ),
-  device: fc.nat(3),
-  a: fc.nat(60),
-  b: fc.nat(3),
-});
+const crowded = (fields) =>
+  upTo(480).reduce(
+    (board, name) => insertSound(board, sound(name, fields), by(A, 0)),
+    emptyBoard,
+  );
 
-/** Runs random steps on four devices, noting each sound added and removed. */
-function play(start, steps) {
-  const boards = Array(4).fill(boardOf(start));
-  const alive = new Set(boards[0].sounds.map(({ id }) => id));
-  steps.forEach(({ kind, device, a, b }, index) => {
-    const board = boards[device];
-    const picked = board.sounds[a % board.sounds.length];
-    const actions = {
-      add: () =>
-        roomLeft(board) > 0 &&
-        alive.add(idOf(100 + index)) &&
-        putSound(board, sound(100 + index)),
-      edit: () => picked && putSound(board, { ...picked, label: `L${b}` }),
-      record: () =>
-        picked && putSound(board, { ...picked, audio: `take${b}.mp3` }),
-      remove: () =>
-        picked && (alive.delete(picked.id), removeSound(board, picked.id)),
-      move: () => picked && moveSound(board, picked.id, b),
-      rename: () =>
-        renameBoard(board, { name: `N${a % 3}`, emoji: ["🏠", "🎲"][b % 2] }),
-      swap: () => mergeBoards(board, viaFile(boards[b])),
-      damagedSwap: () =>
-        mergeBoards(
-          board,
-          viaFile(boards[b], boards[b].sounds[a % boards[b].sounds.length]?.id),
-        ),
-    };
-    boards[device] = actions[kind]() || board;
-  });
-  return { boards, alive };
+async function assertShareable(board) {
+  const file = await writeGroupFile({ board, audio: new Map() });
+  const read = (await readGroupFile(file)).board;
+  assert.deepEqual(labels(read.sounds), labels(board.sounds));
+  assert.deepEqual(read.removed, board.removed);
 }
 
-test("devices that edit at random and swap files in any order agree, and lose nothing", () => {
-  const order = fc.shuffledSubarray([0, 1, 2, 3, 0, 1, 2, 3], { minLength: 8 });
-  fc.assert(
-    fc.property(
-      fc.constantFrom(0, 2, 46),
-      fc.array(step, { maxLength: 60, size: "max" }),
-      fc.tuple(order, order, order, order),
-      (start, steps, orders) => {
-        const { boards, alive } = play(start, steps);
-        const files = boards.map((board) => viaFile(board));
-        const ends = boards.map((board, device) =>
-          orders[device].reduce(
-            (mine, from) => mergeBoards(mine, files[from]),
-            board,
-          ),
-        );
-        for (const end of ends) {
-          assert.deepEqual(writeManifest(end), writeManifest(ends[0]));
-          assert.deepEqual(new Set(end.sounds.map(({ id }) => id)), alive);
-          assert(end.sounds.every(({ audio }) => audio));
-        }
-      },
+test("a 481st sound is deleted, and is restorable where it was", async () => {
+  const one = withSounds(emptyBoard, ["last"], by(B, 9));
+  const merged = swap(crowded(), one);
+  assert.equal(merged.sounds.length, 480);
+  await assertShareable(merged);
+  assert.deepEqual(labels(previewMerge(crowded(), one).overflowing), ["Slast"]);
+  assert.equal(noteLosses([], one, merged, START)[0].sound.label, "Slast");
+});
+
+test("6,500 removals can be shared, and a private copy has none", async () => {
+  const removed = Object.fromEntries(upTo(6500).map((n) => [idOf(-n - 1), n]));
+  const board = swap(boardOf(2), { ...emptyBoard, removed });
+  assert.equal(Object.keys(board.removed).length, 6500);
+  await assertShareable(board);
+  const copy = copyBoard(board, newTopic(randomBytes), by(A, 1));
+  assert.deepEqual([labels(copy.sounds), copy.removed], [["S0", "S1"], {}]);
+});
+
+test("a board at every limit at once can still be edited and shared", async () => {
+  // A lone surrogate is the longest thing in JSON.
+  const longest = `\ud800${"\u20d0".repeat(15)}`;
+  const label = longest.repeat(24);
+  const { MAX_COUNTER, MAX_REMOVALS, MAX_PLACE_DIGITS } = limits;
+  const full = crowded({ label, emoji: longest });
+  const stamp = [MAX_COUNTER, by(A, 0).author];
+  const board = {
+    ...full,
+    revision: MAX_COUNTER,
+    removed: Object.fromEntries(
+      upTo(MAX_REMOVALS).map((n) => [idOf(-n - 1), MAX_COUNTER - 1]),
     ),
-    { seed: 5, numRuns: 400 },
-  );
+    members: upTo(256).map(() => ({ deviceTag: stamp[1], nickname: label })),
+    sounds: full.sounds.map((one) => ({
+      ...one,
+      place: one.place.padEnd(MAX_PLACE_DIGITS, "f"),
+      stamps: { ...one.stamps, label: stamp },
+    })),
+  };
+  const edited = removeSound(board, idOf(0), by(A, 1));
+  assert(idOf(0) in edited.removed);
+  assert.equal(Object.keys(edited.removed).length, MAX_REMOVALS);
+  await assertShareable(moveSound(edited, idOf(5), 1, by(A, 2)));
+});
+
+test("any number of moves into one gap gives the order that was asked for", () => {
+  let board = boardOf(4);
+  for (let move = 0; move < 1500; move++) {
+    const [first, second, third, last] = labels(board.sounds);
+    board = viaFile(moveSound(board, board.sounds[2].id, 1, by(A, move)));
+    assert.deepEqual(labels(board.sounds), [first, third, second, last]);
+  }
 });

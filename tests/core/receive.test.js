@@ -23,7 +23,7 @@ import {
 import { newTopic } from "../../core/identity.js";
 import { seal } from "../../core/wire/encryption.js";
 import { memberCard, sealBing } from "../../core/wire/messages.js";
-import { makeContents, randomBytes } from "../support/boards.js";
+import { byFriend, makeContents, randomBytes } from "../support/boards.js";
 
 const [ME, FOX, PANDA] = ["ff", "00", "01"].map((start) =>
   start.padEnd(16, "a"),
@@ -134,9 +134,9 @@ test("what was sent during a timed mute stays muted after it", () => {
 
 test("an unknown or removed sound is named as such, with the default tone", () => {
   const told = (soundId) =>
-    plan(receive(removeSound(family, hurry.id), [frame(soundId)])).map(
-      ({ body, sound, silent }) => [body, sound, silent],
-    );
+    plan(
+      receive(removeSound(family, hurry.id, byFriend()), [frame(soundId)]),
+    ).map(({ body, sound, silent }) => [body, sound, silent]);
   assert.deepEqual(told(randomUUID()), [
     ["New sound — ask for the updated group file", null, false],
   ]);
@@ -251,7 +251,7 @@ test("cards show who waits for the file, and whose board differs", () => {
   assert.deepEqual(
     compared(family, [
       card(FOX, byLink),
-      card(PANDA, removeSound(family, hurry.id)),
+      card(PANDA, removeSound(family, hurry.id, byFriend())),
     ]),
     [false, 1, 1],
   );

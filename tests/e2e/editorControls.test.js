@@ -97,7 +97,7 @@ test("offline, an address with a query opens, a group's last sound can be remove
     await editor.download("Save group file"),
   );
   assert.deepEqual(
-    [board.sounds, board.removed],
+    [board.sounds, Object.keys(board.removed)],
     [[], [contents.board.sounds[0].id]],
   );
 });

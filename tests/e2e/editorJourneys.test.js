@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { clockOf } from "../../core/board/stamps.js";
 import {
   isPack,
   readGroupFile,
@@ -122,14 +123,14 @@ test("an opened group comes back as a newer revision, which Open in the app merg
   );
   const [dinner, hurry, bed] = contents.board.sounds;
   assert.equal(board.keyB64, contents.board.keyB64);
-  assert.deepEqual(board.removed, [hurry.id]);
+  assert.deepEqual(Object.keys(board.removed), [hurry.id]);
   assert.deepEqual(
     [board.sounds[0].id, board.sounds[0].durationMs],
     [dinner.id, 600],
   );
   assert.deepEqual(
-    [board.sounds[1].audio, board.sounds[1].revision],
-    [bed.audio, bed.revision],
+    [board.sounds[1].audio, board.sounds[1].stamps],
+    [bed.audio, bed.stamps],
   );
   assert(
     isPack(
@@ -152,7 +153,7 @@ test("an opened group comes back as a newer revision, which Open in the app merg
   await editor.press("Edit Bed");
   await editor.press("Remove");
   const again = await readGroupFile(await editor.download("Save group file"));
-  assert(again.board.revision > board.revision);
+  assert(clockOf(again.board) > clockOf(board));
 });
 
 test("by keyboard alone: record, edit, choose a voice and save a button", async (t) => {

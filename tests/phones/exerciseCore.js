@@ -29,14 +29,18 @@ export async function exerciseCore({ mp3, m4a }) {
   const clip = cutMp3(indexMp3(base64.decode(mp3)), 500, 1500).bytes;
   const audio = await audioName(clip, "mp3");
   const add = (board, label) =>
-    putSound(board, {
-      id: newUuid(random),
-      label,
-      emoji: "👨‍👩‍👧",
-      colour: "#E53935",
-      durationMs: 1000,
-      audio,
-    });
+    putSound(
+      board,
+      {
+        id: newUuid(random),
+        label,
+        emoji: "👨‍👩‍👧",
+        colour: "#E53935",
+        durationMs: 1000,
+        audio,
+      },
+      { author: "0123456789abcdef", now },
+    );
   const start = createBoard({
     ...newTopic(random),
     relay: "https://relay.example",

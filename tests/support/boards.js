@@ -15,6 +15,9 @@ import { ffmpeg } from "./ffmpeg.js";
 
 export const randomBytes = (count) => new Uint8Array(nodeRandomBytes(count));
 
+/** An edit that a friend makes now. */
+export const byFriend = () => ({ author: "00000000000000f1", now: Date.now() });
+
 const tones = new Map();
 
 /** An MP3 of one tone. Different `index`es differ in pitch and length. */
@@ -45,7 +48,7 @@ export async function withSound({ board, audio }, label, bytes, fields) {
     ...fields,
   };
   return {
-    board: putSound(board, sound),
+    board: putSound(board, sound, byFriend()),
     audio: new Map([...audio, [name, bytes]]),
   };
 }

@@ -7,8 +7,6 @@
 import { readFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 
-import { sha256 } from "@noble/hashes/sha2.js";
-
 import { audioName } from "../../core/audio/audioName.js";
 import {
   createBoard,
@@ -16,8 +14,9 @@ import {
   putSound,
 } from "../../core/board/board.js";
 import { SWATCHES } from "../../core/board/colours.js";
+import { BY_NOBODY } from "../../core/board/stamps.js";
 import { writeGroupFile } from "../../core/file/groupFile.js";
-import { newUuid } from "../../core/identity.js";
+import { uuidFrom } from "../../core/identity.js";
 import { createMp3Encoder } from "../studio/engine/levelledMp3.js";
 import { renderRecipe } from "./renderRecipe.js";
 import { creditFor, loadSample } from "./samples.node.js";
@@ -29,9 +28,6 @@ export async function loadMp3Encoder() {
   return createMp3Encoder(await readFile(wasm));
 }
 
-const uuidFor = (text) =>
-  newUuid((length) => sha256(new TextEncoder().encode(text)).slice(0, length));
-
 /** `{file, sounds}`, each sound with its `bytes` and its `credit`. */
 export async function renderPack({ slug, name, emoji, sounds: recipes }) {
   const encode = await loadMp3Encoder();
@@ -40,7 +36,7 @@ export async function renderPack({ slug, name, emoji, sounds: recipes }) {
     const { audio, samples } = await renderRecipe(recipe, loadSample);
     const { bytes, durationMs } = await encode(audio);
     sounds.push({
-      id: uuidFor(`${slug}/${recipe.label}`),
+      id: uuidFrom(`${slug}/${recipe.label}`),
       label: recipe.label,
       emoji: recipe.emoji,
       colour: SWATCHES.find((swatch) => swatch.name === recipe.colour).hex,
@@ -52,7 +48,7 @@ export async function renderPack({ slug, name, emoji, sounds: recipes }) {
   }
   const file = await writeGroupFile({
     board: sounds.reduce(
-      putSound,
+      (board, sound) => putSound(board, sound, BY_NOBODY),
       createBoard({ name, emoji, ...PACK_IDENTITY }),
     ),
     audio: new Map(sounds.map((sound) => [sound.audio, sound.bytes])),

@@ -24,23 +24,33 @@ function database() {
 export async function readAllStored() {
   const { store } = (await database()).transaction(STORE);
   const [keys, texts] = await Promise.all([store.getAllKeys(), store.getAll()]);
-  return keys.map((key, index) => [key, texts[index]]);
+  return new Map(keys.map((key, index) => [key, texts[index]]));
 }
 
-export const readStored = async (key) =>
-  (await (await database()).get(STORE, key)) ?? null;
+const read = (store, keys) =>
+  Promise.all(keys.map(async (key) => (await store.get(key)) ?? null));
 
-export async function changeStored(key, change) {
-  const { store, done } = (await database()).transaction(STORE, "readwrite");
+export const readStored = async (keys) =>
+  read((await database()).transaction(STORE).store, keys);
+
+export async function changeStored(keys, change) {
+  const transaction = (await database()).transaction(STORE, "readwrite");
+  const { store, done } = transaction;
   async function write() {
-    const before = (await store.get(key)) ?? null;
-    const after = change(before);
-    if (after === before) return false;
-    await (after === null ? store.delete(key) : store.put(after, key));
-    return true;
+    const writes = change(await read(store, keys));
+    try {
+      for (const [key, text] of writes) {
+        await (text === null ? store.delete(key) : store.put(text, key));
+      }
+    } catch (error) {
+      // A request that fails aborts it, but one that throws at once does not.
+      if (!transaction.error) transaction.abort();
+      throw error;
+    }
+    return writes.length > 0;
   }
   const [changed] = await Promise.all([write(), done]);
-  if (changed) otherTabs.postMessage(key);
+  if (changed) otherTabs.postMessage(keys);
 }
 
 export function onStoredElsewhere(listener) {

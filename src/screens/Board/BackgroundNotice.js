@@ -8,8 +8,8 @@ import { StyleSheet, View } from "react-native";
 import ActionButton from "../../components/ActionButton";
 import Notice from "../../components/Notice";
 import { readAdvice } from "../../device/notifications/reachability";
+import { updateDevice } from "../../storage/repository";
 import { useAppStore } from "../../store/appStore";
-import { updateDevice } from "../../store/records";
 import useSystemReading from "../../utils/useSystemReading";
 
 export default function BackgroundNotice() {

@@ -16,7 +16,7 @@ import { SEND_INTERVAL_MS } from "../../../core/limits";
 import AppText from "../../components/AppText";
 import layout from "../../constants/layout";
 import { useAppStore } from "../../store/appStore";
-import { selectBlockedUntil } from "../../store/sending";
+import { selectBlockedUntil } from "../../store/holding";
 import { formatMoment } from "../../utils/formatMoment";
 import useNow from "../../utils/useNow";
 import CountdownRing from "./CountdownRing";

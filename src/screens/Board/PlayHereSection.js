@@ -12,9 +12,9 @@ import Section from "../../components/Section";
 import SwitchRow from "../../components/SwitchRow";
 import { allowAudio } from "../../device/audio/player";
 import { playsInPage } from "../../device/notifications/notifications";
+import { updateDevice } from "../../storage/repository";
 import { useAppStore } from "../../store/appStore";
 import { patchGroup } from "../../store/groupActions";
-import { updateDevice } from "../../store/records";
 
 export default function PlayHereSection({ group }) {
   const keepAwake = useAppStore(({ device }) => device.keepAwake);

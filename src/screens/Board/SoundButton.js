@@ -25,8 +25,8 @@ import IconButton from "../../components/IconButton";
 import SoundTile from "../../components/SoundTile";
 import layout from "../../constants/layout";
 import { useAppStore } from "../../store/appStore";
+import { canHold, holdSound } from "../../store/holding";
 import { playSound } from "../../store/playback";
-import { canHold, holdSound } from "../../store/sending";
 import { themedStyles } from "../../utils/theme";
 
 // A finger that travels further than this is scrolling.

@@ -19,10 +19,10 @@ import Page from "../../components/Page";
 import RelayDownNotice from "../../components/RelayDownNotice";
 import Row from "../../components/Row";
 import Section from "../../components/Section";
+import { updateDevice } from "../../storage/repository";
 import { useAppStore, useSortedGroups } from "../../store/appStore";
 import { addDemoGroup } from "../../store/importActions";
 import { pickGroupFile } from "../../store/incoming";
-import { updateDevice } from "../../store/records";
 import GroupRow from "./GroupRow";
 
 // Enough to fill the tallest phone. The rest follow after the first frame.

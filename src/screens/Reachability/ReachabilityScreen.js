@@ -18,7 +18,7 @@ import Section from "../../components/Section";
 import layout from "../../constants/layout";
 import { showNotification } from "../../device/notifications/notifications";
 import { REACH } from "../../device/notifications/reachability";
-import { allGroups } from "../../store/appStore";
+import { allGroups } from "../../storage/repository";
 import { askForPermission } from "../../store/deviceSync";
 import { showNews, showProblem } from "../../utils/toasts";
 import useReachability from "./useReachability";

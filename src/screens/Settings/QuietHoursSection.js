@@ -12,8 +12,8 @@ import AppText from "../../components/AppText";
 import Row from "../../components/Row";
 import Section from "../../components/Section";
 import SwitchRow from "../../components/SwitchRow";
+import { updateDevice } from "../../storage/repository";
 import { useAppStore } from "../../store/appStore";
-import { updateDevice } from "../../store/records";
 import { formatMinute } from "../../utils/formatMinute";
 import TimeDialog from "./TimeDialog";
 

@@ -65,12 +65,13 @@ export default function launch(parts, process, { screen }) {
       require("../../../index");
       Object.assign(
         app,
+        require("../../../src/storage/boardChanges"),
         require("../../../src/store/appStore"),
-        require("../../../src/store/connections"),
+        require("../../../src/sync/connections"),
         require("../../../src/store/deviceSync"),
         require("../../../src/store/groupActions"),
         require("../../../src/store/importActions"),
-        require("../../../src/store/records"),
+        require("../../../src/storage/repository"),
         require("../../../src/store/sharing"),
         require("../../../src/store/soundActions"),
         require("../../../src/store/startApp"),

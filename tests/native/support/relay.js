@@ -72,13 +72,17 @@ export async function createFriend(relay, options = {}) {
     const made = clip(seconds, format);
     const stored = await audioName(made.bytes, made.format);
     audio.set(stored, made.bytes);
-    board = putSound(board, {
-      ...sound,
-      id: identity.newUuid(random),
-      colour: SWATCHES[0].hex,
-      durationMs: made.durationMs,
-      audio: stored,
-    });
+    board = putSound(
+      board,
+      {
+        ...sound,
+        id: identity.newUuid(random),
+        colour: SWATCHES[0].hex,
+        durationMs: made.durationMs,
+        audio: stored,
+      },
+      { author: deviceTag, now: Date.now() },
+    );
   }
   const members = [{ deviceTag, nickname: "Mia" }];
   const friend = {

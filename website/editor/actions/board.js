@@ -13,7 +13,6 @@ import {
   storedFile,
   storeFile,
 } from "../storage/files.js";
-import { lastRevision, noteRevision } from "../storage/revisions.js";
 import { edit, openPanel, undo, useEditor } from "../store/editorStore.js";
 import { notify, runTask } from "../store/notices.js";
 import { download, linkTo } from "../utils/files.js";
@@ -88,10 +87,9 @@ async function writeBoard({ asPack = false, whole = false }) {
     project.board,
     target,
     files,
-    { whole, above: target && lastRevision(target.board) },
+    { whole },
   );
-  if (target) noteRevision(written.group.board);
-  // The next save must be a newer revision still, even after an undo.
+  // The next save must build on this one, even after an undo.
   if (target && useEditor.getState().group === target) {
     useEditor.setState({ group: written.group });
   }

@@ -1,10 +1,22 @@
 /**
  * drafts.js
  * Autosaved projects in IndexedDB, with their audio in a store of its own.
- * A draft is `{id, version, savedAt, title, saved, group, fileIds}`.
+ * A draft is `{id, format, version, savedAt, title, saved, group, fileIds}`,
+ * where `version` counts its saves.
  */
 
 import { openDB } from "idb";
+
+import { stampByRevision } from "../../../core/board/revisions.js";
+import { migrate, versionOf } from "../../../core/migrations.js";
+
+// A draft is migrated as it is read, and stored anew with its next change.
+const MIGRATIONS = [
+  ({ group, ...draft }) => ({
+    ...draft,
+    group: group && { ...group, board: stampByRevision(group.board) },
+  }),
+];
 
 const BOTH = ["drafts", "files"];
 
@@ -45,7 +57,7 @@ export const readDraft = (id) =>
     const files = new Map();
     for (const fileId of draft.fileIds)
       files.set(fileId, await stored.get(fileId));
-    return { draft, files };
+    return { draft: migrate(MIGRATIONS, draft.format ?? 1, draft), files };
   });
 
 /**
@@ -60,7 +72,11 @@ export const writeDraft = (draft, files) =>
     for (const [id, blob] of files) {
       if (!present.has(id)) await stored.put(blob, id);
     }
-    await drafts.put({ ...draft, fileIds: [...files.keys()] });
+    await drafts.put({
+      ...draft,
+      format: versionOf(MIGRATIONS),
+      fileIds: [...files.keys()],
+    });
     return true;
   });
 

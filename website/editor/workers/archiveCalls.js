@@ -60,8 +60,8 @@ export async function writeProject(project, files) {
  * Gives `{parts: [{name, file}], group}`: a pack, or the next revision of
  * `group`. Unless it is wanted `whole`, it comes in parts that the app can share.
  */
-export async function writeBoard(panel, group, files, { whole, above }) {
-  const revised = group && panelToGroup(panel, group, above);
+export async function writeBoard(panel, group, files, { whole }) {
+  const revised = group && panelToGroup(panel, group, Date.now());
   const board = revised?.board ?? panelToPack(panel);
   const audio = new Map();
   for (const [id, blob] of files) audio.set(id, await bytesOf(blob));

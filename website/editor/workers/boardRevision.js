@@ -1,21 +1,21 @@
 /**
  * boardRevision.js
- * Between the board panel's plain list and a board with revisions. A `group`
+ * Between the board panel's plain list and a board with stamps. A `group`
  * is `{board, shownIds}`: the board as last opened or saved, and which of its
  * sounds the panel had. It is kept beside the project, never in it.
  */
 
 import {
   createBoard,
-  findSound,
+  isRemoved,
   moveSound,
   PACK_IDENTITY,
   putSound,
   removeSound,
   renameBoard,
-  soundContent,
   visibleSounds,
 } from "../../../core/board/board.js";
+import { BY_NOBODY } from "../../../core/board/stamps.js";
 import { newId } from "../utils/random.js";
 
 export function boardToPanel(board) {
@@ -42,32 +42,49 @@ const toSound = ({ audioId, ...entry }) => ({
 
 export function panelToPack({ name, emoji, entries }) {
   const empty = createBoard({ ...PACK_IDENTITY, name, emoji });
-  return entries.map(toSound).reduce(putSound, empty);
+  const add = (board, entry) => putSound(board, toSound(entry), BY_NOBODY);
+  return entries.reduce(add, empty);
 }
 
-/**
- * Stamps only what changed, so that merging undoes nobody else's edits, and
- * stamps it higher than the revision `above`.
- */
-export function panelToGroup(panel, { board: opened, shownIds }, above = 0) {
-  const before = { ...opened, revision: Math.max(opened.revision, above) };
+/** The most of `ids` that stand in that order already, and so were not moved. */
+function unmoved(board, ids) {
+  const runs = [];
+  const longest = (some) =>
+    some.reduce((a, b) => (b.length > a.length ? b : a), []);
+  for (const { id } of board.sounds.filter(({ id }) => ids.includes(id))) {
+    const leading = runs.filter(
+      (run) => ids.indexOf(run.at(-1)) < ids.indexOf(id),
+    );
+    runs.push([...longest(leading), id]);
+  }
+  return longest(runs);
+}
+
+function arrange(board, ids, by) {
+  const staying = unmoved(board, ids);
+  return ids.reduce((next, id, index) => {
+    if (staying.includes(id)) return next;
+    const after = next.sounds
+      .filter((other) => other.id !== id)
+      .findIndex((other) => other.id === ids[index - 1]);
+    return moveSound(next, id, after + 1, by);
+  }, board);
+}
+
+/** Stamps only what changed, so that merging undoes nobody else's edits. */
+export function panelToGroup(panel, { board: opened, shownIds }, now) {
+  const by = { ...BY_NOBODY, now };
   // A deletion that was saved is final, so a sound that undo brought back is new.
   const sounds = panel.entries
     .map(toSound)
     .map((sound) =>
-      before.removed.includes(sound.id) ? { ...sound, id: newId() } : sound,
+      isRemoved(opened, sound.id) ? { ...sound, id: newId() } : sound,
     );
   const ids = sounds.map(({ id }) => id);
-  let board = shownIds
-    .filter((id) => !ids.includes(id))
-    .reduce(removeSound, renameBoard(before, panel));
-  sounds.forEach((sound, place) => {
-    const old = findSound(board, sound.id);
-    if (!old || soundContent(old) !== soundContent(sound)) {
-      board = putSound(board, sound);
-    }
-    board = moveSound(board, sound.id, place);
-  });
-  const changed = board.revision > before.revision;
-  return { board: changed ? board : opened, shownIds: ids };
+  let board = renameBoard(opened, panel, by);
+  for (const id of shownIds) {
+    if (!ids.includes(id)) board = removeSound(board, id, by);
+  }
+  for (const sound of sounds) board = putSound(board, sound, by);
+  return { board: arrange(board, ids, by), shownIds: ids };
 }

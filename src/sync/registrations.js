@@ -7,8 +7,14 @@ import { withoutRegistration } from "../../core/group/members";
 import { seal } from "../../core/wire/encryption";
 import { memberCard } from "../../core/wire/messages";
 import { randomBytes } from "../device/system/random";
-import { allGroups, getDevice, setEntry, useAppStore } from "./appStore";
-import { noteOnTopic, updateDevice } from "./records";
+import {
+  allGroups,
+  getDevice,
+  noteOnTopic,
+  unreadableGroupIds,
+  updateDevice,
+} from "../storage/repository";
+import { registrationAnswered } from "./events";
 
 // A relay that has not answered in this long is left in peace.
 const DEPARTURE_PATIENCE_MS = 7 * 24 * 60 * 60 * 1000;
@@ -47,7 +53,7 @@ async function register({ transport, subscriptionId }, group) {
     card,
   );
   const refusal = status === 200 ? undefined : String(message ?? status);
-  setEntry("registrationProblems", group.id, refusal);
+  registrationAnswered.emit(group.id, refusal);
   if (refusal) return false;
   await noteOnTopic(group, (stored) => ({ ...stored, registration }));
   return true;
@@ -98,7 +104,7 @@ export async function compareWithRelay(relay, topics) {
     await noteOnTopic(group, withoutRegistration);
   }
   // A topic that we cannot place may belong to a group that we cannot read.
-  if (useAppStore.getState().unreadableKeys.length > 0) return;
+  if (unreadableGroupIds().length > 0) return;
   const noted = departedTopics(relay);
   const strays = topics
     .filter((topicId) => !isInUse(relay, topicId) && !noted.includes(topicId))

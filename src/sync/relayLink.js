@@ -5,19 +5,19 @@
 
 import { isTopicId, newRelayIdentity } from "../../core/identity";
 import { randomBytes } from "../device/system/random";
-import { backoffMs } from "../sync/transport/backoff";
-import { createLocalHub } from "../sync/transport/localTransport";
-import { createRelayTransport } from "../sync/transport/relayTransport";
+import { getDevice, updateDevice } from "../storage/repository";
 import { createQueue } from "../utils/queue";
-import { getDevice, setEntry } from "./appStore";
+import { relayStateChanged } from "./events";
 import { receiveCards, receiveFrames } from "./receiving";
-import { updateDevice } from "./records";
 import {
   compareWithRelay,
   departuresFrom,
   groupsOn,
   syncRegistrations,
 } from "./registrations";
+import { backoffMs } from "./transport/backoff";
+import { createLocalHub } from "./transport/localTransport";
+import { createRelayTransport } from "./transport/relayTransport";
 
 async function openTransport(relay) {
   if (!getDevice().relays[relay]) {
@@ -78,7 +78,7 @@ export async function createRelayLink(relay) {
 
   function setState(next) {
     state = next;
-    setEntry("relayStates", relay, next);
+    relayStateChanged.emit(relay, next);
     if (next === "connecting") return;
     if (next === "connected") syncNow();
     waiters.forEach((wake) => wake());
@@ -102,6 +102,7 @@ export async function createRelayLink(relay) {
   return {
     send: link.transport.send,
     syncNow,
+    isUnreachable: () => state === "unreachable",
 
     /** `active` allows calls to the relay; the stream opens for shared groups. */
     update(options) {

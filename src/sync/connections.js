@@ -5,7 +5,8 @@
 
 import { watchNetwork } from "../device/system/network";
 import { watchSocketOwnership } from "../device/system/socketOwner";
-import { allGroups, getDevice, useAppStore } from "./appStore";
+import { allGroups, getDevice, storedChanged } from "../storage/repository";
+import { networkChanged } from "./events";
 import { createRelayLink } from "./relayLink";
 
 const links = new Map();
@@ -51,13 +52,9 @@ export async function whenCaughtUp() {
 }
 
 export function startConnections() {
-  useAppStore.subscribe((state, before) => {
-    if (state.groups !== before.groups || state.device !== before.device) {
-      updateLinks();
-    }
-  });
+  storedChanged.listen(() => void updateLinks());
   watchNetwork(({ online, changed }) => {
-    useAppStore.setState({ online });
+    networkChanged.emit(online);
     if (online && changed) withEachLink((link) => link.reconnect());
   });
   watchSocketOwnership((owns) => {

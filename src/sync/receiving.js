@@ -7,22 +7,8 @@ import { applyCards } from "../../core/group/members";
 import { isQuietTime } from "../../core/group/quietHours";
 import { planNotifications, receiveBings } from "../../core/group/receive";
 import { SEND_INTERVAL_MS } from "../../core/limits";
-import { allowAudio, isAudioBlocked } from "../device/audio/player";
-import {
-  playsInPage,
-  showNotification,
-} from "../device/notifications/notifications";
-import { isAwayFromBoard, showBoard } from "../utils/navigation";
-import { showArrival } from "../utils/toasts";
-import {
-  getDevice,
-  getGroup,
-  groupOnTopic,
-  setEntry,
-  useAppStore,
-} from "./appStore";
-import { playSound } from "./playback";
-import { noteOnTopic } from "./records";
+import { getDevice, groupOnTopic, noteOnTopic } from "../storage/repository";
+import { soundArrived, topicBusy } from "./events";
 
 // Backlogs from several relays arrive together, and share one sound.
 const BACKLOG_SOUND_GAP_MS = 3000;
@@ -41,31 +27,6 @@ export async function receiveCards(relay, topicId, cards) {
   await noteOnTopic(group, (stored) => applyCards(stored, cards, context));
 }
 
-/** A browser's notification cannot carry our sound, so the page plays it if allowed to. */
-async function presentInPage(notification) {
-  const { groupId, sound, silent } = notification;
-  const { recording } = useAppStore.getState();
-  const wanted = !silent && !recording && sound && getGroup(groupId)?.playHere;
-  const played = wanted && (await playSound(sound, { incoming: true }));
-  const allow = wanted &&
-    isAudioBlocked() && {
-      label: "Allow sound",
-      run: () => allowAudio().then(() => playSound(sound)),
-    };
-  const open = isAwayFromBoard(groupId) && {
-    label: "Open",
-    run: () => showBoard(groupId),
-  };
-  showArrival(notification, { action: allow || open });
-  await showNotification({
-    ...notification,
-    silent: Boolean(silent || played || recording),
-  });
-}
-
-// On a phone the notification makes the sound, so Do Not Disturb decides.
-const present = playsInPage ? presentInPage : showNotification;
-
 async function record(group, frames, context) {
   let result = { group, arrivals: [] };
   await noteOnTopic(group, (stored) => {
@@ -78,7 +39,7 @@ async function record(group, frames, context) {
 function startCountdown(group, frames, { now, relayNow }) {
   const age = Math.max(0, relayNow - frames[frames.length - 1].at);
   if (age >= SEND_INTERVAL_MS) return;
-  setEntry("topicBusyUntil", group.id, now + SEND_INTERVAL_MS - age);
+  topicBusy.emit(group.id, now + SEND_INTERVAL_MS - age);
 }
 
 /** Takes one live frame, or a whole backlog. */
@@ -106,7 +67,6 @@ export async function receiveFrames(relay, frames, { relayNow, backlog }) {
   if (backlog && notifications.some(({ silent }) => !silent)) {
     lastBacklogSoundAt = now;
   }
-  // One that the system refuses must not cost the others.
-  await Promise.allSettled(notifications.map((one) => present(one)));
+  await Promise.all(notifications.map((one) => soundArrived.emit(one)));
   for (const [group, own] of byGroup) startCountdown(group, own, context);
 }

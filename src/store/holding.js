@@ -1,23 +1,20 @@
 /**
- * sending.js
+ * holding.js
  * What a completed hold does. The store's `outgoing` follows its state.
  */
 
-import { activeMembers, withoutRegistration } from "../../core/group/members";
-import { describeArrival, withActivity } from "../../core/group/receive";
+import { describeArrival } from "../../core/group/receive";
 import { blockedUntil, settleBing, startBing } from "../../core/group/send";
 import { sealBing } from "../../core/wire/messages";
 import { hapticTick } from "../device/system/haptics";
 import { randomBytes } from "../device/system/random";
+import { getDevice, getGroup, updateDevice } from "../storage/repository";
+import { hasOthers, isSolo, sendBing } from "../sync/sending";
 import { hideToast, showArrival, showProblem } from "../utils/toasts";
-import { getDevice, getGroup, setEntry, useAppStore } from "./appStore";
-import { linkTo } from "./connections";
+import { setEntry, useAppStore } from "./appStore";
 import { playSound } from "./playback";
-import { noteOnTopic, updateDevice } from "./records";
 
 const setOutgoing = (outgoing) => useAppStore.setState({ outgoing });
-
-const hasOthers = (group) => activeMembers(group).length > 0;
 
 /** When the group may next be sent to, or 0 for now. A solo board never waits. */
 export const selectBlockedUntil = (state, group) =>
@@ -58,41 +55,6 @@ function playAlone(group, sound) {
   );
 }
 
-/** A 403 means that the relay has forgotten us, which one registration mends. */
-async function post(group, envelope) {
-  const link = await linkTo(group.relay);
-  const answer = await link.send(envelope);
-  if (answer.status !== 403) return answer;
-  await noteOnTopic(group, withoutRegistration);
-  await link.syncNow();
-  return link.send(envelope);
-}
-
-/** A friend may have joined while we were away, so ask before deciding. */
-async function isSolo(group) {
-  const link = await linkTo(group.relay);
-  if (useAppStore.getState().relayStates[group.relay] === "unreachable") {
-    link.reconnect();
-  }
-  if (!(await link.caughtUp())) throw new Error("The relay did not answer.");
-  return !hasOthers(getGroup(group.id));
-}
-
-function recordSent(group, sound, { nonceB64 }) {
-  const now = Date.now();
-  const entry = {
-    id: nonceB64,
-    soundId: sound.id,
-    senderTag: getDevice().deviceTag,
-    at: now,
-    missed: false,
-  };
-  return noteOnTopic(group, (stored) => ({
-    ...withActivity(stored, entry),
-    lastSentAt: new Date(now).toISOString(),
-  }));
-}
-
 async function deliver(group, sound, envelope) {
   const state = useAppStore.getState();
   if (state.outgoing?.state === "pending") return;
@@ -107,11 +69,8 @@ async function deliver(group, sound, envelope) {
 
   let answer = null;
   try {
-    if (!hasOthers(group) && (await isSolo(group))) {
-      return playAlone(group, sound);
-    }
-    answer = await post(group, envelope);
-    if (answer.status === 200) await recordSent(group, sound, envelope);
+    if (await isSolo(group)) return playAlone(group, sound);
+    answer = await sendBing(group, sound.id, envelope);
   } catch {
     // With no answer the bing settles as failed.
   }

@@ -1,0 +1,34 @@
+/**
+ * mirror.js
+ * Keeps the store in step with what storage and sync report.
+ */
+
+import { audioStored } from "../storage/boardChanges";
+import { storedChanged } from "../storage/repository";
+import {
+  networkChanged,
+  registrationAnswered,
+  relayStateChanged,
+  soundArrived,
+  topicBusy,
+} from "../sync/events";
+import { setEntry, useAppStore } from "./appStore";
+import { presentArrival } from "./arrivals";
+
+const entryOf = (table) => (key, value) => setEntry(table, key, value);
+
+/** Gives the way to stop. */
+export function startMirroring() {
+  const stops = [
+    storedChanged.listen((stored) => useAppStore.setState(stored)),
+    audioStored.listen((paths) =>
+      paths.forEach((path) => setEntry("unplayable", path, undefined)),
+    ),
+    networkChanged.listen((online) => useAppStore.setState({ online })),
+    relayStateChanged.listen(entryOf("relayStates")),
+    registrationAnswered.listen(entryOf("registrationProblems")),
+    topicBusy.listen(entryOf("topicBusyUntil")),
+    soundArrived.listen(presentArrival),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,21 @@
+/**
+ * events.js
+ * All that this layer reports. What to show for it is for the layers above.
+ */
+
+import { createSignal } from "../utils/signal";
+
+/** `(online)` */
+export const networkChanged = createSignal();
+
+/** `(relay, state)`: "connecting", "connected", "unreachable", or undefined when not listening. */
+export const relayStateChanged = createSignal();
+
+/** `(groupId, refusal)`: the relay's words, or undefined if it agreed. */
+export const registrationAnswered = createSignal();
+
+/** `(notification)`, as core's planNotifications makes them. */
+export const soundArrived = createSignal();
+
+/** `(groupId, until)`: the group's 5 s window is taken. */
+export const topicBusy = createSignal();
