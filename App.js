@@ -25,6 +25,7 @@ import GroupSettingsScreen from "./src/screens/GroupSettings/GroupSettingsScreen
 import ImportScreen from "./src/screens/Import/ImportScreen";
 import NewGroupScreen from "./src/screens/NewGroup/NewGroupScreen";
 import ReachabilityScreen from "./src/screens/Reachability/ReachabilityScreen";
+import RecentlyDeletedScreen from "./src/screens/RecentlyDeleted/RecentlyDeletedScreen";
 import RenameGroupScreen from "./src/screens/RenameGroup/RenameGroupScreen";
 import SettingsScreen from "./src/screens/Settings/SettingsScreen";
 import ShareGroupScreen from "./src/screens/ShareGroup/ShareGroupScreen";
@@ -83,6 +84,10 @@ function Screens() {
         <Stack.Screen name="Activity" component={ActivityScreen} />
         <Stack.Screen name="Group settings" component={GroupSettingsScreen} />
         <Stack.Screen name="Rename group" component={RenameGroupScreen} />
+        <Stack.Screen
+          name="Recently deleted"
+          component={RecentlyDeletedScreen}
+        />
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Can I be reached?" component={ReachabilityScreen} />

@@ -11,6 +11,7 @@ import { writeGroupFile } from "../../core/file/groupFile.js";
 import { until } from "../support/app.js";
 import { appSuite } from "../support/appSuite.js";
 import {
+  byFriend,
   makeContents,
   makeFile,
   manifestOf,
@@ -101,10 +102,13 @@ test("joining over an unsaved form asks once, and makes one group", async (t) =>
     await app.role("textbox", "Group name").inputValue(),
     "Half typed",
   );
-  assert.equal(Object.keys(await records(app)).length, 2);
+  assert.equal(
+    Object.keys(await records(app)).filter((key) => /^group:/.test(key)).length,
+    1,
+  );
 });
 
-test("a merge shows what it will do, keeps mutes, and drops unused audio", async (t) => {
+test("a merge shows what it will do, keeps mutes, and drops audio once it is past restoring", async (t) => {
   const app = await suite.device(t);
   const first = await makeContents(["Dinner", "Hurry"]);
   await app.join(await writeGroupFile(first));
@@ -113,8 +117,9 @@ test("a merge shows what it will do, keeps mutes, and drops unused audio", async
   await until(() => app.role("switch", "Mute Dinner").isChecked());
   const [dinner, hurry] = first.board.sounds;
   const board = removeSound(
-    putSound(first.board, { ...dinner, label: "Lunch" }),
+    putSound(first.board, { ...dinner, label: "Lunch" }, byFriend()),
     hurry.id,
+    byFriend(),
   );
   const second = await writeGroupFile(
     await withSound({ ...first, board }, "Bed", tone(3)),
@@ -128,9 +133,11 @@ test("a merge shows what it will do, keeps mutes, and drops unused audio", async
   await app.onBoard();
   await merge(app, await writeGroupFile(first));
   assert.deepEqual(await app.soundNames(), ["Lunch, muted", "Bed"]);
-  assert.equal((await audioPaths(app)).length, 2);
+  assert.equal((await audioPaths(app)).length, 3);
+  await app.page.clock.setSystemTime(Date.now() + 31 * 24 * 3600000);
+  await app.home();
+  await until(async () => (await audioPaths(app)).length === 2);
 
-  await app.back();
   await app.pickFile(second);
   await app.press("Join as new group");
   await app.press("Make a private copy");

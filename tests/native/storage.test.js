@@ -1,6 +1,8 @@
 import { readGroupFile } from "../../core/file/groupFile";
+import { appRecords, seedPhone } from "../support/release";
 import Phone from "./support/Phone";
 import { clip, createFriend, relayForTests } from "./support/relay";
+import { until } from "./support/until";
 
 const relay = relayForTests();
 let mia, phone;
@@ -39,7 +41,7 @@ function editHello({ app }) {
 }
 
 /** The phone as a kill would leave it after each write that `job` makes. */
-async function killedAtEachStep(job) {
+async function killedAtEachStep(job, look = boardsOn) {
   const { disk } = phone;
   const texts = phone.parts.get("storage");
   const remains = [];
@@ -63,7 +65,7 @@ async function killedAtEachStep(job) {
   for (const parts of remains.splice(0)) {
     const restarted = new Phone(parts);
     await restarted.launch().startApp();
-    found.add(JSON.stringify(await boardsOn(restarted)));
+    found.add(JSON.stringify(await look(restarted)));
     restarted.kill();
   }
   return [...found].map((text) => JSON.parse(text));
@@ -93,6 +95,92 @@ test("a kill during an import leaves no group or the whole group", async () => {
 test("a kill during a save leaves the old sound or the new one", async () => {
   await phone.join(mia.file);
   expect(await killedAtEachStep(editHello)).toEqual([imported(), edited()]);
+});
+
+test("a kill during a deletion leaves the whole group, or none of its records", async () => {
+  const groupId = await phone.join(mia.file);
+  const look = async (restarted) => [
+    await boardsOn(restarted),
+    restarted.parts.get("storage").size,
+  ];
+  expect(
+    await killedAtEachStep(({ app }) => app.deleteGroup(groupId), look),
+  ).toEqual([
+    [imported(), 5],
+    [[], 1],
+  ]);
+});
+
+test("an arriving sound rewrites the inbox alone, and a mute the preferences", async () => {
+  const groupId = await phone.join(mia.file);
+  async function kindsWrittenBy(job) {
+    const before = new Map(phone.parts.get("storage"));
+    await job();
+    return [...phone.parts.get("storage")]
+      .filter(([key, text]) => text !== before.get(key))
+      .map(([key]) => key.split(":")[0]);
+  }
+  await until(() => phone.app.getGroup(groupId).members[0].card);
+  const hear = () => mia.send("Hello").then(() => phone.hasShown(1));
+  const mute = () => phone.app.muteSound(groupId, mia.idOf("Hello"), true);
+  expect(await kindsWrittenBy(hear)).toEqual(["inbox"]);
+  expect(await kindsWrittenBy(mute)).toEqual(["preferences"]);
+});
+
+describe("records of release 0.1.0", () => {
+  const muteAll = async ({ app }) => {
+    for (const { id } of app.allGroups()) await app.muteGroup(id, null);
+  };
+  const allButMutes = ({ app }) =>
+    app.allGroups().map(({ muted, mutedUntil, ...group }) => group);
+  const sorted = (value) =>
+    JSON.parse(
+      JSON.stringify(value, (key, one) =>
+        one?.constructor === Object
+          ? Object.fromEntries(Object.entries(one).sort())
+          : one,
+      ),
+    );
+  const stored = (one) => sorted(allButMutes(one));
+
+  beforeEach(async () => {
+    const records = appRecords("phone", relay.url);
+    phone.kill();
+    seedPhone(phone.parts, records, phone.app.storage.DOCUMENTS);
+    // Not connected, so that the relay changes no record meanwhile.
+    await phone.launch().loadStored();
+  });
+
+  test("lose nothing when their migration is killed half-way", async () => {
+    const whole = stored(phone);
+    expect(whole).toHaveLength(5);
+    expect(await killedAtEachStep(muteAll, stored)).toEqual([whole]);
+    const versions = [...phone.parts.get("storage")]
+      .filter(([key]) => key !== "device")
+      .map(([, text]) => JSON.parse(text).version);
+    expect(versions).toEqual(Array(20).fill(2));
+  });
+
+  test("open on a full disk, and are whole when there is room again", async () => {
+    const whole = stored(phone);
+    phone.disk.freeBytes = 700;
+    await expect(muteAll(phone)).rejects.toThrow(/full/);
+    await phone.launch().loadStored();
+    expect(stored(phone)).toEqual(whole);
+  });
+});
+
+test("a record of a later version is reported and left alone, audio and all", async () => {
+  const groupId = await phone.join(mia.file);
+  const texts = phone.parts.get("storage");
+  const key = `inbox:${groupId}`;
+  texts.set(key, texts.get(key).replace('"version":2', '"version":99'));
+  const before = new Map(texts);
+  await phone.open();
+  const { groups, unreadableKeys } = phone.app.useAppStore.getState();
+  expect([groups, unreadableKeys]).toEqual([{}, [`group:${groupId}`]]);
+  expect(texts).toEqual(before);
+  expect(await phone.app.listAudio()).toHaveLength(2);
 });
 
 describe.each([

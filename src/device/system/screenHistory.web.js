@@ -4,7 +4,13 @@
  * Reload work, on any static host.
  */
 
-const RESTORED = ["New group", "Settings", "Activity", "Group settings"];
+const RESTORED = [
+  "New group",
+  "Settings",
+  "Activity",
+  "Group settings",
+  "Recently deleted",
+];
 
 export const screenHistory = {
   prefixes: [],

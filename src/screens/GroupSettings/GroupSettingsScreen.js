@@ -3,6 +3,7 @@
  * A group's name, mutes and members, and the ways out of it.
  */
 
+import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import Copy from "lucide-react-native/icons/copy";
 import LogOut from "lucide-react-native/icons/log-out";
 import Trash from "lucide-react-native/icons/trash";
@@ -68,6 +69,11 @@ export default function GroupSettingsScreen({ navigation, route }) {
           label={group.name}
           detail="Rename or change emoji"
           onPress={() => navigation.navigate("Rename group", { groupId })}
+        />
+        <Row
+          icon={ArchiveRestore}
+          label="Recently deleted"
+          onPress={() => navigation.navigate("Recently deleted", { groupId })}
         />
       </Section>
       <MuteSection group={group} />

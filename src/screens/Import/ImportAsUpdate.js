@@ -7,13 +7,15 @@
  *  - onDone(groupId)
  */
 
-import { useState } from "react";
+import { useMemo, useState } from "react";
 
+import { previewMerge } from "../../../core/board/merge";
 import ActionButton from "../../components/ActionButton";
 import ConfirmDialog from "../../components/ConfirmDialog";
 import Notice from "../../components/Notice";
 import Page from "../../components/Page";
 import { importAsCopy, mergeSameTopic } from "../../store/importActions";
+import DeletedSince from "./DeletedSince";
 import ImportSummary from "./ImportSummary";
 import MergePreview from "./MergePreview";
 
@@ -21,15 +23,25 @@ export default function ImportAsUpdate({ group, contents, isLink, onDone }) {
   const [confirming, setConfirming] = useState(false);
   const conflict = group.keyB64 !== contents.board.keyB64;
   const mergeable = !conflict && !isLink;
+  const preview = useMemo(
+    () => mergeable && previewMerge(group, contents.board),
+    [mergeable, group, contents],
+  );
+  const [wantedBack, setWantedBack] = useState([]);
+
+  function merge() {
+    const sounds = preview.deletedSince.filter(({ id }) =>
+      wantedBack.includes(id),
+    );
+    return mergeSameTopic(group.id, contents, sounds).then(onDone);
+  }
+
   return (
     <Page
       footer={
         <>
           {mergeable ? (
-            <ActionButton
-              label="Merge into existing group"
-              onPress={() => mergeSameTopic(group.id, contents).then(onDone)}
-            />
+            <ActionButton label="Merge into existing group" onPress={merge} />
           ) : (
             <ActionButton
               label="Open my group"
@@ -55,7 +67,16 @@ export default function ImportAsUpdate({ group, contents, isLink, onDone }) {
         />
       )}
       {!conflict && isLink && <Notice title="You are already in this group" />}
-      {mergeable && <MergePreview group={group} board={contents.board} />}
+      {mergeable && (
+        <>
+          <MergePreview preview={preview} />
+          <DeletedSince
+            sounds={preview.deletedSince}
+            chosen={wantedBack}
+            onChange={setWantedBack}
+          />
+        </>
+      )}
       <ConfirmDialog
         visible={confirming}
         title="Make a private copy?"

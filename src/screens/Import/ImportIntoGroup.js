@@ -8,7 +8,8 @@
 
 import { useState } from "react";
 
-import { BOARD_FULL, roomLeft, soundContent } from "../../../core/board/board";
+import { BOARD_FULL, roomLeft } from "../../../core/board/board";
+import { missingFrom } from "../../../core/board/copies";
 import { counted } from "../../../core/text";
 import ActionButton from "../../components/ActionButton";
 import AppText from "../../components/AppText";
@@ -26,8 +27,8 @@ export default function ImportIntoGroup({ contents, onDone, onCancel }) {
   const target = groups.find(({ id }) => id === targetId) ?? groups[0];
   if (!target) return null;
 
-  const present = new Set(target.sounds.map(soundContent));
-  const isPresent = (sound) => present.has(soundContent(sound));
+  const missing = missingFrom(target, contents.board.sounds);
+  const isPresent = (sound) => !missing.includes(sound);
   const isChosen = (sound) => ticks[sound.id] ?? !isPresent(sound);
   const chosen = contents.board.sounds.filter(isChosen);
   const excess = chosen.length - roomLeft(target);

@@ -2,41 +2,38 @@
  * MergePreview.js
  * What merging a file would add, change and remove.
  * Props:
- *  - group: as it is now
- *  - board: from the file
+ *  - preview: from core's previewMerge
  */
 
-import { useMemo } from "react";
-
 import { waitingSounds } from "../../../core/board/board";
-import { describeChanges, mergeBoards } from "../../../core/board/merge";
 import { groupTitle } from "../../../core/group/group";
-import { MAX_SOUNDS } from "../../../core/limits";
+import { MAX_SOUNDS, MAX_STORED_SOUNDS } from "../../../core/limits";
 import { counted } from "../../../core/text";
 import Notice from "../../components/Notice";
 import SoundList from "./SoundList";
 
-export default function MergePreview({ group, board }) {
-  const merged = useMemo(() => mergeBoards(group, board), [group, board]);
-  const { added, changed, rerecorded, removed, renamed, reordered } =
-    describeChanges(group, merged);
-  const offBoard = waitingSounds(merged);
+const named = (sounds) => sounds.map(({ label }) => label).join(", ");
+
+function summarise({ after, renamed, reordered, ...sounds }) {
   const news = [
-    renamed && `It will be called ${groupTitle(merged)}.`,
+    renamed && `It will be called ${groupTitle(after)}.`,
     reordered && "Its sounds will change order.",
-    added.length + changed.length + removed.length === 0 &&
-      !renamed &&
-      !reordered &&
-      "Its sounds stay as they are. Merging picks up any new nicknames.",
-  ];
+  ].filter(Boolean);
+  if (news.length > 0) return news.join(" ");
+  if (sounds.added.length + sounds.changed.length + sounds.removed.length > 0) {
+    return "Merging brings it up to date.";
+  }
+  return sounds.deletedSince.length > 0
+    ? "This file has sounds that were deleted since."
+    : "Its sounds stay as they are. Merging picks up any new nicknames.";
+}
+
+export default function MergePreview({ preview }) {
+  const { after, added, changed, rerecorded, removed, overflowing } = preview;
+  const offBoard = waitingSounds(after);
   return (
     <>
-      <Notice
-        title="You already have this group"
-        detail={
-          news.filter(Boolean).join(" ") || "Merging brings it up to date."
-        }
-      />
+      <Notice title="You already have this group" detail={summarise(preview)} />
       <SoundList
         title={`Adds ${counted(added.length, "sound")}`}
         sounds={added}
@@ -51,16 +48,22 @@ export default function MergePreview({ group, board }) {
       />
       {rerecorded.length > 0 && (
         <Notice
-          tone="warning"
           title={`Replaces the audio of ${counted(rerecorded.length, "sound")}`}
-          detail={`${rerecorded.map(({ label }) => label).join(", ")}. To keep yours too, first make a private copy in Group settings.`}
+          detail={`${named(rerecorded)}. What you have now is kept in Recently deleted.`}
+        />
+      )}
+      {overflowing.length > 0 && (
+        <Notice
+          tone="warning"
+          title={`A group keeps at most ${MAX_STORED_SOUNDS} sounds`}
+          detail={`Left out: ${named(overflowing)}. To keep them, delete some first.`}
         />
       )}
       {offBoard.length > 0 && (
         <Notice
           tone="warning"
           title={`A board shows ${MAX_SOUNDS} sounds`}
-          detail={`Kept off the board until there is room: ${offBoard.map(({ label }) => label).join(", ")}.`}
+          detail={`Kept off the board until there is room: ${named(offBoard)}.`}
         />
       )}
     </>

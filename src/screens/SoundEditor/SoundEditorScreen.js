@@ -9,6 +9,7 @@ import { useLayoutEffect, useRef, useState } from "react";
 import { isTooLong } from "../../../core/audio/trimRange";
 import { findSound } from "../../../core/board/board";
 import { SWATCHES } from "../../../core/board/colours";
+import { DELETED_LIFETIME_DAYS } from "../../../core/limits";
 import { labelProblem } from "../../../core/text";
 import ActionButton from "../../components/ActionButton";
 import ConfirmDialog from "../../components/ConfirmDialog";
@@ -124,11 +125,7 @@ export default function SoundEditorScreen({ navigation, route }) {
       <ConfirmDialog
         visible={deleting}
         title={`Delete "${initial.label}"?`}
-        message={
-          group.shared
-            ? "This can't be undone. Other members lose it too, once they open your group file."
-            : "This can't be undone."
-        }
+        message={`${group.shared ? "Other members lose it too. " : ""}For ${DELETED_LIFETIME_DAYS} days you can restore it from Recently deleted, in Group settings.`}
         confirmLabel="Delete"
         danger
         onConfirm={remove}
