@@ -168,16 +168,4 @@ export default [
     languageOptions: only(globals.node, globals.browser),
   },
   { files: ["tests/native/**"], languageOptions: only(globals.jest) },
-  // TEMPORARY: delete this block once these paths follow the import rules.
-  {
-    files: [
-      "src/{storage,store,sync}/**",
-      "src/utils/navigation.js",
-      "core/board/**",
-    ],
-    rules: {
-      "import-x/no-cycle": "off",
-      "import-x/no-restricted-paths": "off",
-    },
-  },
 ];
