@@ -86,7 +86,7 @@ for (const touch of [false, true]) {
     for (const share of [0.1, 0.5, 1])
       await handle.move((to.x - from.x) * share, (to.y - from.y) * share);
     // A finger that comes to rest, or Chromium takes the next tap for ending a fling.
-    await app.page.waitForTimeout(200);
+    await app.passTime(200);
     await handle.lift();
     await until(
       async () => (await app.button("Edit B").boundingBox()).x === from.x,
@@ -102,12 +102,11 @@ for (const touch of [false, true]) {
 
 test("a playing sound can be stopped, and a 49th sound is refused", async (t) => {
   const app = await suite.device(t);
-  await app.join(await makeFile(numbered(48), { audioOf: () => tone(0, 10) }));
+  await app.join(await makeFile(numbered(48), { audioOf: () => tone(0) }));
+  await app.repeatSounds();
   await app.tap("Sound 1");
   await app.press("Stop playing");
-  await app
-    .button("Stop playing")
-    .waitFor({ state: "detached", timeout: 5000 });
+  await app.button("Stop playing").waitFor({ state: "detached" });
   await app.press("Add sound");
   await app.sees("A group holds at most 48 sounds.");
 });

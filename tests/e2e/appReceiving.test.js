@@ -43,10 +43,12 @@ async function toggle(app, name) {
 test("acceptance 6: a muted group shows and plays nothing", async (t) => {
   const { app, friend, dinner, hurry } = await listening(t);
   await toggle(app, "Mute group");
+  await app.stopClock();
   await friend.send(dinner);
   // The countdown starts once the bing has been dealt with.
   await app.page.getByRole("timer").waitFor();
   assert.deepEqual([await app.notified(), await app.played()], [[], []]);
+  await app.startClock();
   await app.press("Unmute");
   await app.button("Unmute").waitFor({ state: "detached" });
   await friend.send(hurry);
@@ -106,12 +108,14 @@ test("a device can be named, muted and removed", async (t) => {
 test("an unknown sound asks for the file, and marks the group unread", async (t) => {
   const { app, friend } = await listening(t);
   await app.back();
+  await app.stopClock();
   await friend.send(randomUUID());
   await app.sees("New sound — ask for the updated group file");
   const [{ silent }] = await until(
     async () => (await app.notified()).length && app.notified(),
   );
   assert.deepEqual([silent, await app.played()], [false, []]);
+  await app.startClock();
   await app.page.getByRole("button", { name: /Family.*unread/ }).click();
   await app.onBoard();
   await app.back();
@@ -236,8 +240,13 @@ test("when the browser blocks sound, the notification rings and one tap allows i
   });
   await app.page.reload();
   await app.sees("The browser is blocking sound");
+  await app.stopClock();
   await friend.send(dinner);
-  const notification = await until(async () => (await app.notified())[0]);
+  const notification = await until(async () => {
+    // The app gives the browser a moment to allow the sound.
+    await app.passTime(10);
+    return (await app.notified())[0];
+  });
   assert.deepEqual([notification.silent, await app.played()], [false, []]);
   await app.page
     .getByRole("alert")

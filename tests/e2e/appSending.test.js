@@ -3,20 +3,22 @@ import { test } from "node:test";
 
 import { writeGroupFile } from "../../core/file/groupFile.js";
 import { openBing } from "../../core/wire/messages.js";
+import { createClock } from "../relay/support/relays.js";
 import { until } from "../support/app.js";
 import { appSuite } from "../support/appSuite.js";
 import { makeContents, manifestOf, numbered } from "../support/boards.js";
 import { startSite } from "../support/site.js";
+import { startRelay } from "../sync/support.js";
 
 const suite = appSuite();
 
 /** A device on a shared Board, with one friend listening. */
 async function withFriend(
   t,
-  { labels = ["Dinner", "Hurry"], ...options } = {},
+  { labels = ["Dinner", "Hurry"], relay, ...options } = {},
 ) {
-  const contents = await makeContents(labels);
-  const friend = await suite.friend(t, contents.board, options.url);
+  const contents = await makeContents(labels, relay && { relay });
+  const friend = await suite.friend(t, contents.board, relay);
   const app = await suite.device(t, options);
   await app.join(await writeGroupFile(contents));
   await app.sees("2 members");
@@ -35,6 +37,7 @@ for (const touch of [false, true]) {
     await b.playSoundsHere();
     await a.sees("2 members");
 
+    await b.stopClock();
     await a.hold(second);
     const [heard] = await b.hasPlayed(1);
     await b.page
@@ -62,6 +65,7 @@ for (const touch of [false, true]) {
     );
     assert.equal(b.sends().length, 0);
 
+    await b.startClock();
     await b.countdownOver();
     await b.hold(first);
     const answer = await until(async () => (await a.notified())[0]);
@@ -72,12 +76,10 @@ for (const touch of [false, true]) {
 
 test("acceptance 5: a second hold within 5 s is refused with a countdown and no request", async (t) => {
   const { app } = await withFriend(t);
-  // The page's clock stands still, so a slow machine cannot outlast the window.
-  const start = Date.now();
-  await app.page.clock.setFixedTime(start);
+  await app.stopClock();
   await app.hold("Dinner");
   await app.sees("1 reached now");
-  await app.page.clock.setFixedTime(start + 2000);
+  await app.passTime(1500);
   await app.hold("Hurry");
   await app.sees("Not sent: wait");
   await app.role("timer", "3 seconds left").waitFor();
@@ -122,8 +124,11 @@ test("a hold on a solo board plays here, with no send", async (t) => {
   await app.addDemoGroup();
   const [first] = await app.soundNames();
   await app.sees("Tap to hear. Hold to send.");
+  await app.stopClock();
   await app.hold(first);
   await app.sees("Friends would see and hear");
+  await app.press("Close message");
+  await app.startClock();
   await app.shareFile();
   await app.hold(first);
   assert.deepEqual(
@@ -146,15 +151,19 @@ test("scrolling neither sends nor plays, and a context menu does not break a hol
   });
   const top = async () => (await app.button("Sound 8").boundingBox()).y;
   const before = await top();
+  // Or a slow start to the scroll would be a hold.
+  await app.stopClock();
   const scrolling = await app.touchDown("Sound 8");
   for (const dy of [-30, -60, -120]) await scrolling.move(0, dy);
-  await app.page.waitForTimeout(600);
+  await app.passTime(600);
   await scrolling.lift();
   assert((await top()) < before);
   assert.deepEqual([await app.played(), app.sends()], [[], []]);
 
+  // Real time, in which the browser would make its own long press of it.
+  await app.startClock();
   const finger = await app.touchDown("Sound 11");
-  await app.page.waitForTimeout(500);
+  await app.passTime(500);
   const menuOpens = await app
     .text("Sound 11")
     .evaluate((label) =>
@@ -162,7 +171,7 @@ test("scrolling neither sends nor plays, and a context menu does not break a hol
         new MouseEvent("contextmenu", { bubbles: true, cancelable: true }),
       ),
     );
-  await app.page.waitForTimeout(1500);
+  await app.passTime(1500);
   await finger.lift();
   await until(() => friend.stream.bings.length === 1);
   const selected = await app.page.evaluate(() => String(getSelection()));
@@ -190,7 +199,9 @@ test("a keyboard plays with Enter and sends with no hold", async (t) => {
 });
 
 test("whoever loses a race to send is told so", async (t) => {
-  const { app, friend, board } = await withFriend(t);
+  const { url: relay } = await startRelay(t, { now: createClock().now });
+  const { app, friend, board } = await withFriend(t, { relay });
+  await app.stopClock();
   await app.page.route("**/v1/send", async (route) => {
     await friend.send(board.sounds[1].id);
     await route.continue();
@@ -207,6 +218,7 @@ test("a retry after a lost answer sends the same bytes, and is heard once", asyn
     (route) => route.fetch().then(() => route.abort()),
     { times: 1 },
   );
+  await app.stopClock();
   await app.hold("Dinner");
   await app.press("Retry");
   await app.sees("1 reached now");
@@ -228,10 +240,12 @@ test("when the relay stops and comes back empty, devices say so and then repair"
   await a.sees("Can't connect to the relay");
   await b.back();
   await b.sees("Can't connect to the relay");
+  await a.stopClock();
   await a.hold(first);
   await a.sees("Couldn't send");
   site = await startSite({ env: { PORT: site.port } });
   await a.press("Retry");
+  await a.startClock();
   await a.sees(/^Sent /);
   await a.sees("2 members");
 

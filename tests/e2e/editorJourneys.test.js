@@ -86,6 +86,7 @@ test("a recording becomes a remixed button that plays on a second device, and no
   await b.join(await a.shareFile());
   await b.playSoundsHere();
   await a.sees("2 members");
+  await b.stopClock();
   await a.hold(label);
   const [heard] = await b.hasPlayed(1);
   await b.page.getByRole("alert").filter({ hasText: label }).waitFor();
@@ -194,11 +195,11 @@ test("by keyboard alone: record, edit, choose a voice and save a button", async 
   await tabTo(editor.role("textbox", "Label"));
   await page.keyboard.type("sir, a robot");
   await editor.keys("Enter");
+  await editor.button("sir, a robot").waitFor();
   await tabTo(editor.button("Save pack"));
   const downloading = page.waitForEvent("download");
   await editor.keys("Enter");
   assert.equal((await downloading).suggestedFilename(), "My sounds.bingbong");
-  await editor.button("sir, a robot").waitFor();
   assert.equal(await editor.clips.count(), 1, "typing ran no shortcut");
 });
 

@@ -247,9 +247,16 @@ test("playback loops the export without a gap, takes up edits, and goes on outsi
   await editor.keys("Space", "l", "Shift+F", "End", "<");
   const from = await position();
   assert(from > 20);
-  await editor.keys("Space");
-  await until(async () => (await position()) > from + 0.2);
-  await editor.press("Pause");
+  await Promise.all([
+    // Paused from inside the page, before the sound can run out.
+    editor.page.waitForFunction((time) => {
+      const named = (name) => document.querySelector(`[aria-label=${name}]`);
+      if (named("Position").textContent.slice(2) <= time) return false;
+      named("Pause").click();
+      return true;
+    }, from + 0.2),
+    editor.keys("Space"),
+  ]);
   await editor.keys("w");
   assert((await editor.exportTimes())[0] > from);
 

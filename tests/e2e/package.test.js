@@ -7,7 +7,7 @@ import { listFiles } from "../../scripts/build/files.js";
 import { ROOT, distDir } from "../../server/paths.js";
 import { scratchFolder } from "../site/scratch.js";
 import { sendBetweenBrowsers } from "../site/sendBetweenBrowsers.js";
-import { launchBrowser } from "../support/browser.js";
+import { launchLeanBrowser } from "../support/browser.js";
 import { startSite } from "../support/site.js";
 
 const SQLITE = "node_modules/better-sqlite3";
@@ -63,7 +63,7 @@ test("the packed tarball, installed in an empty folder, sends a sound between tw
     env: { HOME: home, XDG_DATA_HOME: "", DATA_DIR: "", DIST_DIR: "" },
   });
   t.after(site.stop);
-  const browser = await launchBrowser();
+  const browser = await launchLeanBrowser();
   t.after(() => browser.close());
   await sendBetweenBrowsers(browser, site.url);
 

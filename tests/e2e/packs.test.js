@@ -8,11 +8,11 @@ import { openApp } from "../support/app.js";
 import {
   DESKTOP,
   assertAccessible,
-  launchBrowser,
+  launchLeanBrowser,
 } from "../support/browser.js";
 import { startSite } from "../support/site.js";
 
-const [site, browser] = await Promise.all([startSite(), launchBrowser()]);
+const [site, browser] = await Promise.all([startSite(), launchLeanBrowser()]);
 after(() => Promise.all([site.stop(), browser.close()]));
 
 const PACKS_PAGE = `${site.url}/packs/`;

@@ -9,11 +9,11 @@ import { visit } from "../site/visitor.js";
 import {
   DESKTOP,
   assertAccessible,
-  launchBrowser,
+  launchLeanBrowser,
 } from "../support/browser.js";
 import { startSite } from "../support/site.js";
 
-const [site, browser] = await Promise.all([startSite(), launchBrowser()]);
+const [site, browser] = await Promise.all([startSite(), launchLeanBrowser()]);
 after(() => Promise.all([site.stop(), browser.close()]));
 
 const SMALL_PHONE = { width: 320, height: 568 };

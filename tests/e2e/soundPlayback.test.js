@@ -54,6 +54,7 @@ test("200 taps on 48 long sounds keep memory bounded, and leaving frees it", asy
     return (4 * samples) / MEGABYTE;
   }
   await page.evaluate(watchPlayers);
+  await app.repeatSounds();
   // Decoded, these come to over 160 MB.
   const audioOf = () => padded(tone(0, 10, "-ac 2 -b:a 32k"), 50);
   await app.join(await makeFile(numbered(48), { audioOf }));
@@ -95,13 +96,18 @@ test("a sound that arrives before the first tap is not saved up for it", async (
   const page = await app.context.newPage();
   const devtools = await app.context.newCDPSession(page);
   const read = async (expression) =>
-    (await devtools.send("Runtime.evaluate", { expression })).result.value;
+    (
+      await devtools.send("Runtime.evaluate", {
+        expression,
+        awaitPromise: true,
+      })
+    ).result.value;
   const shows = (text) => read(`document.body?.innerText.includes("${text}")`);
   await devtools.send("Page.navigate", { url: address });
   await until(() => shows("blocking sound"));
   await friend.send(contents.board.sounds[0].id);
   await until(() => read("notified.length"));
-  await page.waitForTimeout(500);
+  await read("new Promise((done) => setTimeout(done, 500))");
   assert.equal(await read("played.length"), 0);
 
   await page.getByRole("button", { name: "Hurry", exact: true }).click();

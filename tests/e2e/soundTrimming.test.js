@@ -59,6 +59,7 @@ test("acceptance 3: a 14 s MP3 cannot be saved until it is trimmed to 10 s", asy
   await editor.slider("Trim start").press("ArrowRight");
   assert(await app.button("Save").isEnabled());
 
+  await app.repeatSounds();
   await app.press("Preview");
   await app.press("Stop preview");
   await editor.save();

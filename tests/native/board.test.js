@@ -5,8 +5,10 @@ import { clip, createFriend, relayForTests } from "./support/relay";
 import { openScreens } from "./support/screens";
 import { until } from "./support/until";
 
-const relay = relayForTests();
+const relay = relayForTests({ quick: true });
 const [TAP_MS, HOLD_MS] = [399, 400];
+
+afterEach(() => Date.now.mockRestore?.());
 
 const sendsOf = (phone) =>
   phone.requests.filter(({ url }) => url.endsWith("/v1/send"));
@@ -75,13 +77,18 @@ test("a press of under 400 ms plays the sound here and never sends", async () =>
 test("acceptance 5: a hold during the countdown makes no request, and one after it sends", async () => {
   const { a, b, screens, kiss } = await twoPhones();
   const countdown = () => screens.view.queryByRole("timer");
+  const start = Date.now();
+  const clock = jest.spyOn(Date, "now").mockReturnValue(start);
   await screens.touch(kiss, HOLD_MS);
   await until(countdown);
+  await b.hasShown(1);
+  clock.mockReturnValue(start + 2000);
   await screens.touch(kiss, HOLD_MS);
   await screens.sees(/wait for the countdown/);
-  expect(countdown().props["aria-label"]).toMatch(/^[1-5] seconds? left$/);
+  await until(() => countdown().props["aria-label"] === "3 seconds left");
   expect([sendsOf(a).length, ticksOn(a).length]).toEqual([1, 1]);
 
+  clock.mockReturnValue(start + 5000);
   await until(() => !countdown());
   await screens.touch(kiss, HOLD_MS);
   await b.hasShown(2);

@@ -34,7 +34,7 @@ async function newSound() {
   const audio = phone.parts.get("audio");
   const sounds = () => phone.app.getGroup(groupId).sounds;
   const layOut = async () =>
-    fireEvent(await view.findByTestId("audio-card"), "layout", {
+    fireEvent(await until(() => view.queryByTestId("audio-card")), "layout", {
       nativeEvent: { layout: { width: CARD_WIDTH } },
     });
 

@@ -4,6 +4,7 @@
  */
 
 import assert from "node:assert/strict";
+import { PATIENCE_MS } from "../relay/support/until.js";
 import { PHONE } from "../support/browser.js";
 
 /**
@@ -42,6 +43,7 @@ function watchPreviews() {
 /** Opens `url` in a new profile, which must be free of faults when test `t` ends. */
 export async function visit(t, browser, url, viewport = PHONE) {
   const context = await browser.newContext({ viewport });
+  context.setDefaultTimeout(PATIENCE_MS);
   const assertNoFaults = watchFaults(context, new URL(url).origin);
   t.after(() => context.close().then(assertNoFaults));
   await context.addInitScript(watchPreviews);

@@ -6,7 +6,7 @@
 import { readFile } from "node:fs/promises";
 
 import { HOLD_MS } from "../../core/limits.js";
-import { until } from "../relay/support/until.js";
+import { PATIENCE_MS, until } from "../relay/support/until.js";
 import { PHONE } from "./browser.js";
 
 export { until };
@@ -18,6 +18,7 @@ function watchOutput() {
   const { start } = AudioBufferSourceNode.prototype;
   AudioBufferSourceNode.prototype.start = function (...args) {
     const at = performance.timeOrigin + performance.now();
+    if (window.soundsRepeat) this.loop = true;
     start.apply(this, args);
     const samples = this.buffer.getChannelData(0);
     let energy = 0;
@@ -39,6 +40,7 @@ export class AppTab {
 
   constructor(page, { url, touch }) {
     Object.assign(this, { page, url, touch, context: page.context() });
+    page.setDefaultTimeout(PATIENCE_MS);
     page.on("pageerror", (error) => this.errors.push(error.message));
     page.on("request", (request) => this.requests.push(request));
   }
@@ -59,6 +61,34 @@ export class AppTab {
     await until(async () => (await this.played()).length >= count);
     return this.played();
   }
+
+  /** From now on a sound ends only when it is stopped. */
+  repeatSounds = () => this.page.evaluate(() => (window.soundsRepeat = true));
+
+  /** Countdowns and toasts that begin from now on last until `startClock`. */
+  async stopClock() {
+    const { clock } = this.page;
+    const now = await this.page.evaluate(() => Date.now());
+    // Fixed first, since a running clock would have passed `now` already.
+    await clock.setFixedTime(now);
+    await clock.pauseAt(now);
+    await clock.setSystemTime(now);
+    this.clockIsStopped = true;
+  }
+
+  async startClock() {
+    await this.page.clock.resume();
+    this.clockIsStopped = false;
+  }
+
+  /** Goes by the page's own timers, so that all those due sooner have run. */
+  passTime = (ms) =>
+    this.clockIsStopped
+      ? this.page.clock.runFor(ms)
+      : this.page.evaluate(
+          (ms) => new Promise((done) => setTimeout(done, ms)),
+          ms,
+        );
 
   async home() {
     await this.page.goto(`${this.url}/app/`);
@@ -159,11 +189,7 @@ export class AppTab {
 
   async hold(name, ms = HOLD_MS + 100) {
     const finger = await this.touchDown(name);
-    // Timed in the page, so that a busy machine cannot cut the hold short.
-    await this.page.evaluate(
-      (ms) => new Promise((done) => setTimeout(done, ms)),
-      ms,
-    );
+    await this.passTime(ms);
     await finger.lift();
   }
 

@@ -12,7 +12,7 @@ import { memberCard, sealBing } from "../../core/wire/messages.js";
 import Device from "../relay/support/Device.js";
 import { openApp } from "./app.js";
 import { randomBytes } from "./boards.js";
-import { launchBrowser } from "./browser.js";
+import { launchLeanBrowser } from "./browser.js";
 import { startSite } from "./site.js";
 
 export function appSuite(browserArguments) {
@@ -51,7 +51,7 @@ export function appSuite(browserArguments) {
   };
   before(async () => {
     [suite.browser, suite.site] = await Promise.all([
-      launchBrowser(browserArguments),
+      launchLeanBrowser(browserArguments),
       startSite(),
     ]);
   });

@@ -27,8 +27,11 @@ export function findChromium() {
   );
 }
 
-/** Pages get a fake microphone once their context grants the permission. */
-export function launchBrowser(extraArguments = []) {
+/**
+ * Pages get a fake microphone once their context grants the permission.
+ * Other `options` go to Playwright.
+ */
+export function launchBrowser(extraArguments = [], options) {
   const executablePath = findChromium();
   assert(executablePath, "Chromium is missing: run `npm run setup`.");
   return chromium.launch({
@@ -38,12 +41,41 @@ export function launchBrowser(extraArguments = []) {
       "--use-fake-device-for-media-stream",
       ...extraArguments,
     ],
+    ...options,
   });
 }
 
+/** For tests. Benchmarks keep the browser as people have it. */
+export const launchLeanBrowser = (extraArguments) =>
+  launchBrowser(extraArguments, {
+    executablePath: join(import.meta.dirname, "leanChromium.sh"),
+    env: { ...process.env, CHROMIUM: findChromium() },
+  });
+
+/** Runs in the page: ends once nothing fades or slides. Frames count, not time. */
+async function comeToRest() {
+  // React Native's Animated writes inline styles, which getAnimations cannot see.
+  const look = () =>
+    [...document.querySelectorAll("[style*=opacity]")]
+      .map(({ style }) => style.opacity)
+      .join();
+  const willEnd = ({ playState, effect }) =>
+    playState === "running" && effect.getComputedTiming().endTime < Infinity;
+  for (let still = 0; still < 3;) {
+    const before = look();
+    await new Promise(requestAnimationFrame);
+    const moving = look() !== before || document.getAnimations().some(willEnd);
+    still = moving ? 0 : still + 1;
+  }
+}
+
 export async function assertAccessible(page) {
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() => window.axe.run());
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
+  // Text that is fading in has too little contrast.
+  await page.evaluate(comeToRest);
+  const { violations } = await page.evaluate(() =>
+    window.axe.run({ resultTypes: ["violations"] }),
+  );
   const serious = violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html)}`);

@@ -5,7 +5,17 @@
 
 import JSZip from "jszip";
 
-import { until } from "./app.js";
+/** Runs in the page, so that Stop is pressed before the take ends by itself. */
+function takeReaches({ seconds, thenStop }) {
+  const text = document.querySelector("[data-testid=duration]")?.textContent;
+  if (!(text?.includes("of") && parseFloat(text) >= seconds)) return false;
+  if (thenStop) {
+    [...document.querySelectorAll("button")]
+      .find(({ textContent }) => textContent === "Stop")
+      .click();
+  }
+  return true;
+}
 
 export function soundEditor(app) {
   const { page } = app;
@@ -63,18 +73,13 @@ export function soundEditor(app) {
       await slider("Trim end").waitFor();
     },
 
-    async hasRecorded(seconds) {
-      const clock = page.getByTestId("duration");
-      await until(async () => {
-        const text = await clock.innerText();
-        return text.includes("of") && parseFloat(text) >= seconds;
-      }, `${seconds} s recorded`);
-    },
+    hasRecorded: (seconds) => page.waitForFunction(takeReaches, { seconds }),
 
     async record(seconds) {
-      await app.press("Record");
-      await this.hasRecorded(seconds);
-      await app.press("Stop");
+      await Promise.all([
+        page.waitForFunction(takeReaches, { seconds, thenStop: true }),
+        app.press("Record"),
+      ]);
       await slider("Trim end").waitFor();
     },
 

@@ -5,7 +5,8 @@
 
 import { setTimeout as sleep } from "node:timers/promises";
 
-const PATIENCE_MS = 30_000;
+// Only a guard against hanging, so it leaves room for a very busy machine.
+export const PATIENCE_MS = 60_000;
 
 /** Gives the first truthy result of `check`. A check that throws is tried again. */
 export async function until(check) {
