@@ -10,13 +10,19 @@ import { describeError } from "./describeError";
 const READING_MS = 6000;
 const DECIDING_MS = 15000;
 
-function show(props) {
-  const visibilityTime =
-    props.action && props.tone === "problem" ? DECIDING_MS : READING_MS;
-  Toast.show({ type: "card", props, visibilityTime });
-}
+// toastify starts its own timer only once a toast is drawn, and so loses track
+// of one that is replaced or hidden before that.
+let timer;
 
 export const hideToast = () => Toast.hide();
+
+function show(props) {
+  const ms =
+    props.action && props.tone === "problem" ? DECIDING_MS : READING_MS;
+  clearTimeout(timer);
+  timer = setTimeout(hideToast, ms);
+  Toast.show({ type: "card", props, autoHide: false });
+}
 
 export const showNews = (title, { detail } = {}) =>
   show({ tone: "news", title, detail });

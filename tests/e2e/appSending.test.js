@@ -144,6 +144,25 @@ test("a hold on a solo board plays here, with no send", async (t) => {
   assert.equal(await app.text("Tap to hear. Hold to send.").count(), 0);
 });
 
+test("a toast goes by itself, and one that replaces it gets its own full time", async (t) => {
+  const app = await suite.device(t);
+  await app.addDemoGroup();
+  const [first, second] = await app.soundNames();
+  const toast = app.page
+    .getByRole("alert")
+    .filter({ hasText: "Friends would" });
+  await app.stopClock();
+  await app.hold(first);
+  await toast.filter({ hasText: first }).waitFor();
+  await app.passTime(4000);
+  await app.hold(second);
+  await toast.filter({ hasText: second }).waitFor();
+  await app.passTime(4000);
+  assert.equal(await toast.count(), 1);
+  await app.passTime(2000);
+  await toast.waitFor({ state: "detached" });
+});
+
 test("scrolling neither sends nor plays, and a context menu does not break a hold", async (t) => {
   const { app, friend } = await withFriend(t, {
     touch: true,

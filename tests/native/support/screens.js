@@ -14,7 +14,6 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from "react-native-gesture-handler/jest-utils";
-import { Toast } from "toastify-react-native";
 import { until } from "./until";
 
 jest.mock(
@@ -25,11 +24,7 @@ jest.mock(
 // State arrives from real sockets, at moments that no act() can enclose.
 beforeEach(() => (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 
-afterEach(() => {
-  // Its timer would outlive the screen.
-  Toast.hide();
-  cleanup();
-});
+afterEach(cleanup);
 
 // Stops reanimated's frames, which go on for a countdown that is no longer shown.
 afterAll(() => jest.useFakeTimers());
