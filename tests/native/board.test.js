@@ -3,6 +3,7 @@ import { heardSeconds } from "./support/hearing";
 import Phone from "./support/Phone";
 import { clip, createFriend, relayForTests } from "./support/relay";
 import { openScreens } from "./support/screens";
+import { testOnce } from "./support/testOnce";
 import { until } from "./support/until";
 
 const relay = relayForTests({ quick: true });
@@ -62,77 +63,92 @@ test("acceptance 4: a hold on A raises one notification with its sound on B, and
   expect([playedOn(a), a.shown, a.system.heard]).toEqual([[], [], []]);
 });
 
-test("a press of under 400 ms plays the sound here and never sends", async () => {
-  const { a, screens, kiss } = await twoPhones();
-  await screens.touch(kiss, TAP_MS);
-  await until(() => playedOn(a).length);
-  await a.settled();
+testOnce(
+  "a press of under 400 ms plays the sound here and never sends",
+  async () => {
+    const { a, screens, kiss } = await twoPhones();
+    await screens.touch(kiss, TAP_MS);
+    await until(() => playedOn(a).length);
+    await a.settled();
 
-  expect(playedOn(a).map(({ bytes }) => bytes.length)).toEqual([
-    clip(2).bytes.length,
-  ]);
-  expect([sendsOf(a), ticksOn(a)]).toEqual([[], []]);
-});
+    expect(playedOn(a).map(({ bytes }) => bytes.length)).toEqual([
+      clip(2).bytes.length,
+    ]);
+    expect([sendsOf(a), ticksOn(a)]).toEqual([[], []]);
+  },
+);
 
-test("acceptance 5: a hold during the countdown makes no request, and one after it sends", async () => {
-  const { a, b, screens, kiss } = await twoPhones();
-  const countdown = () => screens.view.queryByRole("timer");
-  const start = Date.now();
-  const clock = jest.spyOn(Date, "now").mockReturnValue(start);
-  await screens.touch(kiss, HOLD_MS);
-  await until(countdown);
-  await b.hasShown(1);
-  clock.mockReturnValue(start + 2000);
-  await screens.touch(kiss, HOLD_MS);
-  await screens.sees(/wait for the countdown/);
-  await until(() => countdown().props["aria-label"] === "3 seconds left");
-  expect([sendsOf(a).length, ticksOn(a).length]).toEqual([1, 1]);
+testOnce(
+  "acceptance 5: a hold during the countdown makes no request, and one after it sends",
+  async () => {
+    const { a, b, screens, kiss } = await twoPhones();
+    const countdown = () => screens.view.queryByRole("timer");
+    const start = Date.now();
+    const clock = jest.spyOn(Date, "now").mockReturnValue(start);
+    await screens.touch(kiss, HOLD_MS);
+    await until(countdown);
+    await b.hasShown(1);
+    clock.mockReturnValue(start + 2000);
+    await screens.touch(kiss, HOLD_MS);
+    await screens.sees(/wait for the countdown/);
+    await until(() => countdown().props["aria-label"] === "3 seconds left");
+    expect([sendsOf(a).length, ticksOn(a).length]).toEqual([1, 1]);
 
-  clock.mockReturnValue(start + 5000);
-  await until(() => !countdown());
-  await screens.touch(kiss, HOLD_MS);
-  await b.hasShown(2);
-  expect(playedOn(a)).toEqual([]);
-});
+    clock.mockReturnValue(start + 5000);
+    await until(() => !countdown());
+    await screens.touch(kiss, HOLD_MS);
+    await b.hasShown(2);
+    expect(playedOn(a)).toEqual([]);
+  },
+);
 
-test("a screen reader's Send action sends with no hold, and its double tap only plays", async () => {
-  const { a, b, screens } = await twoPhones();
-  const perform = (actionName) =>
-    fireEvent(screens.button("Kiss"), "accessibilityAction", {
-      nativeEvent: { actionName },
+testOnce(
+  "a screen reader's Send action sends with no hold, and its double tap only plays",
+  async () => {
+    const { a, b, screens } = await twoPhones();
+    const perform = (actionName) =>
+      fireEvent(screens.button("Kiss"), "accessibilityAction", {
+        nativeEvent: { actionName },
+      });
+    expect(screens.button("Kiss").props.accessibilityActions).toContainEqual({
+      name: "send",
+      label: "Send",
     });
-  expect(screens.button("Kiss").props.accessibilityActions).toContainEqual({
-    name: "send",
-    label: "Send",
-  });
-  perform("activate");
-  await until(() => playedOn(a).length);
-  expect(sendsOf(a)).toEqual([]);
+    perform("activate");
+    await until(() => playedOn(a).length);
+    expect(sendsOf(a)).toEqual([]);
 
-  perform("send");
-  await b.hasShown(1);
-  expect([b.shown, playedOn(a).length]).toEqual([["😘 Kiss"], 1]);
-});
+    perform("send");
+    await b.hasShown(1);
+    expect([b.shown, playedOn(a).length]).toEqual([["😘 Kiss"], 1]);
+  },
+);
 
-test("on a solo board a hold plays here, with no send and no prompt", async () => {
-  const { a, screens, kiss } = await twoPhones({ share: false });
-  await screens.touch(kiss, HOLD_MS);
-  await until(() => playedOn(a).length);
+testOnce(
+  "on a solo board a hold plays here, with no send and no prompt",
+  async () => {
+    const { a, screens, kiss } = await twoPhones({ share: false });
+    await screens.touch(kiss, HOLD_MS);
+    await until(() => playedOn(a).length);
 
-  expect(sendsOf(a)).toEqual([]);
-  expect(a.system.prompts).toBe(0);
-});
+    expect(sendsOf(a)).toEqual([]);
+    expect(a.system.prompts).toBe(0);
+  },
+);
 
-test("acceptance 10: offline, the banner shows and a hold sends nothing, while a tap plays", async () => {
-  const { a, screens, kiss } = await twoPhones();
-  a.changeNetwork({ isConnected: false, type: "none" });
-  await screens.sees(/You're offline/);
-  await screens.touch(kiss, HOLD_MS);
-  await screens.touch(kiss, TAP_MS);
-  await until(() => playedOn(a).length);
+testOnce(
+  "acceptance 10: offline, the banner shows and a hold sends nothing, while a tap plays",
+  async () => {
+    const { a, screens, kiss } = await twoPhones();
+    a.changeNetwork({ isConnected: false, type: "none" });
+    await screens.sees(/You're offline/);
+    await screens.touch(kiss, HOLD_MS);
+    await screens.touch(kiss, TAP_MS);
+    await until(() => playedOn(a).length);
 
-  expect([sendsOf(a), playedOn(a).length]).toEqual([[], 1]);
-});
+    expect([sendsOf(a), playedOn(a).length]).toEqual([[], 1]);
+  },
+);
 
 test("with notifications refused the Board says so, still sends, and clears on return from the settings", async () => {
   const mia = await createFriend(relay);

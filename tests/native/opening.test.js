@@ -4,6 +4,7 @@ import Phone from "./support/Phone";
 import { createFriend, relayForTests } from "./support/relay";
 import { openScreens } from "./support/screens";
 import { isAndroid } from "./support/system";
+import { testOnce } from "./support/testOnce";
 import { until } from "./support/until";
 
 const relay = relayForTests({ quick: true });
@@ -49,17 +50,20 @@ test("acceptance 9: a renamed text file, opened while the app runs, is refused",
   expect(phone.app.allGroups()).toEqual([]);
 });
 
-test("a join link opens the closed app, and nothing contacts its relay before joining", async () => {
-  const url = `groupsoundboard://join#${writeJoinFragment(mia.board)}`;
-  const screens = await openScreens(phone, { url });
-  await screens.sees("A link carries no sounds");
-  expect(phone.requests).toEqual([]);
+testOnce(
+  "a join link opens the closed app, and nothing contacts its relay before joining",
+  async () => {
+    const url = `groupsoundboard://join#${writeJoinFragment(mia.board)}`;
+    const screens = await openScreens(phone, { url });
+    await screens.sees("A link carries no sounds");
+    expect(phone.requests).toEqual([]);
 
-  await screens.press("Join as new group");
-  await until(async () => (await mia.send("Hello")).recipients === 1);
-  await phone.hasShown(1);
-  expect(phone.shown).toEqual(["New sound — ask for the updated group file"]);
-});
+    await screens.press("Join as new group");
+    await until(async () => (await mia.send("Hello")).recipients === 1);
+    await phone.hasShown(1);
+    expect(phone.shown).toEqual(["New sound — ask for the updated group file"]);
+  },
+);
 
 test("a tap on a notification opens its Board, from a closed app and a running one, and only once", async () => {
   const noor = await createFriend(relay, {

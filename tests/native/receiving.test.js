@@ -9,6 +9,7 @@ import {
   relayForTests,
 } from "./support/relay";
 import { DEFAULT_TONE } from "./support/system";
+import { testOnce } from "./support/testOnce";
 import { until } from "./support/until";
 
 const relay = relayForTests({ quick: true });
@@ -47,7 +48,7 @@ test("a sound arrives with no screen mounted, as one notification that the syste
   expect(phone.app.getGroup(groupId).activity).toHaveLength(1);
 });
 
-test("acceptance 6: a muted group shows nothing", async () => {
+testOnce("acceptance 6: a muted group shows nothing", async () => {
   await phone.app.muteGroup(groupId, null);
   expect(await mia.send("Hello")).toMatchObject({ online: 1 });
   await sendMarkerInAnotherGroup();
@@ -57,15 +58,18 @@ test("acceptance 6: a muted group shows nothing", async () => {
   expect(phone.app.getGroup(groupId).activity).toEqual([]);
 });
 
-test("acceptance 7: a muted sound does not arrive, and the others do", async () => {
-  await phone.app.muteSound(groupId, mia.idOf("Hello"), true);
-  await mia.send("Hello");
-  await mia.send("Dinner");
-  await phone.hasShown(1);
+testOnce(
+  "acceptance 7: a muted sound does not arrive, and the others do",
+  async () => {
+    await phone.app.muteSound(groupId, mia.idOf("Hello"), true);
+    await mia.send("Hello");
+    await mia.send("Dinner");
+    await phone.hasShown(1);
 
-  expect(phone.shown).toEqual(["🍝 Dinner"]);
-  expect(heardSeconds(phone)).toEqual([2]);
-});
+    expect(phone.shown).toEqual(["🍝 Dinner"]);
+    expect(heardSeconds(phone)).toEqual([2]);
+  },
+);
 
 test("acceptance 8: in Do Not Disturb nothing plays, even with the app open", async () => {
   phone.system.doNotDisturb = true;
@@ -101,30 +105,36 @@ test("an unknown or deleted sound gets its text and the default tone", async () 
   expect(phone.system.heard).toEqual([DEFAULT_TONE, DEFAULT_TONE]);
 });
 
-test("garbage, another key and a repeat show nothing, and the next sound arrives", async () => {
-  const hello = mia.seal(mia.idOf("Hello"));
-  await mia.post(hello);
-  await mia.post(hello);
-  await mia.post(mia.seal(mia.idOf("Hello"), newTopic(random).keyB64));
-  await mia.post({
-    ...mia.seal(mia.idOf("Hello")),
-    cipherB64: Buffer.from(random(272)).toString("base64"),
-  });
-  await mia.send("Dinner");
-  await phone.hasShown(2);
+testOnce(
+  "garbage, another key and a repeat show nothing, and the next sound arrives",
+  async () => {
+    const hello = mia.seal(mia.idOf("Hello"));
+    await mia.post(hello);
+    await mia.post(hello);
+    await mia.post(mia.seal(mia.idOf("Hello"), newTopic(random).keyB64));
+    await mia.post({
+      ...mia.seal(mia.idOf("Hello")),
+      cipherB64: Buffer.from(random(272)).toString("base64"),
+    });
+    await mia.send("Dinner");
+    await phone.hasShown(2);
 
-  expect(phone.shown).toEqual(["👋 Hello", "🍝 Dinner"]);
-});
+    expect(phone.shown).toEqual(["👋 Hello", "🍝 Dinner"]);
+  },
+);
 
-test("a sound that the relay replays after a restart is not shown again", async () => {
-  await mia.send("Hello");
-  await phone.hasShown(1);
-  await phone.app.patchGroup(groupId, { cursor: null });
-  await phone.open();
+testOnce(
+  "a sound that the relay replays after a restart is not shown again",
+  async () => {
+    await mia.send("Hello");
+    await phone.hasShown(1);
+    await phone.app.patchGroup(groupId, { cursor: null });
+    await phone.open();
 
-  expect(phone.app.getGroup(groupId).cursor).not.toBeNull();
-  expect(phone.shown).toEqual(["👋 Hello"]);
-});
+    expect(phone.app.getGroup(groupId).cursor).not.toBeNull();
+    expect(phone.shown).toEqual(["👋 Hello"]);
+  },
+);
 
 test("deleting a group clears its notifications, and a sound on its way shows nothing", async () => {
   await mia.send("Hello");
