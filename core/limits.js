@@ -51,7 +51,10 @@ export const ACTIVITY_LENGTH = 100;
 export const KEY_BYTES = 32;
 export const NONCE_BYTES = 12;
 export const PLAINTEXT_BYTES = 256;
-export const CIPHER_BYTES = PLAINTEXT_BYTES + 16;
+export const TAG_BYTES = 16;
+export const CIPHER_BYTES = PLAINTEXT_BYTES + TAG_BYTES;
+// The plaintext of a connection offer between two members.
+export const OFFER_BYTES = 3072;
 
 // Relay protocol
 // Under the 60 s after which common proxies drop an idle connection.

@@ -14,6 +14,9 @@ const ADDRESS_LIMITS = {
   // These two use storage, so they refill slowly.
   subscriptions: { burst: 3000, perSecond: 0.05 },
   sends: { burst: 2000, perSecond: 4 },
+  offers: { burst: 2000, perSecond: 25 },
+  // A device asks once for each of its networks, for each connection.
+  stun: { burst: 4000, perSecond: 100 },
   // Bytes of member cards. Past this they come later, and are never refused.
   cardBytes: { burst: 32e6, perSecond: 10e6 },
   sockets: 2000,
@@ -31,7 +34,7 @@ export const limited = (retryAfterMs) =>
   new Refusal("address_limited", { retryAfterMs });
 
 /** A token bucket for each network, kept as the time at which it is full again. */
-class Allowance {
+export class Allowance {
   constructor({ burst, perSecond }, factor) {
     this.costMs = 1000 / (perSecond * factor);
     this.depthMs = (1000 * burst) / perSecond;
@@ -112,6 +115,8 @@ export function createAddressLimits({ ipLimitFactor, trustProxy }, changes) {
     requests,
     subscriptions: new Allowance(sizes.subscriptions, ipLimitFactor),
     sends: new Allowance(sizes.sends, ipLimitFactor),
+    offers: new Allowance(sizes.offers, ipLimitFactor),
+    stun: new Allowance(sizes.stun, ipLimitFactor),
     chargeReplay(network, bytes) {
       requests.charge(network, Math.floor(bytes / REPLAY_BYTES_PER_REQUEST));
     },

@@ -9,11 +9,11 @@ import ipaddr from "ipaddr.js";
 // Some proxies write "1.2.3.4:567" or "[::1]:567".
 const WITH_PORT = /^\[(.+)\](?::\d+)?$|^([\d.]+):\d+$/;
 
-const parse = (address) => ipaddr.process(address.split("%")[0]);
+export const parseAddress = (address) => ipaddr.process(address.split("%")[0]);
 
 function isTrusted(address, hop, { hops, ranges }) {
   if (hops) return hop < hops;
-  const parsed = parse(address);
+  const parsed = parseAddress(address);
   return ranges.some(
     (range) => range[0].kind() === parsed.kind() && parsed.match(range),
   );
@@ -22,7 +22,7 @@ function isTrusted(address, hop, { hops, ranges }) {
 /** An IPv4 address stands for itself. One IPv6 customer holds a whole /64. */
 export function networkOf(address) {
   if (isIPv4(address)) return address;
-  const parsed = parse(address);
+  const parsed = parseAddress(address);
   return parsed.kind() === "ipv4"
     ? parsed.toString()
     : parsed.parts.slice(0, 4).join(":");

@@ -13,6 +13,7 @@ import routes, { refuse } from "./routes.js";
 import { openStore } from "./stores/openStore.js";
 import Hub from "./stream/Hub.js";
 import { acceptStreams, StreamAwareRequest } from "./stream/upgrade.js";
+import { addStun } from "./stun.js";
 
 // Long enough for a phone on a poor network, too short to park a socket.
 const HELLO_MS = 10_000;
@@ -80,6 +81,7 @@ export async function createRelay(settings, overrides = {}) {
   });
   app.addHook("onClose", () => store.close());
 
+  if (settings.stun) addStun(app, { stun: settings.stun, hub, log });
   if (settings.metrics) {
     const { addMetrics } = await import("./metrics.js");
     addMetrics(app, { address: settings.metrics, hub, store });

@@ -4,7 +4,6 @@
  */
 
 import {
-  MAX_REQUEST_BYTES,
   MAX_SUBSCRIPTIONS_PER_TOPIC,
   MAX_TOPICS_PER_SUBSCRIPTION,
   SEND_INTERVAL_MS,
@@ -28,11 +27,12 @@ export const REFUSALS = {
     `A device takes at most ${MAX_TOPICS_PER_SUBSCRIPTION} topics.`,
   ],
   not_found: [404, "The relay has no such call."],
-  too_large: [413, `A request body takes at most ${MAX_REQUEST_BYTES} bytes.`],
+  too_large: [413, "The request body is too large."],
   rate_limited: [
     429,
     `A device and a topic each take one send in ${SEND_INTERVAL_MS / 1000} seconds.`,
   ],
+  too_many_offers: [429, "This device is sending offers too quickly."],
   address_limited: [429, "Too much is coming from this network address."],
   unavailable: [503, "The relay cannot do this just now. Try again."],
 };

@@ -5,12 +5,12 @@
  */
 
 import { hash } from "node:crypto";
-import { NONCE_BYTES } from "../core/limits.js";
+import { NONCE_BYTES, OFFER_BYTES, TAG_BYTES } from "../core/limits.js";
 import { Refusal } from "./errors.js";
 
-// From a bare GCM tag up to room for a longer payload than today's.
-const MIN_CIPHER_BYTES = 16;
+// Room for a longer payload than today's.
 export const MAX_CIPHER_BYTES = 1024;
+const OFFER_CIPHER_BYTES = OFFER_BYTES + TAG_BYTES;
 
 const ID = /^[0-9a-f]{32}$/;
 const SECRET = /^[0-9a-f]{64}$/i;
@@ -19,6 +19,7 @@ const BASE64 = /^[A-Za-z0-9+/]+={0,2}$/;
 
 const CARD_FIELDS = ["nonceB64", "cipherB64"];
 const SEND_FIELDS = ["topicId", ...CARD_FIELDS];
+const OFFER_FIELDS = ["topicId", "to", ...CARD_FIELDS];
 
 const malformed = (message) => new Refusal("bad_request", { message });
 
@@ -46,16 +47,25 @@ function parseJson(text) {
   }
 }
 
-function checkSealed({ nonceB64, cipherB64 }) {
+function checkSealed(
+  { nonceB64, cipherB64 },
+  most = MAX_CIPHER_BYTES,
+  least = TAG_BYTES,
+) {
   if (base64Bytes(nonceB64) !== NONCE_BYTES) {
     throw malformed(`nonceB64 must be ${NONCE_BYTES} bytes in base64.`);
   }
   const size = base64Bytes(cipherB64);
-  if (size < MIN_CIPHER_BYTES || size > MAX_CIPHER_BYTES) {
-    throw malformed(
-      `cipherB64 must be ${MIN_CIPHER_BYTES} to ${MAX_CIPHER_BYTES} bytes in base64.`,
-    );
+  if (size < least || size > most) {
+    const sizes = least === most ? most : `${least} to ${most}`;
+    throw malformed(`cipherB64 must be ${sizes} bytes in base64.`);
   }
+}
+
+function readExactly(text, fields) {
+  const body = parseJson(text);
+  if (hasExactly(body, fields)) return body;
+  throw malformed(`The body must be exactly {${fields.join(", ")}}.`);
 }
 
 const subscriptionIdOf = (secret) => hash("sha256", secret).slice(0, 32);
@@ -84,12 +94,17 @@ export function readCard(text) {
 }
 
 export function readBing(text) {
-  const body = parseJson(text);
-  if (!hasExactly(body, SEND_FIELDS)) {
-    throw malformed("The body must be exactly {topicId, nonceB64, cipherB64}.");
-  }
+  const body = readExactly(text, SEND_FIELDS);
   readId(body.topicId, "topicId");
   checkSealed(body);
+  return body;
+}
+
+export function readOffer(text) {
+  const body = readExactly(text, OFFER_FIELDS);
+  readId(body.topicId, "topicId");
+  readId(body.to, "to");
+  checkSealed(body, OFFER_CIPHER_BYTES, OFFER_CIPHER_BYTES);
   return body;
 }
 

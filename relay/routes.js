@@ -7,6 +7,7 @@
 import { MAX_REQUEST_BYTES } from "../core/limits.js";
 import { limited } from "./addressLimits.js";
 import { Refusal } from "./errors.js";
+import offers from "./offers.js";
 import { readAuthorization, readBing, readCard, readId } from "./protocol.js";
 
 const SUBSCRIPTION = "/topics/:topicId/subscriptions/:subscriptionId";
@@ -28,9 +29,12 @@ export function refuse(reply, { status, headers, body }) {
 }
 
 /** Fastify's own complaints are the device's fault; anything else is ours. */
-function asRefusal(error) {
+function asRefusal(error, request) {
   if (error instanceof Refusal) return error;
-  if (error.statusCode === 413) return new Refusal("too_large");
+  if (error.statusCode === 413) {
+    const message = `A request body takes at most ${request.routeOptions.bodyLimit} bytes.`;
+    return new Refusal("too_large", { message });
+  }
   if (error.statusCode < 500) return new Refusal("bad_request");
 }
 
@@ -94,6 +98,8 @@ async function calls(app, { store, limits }) {
     }
   });
 
+  app.register(offers, { store, limits, signed });
+
   app.get("/stream", () => {
     throw new Refusal("upgrade_required");
   });
@@ -120,7 +126,7 @@ export default async function routes(app, { store, limits, logFault }) {
   }
 
   app.setErrorHandler((error, request, reply) => {
-    const refusal = asRefusal(error);
+    const refusal = asRefusal(error, request);
     if (!refusal) logFault(error);
     refuse(reply, refusal ?? new Refusal("unavailable"));
   });

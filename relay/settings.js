@@ -3,6 +3,7 @@
  * Reads the relay's environment variables, and refuses values it cannot use.
  */
 
+import { isIP } from "node:net";
 import { homedir } from "node:os";
 import { join, resolve } from "node:path";
 import ipaddr from "ipaddr.js";
@@ -11,6 +12,7 @@ import { MEGABYTE } from "../core/limits.js";
 const ON = /^(on|true|yes)$/i;
 const OFF = /^(off|false|no|0)$/i;
 const DIGITS = /^\d{1,9}$/;
+const HOST_AND_PORT = /^([\w.-]+|\[[\da-f:]+\])?(?::(\d+))?$/i;
 const LOOPBACK = ["127.0.0.0/8", "::1/128"];
 
 function wholeNumber(text, least, most = Infinity) {
@@ -50,6 +52,13 @@ function limitFactor(text) {
   return ON.test(text) ? 1 : wholeNumber(text, 1);
 }
 
+function hostAndPort(text) {
+  const [matched, host, digits] = HOST_AND_PORT.exec(text) ?? [];
+  const port = digits && wholeNumber(digits, 1, 65535);
+  if (!matched || (digits && !port)) return;
+  return { ...(host && { host }), ...(port && { port }) };
+}
+
 /** The user's own data folder, which outlives an upgrade of the package. */
 function defaultDataDir(env) {
   const base =
@@ -82,6 +91,28 @@ export function readSettings(env) {
     read(name, fallback, (text) => wholeNumber(text, 1), "a number from 1 up");
 
   const metricsPort = readPort("METRICS_PORT", null);
+  const stunPort = read(
+    "STUN_PORT",
+    null,
+    (text) =>
+      wholeNumber(text, 0, 65535) ?? (OFF.test(text) ? "off" : undefined),
+    "off or a port number from 0 to 65535",
+  );
+  const stun = {
+    port: stunPort,
+    host: read(
+      "STUN_HOST",
+      null,
+      (text) => (isIP(text) ? text : undefined),
+      "an IP address of this machine, such as 0.0.0.0 or ::",
+    ),
+    announced: read(
+      "STUN_PUBLIC",
+      null,
+      hostAndPort,
+      "a host, host:port or :port, with an IPv6 address in brackets",
+    ),
+  };
   return {
     port: readPort("PORT", 8080),
     host: read("HOST", "127.0.0.1"),
@@ -106,6 +137,7 @@ export function readSettings(env) {
       limitFactor,
       "on, off or a whole number to multiply the limits by",
     ),
+    stun: stunPort === "off" ? null : stun,
     metrics:
       metricsPort === null
         ? null

@@ -15,6 +15,8 @@
  *   confirm(subscriptionId)        "here", "moved" or "forgotten"; counts as seen
  *   disconnect(subscriptionId)
  *   readTopic(topicId)             {memberIds, cards}
+ *   listOnline(subscription)       the IDs of the others who have a socket
+ *   passOffer(offer, subscriptionId)  whether that device had a socket
  *   sweep()                        deletes what has expired
  *   check(), close()
  *
@@ -22,6 +24,7 @@
  *
  *   "bing" (bing, to)         after the commit, in order of `at` within a topic
  *   "cards" (topicId, to)     these devices need the topic's cards
+ *   "offer" (offer, to)       for one device, and never stored
  *   "moved" (subscriptionId)  the device may have connected to another process
  *   "lost" ()                 announcements may have been missed
  */

@@ -5,11 +5,13 @@
  */
 
 import CardFeed from "./CardFeed.js";
-import { bingFrame } from "./frames.js";
+import { bingFrame, offerFrame } from "./frames.js";
 import Replay from "./Replay.js";
 
 export default class Hub {
   closed = false;
+  /** Where devices find STUN, as `{port, host?}`, while it is on. */
+  stun;
   counts = { live: 0, replayed: 0 };
   drops = new Map();
   #sessions = new Set();
@@ -27,6 +29,9 @@ export default class Hub {
     this.#cards = new CardFeed(store, this.#devices, logFault);
     store.on("bing", (bing, to) => this.#deliver(bing, to));
     store.on("cards", (topicId, to) => this.#cards.changed(topicId, to));
+    store.on("offer", (offer, [id]) =>
+      this.#devices.get(id)?.writeIfIdle(offerFrame(offer)),
+    );
     store.on("moved", (id) => this.confirm(this.#devices.get(id)));
     store.on("lost", () => this.#dropAll("unavailable"));
   }
@@ -48,7 +53,7 @@ export default class Hub {
 
     const replay = (session.replay = new Replay(session));
     try {
-      const replayed = await replay.run(this.#store, cursorOf);
+      const replayed = await replay.run(this.#store, cursorOf, this.stun);
       this.counts.replayed += replayed;
     } catch (error) {
       if (session.isOpen) this.#logFault(error);

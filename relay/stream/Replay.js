@@ -23,7 +23,7 @@ export default class Replay {
   }
 
   /** Gives the number of bings replayed. */
-  async run(store, cursorOf) {
+  async run(store, cursorOf, stun) {
     const { session } = this;
     const { subscriptionId } = session;
     const { now, topicIds } = await store.connect(subscriptionId);
@@ -49,7 +49,7 @@ export default class Replay {
       await session.writeBacklog(Buffer.concat(frames));
     }
 
-    session.write(readyFrame(now, subscribed));
+    session.write(readyFrame({ now, topics: subscribed, stun }));
     this.finished = true;
     for (const { bing, frame } of this.#waiting.splice(0)) {
       this.pass(bing, frame);

@@ -15,6 +15,7 @@ const MISSED_PONGS = 2;
 const FRAMES_PER_HEARTBEAT = 100;
 // Dropping a slow reader loses nothing: it resumes from its cursors.
 const MAX_UNSENT_BYTES = MEGABYTE;
+const IDLE_UNSENT_BYTES = 32 * 1024;
 
 export default class Session extends WebSocket {
   subscriptionId = null;
@@ -48,6 +49,11 @@ export default class Session extends WebSocket {
     if (!this.isOpen) return;
     if (this.#socket.writableLength > MAX_UNSENT_BYTES) this.drop("too_slow");
     else this.#socket.write(frames);
+  }
+
+  /** For a frame that may be lost, and so must never cost a device its stream. */
+  writeIfIdle(frame) {
+    if (this.#socket.writableLength < IDLE_UNSENT_BYTES) this.write(frame);
   }
 
   /** Gives how long the next cards should wait, for the sake of this address's limit. */

@@ -28,8 +28,11 @@ export function cardsFrame(topicId, allCards, readerId) {
   return frame(`{"type":"cards","topicId":"${topicId}","cards":[${cards}]}`);
 }
 
-export const readyFrame = (now, topics) =>
-  frame(JSON.stringify({ type: "ready", now, topics }));
+export const offerFrame = (offer) =>
+  frame(JSON.stringify({ type: "offer", ...offer }));
+
+export const readyFrame = (fields) =>
+  frame(JSON.stringify({ type: "ready", ...fields }));
 
 /** Apps cannot see a WebSocket ping, so a JSON one travels with it. */
 export const HEARTBEAT_FRAMES = Buffer.concat([

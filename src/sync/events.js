@@ -19,3 +19,6 @@ export const soundArrived = createSignal();
 
 /** `(groupId, until)`: the group's 5 s window is taken. */
 export const topicBusy = createSignal();
+
+/** `(relay, {topicId, from, nonceB64, cipherB64})`: a member's sealed connection offer. */
+export const offerArrived = createSignal();

@@ -7,7 +7,7 @@ import { isTopicId, newRelayIdentity } from "../../core/identity";
 import { randomBytes } from "../device/system/random";
 import { getDevice, updateDevice } from "../storage/repository";
 import { createQueue } from "../utils/queue";
-import { relayStateChanged } from "./events";
+import { offerArrived, relayStateChanged } from "./events";
 import { receiveCards, receiveFrames } from "./receiving";
 import {
   compareWithRelay,
@@ -48,6 +48,7 @@ export async function createRelayLink(relay) {
   let waiters = [];
   let stream = null;
   let state;
+  let stunUrl = null;
   let active = false;
   let syncQueued = false;
   let failures = 0;
@@ -93,7 +94,10 @@ export async function createRelayLink(relay) {
       handle(() => receiveCards(relay, topicId, cards)),
     onBing: (frame, relayNow) =>
       handle(() => receiveFrames(relay, [frame], { relayNow, backlog: false })),
-    onReady({ topics, backlog, relayNow }) {
+    // Not in turn with the frames: a bing may be waiting for this very swap.
+    onOffer: (frame) => offerArrived.emit(relay, frame),
+    onReady({ topics, backlog, relayNow, ...ready }) {
+      stunUrl = ready.stunUrl ?? null;
       handle(() => receiveFrames(relay, backlog, { relayNow, backlog: true }));
       handle(() => compareWithRelay(relay, topics.filter(isTopicId)));
     },
@@ -101,7 +105,12 @@ export async function createRelayLink(relay) {
 
   return {
     send: link.transport.send,
+    listOnline: link.transport.listOnline,
+    sendOffer: link.transport.sendOffer,
     syncNow,
+    /** "stun:host:port" as of the last connection, or null if the relay has none. */
+    stunUrl: () => stunUrl,
+    isConnected: () => state === "connected",
     isUnreachable: () => state === "unreachable",
 
     /** `active` allows calls to the relay; the stream opens for shared groups. */

@@ -51,6 +51,9 @@ test("a bad setting is named", () => {
     IP_LIMITS: ["of", "-2"],
     MAX_DATA_MB: ["0", "1GB"],
     MAX_SOCKETS: ["many"],
+    STUN_PORT: ["on", "65536"],
+    STUN_HOST: ["example.com"],
+    STUN_PUBLIC: ["stun:host:1", "host:0", "::1"],
   })) {
     for (const value of values) {
       assert.throws(

@@ -16,14 +16,15 @@ const DAY = 24 * 60 * 60 * 1000;
 
 onEveryStore((deploy) => {
   test("a bing reaches the others, not its sender, and the answer says who is online", async (t) => {
-    const { group, clock } = await deploy(t);
+    const { group, clock, urls } = await deploy(t);
+    const stun = { port: Number(new URL(urls[0]).port) };
     const [topicId, a, b, c] = await group(4);
     const [ownStream, ...streams] = await Promise.all(
       [a, b, c].map((device) => device.connect()),
     );
     assert.deepEqual(ownStream.frames, [
       { type: "cards", topicId, cards: [] },
-      { type: "ready", now: clock.now(), topics: [topicId] },
+      { type: "ready", now: clock.now(), topics: [topicId], stun },
     ]);
 
     const { status, body, nonceB64, cipherB64 } = await a.send(topicId);

@@ -16,12 +16,13 @@ export async function startRelay(t, overrides) {
 }
 
 export function listenTo(t, transport, cursors = {}) {
-  const heard = { states: [], cards: {}, readies: [], bings: [] };
+  const heard = { states: [], cards: {}, readies: [], bings: [], offers: [] };
   const stream = transport.listen({
     getCursors: () => cursors,
     onState: (state) => heard.states.push(state),
     onCards: (topicId, cards) => (heard.cards[topicId] = cards),
     onReady: (ready) => heard.readies.push(ready),
+    onOffer: (frame) => heard.offers.push(frame),
     onBing: (frame) => heard.bings.push(frame),
   });
   t.after(stream.close);

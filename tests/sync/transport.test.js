@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { describe, test } from "node:test";
 
 import { newRelayIdentity } from "../../core/identity.js";
+import { OFFER_BYTES, TAG_BYTES } from "../../core/limits.js";
 import { createLocalHub } from "../../src/sync/transport/localTransport.js";
 import { createRelayTransport } from "../../src/sync/transport/relayTransport.js";
 import { newTopic, sealed } from "../relay/support/Device.js";
@@ -53,6 +54,22 @@ for (const [name, startBackend] of Object.entries(BACKENDS)) {
   }
 
   describe(`the ${name} PushTransport`, () => {
+    if (name === "relay") {
+      test("finds who is online, passes an offer, and says where STUN is", async (t) => {
+        const { a, b, topicId } = await setUp(t);
+        await b.registerTopic(topicId, b.id, sealed());
+        const [{ handle: to }] = (await a.listOnline(topicId)).online;
+        const offer = sealed(OFFER_BYTES + TAG_BYTES);
+        assert.deepEqual(await a.sendOffer({ topicId, to, ...offer }), {
+          status: 200,
+          delivered: true,
+        });
+        const { cipherB64 } = await until(() => b.heard.offers[0]);
+        assert.equal(cipherB64, offer.cipherB64);
+        assert.match(a.heard.readies[0].stunUrl, /^stun:127\.0\.0\.1:\d+$/);
+      });
+    }
+
     test("delivers to the others and not to the sender", async (t) => {
       const { a, b, bing, topicId } = await setUp(t);
       const envelope = bing();

@@ -26,6 +26,23 @@ function parseCards(list) {
   return cards;
 }
 
+/** For each kind of announcement, what its words say. */
+const SUBJECTS = {
+  cards: (topicId) => topicId,
+  bing: (topicId, [at, nonceB64, cipherB64]) => ({
+    topicId,
+    nonceB64,
+    cipherB64,
+    at: Number(at),
+  }),
+  offer: (topicId, [from, nonceB64, cipherB64]) => ({
+    topicId,
+    from,
+    nonceB64,
+    cipherB64,
+  }),
+};
+
 export default class RedisStore extends EventEmitter {
   #connected = new Set();
   #keeper;
@@ -158,6 +175,18 @@ export default class RedisStore extends EventEmitter {
     return { memberIds, cards: parseCards(cards) };
   }
 
+  async listOnline({ topicId, subscriptionId }) {
+    const ids = await this.#keeper.run.listOnline(topicId, subscriptionId);
+    if (!ids) throw new Refusal("not_subscribed");
+    return ids;
+  }
+
+  async passOffer({ topicId, from, nonceB64, cipherB64 }, subscriptionId) {
+    const text = `${from} ${nonceB64} ${cipherB64}`;
+    const { run } = this.#keeper;
+    return (await run.passOffer(topicId, subscriptionId, text)) > 0;
+  }
+
   /** Every relay sweeps. Two at once only repeat each other's work. */
   async sweep() {
     const { run } = this.#keeper;
@@ -190,17 +219,13 @@ export default class RedisStore extends EventEmitter {
     }
   }
 
-  /** Reads "moved <device>", "cards <topic> <to>" or "bing <topic> <at> <nonce> <cipher> <to>". */
+  /** Reads "moved <device>", or "<kind> <topic> … <to>" for a kind in SUBJECTS. */
   #hear(text) {
     const words = text.split(" ");
-    const [kind, id, at, nonceB64, cipherB64] = words;
+    const [kind, id, ...rest] = words;
     if (kind === "moved") return this.emit(kind, id);
     const to = words.at(-1).split(",");
-    const subject =
-      kind === "bing"
-        ? { topicId: id, nonceB64, cipherB64, at: Number(at) }
-        : id;
-    this.emit(kind, subject, to);
+    this.emit(kind, SUBJECTS[kind]?.(id, rest), to);
     // A registration that crossed with a disconnect leaves a listener behind.
     for (const device of to) {
       if (!this.#connected.has(device))

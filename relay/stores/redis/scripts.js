@@ -42,6 +42,8 @@ const FILES = {
       "catchUp",
       "stopListening",
       "readTopic",
+      "listOnline",
+      "passOffer",
       "expireBings",
     ],
   },

@@ -97,9 +97,7 @@ export default class SqliteStore extends EventEmitter {
     return this.#writes.run((job) => {
       const sql = this.#sql;
       const now = this.#now();
-      const members = sql.membersOf.all(topicId);
-      const to = members.filter((id) => id !== sender);
-      if (to.length === members.length) throw new Refusal("not_subscribed");
+      const to = this.#othersIn(topicId, sender);
       const reach = { recipients: to.length, online: 0 };
       for (const id of to) if (this.#connected.has(id)) reach.online += 1;
 
@@ -162,6 +160,16 @@ export default class SqliteStore extends EventEmitter {
     return { memberIds, cards: this.#sql.cardsOf.all(topicId) };
   }
 
+  async listOnline({ topicId, subscriptionId }) {
+    const others = this.#othersIn(topicId, subscriptionId);
+    return others.filter((id) => this.#connected.has(id));
+  }
+
+  async passOffer(offer, subscriptionId) {
+    this.emit("offer", offer, [subscriptionId]);
+    return this.#connected.has(subscriptionId);
+  }
+
   async sweep() {
     const batch = (work) => !this.#closed && this.#writes.run(work);
     while (await batch((job) => this.#expireDevices(job)));
@@ -185,6 +193,12 @@ export default class SqliteStore extends EventEmitter {
     this.#closed = true;
     this.#writes.flush();
     await this.#database.close();
+  }
+
+  #othersIn(topicId, subscriptionId) {
+    const members = this.#sql.membersOf.all(topicId);
+    if (!members.includes(subscriptionId)) throw new Refusal("not_subscribed");
+    return members.filter((id) => id !== subscriptionId);
   }
 
   #isStale(subscriptionId, now) {

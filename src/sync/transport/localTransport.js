@@ -97,6 +97,9 @@ export function createLocalHub({ now = Date.now } = {}) {
           changeSubscription(topicId, (cards) => cards.delete(self)),
         ),
       send: (envelope) => call(true, () => deliver(self, envelope)),
+      // Nobody on this hub is another device, so there is nobody to swap with.
+      listOnline: () => call(true, () => ({ status: 200, online: [] })),
+      sendOffer: () => call(true, () => ({ status: 200, delivered: false })),
       listen: (listener) => listen(self, listener),
     }),
   };

@@ -4,8 +4,9 @@
  *  - getCursors(): the last `at` handled, by topic
  *  - onState("connecting" | "connected" | "unreachable")
  *  - onCards(topicId, cards)
- *  - onReady({topics, backlog, relayNow}): once a connection, with what was missed
+ *  - onReady({topics, backlog, relayNow, stunUrl}): once a connection, with what was missed
  *  - onBing(frame, relayNow): a bing sent just now
+ *  - onOffer(frame)
  */
 
 import { HEARTBEAT_MS } from "../../../core/limits.js";
@@ -29,6 +30,14 @@ function parseFrame(data) {
 }
 
 const isBing = (frame) => frame?.type === "bing" && Number.isFinite(frame.at);
+
+const HOST_OF_URL = /^https?:\/\/(\[[^\]]+\]|[^:/]+)/;
+
+/** STUN is on the relay's own host, unless the relay names another. */
+function stunUrlOf(relay, stun) {
+  if (!Number.isInteger(stun?.port)) return null;
+  return `stun:${stun.host ?? HOST_OF_URL.exec(relay)[1]}:${stun.port}`;
+}
 
 export function openRelayStream({ relay, secret, timing }, listener) {
   const limits = { ...TIMING, ...timing };
@@ -61,10 +70,11 @@ export function openRelayStream({ relay, secret, timing }, listener) {
       wait(backoffMs(failures++), connect);
     }
 
-    function becomeReady({ now, topics }) {
+    function becomeReady({ now, topics, stun }) {
       readyAt = Date.now();
       clockOffset = now - readyAt;
-      listener.onReady({ topics, backlog, relayNow: now });
+      const stunUrl = stunUrlOf(relay, stun);
+      listener.onReady({ topics, backlog, relayNow: now, stunUrl });
       listener.onState("connected");
     }
 
@@ -83,6 +93,8 @@ export function openRelayStream({ relay, secret, timing }, listener) {
         else backlog.push(frame);
       } else if (frame?.type === "cards" && Array.isArray(frame.cards)) {
         listener.onCards(frame.topicId, frame.cards.filter(Boolean));
+      } else if (frame?.type === "offer") {
+        listener.onOffer(frame);
       } else if (frame?.type === "ready" && Array.isArray(frame.topics)) {
         if (!readyAt && Number.isFinite(frame.now)) becomeReady(frame);
       }

@@ -4,9 +4,10 @@
  *  - registerTopic(topicId, subscriptionId, card?)
  *  - unregisterTopic(topicId, subscriptionId)
  *  - send({topicId, nonceB64, cipherB64})
- *    These three give `{status, ...answer}`, and reject on a network error.
- *  - listen({getCursors, onState, onCards, onReady, onBing}), which gives
- *    `{reconnect, close}`: see relayStream.js.
+ *  - listOnline(topicId), whose answer is `{online: [{handle, nonceB64, cipherB64}]}`
+ *  - sendOffer({topicId, to, nonceB64, cipherB64}), whose answer is `{delivered}`
+ *    These give `{status, ...answer}`, and reject on a network error.
+ *  - listen(listener), which gives `{reconnect, close}`: see relayStream.js.
  */
 
 import { openRelayStream } from "./relayStream.js";
@@ -46,6 +47,9 @@ export function createRelayTransport({ relay, secret, timing }) {
       request("DELETE", subscription(topicId, subscriptionId)),
     send: ({ topicId, nonceB64, cipherB64 }) =>
       request("POST", "/send", { topicId, nonceB64, cipherB64 }),
+    listOnline: (topicId) => request("GET", `/topics/${topicId}/online`),
+    sendOffer: ({ topicId, to, nonceB64, cipherB64 }) =>
+      request("POST", "/offers", { topicId, to, nonceB64, cipherB64 }),
     listen: (listener) => openRelayStream({ relay, secret, timing }, listener),
   };
 }

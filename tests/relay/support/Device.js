@@ -120,6 +120,14 @@ export default class Device {
     return { ...bing, ...(await this.call("POST", "/v1/send", bing)) };
   }
 
+  online(topicId) {
+    return this.call("GET", `/v1/topics/${topicId}/online`);
+  }
+
+  offer(topicId, to, offer) {
+    return this.call("POST", "/v1/offers", { topicId, to, ...offer });
+  }
+
   /** Opens a stream and says hello, without waiting for the backlog. */
   async greet(since = {}, options) {
     const stream = await Stream.open(this.url, {

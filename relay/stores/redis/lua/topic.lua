@@ -23,9 +23,9 @@ local function listening(wanted)
 end
 
 -- Publishes `message`, if any, once to each relay that holds wanted devices, and
--- counts those devices. A link that nobody listens on has ended for good.
+-- lists those devices. A link that nobody listens on has ended for good.
 local function announce(wanted, message)
-  local reached, count = {}, 0
+  local reached, list = {}, {}
   for via, devices in pairs(listening(wanted)) do
     local hearers
     if message then
@@ -37,17 +37,22 @@ local function announce(wanted, message)
       if hearers == 0 then
         redis.call("SREM", listeners, device .. " " .. via)
       elseif not reached[device] then
-        reached[device], count = true, count + 1
+        reached[device] = true
+        table.insert(list, device)
       end
     end
   end
-  return count
+  return list
 end
 
 local function everyone() return true end
 
 local function only(device)
   return function(other) return other == device end
+end
+
+local function except(device)
+  return function(other) return other ~= device end
 end
 
 local function newestAt()
@@ -91,11 +96,11 @@ end
 local function send(sender, nonce, cipher, interval, deviceWait)
   if redis.call("HEXISTS", members, sender) == 0 then return { "not_subscribed" } end
   local recipients = redis.call("HLEN", members) - 1
-  local function others(device) return device ~= sender end
+  local others = except(sender)
 
   local heldAt = tonumber(redis.call("ZSCORE", nonces, nonce))
   if heldAt and heldAt > now - BING_LIFETIME then
-    return { "repeated", recipients, announce(others), heldAt }
+    return { "repeated", recipients, #announce(others), heldAt }
   end
   local last, sent = unpack(redis.call("HMGET", state, "last", "sent"))
   local wait = math.max(deviceWait, timeLeft(sent, interval))
@@ -109,7 +114,7 @@ local function send(sender, nonce, cipher, interval, deviceWait)
   redis.call("ZREMRANGEBYRANK", bings, 0, -KEPT_BINGS - 1)
   redis.call("ZREMRANGEBYRANK", nonces, 0, -KEPT_BINGS - 1)
   redis.call("ZADD", oldest, "LT", at, id)
-  return { "sent", recipients, announce(others, "bing " .. id .. " " .. bing) }
+  return { "sent", recipients, #announce(others, "bing " .. id .. " " .. bing) }
 end
 
 local function catchUp(device, cursor)
@@ -133,6 +138,15 @@ end
 
 local function readTopic()
   return { redis.call("HKEYS", members), redis.call("HGETALL", cards) }
+end
+
+local function listOnline(device)
+  if redis.call("HEXISTS", members, device) == 0 then return nil end
+  return announce(except(device))
+end
+
+local function passOffer(device, offer)
+  return #announce(only(device), "offer " .. id .. " " .. offer)
 end
 
 local function expireBings()
