@@ -51,10 +51,15 @@ module.exports = {
     "./plugins/withSoundAccess",
     "./plugins/withStorageRoom",
     "expo-background-task",
+    // Without scenes, iOS 27 ends the app at launch.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ["expo-dev-client", { addGeneratedScheme: false }],
     [
-      "expo-av",
+      "expo-audio",
       {
+        // Both would add a background mode, a service and permissions.
+        enableBackgroundPlayback: false,
+        enableBackgroundRecording: false,
         microphonePermission:
           "To record sounds for your buttons. They leave this phone only in group files that you share.",
       },

@@ -7,6 +7,9 @@
 const { readdirSync } = require("node:fs");
 const { join } = require("node:path");
 
+// Expo would replace Node's fetch with its own, which is native code.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
+
 const FAKES = join(__dirname, "tests/native/fakes");
 const SUPPORT = join(__dirname, "tests/native/support");
 
@@ -54,6 +57,7 @@ const project = (platform, other) => ({
     `/node_modules/(?!${NEEDS_BABEL.join("|")})`,
     "/node_modules/react-native-(reanimated|worklets)/plugin/",
   ],
+  resolver: join(SUPPORT, "resolver.js"),
   setupFilesAfterEnv: [join(SUPPORT, "setup.js")],
 });
 

@@ -3,8 +3,9 @@
  * Plays a group's sound on this device, and tracks what is playing.
  */
 
+import { isDamaged } from "../device/audio/damage";
 import { playAudio, releaseAudio } from "../device/audio/player";
-import { showProblem } from "../utils/toasts";
+import { showError, showProblem } from "../utils/toasts";
 import { setEntry, useAppStore } from "./appStore";
 
 function refuse() {
@@ -26,10 +27,14 @@ export async function playSound(sound, { incoming = false } = {}) {
     // Started before anything is drawn, so that a tap is heard at once.
     await playAudio(sound.filePath, { onEnd });
   } catch (error) {
-    // The browser is blocking sound, and the audio is not at fault.
+    // The browser is blocking sound, which has a notice of its own.
     if (error.name === "NotAllowedError") return false;
-    setEntry("unplayable", sound.filePath, true);
-    return refuse();
+    if (await isDamaged(sound.filePath)) {
+      setEntry("unplayable", sound.filePath, true);
+      return refuse();
+    }
+    showError(error);
+    return false;
   }
   setEntry("unplayable", sound.filePath, undefined);
   if (!ended) useAppStore.setState({ playing });

@@ -82,6 +82,41 @@ test("200 taps on 48 long sounds keep memory bounded, and leaving frees it", asy
   assert.equal(await page.evaluate(() => window.sounding), 0);
 });
 
+test("a player that fails does not mark the sound, and audio that is gone does", async (t) => {
+  const app = await suite.device(t);
+  const { page } = app;
+  await app.join(await makeFile(["Dinner"]));
+  await page.evaluate(() => {
+    const source = AudioBufferSourceNode.prototype;
+    const { start } = source;
+    source.start = () => {
+      source.start = start;
+      throw new DOMException("No output device.", "InvalidStateError");
+    };
+  });
+  await app.tap("Dinner");
+  await app.sees("Couldn't start the sound.");
+  assert.deepEqual(await app.soundNames(), ["Dinner"]);
+  await app.tap("Dinner");
+  await app.hasPlayed(1);
+
+  await app.home();
+  await page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        indexedDB.open("group-soundboard-audio").onsuccess = ({ target }) => {
+          const change = target.result.transaction("bytes", "readwrite");
+          change.objectStore("bytes").clear();
+          change.oncomplete = () => resolve();
+        };
+      }),
+  );
+  await page.getByRole("button", { name: "Family" }).click();
+  await app.tap("Dinner");
+  await app.sees("Can't play this sound");
+  assert.deepEqual(await app.soundNames(), ["Dinner, can't be played"]);
+});
+
 test("a sound that arrives before the first tap is not saved up for it", async (t) => {
   const contents = await makeContents(["Dinner", "Hurry"]);
   const friend = await suite.friend(t, contents.board);

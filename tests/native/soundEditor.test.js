@@ -1,5 +1,4 @@
 import { act, fireEvent } from "@testing-library/react-native";
-import { Platform } from "react-native";
 import { State } from "react-native-gesture-handler";
 import {
   fireGestureHandler,
@@ -55,8 +54,10 @@ async function newSound() {
 
     async record(ms) {
       await screens.press("Record");
-      const recorder = await until(() => audio.recorder);
-      await act(async () => recorder.advance(ms));
+      await until(() => audio.recorder?.isRecording);
+      const { recorder } = audio;
+      recorder.advance(ms);
+      await until(() => recorder.lastReadMs === ms);
     },
 
     async stop() {
@@ -96,12 +97,11 @@ test("acceptance 2: a recording is trimmed, previewed and stored as an m4a of th
   const editor = await newSound();
   const { audio, view, phone } = editor;
   await editor.layOut();
-  // Half of the meter's 50 dB, on each system's own scale.
-  audio.metering = Platform.OS === "ios" ? -25 : -25 * Math.LN10;
+  // Half of the meter's 50 dB.
+  audio.metering = -25;
   await editor.record(3000);
-  expect(view.getByLabelText("Microphone level")).toHaveAccessibilityValue({
-    now: 50,
-  });
+  const meter = () => view.queryByLabelText("Microphone level")?.props;
+  await until(() => meter()?.["aria-valuenow"] === 50);
   await editor.stop();
   await editor.opened("Your recording");
 
@@ -123,7 +123,7 @@ test("acceptance 2: a recording is trimmed, previewed and stored as an m4a of th
   expect(sound.filePath).toMatch(/\.m4a$/);
   const decoded = decode(sound.bytes);
   const [preview] = audio.played;
-  expect(preview.throughEarpiece).toBe(false);
+  expect(preview.inRecordingMode).toBe(false);
   expect(decode(preview.bytes).channels).toEqual(decoded.channels);
   assertNear(decoded.durationMs, 1800, 15);
   assertNear(toneSeconds(decoded, 0.5), 1.5, 0.04);
@@ -158,18 +158,19 @@ test("recording mode is switched off however a take ends", async () => {
   const editor = await newSound();
   const { audio, phone } = editor;
   async function expectReleased() {
-    await until(() => !audio.recorder && !audio.mode.allowsRecordingIOS);
+    await until(() => !audio.recorder && !audio.mode.allowsRecording);
     await editor.isIdle();
   }
   const endings = [
     [1000, editor.stop, "1.0 s"],
-    [2000, () => audio.recorder.advance(0, { isRecording: false }), "2.0 s"],
+    [2000, () => audio.recorder.interrupt(), "2.0 s"],
+    [2500, () => audio.recorder.fail(), "2.5 s"],
     [3000, () => [phone.leaveApp(), phone.returnToApp()], "3.0 s"],
     [9000, () => audio.recorder.advance(1300), "10.0 s"],
   ];
   for (const [ms, end, length] of endings) {
     await editor.record(ms);
-    expect(audio.mode.allowsRecordingIOS).toBe(true);
+    expect(audio.mode.allowsRecording).toBe(true);
     await end();
     await expectReleased();
     await editor.opened("Your recording");
@@ -191,8 +192,20 @@ test("recording mode is switched off however a take ends", async () => {
   ).props;
   await act(async () => navigation.goBack());
   await editor.press("Discard");
-  await until(() => !audio.recorder && !audio.mode.allowsRecordingIOS);
+  await until(() => !audio.recorder && !audio.mode.allowsRecording);
   expect(editor.sounds()).toHaveLength(1);
+});
+
+test("a take that cuts a preview short is not itself cut short", async () => {
+  const editor = await newSound();
+  await editor.record(1000);
+  await editor.stop();
+  await editor.opened("Your recording");
+  await editor.press("Preview");
+  await until(() => editor.button("Stop preview"));
+  await editor.record(2000);
+  await editor.stop();
+  assertNear((await editor.save("Again")).durationMs, 2000, 50);
 });
 
 test("five takes that are stopped at once are too short, and the next one saves", async () => {

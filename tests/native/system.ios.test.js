@@ -127,21 +127,19 @@ describe("out of the foreground", () => {
     expect(heardSeconds(phone)).toEqual([1]);
   });
 
-  test.each(["leaveApp", "kill"])(
-    "after %s, time that iOS grants shows what was missed and closes the socket again",
-    async (away) => {
-      phone[away]();
-      await untilAway();
-      await mia.send("Hello");
-      await phone.grantTime();
+  test("time that iOS grants shows what was missed and closes the socket again", async () => {
+    phone.leaveApp();
+    await untilAway();
+    await mia.send("Hello");
+    await phone.grantTime();
 
-      expect(heardSeconds(phone)).toEqual([1]);
-      await untilAway();
-    },
-  );
+    expect(heardSeconds(phone)).toEqual([1]);
+    await untilAway();
+  });
 
   test("granted time ends when the relay cannot be reached", async () => {
-    phone.kill();
+    phone.leaveApp();
+    await untilAway();
     await relay.stop();
     await phone.grantTime();
     await relay.startAgain();

@@ -21,8 +21,8 @@ export function temporaryFolder() {
   return folder;
 }
 
-export const expo = (args, { cwd = ROOT, env } = {}) =>
-  run(process.execPath, [join(ROOT, "node_modules/expo/bin/cli"), ...args], {
+export const runOffline = (command, args, { cwd = ROOT, env } = {}) =>
+  run(command, args, {
     cwd,
     env: {
       ...process.env,
@@ -32,3 +32,6 @@ export const expo = (args, { cwd = ROOT, env } = {}) =>
       ...env,
     },
   });
+
+export const expo = (args) =>
+  runOffline(process.execPath, ["node_modules/expo/bin/cli", ...args]);

@@ -11,30 +11,41 @@ import { describe, test } from "node:test";
 import plist from "@expo/plist";
 import plugins from "expo/config-plugins.js";
 import { ROOT } from "../../server/paths.js";
-import { expo, run, temporaryFolder } from "./expo.js";
+import { run, runOffline, temporaryFolder } from "./expo.js";
 
 const { readAndroidManifestAsync } = plugins.AndroidConfig.Manifest;
 const MAIN = "android/app/src/main";
 const INPUTS = [
+  ".gitignore",
   "app.config.js",
+  "package-lock.json",
   "package.json",
   "plugins",
+  "scripts/package.json",
+  "scripts/phone.js",
   "src/assets/icons",
   "src/constants",
 ];
 
-/** In a copy, because prebuild writes beside package.json and edits it. */
-async function prebuild(args, env) {
+/** Runs `npm run android` or `npm run ios` in a copy, up to the native build. */
+async function prebuild(platforms, env) {
   const cwd = temporaryFolder();
   for (const input of INPUTS) {
     cpSync(join(ROOT, input), join(cwd, input), { recursive: true });
   }
   symlinkSync(join(ROOT, "node_modules"), join(cwd, "node_modules"));
-  await expo(["prebuild", "--no-install", ...args], { cwd, env });
+  const git = async (...args) => (await run("git", args, { cwd })).stdout;
+  await git("init");
+  await git("add", ".");
+  const before = await git("status", "--porcelain");
+  for (const platform of platforms) {
+    await runOffline("npm", ["run", platform, "--", "--help"], { cwd, env });
+  }
   const { manifest } = await readAndroidManifestAsync(
     join(cwd, MAIN, "AndroidManifest.xml"),
   );
   return {
+    gitStatus: { before, after: await git("status", "--porcelain") },
     manifest,
     application: manifest.application[0],
     has: (path) => existsSync(join(cwd, path)),
@@ -68,7 +79,9 @@ async function linked(platform) {
 }
 
 const [project, androidPackages, iosPackages] = await Promise.all([
-  prebuild([], { EXPO_PUBLIC_RELAY_URL: "https://relay.example" }),
+  prebuild(["android", "ios"], {
+    EXPO_PUBLIC_RELAY_URL: "https://relay.example",
+  }),
   linked("android"),
   linked("ios"),
 ]);
@@ -76,6 +89,10 @@ const [project, androidPackages, iosPackages] = await Promise.all([
 const nameOf = ({ $ }) => $["android:name"];
 const valuesOf = ({ data = [] }, key) =>
   data.map(({ $ }) => $[`android:${key}`]).filter(Boolean);
+
+test("generating the native projects leaves the checkout unchanged", () => {
+  assert.equal(project.gitStatus.after, project.gitStatus.before);
+});
 
 describe("Android", () => {
   const { manifest, application } = project;
@@ -137,6 +154,13 @@ describe("Android", () => {
       "android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE",
     );
     assert(project.has(`${MAIN}/res/drawable-xxhdpi/notification_icon.png`));
+  });
+
+  test("storage has room for 200 full groups", () => {
+    const setting = "AsyncStorage_db_size_in_MB";
+    assert(project.read("android/gradle.properties").includes(`${setting}=64`));
+    const library = "node_modules/@react-native-async-storage/async-storage";
+    assert(project.read(`${library}/android/config.gradle`).includes(setting));
   });
 
   test("nothing is backed up or transferred", () => {
@@ -217,7 +241,7 @@ describe("Android", () => {
   });
 
   test("plain HTTP is refused, but for a build that is made for such a relay", async () => {
-    const own = await prebuild(["--platform=android"], {
+    const own = await prebuild(["android"], {
       APP_ID: "org.example.sounds",
       EXPO_PUBLIC_RELAY_URL: "http://192.168.1.20:8080",
     });
@@ -239,6 +263,16 @@ describe("iOS", () => {
     assert.deepEqual(
       Object.keys(readPlist("GroupSoundboard.entitlements")),
       [],
+    );
+  });
+
+  test("it has a scene, without which iOS 27 ends it at launch", () => {
+    const { UIWindowSceneSessionRoleApplication: scenes } =
+      info.UIApplicationSceneManifest.UISceneConfigurations;
+    assert.equal(scenes[0].UISceneDelegateClassName, "EXExpoAppSceneDelegate");
+    assert.match(
+      project.read("ios/GroupSoundboard/AppDelegate.swift"),
+      /class AppDelegate: .*ExpoReactNativeFactoryProvider/,
     );
   });
 

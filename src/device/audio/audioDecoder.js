@@ -11,19 +11,29 @@ const beingRead = new Set();
 function loadLibrary() {
   if (!library) {
     library = require("react-native-audio-api");
-    // expo-av owns the audio session.
+    // expo-audio owns the audio session.
     library.AudioManager.disableSessionManagement();
   }
   return library;
 }
 
-/** Gives `{sampleRate, channels: Float32Array[]}`, resampled to `sampleRate`. */
+function refuse(cause) {
+  const error = new Error("The audio cannot be decoded.", { cause });
+  throw Object.assign(error, { name: "EncodingError" });
+}
+
+/**
+ * Gives `{sampleRate, channels: Float32Array[]}`, resampled to `sampleRate`.
+ * As in a browser, an EncodingError means that the audio is at fault.
+ */
 export async function decodeAudio(bytes, sampleRate) {
   // A copy, since it reads a whole buffer and not a view of one.
   const { buffer } = new Uint8Array(bytes);
   beingRead.add(buffer);
   try {
-    const decoded = await loadLibrary().decodeAudioData(buffer, sampleRate);
+    const decoded = await loadLibrary()
+      .decodeAudioData(buffer, sampleRate)
+      .catch(refuse);
     const channels = Array.from({ length: decoded.numberOfChannels }, (_, i) =>
       decoded.getChannelData(i),
     );

@@ -1,18 +1,21 @@
 /**
  * audioMode.js
- * The phone's audio session. While it allows recording, an iPhone plays
- * everything quietly through its earpiece.
+ * The phone's audio session. While it allows recording, an iPhone keeps
+ * Bluetooth headphones in their telephone quality.
  */
 
-import { Audio } from "expo-av";
+import { setAudioModeAsync } from "expo-audio";
 
 let mode;
 
-export function setRecordingMode(allowsRecordingIOS) {
-  mode = Audio.setAudioModeAsync({
-    allowsRecordingIOS,
+export function setRecordingMode(allowsRecording) {
+  // Whatever is left out here goes back to its default.
+  mode = setAudioModeAsync({
+    allowsRecording,
     // A tap asks to hear the sound, whatever the ring switch says.
-    playsInSilentModeIOS: true,
+    playsInSilentMode: true,
+    // Music plays on, and Android is never asked for an audio focus to refuse.
+    interruptionMode: "mixWithOthers",
   }).catch((error) => {
     mode = undefined;
     throw error;

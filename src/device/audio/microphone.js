@@ -3,7 +3,11 @@
  * Records AAC in an m4a on phones, for recorder.js.
  */
 
-import { Audio } from "expo-av";
+import {
+  AudioModule,
+  RecordingPresets,
+  requestRecordingPermissionsAsync,
+} from "expo-audio";
 import { File } from "expo-file-system";
 import { AppState, Platform } from "react-native";
 
@@ -13,31 +17,47 @@ import { microphoneDenied, microphoneUnavailable } from "./microphoneErrors";
 
 const PROGRESS_MS = 50;
 
+// Flat, as the native class takes them: only expo-audio's hook picks a platform's part.
 function recordingOptions() {
-  const preset = Audio.RecordingOptionsPresets.HIGH_QUALITY;
-  const mono = { numberOfChannels: 1, bitRate: 96000 };
+  const { extension, sampleRate, ...byPlatform } =
+    RecordingPresets.HIGH_QUALITY;
   return {
-    ...preset,
-    android: { ...preset.android, ...mono },
-    ios: { ...preset.ios, ...mono },
+    extension,
+    sampleRate,
+    ...byPlatform[Platform.OS],
+    numberOfChannels: 1,
+    bitRate: 96000,
+    isMeteringEnabled: true,
   };
 }
 
-// iOS meters in decibels; Android's figure is 20 times the natural logarithm.
-const toLevel = (metering = -Infinity) =>
-  (Platform.OS === "android" ? Math.E : 10) ** (metering / 20);
+/** Gives the file's bytes if asked to, and leaves no recorder, mode or file. */
+async function finish(recorder, { keep }) {
+  const file = recorder?.uri && new File(recorder.uri);
+  try {
+    // Android refuses this once the app's screen is gone. Releasing stops it too.
+    await recorder?.stop().catch(() => {});
+    return keep && file.exists ? await file.bytes() : null;
+  } finally {
+    recorder?.release();
+    if (file) discard(file);
+    // If this fails, the next sound sets the mode, so it need not cost the take.
+    await setRecordingMode(false).catch(console.warn);
+  }
+}
 
-async function start(onStatus) {
+async function start() {
+  let recorder;
   try {
     await setRecordingMode(true);
-    const { recording } = await Audio.Recording.createAsync(
-      recordingOptions(),
-      onStatus,
-      PROGRESS_MS,
-    );
-    return recording;
+    recorder = new AudioModule.AudioRecorder(recordingOptions());
+    await recorder.prepareToRecordAsync();
+    recorder.record();
+    // An iPhone whose microphone is taken reports no error.
+    if (!recorder.isRecording) throw new Error("It did not start.");
+    return recorder;
   } catch {
-    await setRecordingMode(false);
+    await finish(recorder, { keep: false });
     throw microphoneUnavailable();
   }
 }
@@ -47,34 +67,31 @@ export const prepareMicrophone = () => {};
 
 /** Gives `{close({keep})}`, which gives the file's bytes, or null if there are none. */
 export async function openMicrophone({ onProgress, onInterrupted }) {
-  const { granted } = await Audio.requestPermissionsAsync();
+  const { granted } = await requestRecordingPermissionsAsync();
   if (!granted) throw microphoneDenied("Allow it in your phone's settings.");
 
-  let started = false;
-  const recording = await start(({ isRecording, durationMillis, metering }) => {
-    if (isRecording) {
-      started = true;
-      onProgress({ elapsedMs: durationMillis, level: toLevel(metering) });
-    } else if (started) {
-      onInterrupted();
-    }
-  });
-  // Android would go on recording, with nothing running to stop it at 10 s.
-  const leaving = AppState.addEventListener("change", (state) => {
-    if (state === "background") onInterrupted();
-  });
+  const recorder = await start();
+  let timer;
+  function look() {
+    // A call pauses it, with no event.
+    if (!recorder.isRecording) return onInterrupted();
+    timer = setTimeout(look, PROGRESS_MS);
+    const { durationMillis, metering = -Infinity } = recorder.getStatus();
+    onProgress({ elapsedMs: durationMillis, level: 10 ** (metering / 20) });
+  }
+  look();
+  const subscriptions = [
+    recorder.addListener("recordingStatusUpdate", onInterrupted),
+    // Timers stand still in the background, and expo-audio would resume on return.
+    AppState.addEventListener("change", (state) => {
+      if (state === "background") onInterrupted();
+    }),
+  ];
 
-  async function close({ keep }) {
-    leaving.remove();
-    const file = new File(recording.getURI());
-    try {
-      // This rejects when nothing was recorded, having let go all the same.
-      await recording.stopAndUnloadAsync().catch(() => {});
-      return keep && file.exists ? await file.bytes() : null;
-    } finally {
-      await setRecordingMode(false);
-      discard(file);
-    }
+  function close({ keep }) {
+    clearTimeout(timer);
+    subscriptions.forEach((subscription) => subscription.remove());
+    return finish(recorder, { keep });
   }
   return { close };
 }

@@ -12,13 +12,16 @@ export { allowAudio, isAudioBlocked, onAudioBlockedChange } from "./speaker";
 // Lets the screen that asked for it draw first.
 const PRELOAD_DELAY_MS = 150;
 
-// By path, least recently played first: `{loading, weight}`.
+// By path, least recently played first: `{loading, voice}`.
 const loaded = new Map();
 let current = null;
 let preloadRound = 0;
 
 const totalWeight = () =>
-  [...loaded.values()].reduce((sum, { weight }) => sum + weight, 0);
+  [...loaded.values()].reduce(
+    (sum, { voice }) => sum + (voice?.weight ?? 0),
+    0,
+  );
 
 const release = (loading) =>
   loading.then(
@@ -33,11 +36,15 @@ function unload(path) {
 }
 
 function load(path) {
-  const entry = loaded.get(path) ?? { loading: loadStored(path), weight: 0 };
+  // A phone's voice lets go of its player when that fails or is interrupted.
+  if (loaded.get(path)?.voice?.released) unload(path);
+  const entry = loaded.get(path) ?? { loading: loadStored(path) };
   loaded.delete(path);
   loaded.set(path, entry);
+  // The next tap tries again.
+  entry.loading.catch(() => loaded.get(path) === entry && unload(path));
   return entry.loading.then((voice) => {
-    entry.weight = voice.weight;
+    entry.voice = voice;
     for (const oldest of [...loaded.keys()]) {
       if (totalWeight() <= BUDGET) break;
       if (oldest !== current?.path) unload(oldest);
@@ -60,13 +67,13 @@ async function play(turn, loading) {
     turn.voice = voice;
     await voice.start(() => current === turn && stopAudio());
   } catch (error) {
-    const blocked = error.name === "NotAllowedError";
-    // An iPhone fails a start that a second tap on the same sound interrupts.
-    const playsAgain = current !== turn && current?.path === turn.path;
-    if (!blocked && !playsAgain) unload(turn.path);
     if (current !== turn) return;
     current = null;
-    throw blocked ? error : new UserError("Can't play this sound");
+    if (error?.name === "NotAllowedError") throw error;
+    throw new UserError(
+      "Couldn't start the sound.",
+      "A call or another app may be using the speaker. Try again.",
+    );
   }
 }
 
@@ -108,8 +115,8 @@ export async function preloadAudio(paths) {
     if (!path || loaded.has(path)) continue;
     await load(path).then(
       ({ weight }) => (heaviest = Math.max(heaviest, weight)),
-      // A tap on it tries again, and reports the fault.
-      () => unload(path),
+      // A tap on it reports the fault.
+      () => {},
     );
   }
 }

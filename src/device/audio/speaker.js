@@ -1,11 +1,10 @@
 /**
  * speaker.js
  * Sound output on phones, for player.js. A loaded sound is a voice:
- * `{weight, start(onEnd), stop(), release()}`.
+ * `{weight, released, start(onEnd), stop(), release()}`.
  */
 
-import { Audio } from "expo-av";
-import { AppState } from "react-native";
+import { createAudioPlayer } from "expo-audio";
 
 import { audioUri } from "../files/audioFiles";
 import { discard, uniqueName, writeScratchFile } from "../files/scratchFiles";
@@ -15,35 +14,92 @@ export { whenModeIsSet as wakeSpeaker } from "./audioMode";
 // Each voice weighs 1. It holds a decoder, and Android has few for all apps.
 export const BUDGET = 8;
 
-// These fail only for a player that is gone, and so silent already.
-const ignore = () => {};
+const STATUS = "playbackStatusUpdate";
+// Android drops a failure that it reports before the player reaches JavaScript.
+const LOAD_LIMIT_MS = 5000;
+// Or an iPhone ends the session just after a pause, and with it a new recording.
+const OPTIONS = { keepAudioSessionActive: true };
 
-async function loadVoice(uri) {
-  let onEnd;
-  let leaving;
-  const { sound } = await Audio.Sound.createAsync({ uri }, {}, (status) => {
-    if (status.didJustFinish || status.error) onEnd?.();
+function whenLoaded(player) {
+  let timer;
+  let subscription;
+  return new Promise((resolve, reject) => {
+    timer = setTimeout(() => reject(new Error("No answer")), LOAD_LIMIT_MS);
+    subscription = player.addListener(STATUS, ({ isLoaded, error }) => {
+      if (error) reject(new Error(error));
+      else if (isLoaded) resolve();
+    });
+    if (player.isLoaded) resolve();
+  }).finally(() => {
+    clearTimeout(timer);
+    subscription.remove();
   });
-  return {
+}
+
+/** By a call, say, or by leaving the app. A status can be older than the last start. */
+const isPausedBySystem = (player, status) =>
+  !status.playing &&
+  !status.isBuffering &&
+  status.currentTime < status.duration &&
+  player.paused;
+
+async function loadVoice(uri, onReleased) {
+  const player = createAudioPlayer({ uri }, OPTIONS);
+  let wanted;
+  let onEnd;
+  let rewinding;
+
+  const voice = {
     weight: 1,
+    released: false,
     async start(listener) {
-      onEnd = listener;
-      // expo-av would play the rest on return to the app, however much later.
-      leaving = AppState.addEventListener("change", (state) => {
-        if (state === "background") listener();
-      });
-      await sound.replayAsync();
+      wanted = listener;
+      try {
+        await rewinding;
+        if (wanted !== listener) return;
+        player.play();
+        onEnd = listener;
+      } catch (error) {
+        voice.release();
+        throw error;
+      }
     },
     stop() {
+      wanted = undefined;
+      if (!onEnd || voice.released) return;
       onEnd = undefined;
-      leaving?.remove();
-      sound.pauseAsync().catch(ignore);
+      // Also at its end, from where Android would play again after a seek.
+      player.pause();
+      rewinding = player.seekTo(0, 0, 0).catch(voice.release);
     },
     release() {
-      leaving?.remove();
-      return sound.unloadAsync().catch(ignore);
+      if (voice.released) return;
+      voice.released = true;
+      subscription.remove();
+      // The first only takes it off the module's list; the second frees the decoder.
+      player.remove();
+      player.release();
+      onReleased?.();
     },
   };
+
+  const subscription = player.addListener(STATUS, (status) => {
+    if (status.didJustFinish) return onEnd?.();
+    // One that failed is silent for good. One that the system paused would play
+    // the rest on a return to the app, however much later, even if paused again.
+    if (status.error || (onEnd && isPausedBySystem(player, status))) {
+      voice.release();
+      onEnd?.();
+    }
+  });
+
+  try {
+    await whenLoaded(player);
+    return voice;
+  } catch (error) {
+    voice.release();
+    throw error;
+  }
 }
 
 export async function loadStored(path) {
@@ -52,14 +108,7 @@ export async function loadStored(path) {
 
 export async function loadClip({ bytes, format }) {
   const file = writeScratchFile(uniqueName(`.${format}`), bytes);
-  try {
-    const voice = await loadVoice(file.uri);
-    const release = () => voice.release().then(() => discard(file));
-    return { ...voice, release };
-  } catch (error) {
-    discard(file);
-    throw error;
-  }
+  return loadVoice(file.uri, () => discard(file));
 }
 
 // Only browsers block sound until the first tap.

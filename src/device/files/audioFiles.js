@@ -29,11 +29,15 @@ export async function writeAudio(path, bytes) {
       await touch(pathOf(file.uri), new Date());
     } else {
       discard(file);
-      new File(draft.uri).move(file);
+      new File(draft.uri).moveSync(file);
     }
   } finally {
     discard(draft);
   }
+}
+
+export async function hasAudio(path) {
+  return fileAt(path).exists;
 }
 
 export async function readAudio(path) {
@@ -53,7 +57,7 @@ export async function listAudio() {
     .flatMap((group) =>
       group.list().map((file) => ({
         path: `${group.name}/${file.name}`,
-        savedAt: file.modificationTime,
+        savedAt: file.lastModified,
       })),
     );
 }

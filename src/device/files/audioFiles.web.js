@@ -49,6 +49,10 @@ export async function writeAudio(path, bytes) {
   }
 }
 
+export async function hasAudio(path) {
+  return (await (await database()).count("bytes", path)) > 0;
+}
+
 export async function readAudio(path) {
   const bytes = await (await database()).get("bytes", path);
   if (!bytes) throw new Error(`No audio is stored as ${path}.`);

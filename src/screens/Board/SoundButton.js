@@ -157,7 +157,7 @@ const useStyles = themedStyles((colors) =>
       cursor: "pointer",
     },
     fill: {
-      ...StyleSheet.absoluteFillObject,
+      ...StyleSheet.absoluteFill,
       transformOrigin: "bottom",
       opacity: 0.35,
       backgroundColor: colors.shade,

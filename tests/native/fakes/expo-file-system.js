@@ -87,7 +87,7 @@ export class File extends Entry {
     return disk.files.get(this.ownPath)?.bytes.length ?? null;
   }
 
-  get modificationTime() {
+  get lastModified() {
     return disk.files.get(this.ownPath)?.modifiedAt ?? null;
   }
 
@@ -112,7 +112,7 @@ export class File extends Entry {
     );
   }
 
-  move(target) {
+  moveSync(target) {
     if (target.exists) throw new Error("It already exists");
     storage.move(this.ownPath, target.ownPath);
     this.path = target.path;

@@ -83,6 +83,13 @@ export default class Phone {
     this.process.setAppState("active");
   }
 
+  /** Android destroys the activity, and the service keeps the process alive. */
+  swipeAway() {
+    this.leaveApp();
+    this.process.hasActivity = false;
+    if (!this.system.service) this.kill();
+  }
+
   kill() {
     this.process?.kill();
     if (this.system) this.system.service = null;
@@ -96,19 +103,18 @@ export default class Phone {
   /** What the system does for the app every quarter of an hour, at best. */
   async grantTime() {
     const { system } = this;
-    const wake = () =>
-      this.process.alive || this.launch({ appState: "background" });
     if (isAndroid) {
       for (const notification of system.triggers.values()) {
         if (!mayStartService(system, this.process.alive && this.process))
           return;
-        wake();
+        if (!this.process.alive) this.launch({ appState: "background" });
         startService(system, this.process, notification);
       }
       return;
     }
+    // JavaScript starts with the scene, which a launch in the background lacks.
+    if (!this.process.alive) return;
     for (const name of system.backgroundTasks.keys()) {
-      wake();
       await this.process.runTask(this.process.handlers[name]);
     }
   }

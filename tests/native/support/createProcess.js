@@ -35,6 +35,7 @@ export default function createProcess({
 
   const process = {
     alive: true,
+    hasActivity: appState === "active",
     appState,
     url,
     events: new EventEmitter(),
@@ -49,6 +50,7 @@ export default function createProcess({
 
     setAppState(next) {
       process.appState = next;
+      if (next === "active") process.hasActivity = true;
       process.events.emit("change", next);
       [...overdue].forEach(fire);
     },

@@ -30,8 +30,14 @@ afterEach(cleanup);
 afterAll(() => jest.useFakeTimers());
 
 /** Launches the app with its screens, and gives the queries for them. */
-export async function openScreens(phone, options) {
-  const { Root } = phone.launch({ screen: true, ...options });
+export function openScreens(phone, options) {
+  phone.launch({ screen: true, ...options });
+  return mountScreens(phone);
+}
+
+/** The same in a process that is running, as when Android makes a new activity. */
+export async function mountScreens(phone) {
+  const { Root } = phone.app;
   const view = render(<Root />);
   const button = (name) => view.queryByRole("button", { name });
   const screens = {
@@ -53,7 +59,7 @@ export async function openScreens(phone, options) {
       const tap = getByGestureTestId(`tap-${soundId}`);
       const isHold = ms >= hold.config.minDurationMs;
       // A tap that does not wait for the hold to fail would fire as well.
-      const tapWaits = tap.config.requireToFail?.includes(hold);
+      const tapWaits = tap.config.requireToFail?.includes(hold.handlerTag);
       await act(async () => {
         if (isHold) fireGestureHandler(hold);
         if (ms <= tap.config.maxDurationMs && !(isHold && tapWaits)) {
