@@ -12,7 +12,8 @@ import { planJobs } from "./test/planJobs.js";
 import { runJobs } from "./test/runJobs.js";
 
 // One more than the cores, since each job spends some of its time waiting.
-const JOBS_AT_ONCE = availableParallelism() + 1;
+// A container may be shown far more cores than it is allowed to use.
+const JOBS_AT_ONCE = Math.min(availableParallelism() + 1, 8);
 
 function testsUnder(path) {
   const files = listFiles(ROOT, relative(ROOT, resolve(ROOT, path))).filter(

@@ -14,6 +14,7 @@ import { makeFile, zipOf } from "../support/boards.js";
 import { assertNear, ffmpeg } from "../support/ffmpeg.js";
 import { misleadingVbr, sharedMp3s } from "../support/mp3Samples.js";
 import { needsSharedCases, readShared } from "../support/sharedCases.js";
+import { lastTake, watchTakes } from "../support/takes.js";
 
 const suite = appSuite();
 
@@ -181,18 +182,16 @@ test("a blocked microphone says so, and adding a file still works", async (t) =>
 
 test("takes that stop at once are too short and free the microphone, and the next has its true length", async (t) => {
   const editor = await editorFor(t, suite);
+  await watchTakes(editor.page);
   await editor.page.evaluate(() => {
     window.takes = [];
     window.quickTakes = 5;
     const { start } = MediaRecorder.prototype;
     MediaRecorder.prototype.start = function () {
       start.call(this);
-      const take = { stream: this.stream, began: performance.now() };
+      const take = { stream: this.stream };
       window.takes.push(take);
-      this.addEventListener(
-        "stop",
-        () => (take.ms = performance.now() - take.began),
-      );
+      this.addEventListener("stop", () => (take.stopped = true));
       // Pressed from inside the page, so that a busy machine cannot make it late.
       if (window.quickTakes-- > 0)
         document.querySelector("[data-autofocus]").click();
@@ -201,21 +200,20 @@ test("takes that stop at once are too short and free the microphone, and the nex
   for (let take = 1; take <= 5; take++) {
     await editor.press("Record");
     await until(() =>
-      editor.page.evaluate((count) => window.takes[count - 1].ms >= 0, take),
+      editor.page.evaluate((count) => window.takes[count - 1].stopped, take),
     );
     await editor.sees("That recording was too short.");
   }
   await editor.record(3);
-  const takes = await editor.page.evaluate(() =>
-    window.takes.map(({ stream, ms }) => ({ live: stream.active, ms })),
+  const live = await editor.page.evaluate(() =>
+    window.takes.map(({ stream }) => stream.active),
   );
-  assert.deepEqual(
-    takes.map(({ live }) => live),
-    Array(6).fill(false),
-  );
+  assert.deepEqual(live, Array(6).fill(false));
   const [{ end }, ...others] = await editor.timeline();
   assert.deepEqual(others, []);
-  assert(end > 2 && end < takes[5].ms / 1000 + 0.5, `${end} s`);
+  const { openMs, caughtMs } = await lastTake(editor.page);
+  assert(openMs > 2900 && 1000 * end < openMs + 500, `${openMs} ms, ${end} s`);
+  assertNear(1000 * end, caughtMs, 150);
 
   await editor.drag(editor.clips.first(), {
     from: 1,

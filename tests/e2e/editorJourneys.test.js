@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { join } from "node:path";
 import { test } from "node:test";
 
 import { clockOf } from "../../core/board/stamps.js";
@@ -9,13 +10,19 @@ import {
 } from "../../core/file/groupFile.js";
 import { editorFor } from "../editor/support/editor.js";
 import { toneAt, toneFile } from "../editor/support/sounds.js";
+import { scratchFolder } from "../site/scratch.js";
 import { AppTab, until } from "../support/app.js";
 import { appSuite } from "../support/appSuite.js";
 import { makeContents } from "../support/boards.js";
 import { assertAccessible } from "../support/browser.js";
 import { assertNear, decode } from "../support/ffmpeg.js";
 
-const suite = appSuite();
+// Chromium's own microphone only beeps now and then, so a piece of a take could be silent.
+const microphone = join(
+  scratchFolder({ "hum.wav": toneFile(440, 1) }),
+  "hum.wav",
+);
+const suite = appSuite([`--use-file-for-fake-audio-capture=${microphone}`]);
 
 test("a recording becomes a remixed button that plays on a second device, and nothing is uploaded", async (t) => {
   const requests = [];
@@ -179,7 +186,9 @@ test("by keyboard alone: record, edit, choose a voice and save a button", async 
   await tabTo(editor.clips.first());
   await editor.keys("Shift+ArrowRight", "ArrowDown");
   assert.match((await editor.timeline())[0].name, /Track 2, 0:00.10/);
-  await editor.keys(">", ">", ">", ">", "s");
+  // Only just inside the clip, as a busy machine records less than its clock says.
+  while ((await editor.position()) < 0.2) await editor.keys(">");
+  await editor.keys("s");
   await editor.hasClips(2);
   await editor.keys("Delete");
   await editor.hasClips(1);

@@ -231,8 +231,6 @@ test("the export window never passes 10 s or turns over, and its times are those
 
 test("playback loops the export without a gap, takes up edits, and goes on outside the window", async (t) => {
   const editor = await editorWith(t, { "Rise.mp3": risingTone(30) });
-  const position = async () =>
-    Number((await editor.role("timer", "Position").textContent()).slice(2));
   await editor.role("slider", "Export end").focus();
   await editor.keys(...Array(19).fill("Shift+ArrowLeft"));
   await editor.keys("l", "Space");
@@ -245,7 +243,7 @@ test("playback loops the export without a gap, takes up edits, and goes on outsi
   );
 
   await editor.keys("Space", "l", "Shift+F", "End", "<");
-  const from = await position();
+  const from = await editor.position();
   assert(from > 20);
   await Promise.all([
     // Paused from inside the page, before the sound can run out.

@@ -11,10 +11,11 @@ import {
   risingTone,
 } from "../support/ffmpeg.js";
 import { soundEditor } from "../support/soundEditor.js";
+import { lastTake, watchTakes } from "../support/takes.js";
 
 const suite = appSuite();
 
-/** Runs in the page: keeps every microphone track, the last take and the meter's peak. */
+/** Runs in the page: keeps every microphone track, and the meter's peak. */
 function watchMicrophone() {
   Object.assign(window, { tracks: [], loudest: 0 });
   new MutationObserver(() => {
@@ -23,14 +24,6 @@ function watchMicrophone() {
     );
     window.loudest = Math.max(window.loudest, meter?.ariaValueNow ?? 0);
   }).observe(document, { subtree: true, attributeFilter: ["aria-valuenow"] });
-  const { start } = MediaRecorder.prototype;
-  MediaRecorder.prototype.start = function () {
-    const began = performance.now();
-    this.addEventListener("dataavailable", ({ data }) => {
-      window.take = { data, openMs: performance.now() - began };
-    });
-    start.call(this);
-  };
   const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
   navigator.mediaDevices.getUserMedia = async (constraints) => {
     const stream = await open(constraints);
@@ -39,18 +32,10 @@ function watchMicrophone() {
   };
 }
 
-/** A busy machine drops audio, so lengths are compared with what the browser caught. */
-async function lastTake({ page }) {
-  const { openMs, bytes } = await page.evaluate(async () => ({
-    openMs: window.take.openMs,
-    bytes: new Uint8Array(await window.take.data.arrayBuffer()),
-  }));
-  return { openMs, caughtMs: decode(bytes).durationMs };
-}
-
 async function newSound(t, options) {
   const app = await suite.device(t, options);
   await app.page.evaluate(watchMicrophone);
+  await watchTakes(app.page);
   await app.createGroup("Family");
   const editor = soundEditor(app);
   await editor.open();
@@ -73,7 +58,7 @@ test("acceptance 2: a recorded sound gets a button in its colour, and a tap play
   assert((await app.page.evaluate(() => window.loudest)) > 50);
 
   const [, shownMs] = await editor.range();
-  const { openMs, caughtMs } = await lastTake(app);
+  const { openMs, caughtMs } = await lastTake(app.page);
   assert(openMs > 2900, `${openMs} ms`);
   assertNear(shownMs, caughtMs, 150);
   await app.role("radio", "Purple").click();
@@ -106,7 +91,7 @@ test("a take stops by itself at 10 s, and can be saved as it is", async (t) => {
   await microphoneIsFree();
   await editor.save("Speech");
   const [{ bytes, durationMs }] = (await editor.exported()).sounds;
-  const { openMs, caughtMs } = await lastTake(app);
+  const { openMs, caughtMs } = await lastTake(app.page);
   assert(openMs >= 10000 && durationMs <= 10000, `${openMs}, ${durationMs} ms`);
   assertNear(durationMs, Math.min(caughtMs, 10000), 150);
   assert(rawDurationMs(bytes) <= 10050);

@@ -115,6 +115,10 @@ export class EditorTab extends AppTab {
         seconds,
     );
 
+  /** The playhead, in seconds. */
+  position = async () =>
+    secondsIn(await this.role("timer", "Position").textContent())[0];
+
   /** Each clip as `{name, start, end}`, in the order of their starts. */
   async timeline() {
     const names = await this.clips.evaluateAll((all) =>
