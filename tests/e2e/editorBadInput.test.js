@@ -143,7 +143,8 @@ test(
       "damaged-audio",
     ]) {
       const bytes = readShared(`group-files/${name}.bingbong`);
-      const { board } = await readGroupFile(bytes);
+      // Only the reader's note that a file came with no history may differ.
+      const { unstamped, ...board } = (await readGroupFile(bytes)).board;
       await editor.pick({ [name]: bytes });
       await until(async () => {
         const saved = await readGroupFile(
