@@ -47,10 +47,11 @@ export const SEND_INTERVAL_MS = 5 * SECOND;
 export const FRESH_BING_MS = 10 * MINUTE;
 export const ACTIVITY_LENGTH = 100;
 
-// Encryption: one plaintext size, so that length tells the relay nothing.
+// Encryption: one plaintext size for each kind, so that length tells the relay nothing.
 export const KEY_BYTES = 32;
 export const NONCE_BYTES = 12;
 export const PLAINTEXT_BYTES = 256;
+export const CARD_BYTES = 640;
 export const TAG_BYTES = 16;
 export const CIPHER_BYTES = PLAINTEXT_BYTES + TAG_BYTES;
 // The plaintext of a connection offer between two members.

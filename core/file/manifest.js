@@ -74,9 +74,10 @@ const readMembers = (members) =>
   (Array.isArray(members) ? members : [])
     .filter((member) => isDeviceTag(member?.deviceTag))
     .slice(0, MAX_SUBSCRIPTIONS_PER_TOPIC)
-    .map(({ deviceTag, nickname }) => ({
+    .map(({ deviceTag, nickname, named }) => ({
       deviceTag: deviceTag.toLowerCase(),
       nickname: nicknameProblem(nickname) ? null : tidyText(nickname),
+      ...(isRevision(named) && { named }),
     }));
 
 function readIdentity({ topicId, keyB64, relay, members }) {
@@ -156,10 +157,13 @@ export function writeManifest(board) {
     removedAt: unlessEmpty(Object.values(board.removed)),
     relay: board.relay ?? undefined,
     members: unlessEmpty(
-      (board.members ?? []).map(({ deviceTag, nickname }) => ({
-        deviceTag,
-        nickname,
-      })),
+      (board.members ?? [])
+        .slice(0, MAX_SUBSCRIPTIONS_PER_TOPIC)
+        .map(({ deviceTag, nickname, named }) => ({
+          deviceTag,
+          nickname,
+          named: named || undefined,
+        })),
     ),
     part: board.part,
   };

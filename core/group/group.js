@@ -62,6 +62,9 @@ export function createGroup(board, { id, now, isDemo = false }) {
     muted: false,
     mutedUntil: null,
     playHere: false,
+    // Null until the user has been asked.
+    swapDirectly: null,
+    newSounds: [],
     createdAt: new Date(now).toISOString(),
     lastSentAt: null,
   };

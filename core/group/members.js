@@ -7,7 +7,6 @@
  * `heardFrom` that we know it from more than a file.
  */
 
-import { boardDigest } from "../board/board.js";
 import { counted } from "../text.js";
 import { openCard } from "../wire/messages.js";
 
@@ -44,6 +43,7 @@ export function withMember(group, deviceTag, changes, now) {
     groupId: group.id,
     deviceTag,
     nickname: null,
+    named: 0,
     localName: null,
     muted: false,
     status: "active",
@@ -96,34 +96,22 @@ export const withoutRegistration = (group) => ({
 });
 
 /**
- * Learns devices and nicknames from a file. The first member listed wrote the
- * file, so only its nickname is sure to be fresher than one that we have.
+ * Learns devices and nicknames from a file. The higher `named` is the fresher
+ * nickname. Where they are level, the first member listed wrote the file, so
+ * only its nickname is sure to be fresher than one that we have.
  */
 export function applyFileMembers(group, members, { deviceTag: ownTag, now }) {
-  return members.reduce((next, { deviceTag, nickname }, index) => {
+  return members.reduce((next, { deviceTag, nickname, named = 0 }, index) => {
     if (deviceTag === ownTag) return next;
-    const known = findMember(next, deviceTag)?.nickname;
-    const name = index === 0 ? (nickname ?? known) : (known ?? nickname);
-    return withMember(next, deviceTag, { nickname: name ?? null }, now);
+    const known = findMember(next, deviceTag);
+    const lead = named - (known?.named ?? 0);
+    const isFresher =
+      lead > 0 || (lead === 0 && nickname && (index === 0 || !known?.nickname));
+    return withMember(
+      next,
+      deviceTag,
+      isFresher ? { nickname, named } : {},
+      now,
+    );
   }, group);
-}
-
-/**
- * Who needs a file from whom: `waiting` joined by link and have had none,
- * `differing` have another board, and `needsFile` is about this device.
- */
-export function compareBoards(group) {
-  const withCards = activeMembers(group).filter(({ card }) => card);
-  const digest = withCards.length > 0 ? boardDigest(group) : null;
-  const unlike = withCards.filter(({ card }) =>
-    card.digest ? card.digest !== digest : card.revision !== group.revision,
-  );
-  const needsFile =
-    group.needsFile &&
-    !withCards.some(({ card }) => card.digest === digest && !card.needsFile);
-  return {
-    needsFile,
-    waiting: needsFile ? [] : unlike.filter(({ card }) => card.needsFile),
-    differing: needsFile ? [] : unlike.filter(({ card }) => !card.needsFile),
-  };
 }

@@ -10,9 +10,9 @@ import { NONCE_BYTES, PLAINTEXT_BYTES } from "../limits.js";
 
 const SPACE = 0x20;
 
-/** Encrypts a small JSON value to `{nonceB64, cipherB64}`, always of one size. */
-export function seal(message, keyB64, randomBytes) {
-  const plaintext = new Uint8Array(PLAINTEXT_BYTES).fill(SPACE);
+/** Encrypts a small JSON value to `{nonceB64, cipherB64}`, padded to `size` bytes. */
+export function seal(message, keyB64, randomBytes, size = PLAINTEXT_BYTES) {
+  const plaintext = new Uint8Array(size).fill(SPACE);
   plaintext.set(new TextEncoder().encode(JSON.stringify(message)));
   const nonce = randomBytes(NONCE_BYTES);
   const cipher = gcm(base64.decode(keyB64), nonce).encrypt(plaintext);

@@ -4,7 +4,9 @@
  */
 
 import { boardDigest } from "../board/board.js";
+import { summarise } from "../board/summary.js";
 import { isDeviceTag, isRevision, isUuid } from "../identity.js";
+import { CARD_BYTES } from "../limits.js";
 import { seal, unseal } from "./encryption.js";
 
 /** The body of a send: `{topicId, nonceB64, cipherB64}`. */
@@ -34,13 +36,22 @@ export function openBing(sealed, keyB64) {
   };
 }
 
-export const memberCard = (group, deviceTag) => ({
+/** `named` goes up when the nickname changes, which itself travels only in files. */
+export const memberCard = (group, deviceTag, named = 0) => ({
   v: 1,
   deviceTag,
   revision: group.revision,
   digest: boardDigest(group),
   needsFile: group.needsFile,
+  swaps: group.swapDirectly === true,
+  named,
+  ...summarise(group),
 });
+
+export const sealCard = (card, keyB64, randomBytes) =>
+  seal(card, keyB64, randomBytes, CARD_BYTES);
+
+const textOrNull = (value) => (typeof value === "string" ? value : null);
 
 /** The card's fields, or null if it does not decrypt to a card. */
 export function openCard(sealed, keyB64) {
@@ -51,7 +62,12 @@ export function openCard(sealed, keyB64) {
   return {
     deviceTag: card.deviceTag.toLowerCase(),
     revision: card.revision,
-    digest: typeof card.digest === "string" ? card.digest : null,
+    digest: textOrNull(card.digest),
     needsFile: card.needsFile === true,
+    swaps: card.swaps === true,
+    named: isRevision(card.named) ? card.named : 0,
+    has: textOrNull(card.has),
+    gone: textOrNull(card.gone),
+    weight: Number.isFinite(card.weight) ? card.weight : 0,
   };
 }

@@ -15,6 +15,7 @@ import { optionalNickname } from "../../core/text";
 import layout from "../constants/layout";
 import { updateDevice } from "../storage/repository";
 import { useAppStore } from "../store/appStore";
+import { setNickname } from "../store/sharing";
 import { showError } from "../utils/toasts";
 import ActionButton from "./ActionButton";
 import TextField from "./TextField";
@@ -24,8 +25,7 @@ export default function NicknameForm({ label, skippable }) {
   const [text, setText] = useState(device.nickname ?? "");
   const { nickname, problem } = optionalNickname(text);
   const ready = !problem && nickname !== device.nickname;
-  const save = () =>
-    updateDevice({ nickname, nicknameAsked: true }).catch(showError);
+  const save = () => setNickname(nickname).catch(showError);
 
   // A name that was typed is meant, even if another button is pressed next.
   const saveOnLeaving = useRef(null);

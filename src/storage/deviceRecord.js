@@ -22,6 +22,8 @@ export const newDevice = (randomBytes) => ({
   departures: [],
   defaultRelay: null,
   nickname: null,
+  // When the nickname was last changed, so that members can tell the fresher one.
+  named: 0,
   nicknameAsked: false,
   notificationPermission: "undetermined",
   quietHours: DEFAULT_QUIET_HOURS,

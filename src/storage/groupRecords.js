@@ -30,9 +30,16 @@ const byDevice = (members, valueOf) =>
 
 function split(group) {
   const { sounds, members } = group;
-  const { muted, mutedUntil, playHere, ...notPreferred } = group;
-  const { activity, cursor, handledNonces, unread, lastSentAt, ...lasting } =
-    notPreferred;
+  const { muted, mutedUntil, playHere, swapDirectly, ...notPreferred } = group;
+  const {
+    activity,
+    cursor,
+    handledNonces,
+    unread,
+    lastSentAt,
+    newSounds,
+    ...lasting
+  } = notPreferred;
   const { relay, topicId, keyB64, shared, needsFile, registration, ...board } =
     lasting;
   return {
@@ -40,6 +47,7 @@ function split(group) {
       muted,
       mutedUntil,
       playHere,
+      swapDirectly,
       mutedSounds: sounds.filter((one) => one.muted).map(({ id }) => id),
       devices: byDevice(members, ({ localName, muted }) => ({
         localName,
@@ -63,6 +71,7 @@ function split(group) {
       handledNonces,
       unread,
       lastSentAt,
+      newSounds,
       lastSeen: byDevice(members, ({ lastSeenAt }) => lastSeenAt),
     },
     board: {

@@ -14,7 +14,7 @@ const byDevice = ({ members }, valueOf) =>
 
 // In version 1 a group was one record, so each first step takes its part of that.
 export const MIGRATIONS = {
-  device: [],
+  device: [(device) => ({ ...device, named: device.nickname ? 1 : 0 })],
   board: [
     (group) =>
       stampByRevision({
@@ -29,14 +29,16 @@ export const MIGRATIONS = {
   channel: [
     (group) => ({
       ...pick(group, "relay topicId keyB64 shared needsFile registration"),
-      members: group.members.map((member) =>
-        pick(member, "deviceTag nickname status card onRelay heardFrom"),
-      ),
+      members: group.members.map((member) => ({
+        ...pick(member, "deviceTag nickname status card onRelay heardFrom"),
+        named: 0,
+      })),
     }),
   ],
   preferences: [
     (group) => ({
       ...pick(group, "muted mutedUntil playHere"),
+      swapDirectly: null,
       mutedSounds: group.sounds.filter((one) => one.muted).map(({ id }) => id),
       devices: byDevice(group, (member) => pick(member, "localName muted")),
     }),
@@ -44,6 +46,7 @@ export const MIGRATIONS = {
   inbox: [
     (group) => ({
       ...pick(group, "activity cursor handledNonces unread lastSentAt"),
+      newSounds: [],
       lastSeen: byDevice(group, ({ lastSeenAt }) => lastSeenAt),
     }),
   ],

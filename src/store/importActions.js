@@ -6,16 +6,14 @@
 
 import { Asset } from "expo-asset";
 
-import { addCopies, bringBack, missingFrom } from "../../core/board/copies";
-import { mergeBoards } from "../../core/board/merge";
-import { UserError } from "../../core/errors";
+import { addCopies } from "../../core/board/copies";
 import { isPack, readGroupFile } from "../../core/file/groupFile";
-import { applyFileMembers } from "../../core/group/members";
 import { MAX_GROUP_FILE_BYTES } from "../../core/limits";
 import { hashAudio } from "../device/files/audioFiles";
 import { readFile } from "../device/files/files";
 import { editBoard } from "../storage/boardChanges";
-import { getDevice, groupOnTopic } from "../storage/repository";
+import { groupOnTopic } from "../storage/repository";
+import { joined, mergeFile } from "../sync/sharedFile";
 import {
   addGroup,
   addPrivateGroup,
@@ -25,15 +23,6 @@ import {
 import { prepareToReceive } from "./sharing";
 
 const sourceOf = (board) => (isPack(board) ? "pack" : "imported");
-
-function joined(group, { members }, needsFile) {
-  const context = { deviceTag: getDevice().deviceTag, now: Date.now() };
-  return {
-    ...applyFileMembers(group, members, context),
-    shared: true,
-    needsFile,
-  };
-}
 
 export const importAsCopy = (contents) =>
   addPrivateGroup(contents, { source: sourceOf(contents.board) });
@@ -56,19 +45,7 @@ export async function joinAsNewGroup(contents, { isLink = false } = {}) {
 
 /** Brings the group on the file's topic up to date, and back the `deleted` sounds of the file. */
 export async function mergeSameTopic(groupId, { board, audio }, deleted = []) {
-  await editBoard(
-    groupId,
-    (group, by) => {
-      if (group.topicId !== board.topicId || group.keyB64 !== board.keyB64) {
-        throw new UserError("This file belongs to another group.");
-      }
-      const stillWaiting = group.needsFile && board.sounds.length === 0;
-      const merged = mergeBoards(group, board);
-      const whole = bringBack(merged, missingFrom(merged, deleted), by);
-      return joined(whole, board, stillWaiting);
-    },
-    { audio },
-  );
+  await mergeFile(groupId, () => board, audio, deleted);
   prepareToReceive();
   return groupId;
 }

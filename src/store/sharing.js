@@ -8,10 +8,10 @@ import {
   splitForSharing,
   writeGroupFile,
 } from "../../core/file/groupFile";
-import { activeMembers } from "../../core/group/members";
 import { shareFile } from "../device/files/files";
 import { readGroupAudio } from "../storage/boardChanges";
-import { getDevice, getGroup } from "../storage/repository";
+import { getDevice, getGroup, updateDevice } from "../storage/repository";
+import { boardToShare } from "../sync/sharedFile";
 import { showError } from "../utils/toasts";
 import { askForPermission } from "./deviceSync";
 import { patchGroup } from "./groupActions";
@@ -21,6 +21,14 @@ export function prepareToReceive() {
   if (getDevice().notificationPermission !== "undetermined") return;
   askForPermission().catch(() => {});
 }
+
+/** Members learn of it from this device's next file. */
+export const setNickname = (nickname) =>
+  updateDevice(({ named }) => ({
+    nickname,
+    named: Math.max(named + 1, Date.now()),
+    nicknameAsked: true,
+  }));
 
 /** From now on the group is listened to. */
 export async function markShared(groupId) {
@@ -32,9 +40,8 @@ export async function markShared(groupId) {
 /** The group as file contents: one, or several parts if it is too large. */
 export async function prepareParts(groupId) {
   const group = getGroup(groupId);
-  const members = [getDevice(), ...activeMembers(group)];
   const audio = await readGroupAudio(group);
-  return splitForSharing({ board: { ...group, members }, audio });
+  return splitForSharing({ board: boardToShare(group), audio });
 }
 
 export async function sharePart(contents) {

@@ -4,8 +4,7 @@
  */
 
 import { withoutRegistration } from "../../core/group/members";
-import { seal } from "../../core/wire/encryption";
-import { memberCard } from "../../core/wire/messages";
+import { memberCard, sealCard } from "../../core/wire/messages";
 import { randomBytes } from "../device/system/random";
 import {
   allGroups,
@@ -30,11 +29,12 @@ const isInUse = (relay, topicId) =>
 /** A group that nobody else knows registers with no card, and so only once. */
 function wantedRegistration(group) {
   if (!group.shared) return "";
-  if (!cardTexts.has(group)) {
-    const card = memberCard(group, getDevice().deviceTag);
-    cardTexts.set(group, JSON.stringify(card));
+  const { deviceTag, named } = getDevice();
+  if (cardTexts.get(group)?.named !== named) {
+    const text = JSON.stringify(memberCard(group, deviceTag, named));
+    cardTexts.set(group, { named, text });
   }
-  return cardTexts.get(group);
+  return cardTexts.get(group).text;
 }
 
 // Until the stream says whether our subscription stood, registering could hide
@@ -45,7 +45,7 @@ const mayRegister = (group, connected) =>
 async function register({ transport, subscriptionId }, group) {
   const registration = wantedRegistration(group);
   const card = registration
-    ? seal(JSON.parse(registration), group.keyB64, randomBytes)
+    ? sealCard(JSON.parse(registration), group.keyB64, randomBytes)
     : undefined;
   const { status, message } = await transport.registerTopic(
     group.topicId,

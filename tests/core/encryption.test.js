@@ -14,6 +14,7 @@ import {
   openBing,
   openCard,
   sealBing,
+  sealCard,
 } from "../../core/wire/messages.js";
 import { makeContents, randomBytes } from "../support/boards.js";
 
@@ -60,9 +61,14 @@ test("a card is no bing, a bing is no card, and neither holds a name", async () 
     "revision",
     "digest",
     "needsFile",
+    "swaps",
+    "named",
+    "has",
+    "gone",
+    "weight",
   ]);
   assert.equal(
-    openBing(seal(card, group.keyB64, randomBytes), group.keyB64),
+    openBing(sealCard(card, group.keyB64, randomBytes), group.keyB64),
     null,
   );
   assert.equal(
@@ -80,6 +86,11 @@ test("a card may lack its digest and needsFile", () => {
       revision: 3,
       digest: null,
       needsFile: false,
+      swaps: false,
+      named: 0,
+      has: null,
+      gone: null,
+      weight: 0,
     },
   );
 });

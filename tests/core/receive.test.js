@@ -8,7 +8,6 @@ import {
   activeMembers,
   applyCards,
   applyFileMembers,
-  compareBoards,
   memberName,
   withMember,
   withoutRegistration,
@@ -21,8 +20,7 @@ import {
   startBing,
 } from "../../core/group/send.js";
 import { newTopic } from "../../core/identity.js";
-import { seal } from "../../core/wire/encryption.js";
-import { memberCard, sealBing } from "../../core/wire/messages.js";
+import { memberCard, sealBing, sealCard } from "../../core/wire/messages.js";
 import { byFriend, makeContents, randomBytes } from "../support/boards.js";
 
 const [ME, FOX, PANDA] = ["ff", "00", "01"].map((start) =>
@@ -183,7 +181,7 @@ test("Activity keeps the last 100", () => {
 });
 
 const card = (tag, group = family) =>
-  seal(memberCard(group, tag), family.keyB64, randomBytes);
+  sealCard(memberCard(group, tag), family.keyB64, randomBytes);
 const tags = (group) => activeMembers(group).map(({ deviceTag }) => deviceTag);
 
 test("a member goes with its card, unless the relay forgot us too", () => {
@@ -237,25 +235,6 @@ test("a device's own file updates its nickname, and a local name beats both", ()
     memberName(withMember(second, FOX, { localName: "Mum" }, now), FOX),
     "Mum",
   );
-});
-
-test("cards show who waits for the file, and whose board differs", () => {
-  const byLink = { ...family, sounds: [], needsFile: true };
-  const compared = (group, cards) => {
-    const { needsFile, waiting, differing } = compareBoards(
-      applyCards(group, cards, self),
-    );
-    return [needsFile, waiting.length, differing.length];
-  };
-  assert.deepEqual(compared(family, [card(FOX)]), [false, 0, 0]);
-  assert.deepEqual(
-    compared(family, [
-      card(FOX, byLink),
-      card(PANDA, removeSound(family, hurry.id, byFriend())),
-    ]),
-    [false, 1, 1],
-  );
-  assert.deepEqual(compared(byLink, [card(FOX)]), [true, 0, 0]);
 });
 
 test("a send in any group blocks the device for 5 s, even if the clock is set back", () => {

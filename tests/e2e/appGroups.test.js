@@ -131,7 +131,7 @@ test("the QR code in a screenshot joins the group, and the file follows", async 
   await b.press("Join as new group");
   await b.sees("Ask a member for the group file");
   assert(!b.page.url().includes("#"));
-  await a.sees("is waiting for the group file");
+  await a.sees(/doesn't have \d+ of your sounds/);
   await a.press("Send the file");
   const file = await a.download("Share file");
   await a.back();
@@ -139,7 +139,7 @@ test("the QR code in a screenshot joins the group, and the file follows", async 
   await b.sees("Adds 6 sounds");
   await b.press("Merge into existing group");
   await hasSounds(b, sounds);
-  await a.text("is waiting").waitFor({ state: "hidden" });
+  await a.text("of your sounds").waitFor({ state: "hidden" });
   await b.press("Group settings");
   await b.page.getByRole("button", { name: /^Ana/ }).waitFor();
 });
@@ -184,14 +184,15 @@ test("an edit tells both sides that their boards differ, until the file is merge
   await a.press("Edit");
   await a.press("Move B");
   await a.press("Put it at place 1, now A");
-  for (const app of [a, b]) await app.sees("has different sounds");
+  await a.sees("doesn't have your latest changes");
+  await b.sees("has changes that you don't");
   await b.back();
   await b.pickFile(await a.shareFile());
   await b.sees("Its sounds will change order.");
   await b.press("Merge into existing group");
   await hasSounds(b, ["B", "A"]);
   for (const app of [a, b])
-    await app.text("different sounds").waitFor({ state: "hidden" });
+    await app.text("changes").waitFor({ state: "hidden" });
 });
 
 test("leaving keeps the sounds under a new topic, and so does a private copy", async (t) => {

@@ -131,7 +131,7 @@ test("it carries on with the relay where 0.1.0 stopped", async (t) => {
     (await app.notified()).map(({ body }) => body.split("\n")[0]),
     ["😘 Kiss"],
   );
-  assert.equal(await app.text("different sounds").count(), 0);
+  assert.equal(await app.text(/doesn't have|that you don't/).count(), 0);
 });
 
 test("files from friends on 0.1.0 add their sounds, and undo none of this device's edits", async (t) => {

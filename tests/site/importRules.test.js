@@ -34,9 +34,6 @@ const STUDIO = "website/studio/model/frames.js";
 const RELAY = "relay/errors.js";
 const SERVER = "server/paths.js";
 
-// TEMPORARY: empty this list with the last block of eslint.config.mjs.
-const NOT_YET = ["src/store", "src/sync", "src/storage"];
-
 for (const [folder, allowed, refused] of [
   ["src/shell", [SCREEN, STORE], [EDITOR]],
   ["src/screens/Board", [SCREEN, COMPONENT], [SHELL, "App"]],
@@ -57,8 +54,7 @@ for (const [folder, allowed, refused] of [
   ["server", [CORE], [RELAY, STUDIO]],
   ["bin", [RELAY, SERVER], [CONSTANT]],
 ]) {
-  const skip = NOT_YET.includes(folder);
-  test(`${folder} imports only what lies below it`, { skip }, async () => {
+  test(`${folder} imports only what lies below it`, async () => {
     const file = `${folder}/new.js`;
     for (const path of allowed) {
       assert.deepEqual(await brokenBy(file, { path }), [], path);

@@ -7,8 +7,7 @@ import assert from "node:assert/strict";
 import { randomBytes as nodeRandomBytes } from "node:crypto";
 import { after, before } from "node:test";
 
-import { seal } from "../../core/wire/encryption.js";
-import { memberCard, sealBing } from "../../core/wire/messages.js";
+import { memberCard, sealBing, sealCard } from "../../core/wire/messages.js";
 import Device from "../relay/support/Device.js";
 import { openApp } from "./app.js";
 import { randomBytes } from "./boards.js";
@@ -34,7 +33,7 @@ export function appSuite(browserArguments) {
       const card = memberCard({ ...board, needsFile: false }, senderTag);
       await device.register(
         board.topicId,
-        seal(card, board.keyB64, randomBytes),
+        sealCard(card, board.keyB64, randomBytes),
       );
       const stream = await device.connect();
       t.after(() => stream.socket.terminate());

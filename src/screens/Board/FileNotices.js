@@ -8,30 +8,26 @@
 import FileDown from "lucide-react-native/icons/file-down";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { useMemo } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { waitingSounds } from "../../../core/board/board";
-import { compareBoards, memberName } from "../../../core/group/members";
+import {
+  compareBoards,
+  describeDifferences,
+} from "../../../core/group/comparison";
 import { MAX_SOUNDS } from "../../../core/limits";
 import { counted } from "../../../core/text";
-import ActionButton from "../../components/ActionButton";
 import Notice from "../../components/Notice";
 import { pickGroupFile } from "../../store/incoming";
 
-/** "Ana is", or "Ana and 2 others are". */
-function subject(group, members, one, many) {
-  const first = memberName(group, members[0].deviceTag);
-  if (members.length === 1) return `${first} ${one}`;
-  return `${first} and ${counted(members.length - 1, "other")} ${many}`;
-}
-
 export default function FileNotices({ group, onShare }) {
-  const { needsFile, waiting, differing } = useMemo(
+  const { needsFile, differences } = useMemo(
     () => compareBoards(group),
     [group],
   );
   const offBoard = waitingSounds(group).length;
+  const difference = !needsFile && describeDifferences(group, differences);
   const share = { label: "Send the file", onPress: onShare };
+  const take = { label: "Import file", onPress: pickGroupFile };
   return (
     <>
       {needsFile && (
@@ -39,30 +35,15 @@ export default function FileNotices({ group, onShare }) {
           icon={FileDown}
           title="Ask a member for the group file"
           detail="A link carries no sounds. The others can see that you are waiting."
-          action={{ label: "Import file", onPress: pickGroupFile }}
+          action={take}
         />
       )}
-      {waiting.length > 0 && (
-        <Notice
-          icon={FileDown}
-          title={`${subject(group, waiting, "is", "are")} waiting for the group file`}
-          action={share}
-        />
-      )}
-      {waiting.length === 0 && differing.length > 0 && (
+      {difference && (
         <Notice
           icon={RefreshCw}
-          title={`${subject(group, differing, "has", "have")} different sounds`}
-        >
-          <View style={styles.actions}>
-            <ActionButton kind="plain" {...share} />
-            <ActionButton
-              kind="plain"
-              label="Import theirs"
-              onPress={pickGroupFile}
-            />
-          </View>
-        </Notice>
+          title={difference.title}
+          action={difference.weLead ? share : take}
+        />
       )}
       {offBoard > 0 && (
         <Notice
@@ -74,13 +55,3 @@ export default function FileNotices({ group, onShare }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // Lined up under the title.
-  actions: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    marginTop: -10,
-    marginLeft: 20,
-  },
-});

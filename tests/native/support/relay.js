@@ -10,8 +10,7 @@ import { createBoard, putSound } from "../../../core/board/board";
 import { SWATCHES } from "../../../core/board/colours";
 import { writeGroupFile } from "../../../core/file/groupFile";
 import * as identity from "../../../core/identity";
-import { seal } from "../../../core/wire/encryption";
-import { memberCard, sealBing } from "../../../core/wire/messages";
+import { memberCard, sealBing, sealCard } from "../../../core/wire/messages";
 import { createRelayTransport } from "../../../src/sync/transport/relayTransport";
 import { risingTone } from "../../support/ffmpeg";
 import { startSite } from "../../support/site";
@@ -93,7 +92,7 @@ export async function createFriend(relay, options = {}) {
       transport.registerTopic(
         board.topicId,
         pushSubscriptionId,
-        seal(memberCard(board, deviceTag), board.keyB64, random),
+        sealCard(memberCard(board, deviceTag), board.keyB64, random),
       ),
     seal: (soundId, keyB64 = board.keyB64) =>
       sealBing(
