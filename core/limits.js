@@ -64,5 +64,7 @@ export const KEPT_BINGS = 50;
 export const BING_LIFETIME_MS = 72 * HOUR;
 export const SUBSCRIPTION_LIFETIME_MS = 180 * DAY;
 export const MAX_REQUEST_BYTES = 2048;
+// The ciphertext that tells a group's members of its new channel.
+export const MAX_HANDOVER_BYTES = 24 * 1024;
 export const MAX_SUBSCRIPTIONS_PER_TOPIC = 256;
 export const MAX_TOPICS_PER_SUBSCRIPTION = 200;

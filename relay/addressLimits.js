@@ -11,9 +11,10 @@ import RecentMap from "./RecentMap.js";
 /** Sized for a school of a thousand behind one address, all arriving at once. */
 const ADDRESS_LIMITS = {
   requests: { burst: 4000, perSecond: 50 },
-  // These two use storage, so they refill slowly.
+  // These three use storage, so they refill slowly.
   subscriptions: { burst: 3000, perSecond: 0.05 },
   sends: { burst: 2000, perSecond: 4 },
+  handoverBytes: { burst: 2e6, perSecond: 200 },
   offers: { burst: 2000, perSecond: 25 },
   // A device asks once for each of its networks, for each connection.
   stun: { burst: 4000, perSecond: 100 },
@@ -41,11 +42,11 @@ export class Allowance {
     this.fullAt = new RecentMap(this.depthMs, MAX_TRACKED);
   }
 
-  /** Takes one token and gives 0, or gives the milliseconds until there is one. */
-  take(network) {
-    const waitMs = this.#owedMs(network) + this.costMs - this.depthMs;
+  /** Takes the tokens and gives 0, or gives the milliseconds until they are there. */
+  take(network, tokens = 1) {
+    const waitMs = this.#owedMs(network) + tokens * this.costMs - this.depthMs;
     if (waitMs > 0) return waitMs;
-    this.charge(network, 1);
+    this.charge(network, tokens);
     return 0;
   }
 
@@ -55,14 +56,14 @@ export class Allowance {
     return Math.max(0, this.#owedMs(network) - this.depthMs);
   }
 
-  /** Takes one token, or throws the refusal. */
-  spend(network) {
-    const waitMs = this.take(network);
+  /** Takes the tokens, or throws the refusal. */
+  spend(network, tokens) {
+    const waitMs = this.take(network, tokens);
     if (waitMs) throw limited(waitMs);
   }
 
-  giveBack(network) {
-    this.charge(network, -1);
+  giveBack(network, tokens = 1) {
+    this.charge(network, -tokens);
   }
 
   /** Takes tokens whether or not they are there. */
@@ -115,6 +116,7 @@ export function createAddressLimits({ ipLimitFactor, trustProxy }, changes) {
     requests,
     subscriptions: new Allowance(sizes.subscriptions, ipLimitFactor),
     sends: new Allowance(sizes.sends, ipLimitFactor),
+    handoverBytes: new Allowance(sizes.handoverBytes, ipLimitFactor),
     offers: new Allowance(sizes.offers, ipLimitFactor),
     stun: new Allowance(sizes.stun, ipLimitFactor),
     chargeReplay(network, bytes) {

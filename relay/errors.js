@@ -27,6 +27,7 @@ export const REFUSALS = {
     `A device takes at most ${MAX_TOPICS_PER_SUBSCRIPTION} topics.`,
   ],
   not_found: [404, "The relay has no such call."],
+  too_late: [410, "The send did not arrive before its deadline."],
   too_large: [413, "The request body is too large."],
   rate_limited: [
     429,
@@ -39,11 +40,12 @@ export const REFUSALS = {
 
 /** A request that is turned down. `code` is a key of REFUSALS. */
 export class Refusal extends Error {
-  constructor(code, { message, retryAfterMs } = {}) {
+  constructor(code, { message, retryAfterMs, details } = {}) {
     const [status, usualMessage] = REFUSALS[code];
     super(message ?? usualMessage);
     this.code = code;
     this.status = status;
+    this.details = details;
     this.retryAfterMs = retryAfterMs && Math.ceil(retryAfterMs);
   }
 
@@ -55,7 +57,7 @@ export class Refusal extends Error {
 
   get body() {
     const { code: error, message, retryAfterMs } = this;
-    return { error, message, retryAfterMs };
+    return { error, message, retryAfterMs, ...this.details };
   }
 }
 

@@ -5,7 +5,12 @@
  */
 
 import { hash } from "node:crypto";
-import { NONCE_BYTES, OFFER_BYTES, TAG_BYTES } from "../core/limits.js";
+import {
+  MAX_HANDOVER_BYTES,
+  NONCE_BYTES,
+  OFFER_BYTES,
+  TAG_BYTES,
+} from "../core/limits.js";
 import { Refusal } from "./errors.js";
 
 // Room for a longer payload than today's.
@@ -15,6 +20,8 @@ const OFFER_CIPHER_BYTES = OFFER_BYTES + TAG_BYTES;
 const ID = /^[0-9a-f]{32}$/;
 const SECRET = /^[0-9a-f]{64}$/i;
 const BEARER = /^Bearer +([0-9a-f]{64})$/i;
+const DIGEST = /^[0-9a-f]{0,16}$/;
+const TIME = /^\d{1,15}$/;
 const BASE64 = /^[A-Za-z0-9+/]+={0,2}$/;
 
 const CARD_FIELDS = ["nonceB64", "cipherB64"];
@@ -100,6 +107,19 @@ export function readBing(text) {
   return body;
 }
 
+/** Gives the time in a Send-By header, if there is one. */
+export function readSendBy(header) {
+  if (header === undefined) return;
+  if (matches(TIME, header)) return Number(header);
+  throw malformed("Send-By must be a time in milliseconds since 1970.");
+}
+
+export function readHandover(text) {
+  const body = readExactly(text, CARD_FIELDS);
+  checkSealed(body, MAX_HANDOVER_BYTES);
+  return body;
+}
+
 export function readOffer(text) {
   const body = readExactly(text, OFFER_FIELDS);
   readId(body.topicId, "topicId");
@@ -108,7 +128,10 @@ export function readOffer(text) {
   return body;
 }
 
-/** Gives `{subscriptionId, cursorOf(topicId)}`. An unusable cursor counts as missing. */
+/**
+ * Gives `{subscriptionId, knownOf(topicId)}`, and that gives `{cursor, digest}`.
+ * One that is unusable counts as missing.
+ */
 export function readHello(text) {
   const frame = parseJson(text);
   const since = frame?.since ?? {};
@@ -121,7 +144,12 @@ export function readHello(text) {
   }
   return {
     subscriptionId: subscriptionIdOf(frame.secret),
-    cursorOf: (topicId) =>
-      Number.isSafeInteger(since[topicId]) ? since[topicId] : 0,
+    knownOf(topicId) {
+      const [cursor, digest] = [since[topicId], frame.digests?.[topicId]];
+      return {
+        cursor: Number.isSafeInteger(cursor) ? cursor : 0,
+        digest: matches(DIGEST, digest) ? digest : undefined,
+      };
+    },
   };
 }

@@ -4,13 +4,22 @@
  * handler reach nothing else that shares the port.
  */
 
-import { MAX_REQUEST_BYTES } from "../core/limits.js";
+import { MAX_HANDOVER_BYTES, MAX_REQUEST_BYTES } from "../core/limits.js";
 import { limited } from "./addressLimits.js";
 import { Refusal } from "./errors.js";
 import offers from "./offers.js";
-import { readAuthorization, readBing, readCard, readId } from "./protocol.js";
+import {
+  readAuthorization,
+  readBing,
+  readCard,
+  readHandover,
+  readId,
+  readSendBy,
+} from "./protocol.js";
 
 const SUBSCRIPTION = "/topics/:topicId/subscriptions/:subscriptionId";
+// A handover in base64, with its nonce.
+const MAX_HANDOVER_REQUEST_BYTES = (MAX_HANDOVER_BYTES * 4) / 3 + 1024;
 
 // Any origin may call: there are no cookies, so a page can only act as itself.
 const ANY_ORIGIN = {
@@ -19,7 +28,7 @@ const ANY_ORIGIN = {
 };
 const PREFLIGHT = {
   "access-control-allow-methods": "GET, PUT, POST, DELETE",
-  "access-control-allow-headers": "Authorization, Content-Type",
+  "access-control-allow-headers": "Authorization, Content-Type, Send-By",
   // The longest that any browser honours. A preflight doubles a hold's delay.
   "access-control-max-age": "86400",
 };
@@ -79,7 +88,25 @@ async function calls(app, { store, limits }) {
       }
     }
     if (outcome === "absent") throw limited(waitMs);
-    return {};
+    if (request.query.catchUp !== "true") return {};
+    const earlier = await store.readEarlier(subscription);
+    limits.chargeReplay(request.network, JSON.stringify(earlier).length);
+    return earlier;
+  });
+
+  const large = { ...signed, bodyLimit: MAX_HANDOVER_REQUEST_BYTES };
+  app.put(`${SUBSCRIPTION}/handover`, large, async (request) => {
+    const subscription = ownSubscription(request);
+    const handover = readHandover(request.body);
+    const { network, body } = request;
+    limits.handoverBytes.spend(network, body.length);
+    let put;
+    try {
+      put = await store.putHandover(subscription, handover);
+    } finally {
+      if (!put?.changed) limits.handoverBytes.giveBack(network, body.length);
+    }
+    return { at: put.at };
   });
 
   app.delete(SUBSCRIPTION, signed, async (request) => {
@@ -89,13 +116,19 @@ async function calls(app, { store, limits }) {
 
   app.post("/send", signed, async (request) => {
     const bing = readBing(request.body);
+    const sendBy = readSendBy(request.headers["send-by"]);
     limits.sends.spend(request.network);
     try {
-      return await store.send(request.subscriptionId, bing);
+      return await store.send(request.subscriptionId, bing, sendBy);
     } catch (error) {
       limits.sends.giveBack(request.network);
       throw error;
     }
+  });
+
+  app.get("/time", async (request, reply) => {
+    reply.header("cache-control", "no-store");
+    return { now: await store.time() };
   });
 
   app.register(offers, { store, limits, signed });

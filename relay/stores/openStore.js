@@ -8,22 +8,29 @@
  *
  *   register(subscription, card, mayCreate)  "created", "kept" or "absent"
  *   unregister(subscription)
- *   send(subscriptionId, bing)     {recipients, online}
+ *   putHandover(subscription, sealed)  {at, changed}. It is now a mover, which
+ *                                  gets no bings or offers
+ *   readHandover(subscription)     {nonceB64, cipherB64, at}, if it has one
+ *   send(subscriptionId, bing, sendBy)  {recipients, online}
  *   connect(subscriptionId)        {now, topicIds}; the device's socket is here
- *   catchUp(subscription, cursor)  {topicId, cards, bings}, or null if it has
- *                                  lapsed. Every later bing is announced
+ *   catchUp(subscription, {cursor, digest})
+ *                                  {topicId, digest, cards, moverIds, bings}, or
+ *                                  null if it has lapsed. `cards` is null if the
+ *                                  digest matched. Every later bing is announced
+ *   readEarlier(subscription)      {now, bings} from before it subscribed
  *   confirm(subscriptionId)        "here", "moved" or "forgotten"; counts as seen
  *   disconnect(subscriptionId)
- *   readTopic(topicId)             {memberIds, cards}
+ *   readTopic(topicId)             {memberIds, digest, cards}
  *   listOnline(subscription)       the IDs of the others who have a socket
  *   passOffer(offer, subscriptionId)  whether that device had a socket
  *   sweep()                        deletes what has expired
- *   check(), close()
+ *   time(), check(), close()
  *
  * A store is also an EventEmitter. `to` lists subscription IDs.
  *
  *   "bing" (bing, to)         after the commit, in order of `at` within a topic
  *   "cards" (topicId, to)     these devices need the topic's cards
+ *   "handovers" ({topicId, moverIds}, to)  they need these movers' handovers
  *   "offer" (offer, to)       for one device, and never stored
  *   "moved" (subscriptionId)  the device may have connected to another process
  *   "lost" ()                 announcements may have been missed

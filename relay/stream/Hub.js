@@ -29,6 +29,9 @@ export default class Hub {
     this.#cards = new CardFeed(store, this.#devices, logFault);
     store.on("bing", (bing, to) => this.#deliver(bing, to));
     store.on("cards", (topicId, to) => this.#cards.changed(topicId, to));
+    store.on("handovers", ({ topicId, moverIds }, to) =>
+      this.#cards.changed(topicId, to, moverIds),
+    );
     store.on("offer", (offer, [id]) =>
       this.#devices.get(id)?.writeIfIdle(offerFrame(offer)),
     );
@@ -45,7 +48,7 @@ export default class Hub {
   }
 
   /** Makes `session` its device's one socket, and replays what the device missed. */
-  async greet(session, cursorOf) {
+  async greet(session, knownOf) {
     const { subscriptionId } = session;
     const previous = this.#devices.get(subscriptionId);
     this.#devices.set(subscriptionId, session);
@@ -53,15 +56,15 @@ export default class Hub {
 
     const replay = (session.replay = new Replay(session));
     try {
-      const replayed = await replay.run(this.#store, cursorOf, this.stun);
+      const replayed = await replay.run(this.#store, knownOf, this.stun);
       this.counts.replayed += replayed;
     } catch (error) {
       if (session.isOpen) this.#logFault(error);
       return session.drop("unavailable");
     }
     if (replay.replayedUpTo.size === 0) session.replay = null;
-    for (const topicId of replay.changedTopics) {
-      this.#cards.changed(topicId, [subscriptionId]);
+    for (const [topicId, moverIds] of replay.changedTopics) {
+      this.#cards.changed(topicId, [subscriptionId], moverIds);
     }
   }
 

@@ -1,10 +1,11 @@
 /**
  * Replay.js
- * Brings a new socket up to date: cards, missed bings, then `ready`. Live bings
- * wait until then, so that a cursor never passes a bing that was not delivered.
+ * Brings a new socket up to date: cards, missed bings, handovers, then `ready`.
+ * Live bings wait until then, so that a cursor never passes an undelivered bing.
  */
 
 import { bingFrame, cardsFrame, readyFrame } from "./frames.js";
+import { sendHandovers } from "./handovers.js";
 
 // Few enough that a device that stops reading ties up little memory.
 const TOPICS_AT_ONCE = 5;
@@ -12,8 +13,8 @@ const MAX_WAITING_BINGS = 1000;
 
 export default class Replay {
   finished = false;
-  /** Topics whose cards changed while the replay ran. */
-  changedTopics = new Set();
+  /** Topics whose cards changed while the replay ran, with their new movers. */
+  changedTopics = new Map();
   /** The last `at` replayed in each topic. Its live copy may still be on the way. */
   replayedUpTo = new Map();
   #waiting = [];
@@ -23,7 +24,7 @@ export default class Replay {
   }
 
   /** Gives the number of bings replayed. */
-  async run(store, cursorOf, stun) {
+  async run(store, knownOf, stun) {
     const { session } = this;
     const { subscriptionId } = session;
     const { now, topicIds } = await store.connect(subscriptionId);
@@ -33,20 +34,26 @@ export default class Replay {
     for (let i = 0; i < topicIds.length; i += TOPICS_AT_ONCE) {
       if (!session.isOpen) return count;
       const some = topicIds.slice(i, i + TOPICS_AT_ONCE);
-      const backlogs = await Promise.all(
+      const found = await Promise.all(
         some.map((topicId) =>
-          store.catchUp({ topicId, subscriptionId }, cursorOf(topicId)),
+          store.catchUp({ topicId, subscriptionId }, knownOf(topicId)),
         ),
       );
+      const backlogs = found.filter(Boolean);
       const frames = [];
-      for (const { topicId, cards, bings } of backlogs.filter(Boolean)) {
+      for (const backlog of backlogs) {
+        const { topicId, bings } = backlog;
         subscribed.push(topicId);
-        frames.push(cardsFrame(topicId, cards, subscriptionId));
+        frames.push(cardsFrame(topicId, backlog, subscriptionId));
         frames.push(...bings.map(bingFrame));
         if (bings.length > 0) this.replayedUpTo.set(topicId, bings.at(-1).at);
         count += bings.length;
       }
       await session.writeBacklog(Buffer.concat(frames));
+      for (const { topicId, moverIds } of backlogs) {
+        if (moverIds.length === 0) continue;
+        await sendHandovers(store, session, topicId, moverIds);
+      }
     }
 
     session.write(readyFrame({ now, topics: subscribed, stun }));

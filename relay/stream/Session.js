@@ -90,7 +90,7 @@ export default class Session extends WebSocket {
     this.subscriptionId = hello.subscriptionId;
     clearTimeout(this.#timer);
     this.#timer = setInterval(Session.#beat, this.#hub.heartbeatMs, this);
-    this.#hub.greet(this, hello.cursorOf);
+    this.#hub.greet(this, hello.knownOf);
   }
 
   #countFrame() {

@@ -6,6 +6,9 @@
 
 import { Sender } from "ws";
 
+// Of the protocol. The first sent none.
+const VERSION = 2;
+
 const TEXT = { fin: true, opcode: 1, mask: false, readOnly: true, rsv1: false };
 const CONTROL_PING = { ...TEXT, opcode: 9 };
 
@@ -20,19 +23,28 @@ const sealedFields = ({ nonceB64, cipherB64, at }) =>
 export const bingFrame = (bing) =>
   frame(`{"type":"bing","topicId":"${bing.topicId}",${sealedFields(bing)}}`);
 
-/** The cards of everyone but the reader, with no word of whose they are. */
-export function cardsFrame(topicId, allCards, readerId) {
-  const cards = allCards
-    .filter((card) => card.subscriptionId !== readerId)
+export const handoverFrame = (topicId, handover) =>
+  frame(`{"type":"handover","topicId":"${topicId}",${sealedFields(handover)}}`);
+
+/**
+ * The cards of everyone but the reader, with no word of whose they are. With no
+ * `cards`, it says that the reader's digest still holds.
+ */
+export function cardsFrame(topicId, { digest, cards }, readerId) {
+  const head = `"type":"cards","topicId":"${topicId}","digest":"${digest}"`;
+  if (!cards) return frame(`{${head}}`);
+  const own = cards.find((card) => card.subscriptionId === readerId);
+  const others = cards
+    .filter((card) => card !== own)
     .map((card) => `{${sealedFields(card)}}`);
-  return frame(`{"type":"cards","topicId":"${topicId}","cards":[${cards}]}`);
+  return frame(`{${head},"ownAt":${own?.at ?? null},"cards":[${others}]}`);
 }
 
 export const offerFrame = (offer) =>
   frame(JSON.stringify({ type: "offer", ...offer }));
 
 export const readyFrame = (fields) =>
-  frame(JSON.stringify({ type: "ready", ...fields }));
+  frame(JSON.stringify({ type: "ready", version: VERSION, ...fields }));
 
 /** Apps cannot see a WebSocket ping, so a JSON one travels with it. */
 export const HEARTBEAT_FRAMES = Buffer.concat([

@@ -22,3 +22,6 @@ export const topicBusy = createSignal();
 
 /** `(relay, {topicId, from, nonceB64, cipherB64})`: a member's sealed connection offer. */
 export const offerArrived = createSignal();
+
+/** `(relay, {topicId, nonceB64, cipherB64, at})`. It repeats at each connection, and later frames wait for it. */
+export const handoverArrived = createSignal();

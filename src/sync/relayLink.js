@@ -7,7 +7,7 @@ import { isTopicId, newRelayIdentity } from "../../core/identity";
 import { randomBytes } from "../device/system/random";
 import { getDevice, updateDevice } from "../storage/repository";
 import { createQueue } from "../utils/queue";
-import { offerArrived, relayStateChanged } from "./events";
+import { handoverArrived, offerArrived, relayStateChanged } from "./events";
 import { receiveCards, receiveFrames } from "./receiving";
 import {
   compareWithRelay,
@@ -29,7 +29,22 @@ async function openTransport(relay) {
   const transport = relay
     ? createRelayTransport({ relay, secret })
     : createLocalHub().transportFor(pushSubscriptionId);
-  return { relay, transport, subscriptionId: pushSubscriptionId };
+  /** Bings from before the subscription come in the answer, as one backlog. */
+  async function registerTopic(...values) {
+    const answer = await transport.registerTopic(...values);
+    const { bings, now: relayNow } = answer;
+    if (Array.isArray(bings) && Number.isFinite(relayNow)) {
+      const frames = bings.filter((bing) => Number.isFinite(bing?.at));
+      await receiveFrames(relay, frames, { relayNow, backlog: true });
+    }
+    return answer;
+  }
+
+  return {
+    relay,
+    transport: { ...transport, registerTopic },
+    subscriptionId: pushSubscriptionId,
+  };
 }
 
 /** A group left and rejoined before the relay heard of it goes on from where it was. */
@@ -90,8 +105,9 @@ export async function createRelayLink(relay) {
     getCursors: () => cursorsOn(relay),
     // In turn with the frames, so that "connected" means that they are stored.
     onState: (next) => handle(() => setState(stream ? next : undefined)),
-    onCards: (topicId, cards) =>
-      handle(() => receiveCards(relay, topicId, cards)),
+    onCards: (topicId, cards, ownAt) =>
+      handle(() => receiveCards(relay, topicId, cards, ownAt)),
+    onHandover: (frame) => handle(() => handoverArrived.emit(relay, frame)),
     onBing: (frame, relayNow) =>
       handle(() => receiveFrames(relay, [frame], { relayNow, backlog: false })),
     // Not in turn with the frames: a bing may be waiting for this very swap.

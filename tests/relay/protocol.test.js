@@ -23,8 +23,8 @@ onEveryStore((deploy) => {
       [a, b, c].map((device) => device.connect()),
     );
     assert.deepEqual(ownStream.frames, [
-      { type: "cards", topicId, cards: [] },
-      { type: "ready", now: clock.now(), topics: [topicId], stun },
+      { type: "cards", topicId, digest: "", ownAt: null, cards: [] },
+      { type: "ready", version: 2, now: clock.now(), topics: [topicId], stun },
     ]);
 
     const { status, body, nonceB64, cipherB64 } = await a.send(topicId);

@@ -8,7 +8,7 @@ import { copyFileSync } from "node:fs";
 import { describe, test } from "node:test";
 import { BING_LIFETIME_MS } from "../../core/limits.js";
 import { fixtureJson, fixturePath, sha256 } from "../support/release.js";
-import Device, { noncesOf } from "./support/Device.js";
+import Device, { noncesOf, sealed } from "./support/Device.js";
 import { tempFolder } from "./support/processes.js";
 import { startRedis } from "./support/redis.js";
 import { createClock, startRelay } from "./support/relays.js";
@@ -85,6 +85,20 @@ for (const [name, start] of Object.entries(STORES)) {
       const sent = await ana.send(topics.family);
       assert.deepEqual([sent.status, sent.body.recipients], [200, 2]);
       assert.deepEqual(await backlog(late), noncesOf([fromBen, sent]));
+    });
+
+    test("gives its cards a digest, and takes a handover", async (t) => {
+      const { ana, ben } = await reopen(t);
+      const { digest } = (await ben.connect())
+        .all("cards")
+        .find(({ topicId }) => topicId === topics.family);
+      assert.match(digest, /^[0-9a-f]{16}$/);
+      const handover = sealed();
+      await ana.handOver(topics.family, handover);
+      const digests = { [topics.family]: digest };
+      const stream = await ben.connect({}, { digests });
+      assert.equal(stream.cards(topics.family), undefined);
+      assert.deepEqual(noncesOf(stream.all("handover")), [handover.nonceB64]);
     });
 
     test("lets its bings expire when they always would", async (t) => {

@@ -16,13 +16,21 @@ export async function startRelay(t, overrides) {
 }
 
 export function listenTo(t, transport, cursors = {}) {
-  const heard = { states: [], cards: {}, readies: [], bings: [], offers: [] };
+  const heard = {
+    states: [],
+    cards: {},
+    readies: [],
+    bings: [],
+    offers: [],
+    handovers: [],
+  };
   const stream = transport.listen({
     getCursors: () => cursors,
     onState: (state) => heard.states.push(state),
     onCards: (topicId, cards) => (heard.cards[topicId] = cards),
     onReady: (ready) => heard.readies.push(ready),
     onOffer: (frame) => heard.offers.push(frame),
+    onHandover: (frame) => heard.handovers.push(frame),
     onBing: (frame) => heard.bings.push(frame),
   });
   t.after(stream.close);

@@ -55,6 +55,29 @@ for (const [name, startBackend] of Object.entries(BACKENDS)) {
 
   describe(`the ${name} PushTransport`, () => {
     if (name === "relay") {
+      test("hands over, and catches up", async (t) => {
+        const { a, b, bing, clock } = await setUp(t);
+        const [topicId, handover] = [newTopic(), sealed(2000)];
+        await a.registerTopic(topicId, a.id);
+        const earlier = bing(topicId);
+        await a.send(earlier);
+        const { at } = await a.putHandover(topicId, a.id, handover);
+        assert.deepEqual(
+          await b.registerTopic(topicId, b.id, undefined, { catchUp: true }),
+          {
+            status: 200,
+            now: clock.now,
+            bings: [{ ...earlier, at: clock.now }],
+          },
+        );
+        assert.deepEqual(await until(() => b.heard.handovers[0]), {
+          type: "handover",
+          topicId,
+          ...handover,
+          at,
+        });
+      });
+
       test("finds who is online, passes an offer, and says where STUN is", async (t) => {
         const { a, b, topicId } = await setUp(t);
         await b.registerTopic(topicId, b.id, sealed());

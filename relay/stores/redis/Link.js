@@ -164,7 +164,9 @@ function risksIn(info) {
 
 async function checkSchema(client) {
   const version = await client.get(SCHEMA_KEY);
-  if (version === null) await client.set(SCHEMA_KEY, SCHEMA_VERSION, "NX");
+  // Each version so far only adds keys, so older data needs no change.
+  if (Number(version) < SCHEMA_VERSION)
+    await client.set(SCHEMA_KEY, SCHEMA_VERSION);
   else if (Number(version) > SCHEMA_VERSION) {
     throw fault(
       "SCHEMA",

@@ -16,10 +16,13 @@ export default class LinkKeeper {
   #closed = false;
   #open;
   #log;
+  #now;
+  #watchedSince;
 
   /** `on` is as for a Link. */
   constructor(url, { now, log }, on) {
     this.#log = log;
+    this.#now = now ?? Date.now;
     const lost = (error) => {
       this.#link = null;
       log.warn(
@@ -28,7 +31,20 @@ export default class LinkKeeper {
       on.lost();
       this.#reopen();
     };
-    this.#open = () => Link.open(url, now, { ...on, lost });
+    const wiped = () => {
+      this.#watchedSince = this.#now();
+      on.wiped();
+    };
+    this.#open = async () => {
+      const link = await Link.open(url, now, { ...on, lost, wiped });
+      this.#watchedSince = this.#now();
+      return link;
+    };
+  }
+
+  /** For how long Redis is known to have lost nothing. */
+  get watchedMs() {
+    return this.#now() - this.#watchedSince;
   }
 
   /** The scripts of the present link. Throws the 503 when there is none. */

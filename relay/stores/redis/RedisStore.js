@@ -7,41 +7,14 @@
 
 import { EventEmitter } from "node:events";
 import { Refusal } from "../../errors.js";
+import { tooLate } from "../tooLate.js";
 import { SHARDS } from "./keys.js";
 import LinkKeeper from "./LinkKeeper.js";
+import { parseBings, parseCards, parseHandover, SUBJECTS } from "./replies.js";
 
 const SWEEP_BATCH = 50;
 
-function parseSealed(text) {
-  const [at, nonceB64, cipherB64, sender] = text.split(" ");
-  return { at: Number(at), nonceB64, cipherB64, sender };
-}
-
-/** Reads a hash's fields and values, which come as one flat list. */
-function parseCards(list) {
-  const cards = [];
-  for (let i = 0; i < list.length; i += 2) {
-    cards.push({ ...parseSealed(list[i + 1]), subscriptionId: list[i] });
-  }
-  return cards;
-}
-
-/** For each kind of announcement, what its words say. */
-const SUBJECTS = {
-  cards: (topicId) => topicId,
-  bing: (topicId, [at, nonceB64, cipherB64]) => ({
-    topicId,
-    nonceB64,
-    cipherB64,
-    at: Number(at),
-  }),
-  offer: (topicId, [from, nonceB64, cipherB64]) => ({
-    topicId,
-    from,
-    nonceB64,
-    cipherB64,
-  }),
-};
+const anyShard = () => SHARDS[Math.floor(Math.random() * SHARDS.length)];
 
 export default class RedisStore extends EventEmitter {
   #connected = new Set();
@@ -101,8 +74,24 @@ export default class RedisStore extends EventEmitter {
     await run.unregister(topicId, subscriptionId);
   }
 
+  async putHandover({ topicId, subscriptionId }, { nonceB64, cipherB64 }) {
+    const { run } = this.#keeper;
+    const put = await run.putHandover(
+      topicId,
+      subscriptionId,
+      `${nonceB64} ${cipherB64}`,
+    );
+    if (!put) throw new Refusal("not_subscribed");
+    return { at: put[0], changed: put[1] === 1 };
+  }
+
+  async readHandover({ topicId, subscriptionId }) {
+    const { run } = this.#keeper;
+    return parseHandover(await run.readHandover(topicId, subscriptionId));
+  }
+
   /** Takes the device's window first, and gives it back unless the topic takes the bing. */
-  async send(sender, { topicId, nonceB64, cipherB64 }) {
+  async send(sender, { topicId, nonceB64, cipherB64 }, sendBy) {
     const { run } = this.#keeper;
     const interval = this.#sendIntervalMs;
     const [window, waitMs, takenAt] = await run.takeWindow(
@@ -121,10 +110,16 @@ export default class RedisStore extends EventEmitter {
         cipherB64,
         interval,
         waitMs,
+        sendBy ?? "",
       );
       if (outcome === "not_subscribed") throw new Refusal(outcome);
       if (outcome === "rate_limited")
         throw new Refusal(outcome, { retryAfterMs: answer[0] });
+      if (outcome === "too_late") {
+        const [now, count, oldestAt] = answer;
+        const { watchedMs } = this.#keeper;
+        throw tooLate({ now, watchedMs, count, oldestAt });
+      }
       const [recipients, online, heldAt] = answer;
       // A repeat spends the window only if its twin got in after it was taken.
       spent = outcome === "sent" || heldAt >= takenAt;
@@ -143,17 +138,33 @@ export default class RedisStore extends EventEmitter {
     return { now, topicIds };
   }
 
-  async catchUp({ topicId, subscriptionId }, cursor) {
-    const found = await this.#keeper.run.catchUp(
+  async catchUp(subscription, { cursor, digest: known = "none" }) {
+    const { topicId, subscriptionId } = subscription;
+    const { run } = this.#keeper;
+    const found = await run.catchUp(topicId, subscriptionId, cursor, known);
+    if (!found) return null;
+    const [digest, cards, moverIds, texts] = found;
+    const bings = parseBings(texts, subscription);
+    return {
+      topicId,
+      digest,
+      cards: cards && parseCards(cards),
+      moverIds,
+      bings,
+    };
+  }
+
+  async readEarlier(subscription) {
+    const { topicId, subscriptionId } = subscription;
+    const [now, texts] = await this.#keeper.run.readEarlier(
       topicId,
       subscriptionId,
-      cursor,
     );
-    if (!found) return null;
-    const bings = found[1]
-      .map((text) => ({ ...parseSealed(text), topicId }))
-      .filter((bing) => bing.sender !== subscriptionId);
-    return { topicId, cards: parseCards(found[0]), bings };
+    return { now, bings: parseBings(texts, subscription) };
+  }
+
+  async time() {
+    return this.#keeper.run.time(anyShard());
   }
 
   async confirm(subscriptionId) {
@@ -171,8 +182,9 @@ export default class RedisStore extends EventEmitter {
   }
 
   async readTopic(topicId) {
-    const [memberIds, cards] = await this.#keeper.run.readTopic(topicId);
-    return { memberIds, cards: parseCards(cards) };
+    const [memberIds, digest, cards] =
+      await this.#keeper.run.readTopic(topicId);
+    return { memberIds, digest, cards: parseCards(cards) };
   }
 
   async listOnline({ topicId, subscriptionId }) {
@@ -205,7 +217,7 @@ export default class RedisStore extends EventEmitter {
 
   async check() {
     const { run } = this.#keeper;
-    await run.checkWritable(SHARDS[Math.floor(Math.random() * SHARDS.length)]);
+    await run.checkWritable(anyShard());
   }
 
   async close() {

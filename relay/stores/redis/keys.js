@@ -6,7 +6,7 @@
  */
 
 export const SCHEMA_KEY = "sb:schema";
-export const SCHEMA_VERSION = 1;
+export const SCHEMA_VERSION = 2;
 
 export const SHARDS = Array.from({ length: 256 }, (_, index) =>
   index.toString(16).padStart(2, "0"),
@@ -38,6 +38,8 @@ export function topicKeys(id) {
     `${topic}state`,
     `${topic}bings`,
     `${topic}nonces`,
+    `${topic}movers`,
+    `${topic}handovers`,
     `${shardOf(id)}oldest`,
   ];
 }

@@ -36,12 +36,14 @@ const FILES = {
   },
   topic: {
     keysOf: topicKeys,
-    growing: ["register", "send"],
+    growing: ["register", "putHandover", "send"],
     always: [
       "unregister",
       "catchUp",
       "stopListening",
       "readTopic",
+      "readHandover",
+      "readEarlier",
       "listOnline",
       "passOffer",
       "expireBings",
@@ -50,7 +52,7 @@ const FILES = {
   shard: {
     keysOf: shardKeys,
     growing: ["checkWritable"],
-    always: ["due", "probe"],
+    always: ["due", "probe", "time"],
   },
 };
 

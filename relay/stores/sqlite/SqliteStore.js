@@ -4,24 +4,23 @@
  */
 
 import { EventEmitter } from "node:events";
-import {
-  BING_LIFETIME_MS,
-  KEPT_BINGS,
-  MAX_SUBSCRIPTIONS_PER_TOPIC,
-  MAX_TOPICS_PER_SUBSCRIPTION,
-  SUBSCRIPTION_LIFETIME_MS,
-} from "../../../core/limits.js";
+import { BING_LIFETIME_MS, KEPT_BINGS } from "../../../core/limits.js";
 import { Refusal } from "../../errors.js";
+import { tooLate } from "../tooLate.js";
 import { openDatabase } from "./database.js";
+import { expireBings, expireDevices } from "./expiry.js";
 import GroupCommit from "./GroupCommit.js";
 import { prepareQueries } from "./queries.js";
 import SendWindows from "./SendWindows.js";
+import {
+  putCard,
+  putHandover,
+  subscribe,
+  unsubscribe,
+} from "./subscriptions.js";
 
 // "Seen" is measured in months, so it is not worth a write on every call.
 const SEEN_PRECISION_MS = 6 * 60 * 60 * 1000;
-// Small enough that sends slip in between the batches of a sweep.
-const SWEEP_BINGS = 500;
-const SWEEP_DEVICES = 20;
 const TRIAL_BYTES = 64 * 1024;
 
 export default class SqliteStore extends EventEmitter {
@@ -32,6 +31,7 @@ export default class SqliteStore extends EventEmitter {
   #writes;
   #windows;
   #now;
+  #openedAt;
 
   static async open(settings, options) {
     return new SqliteStore(openDatabase(settings, options.log), options);
@@ -41,63 +41,63 @@ export default class SqliteStore extends EventEmitter {
     super();
     this.#database = database;
     this.#now = now;
+    this.#openedAt = now();
     this.#sql = prepareQueries(database.db);
     this.#writes = new GroupCommit(database.db);
     this.#windows = new SendWindows(sendIntervalMs);
     this.#windows.restore(this.#sql.latestBings.iterate(), now());
   }
 
-  register({ topicId, subscriptionId }, card, mayCreate) {
+  register(subscription, card, mayCreate) {
+    const { topicId, subscriptionId } = subscription;
     return this.#writes.run((job) => {
-      const sql = this.#sql;
-      const now = this.#now();
+      const [sql, now] = [this.#sql, this.#now()];
       const members = sql.membersOf.all(topicId);
       const isNew = !members.includes(subscriptionId);
       if (isNew) {
         if (!mayCreate) return "absent";
-        if (
-          sql.topicsOf.all(subscriptionId).length >= MAX_TOPICS_PER_SUBSCRIPTION
-        ) {
-          throw new Refusal("too_many_topics");
-        }
-        if (members.length >= MAX_SUBSCRIPTIONS_PER_TOPIC) {
-          throw new Refusal("topic_full");
-        }
-        sql.addDevice.run(subscriptionId, now);
-        sql.subscribe.run(
-          topicId,
-          subscriptionId,
-          sql.newestAt.get(topicId) ?? 0,
-        );
+        subscribe(sql, subscription, members.length, now);
         members.push(subscriptionId);
       }
       this.#see(subscriptionId, now);
-      const cardChanged =
-        card &&
-        sql.putCard.run(
-          topicId,
-          subscriptionId,
-          now,
-          card.nonceB64,
-          card.cipherB64,
-        ).changes;
-      job.committed = () =>
-        this.emit("cards", topicId, cardChanged ? members : [subscriptionId]);
+      const changed = card && putCard(sql, subscription, card, now);
+      const moverIds = sql.moversOf.all(topicId);
+      job.committed = () => {
+        this.emit("cards", topicId, changed ? members : [subscriptionId]);
+        if (moverIds.length === 0) return;
+        this.emit("handovers", { topicId, moverIds }, [subscriptionId]);
+      };
       return isNew ? "created" : "kept";
     });
   }
 
-  unregister({ topicId, subscriptionId }) {
+  unregister(subscription) {
     return this.#writes.run((job) => {
-      job.committed = this.#remove(topicId, subscriptionId);
+      const to = unsubscribe(this.#sql, subscription);
+      job.committed = () => this.emit("cards", subscription.topicId, to);
     });
   }
 
-  send(sender, { topicId, nonceB64, cipherB64 }) {
+  putHandover(subscription, sealed) {
+    const { topicId, subscriptionId } = subscription;
+    return this.#writes.run((job) => {
+      const to = this.#othersIn(topicId, subscriptionId);
+      const put = putHandover(this.#sql, subscription, sealed, this.#now());
+      const news = { topicId, moverIds: [subscriptionId] };
+      if (put.changed) job.committed = () => this.emit("handovers", news, to);
+      return put;
+    });
+  }
+
+  async readHandover({ topicId, subscriptionId }) {
+    return this.#sql.handover.get(topicId, subscriptionId);
+  }
+
+  send(sender, { topicId, nonceB64, cipherB64 }, sendBy) {
     return this.#writes.run((job) => {
       const sql = this.#sql;
       const now = this.#now();
-      const to = this.#othersIn(topicId, sender);
+      const to = this.#recipientsIn(topicId, sender);
       const reach = { recipients: to.length, online: 0 };
       for (const id of to) if (this.#connected.has(id)) reach.online += 1;
 
@@ -106,6 +106,10 @@ export default class SqliteStore extends EventEmitter {
         topicId,
       );
       if (heldAt !== null && heldAt > now - BING_LIFETIME_MS) return reach;
+      if (now > sendBy) {
+        const watchedMs = now - this.#openedAt;
+        throw tooLate({ now, watchedMs, count, oldestAt });
+      }
       const retryAfterMs = this.#windows.waitMs(topicId, sender, now);
       if (retryAfterMs > 0) throw new Refusal("rate_limited", { retryAfterMs });
 
@@ -130,18 +134,36 @@ export default class SqliteStore extends EventEmitter {
     return { now: this.#now(), topicIds };
   }
 
-  async catchUp({ topicId, subscriptionId }, cursor) {
+  async catchUp({ topicId, subscriptionId }, { cursor, digest: known }) {
     const sql = this.#sql;
-    const found = sql.startAndNewest.get(topicId, subscriptionId);
+    const found = sql.standing.get(topicId, subscriptionId);
     if (!found) return null;
-    const [start, newestAt] = found;
+    const [start, newestAt, stored, hasMovers] = found;
+    const digest = stored ?? "";
+    const moverIds = hasMovers ? sql.moversOf.all(topicId) : [];
     const handled = cursor > newestAt ? 0 : cursor;
     const after = Math.max(start, handled, this.#now() - BING_LIFETIME_MS);
     const bings =
-      newestAt > after
+      newestAt > after && !moverIds.includes(subscriptionId)
         ? sql.bingsAfter.all(topicId, after, subscriptionId)
         : [];
-    return { topicId, cards: sql.cardsOf.all(topicId), bings };
+    const cards = digest === known ? null : sql.cardsOf.all(topicId);
+    return { topicId, digest, cards, moverIds, bings };
+  }
+
+  async readEarlier({ topicId, subscriptionId }) {
+    const [sql, now] = [this.#sql, this.#now()];
+    const [start] = sql.standing.get(topicId, subscriptionId) ?? [0];
+    const kept = sql.bingsAfter.all(
+      topicId,
+      now - BING_LIFETIME_MS,
+      subscriptionId,
+    );
+    return { now, bings: kept.filter(({ at }) => at <= start) };
+  }
+
+  async time() {
+    return this.#now();
   }
 
   async confirm(subscriptionId) {
@@ -157,11 +179,12 @@ export default class SqliteStore extends EventEmitter {
 
   async readTopic(topicId) {
     const memberIds = this.#sql.membersOf.all(topicId);
-    return { memberIds, cards: this.#sql.cardsOf.all(topicId) };
+    const digest = this.#sql.digestOf.get(topicId) ?? "";
+    return { memberIds, digest, cards: this.#sql.cardsOf.all(topicId) };
   }
 
   async listOnline({ topicId, subscriptionId }) {
-    const others = this.#othersIn(topicId, subscriptionId);
+    const others = this.#recipientsIn(topicId, subscriptionId);
     return others.filter((id) => this.#connected.has(id));
   }
 
@@ -174,7 +197,7 @@ export default class SqliteStore extends EventEmitter {
     const batch = (work) => !this.#closed && this.#writes.run(work);
     while (await batch((job) => this.#expireDevices(job)));
     let lastId = 0;
-    do lastId = await batch(() => this.#expireBings(lastId));
+    do lastId = await batch(() => expireBings(this.#sql, lastId, this.#now()));
     while (lastId);
   }
 
@@ -201,6 +224,12 @@ export default class SqliteStore extends EventEmitter {
     return members.filter((id) => id !== subscriptionId);
   }
 
+  #recipientsIn(topicId, subscriptionId) {
+    const movers = this.#sql.moversOf.all(topicId);
+    const others = this.#othersIn(topicId, subscriptionId);
+    return others.filter((id) => !movers.includes(id));
+  }
+
   #isStale(subscriptionId, now) {
     const seenAt = this.#sql.seenAt.get(subscriptionId);
     return Math.abs(now - seenAt) > SEEN_PRECISION_MS;
@@ -211,41 +240,14 @@ export default class SqliteStore extends EventEmitter {
       this.#sql.see.run(now, subscriptionId);
   }
 
-  /** Deletes a subscription. If its card went too, gives the function that says so. */
-  #remove(topicId, subscriptionId) {
-    const sql = this.#sql;
-    sql.unsubscribe.run(topicId, subscriptionId);
-    const hadCard = sql.deleteCard.run(topicId, subscriptionId).changes > 0;
-    if (!sql.topicsOf.get(subscriptionId)) sql.deleteDevice.run(subscriptionId);
-    const members = sql.membersOf.all(topicId);
-    if (members.length === 0) sql.deleteBings.run(topicId);
-    if (hadCard) return () => this.emit("cards", topicId, members);
-  }
-
   /** Gives whether there may be more. */
   #expireDevices(job) {
-    const now = this.#now();
-    const cutoff = now - SUBSCRIPTION_LIFETIME_MS;
-    const unseen = this.#sql.unseenSince.all(cutoff, SWEEP_DEVICES);
-    const announcements = [];
-    for (const id of unseen) {
-      if (this.#connected.has(id)) {
-        this.#see(id, now);
-        continue;
-      }
-      for (const topicId of this.#sql.topicsOf.all(id)) {
-        announcements.push(this.#remove(topicId, id));
-      }
-      this.#sql.deleteDevice.run(id);
-    }
-    job.committed = () => announcements.forEach((announce) => announce?.());
-    return unseen.length === SWEEP_DEVICES;
-  }
-
-  /** Gives the last row that it looked at, or null at the end. */
-  #expireBings(afterId) {
-    const lastId = this.#sql.endOfBatch.get(afterId, SWEEP_BINGS);
-    this.#sql.expireBings.run(afterId, lastId, this.#now() - BING_LIFETIME_MS);
-    return lastId;
+    const { more, tell } = expireDevices(
+      this.#sql,
+      this.#connected,
+      this.#now(),
+    );
+    job.committed = () => tell.forEach((news) => this.emit("cards", ...news));
+    return more;
   }
 }

@@ -3,6 +3,7 @@
  * Opens the SQLite file, brings its schema up to date, and keeps other relays out.
  */
 
+import { hash } from "node:crypto";
 import { once } from "node:events";
 import { accessSync, constants, existsSync, mkdirSync } from "node:fs";
 import { join } from "node:path";
@@ -46,6 +47,24 @@ const MIGRATIONS = [
      cipher TEXT NOT NULL
    );
    CREATE INDEX bings_by_topic ON bings (topic, at, nonce);`,
+
+  `CREATE TABLE handovers (
+     topic TEXT NOT NULL,
+     device TEXT NOT NULL,
+     at INTEGER NOT NULL,
+     nonce TEXT NOT NULL,
+     cipher TEXT NOT NULL,
+     UNIQUE (topic, device)
+   );
+
+   -- Of each topic's cards, so that a device that has them costs no reading.
+   CREATE TABLE digests (
+     topic TEXT PRIMARY KEY,
+     digest TEXT NOT NULL
+   ) WITHOUT ROWID;
+   INSERT INTO digests
+     SELECT topic, digest_of(group_concat(device || at || nonce || cipher))
+     FROM cards GROUP BY topic;`,
 ];
 
 // SQLite walks its whole cache after a page splits, so a larger one is slower.
@@ -118,6 +137,7 @@ export function openDatabase({ dataDir, maxDataBytes }, log) {
     db.pragma("synchronous = NORMAL");
     db.pragma(`wal_autocheckpoint = ${MAX_LOG_PAGES}`);
     db.pragma(`cache_size = -${CACHE_KB}`);
+    db.function("digest_of", (text) => hash("sha256", text).slice(0, 16));
     migrate(db);
     const pageBytes = db.pragma("page_size", { simple: true });
     db.pragma(`max_page_count = ${Math.floor(maxDataBytes / pageBytes)}`);

@@ -17,8 +17,11 @@ export function prepareQueries(db) {
 
     membersOf: values("SELECT device FROM subscriptions WHERE topic = ?"),
     topicsOf: values("SELECT topic FROM subscriptions WHERE device = ?"),
-    startAndNewest: rows(
-      `SELECT start, (SELECT max(at) FROM bings WHERE topic = s.topic)
+    // Gives [start, newest bing's time, digest of the cards, 1 if there are handovers].
+    standing: rows(
+      `SELECT start, (SELECT max(at) FROM bings WHERE topic = s.topic),
+         (SELECT digest FROM digests WHERE topic = s.topic),
+         EXISTS (SELECT 1 FROM handovers WHERE topic = s.topic)
        FROM subscriptions AS s WHERE topic = ? AND device = ?`,
     ).raw(),
     latestStart: values("SELECT max(start) FROM subscriptions WHERE topic = ?"),
@@ -37,6 +40,27 @@ export function prepareQueries(db) {
        WHERE nonce <> excluded.nonce OR cipher <> excluded.cipher`,
     ),
     deleteCard: rows("DELETE FROM cards WHERE topic = ? AND device = ?"),
+    digestOf: values("SELECT digest FROM digests WHERE topic = ?"),
+    deleteDigest: rows("DELETE FROM digests WHERE topic = ?"),
+    addDigest: rows(
+      `INSERT INTO digests
+       SELECT topic, digest_of(group_concat(device || at || nonce || cipher))
+       FROM cards WHERE topic = ? GROUP BY topic`,
+    ),
+
+    moversOf: values(
+      "SELECT device FROM handovers WHERE topic = ? ORDER BY at",
+    ),
+    handover: rows(
+      `SELECT ${SEALED} FROM handovers WHERE topic = ? AND device = ?`,
+    ),
+    newestHandoverAt: values(
+      "SELECT ifnull(max(at), 0) FROM handovers WHERE topic = ?",
+    ),
+    putHandover: rows("REPLACE INTO handovers VALUES (?, ?, ?, ?, ?)"),
+    deleteHandover: rows(
+      "DELETE FROM handovers WHERE topic = ? AND device = ?",
+    ),
 
     // Gives [count, oldest time, newest time, time of the bing with this nonce].
     history: rows(

@@ -27,7 +27,8 @@ export function createLocalHub({ now = Date.now } = {}) {
     const cards = othersIn(topicId, subscriptionId)
       .map((id) => topicOf(topicId).cards.get(id))
       .filter(Boolean);
-    listeners.get(subscriptionId)?.onCards(topicId, cards);
+    const ownAt = topicOf(topicId).cards.get(subscriptionId)?.at ?? null;
+    listeners.get(subscriptionId)?.onCards(topicId, cards, ownAt);
   }
 
   function changeSubscription(topicId, change) {
@@ -97,7 +98,8 @@ export function createLocalHub({ now = Date.now } = {}) {
           changeSubscription(topicId, (cards) => cards.delete(self)),
         ),
       send: (envelope) => call(true, () => deliver(self, envelope)),
-      // Nobody on this hub is another device, so there is nobody to swap with.
+      // Nobody on this hub is another device, so there is nobody to tell or swap with.
+      putHandover: () => call(true, () => ({ status: 200, at: now() })),
       listOnline: () => call(true, () => ({ status: 200, online: [] })),
       sendOffer: () => call(true, () => ({ status: 200, delivered: false })),
       listen: (listener) => listen(self, listener),

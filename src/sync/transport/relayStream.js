@@ -3,7 +3,8 @@
  * Keeps one WebSocket open to a relay. The listener has:
  *  - getCursors(): the last `at` handled, by topic
  *  - onState("connecting" | "connected" | "unreachable")
- *  - onCards(topicId, cards)
+ *  - onCards(topicId, cards, ownAt): the others' cards, and the time of our own
+ *  - onHandover(frame)
  *  - onReady({topics, backlog, relayNow, stunUrl}): once a connection, with what was missed
  *  - onBing(frame, relayNow): a bing sent just now
  *  - onOffer(frame)
@@ -92,7 +93,13 @@ export function openRelayStream({ relay, secret, timing }, listener) {
         if (readyAt) receiveLive(frame);
         else backlog.push(frame);
       } else if (frame?.type === "cards" && Array.isArray(frame.cards)) {
-        listener.onCards(frame.topicId, frame.cards.filter(Boolean));
+        listener.onCards(
+          frame.topicId,
+          frame.cards.filter(Boolean),
+          frame.ownAt,
+        );
+      } else if (frame?.type === "handover" && Number.isFinite(frame.at)) {
+        listener.onHandover(frame);
       } else if (frame?.type === "offer") {
         listener.onOffer(frame);
       } else if (frame?.type === "ready" && Array.isArray(frame.topics)) {

@@ -1,7 +1,9 @@
 /**
  * relayTransport.js
  * The PushTransport that talks to a relay. Every PushTransport has:
- *  - registerTopic(topicId, subscriptionId, card?)
+ *  - registerTopic(topicId, subscriptionId, card?, {catchUp}?). With `catchUp`,
+ *    its answer is `{now, bings}`: those kept from before the subscription
+ *  - putHandover(topicId, subscriptionId, sealed), whose answer is `{at}`
  *  - unregisterTopic(topicId, subscriptionId)
  *  - send({topicId, nonceB64, cipherB64})
  *  - listOnline(topicId), whose answer is `{online: [{handle, nonceB64, cipherB64}]}`
@@ -41,8 +43,18 @@ export function createRelayTransport({ relay, secret, timing }) {
     `/topics/${topicId}/subscriptions/${subscriptionId}`;
 
   return {
-    registerTopic: (topicId, subscriptionId, card = {}) =>
-      request("PUT", subscription(topicId, subscriptionId), card),
+    registerTopic: (topicId, subscriptionId, card = {}, options) =>
+      request(
+        "PUT",
+        subscription(topicId, subscriptionId) +
+          (options?.catchUp ? "?catchUp=true" : ""),
+        card,
+      ),
+    putHandover: (topicId, subscriptionId, { nonceB64, cipherB64 }) =>
+      request("PUT", `${subscription(topicId, subscriptionId)}/handover`, {
+        nonceB64,
+        cipherB64,
+      }),
     unregisterTopic: (topicId, subscriptionId) =>
       request("DELETE", subscription(topicId, subscriptionId)),
     send: ({ topicId, nonceB64, cipherB64 }) =>

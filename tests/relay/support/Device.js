@@ -115,9 +115,14 @@ export default class Device {
   }
 
   /** Gives the answer, with the bing's own fields beside it. */
-  async send(topicId, { nonceB64, cipherB64 } = sealed()) {
+  async send(topicId, { nonceB64, cipherB64 } = sealed(), sendBy) {
     const bing = { topicId, nonceB64, cipherB64 };
-    return { ...bing, ...(await this.call("POST", "/v1/send", bing)) };
+    const headers = sendBy && { "send-by": sendBy };
+    return { ...bing, ...(await this.call("POST", "/v1/send", bing, headers)) };
+  }
+
+  handOver(topicId, handover) {
+    return this.call("PUT", `${this.path(topicId)}/handover`, handover);
   }
 
   online(topicId) {
@@ -129,13 +134,13 @@ export default class Device {
   }
 
   /** Opens a stream and says hello, without waiting for the backlog. */
-  async greet(since = {}, options) {
+  async greet(since = {}, { digests, ...options } = {}) {
     const stream = await Stream.open(this.url, {
       headers: this.headers,
       ...options,
     });
     stream.socket.send(
-      JSON.stringify({ type: "hello", secret: this.secret, since }),
+      JSON.stringify({ type: "hello", secret: this.secret, since, digests }),
     );
     return stream;
   }

@@ -22,3 +22,7 @@ end
 -- Redis refuses to start a script that may write when it could not take a write.
 local function checkWritable()
 end
+
+local function time()
+  return now
+end
