@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
+import { transformAsync } from "@babel/core";
 import { ROOT } from "../../server/paths.js";
 import { risingTone } from "../support/ffmpeg.js";
 import { exerciseCore } from "./exerciseCore.js";
@@ -15,6 +16,19 @@ const HERMES = join(
   ],
   "hermes",
 );
+
+// This VM is older than the app's, and has no classes.
+const FOR_OLD_VM = {
+  configFile: false,
+  compact: true,
+  sourceType: "script",
+  presets: [
+    [
+      "babel-preset-expo",
+      { unstable_transformProfile: "hermes-v0", enableBabelRuntime: false },
+    ],
+  ],
+};
 
 test(
   "core/ gives the same results on the Hermes VM as on Node",
@@ -32,10 +46,11 @@ test(
       `--entry-file=${join(ROOT, "tests/phones/hermesEntry.js")}`,
       `--bundle-output=${bundle}`,
     ]);
-    writeFileSync(
-      bundle,
-      `var SAMPLES = ${JSON.stringify(samples)};\n${readFileSync(bundle)}`,
-    );
+    const { code } = await transformAsync(readFileSync(bundle, "utf8"), {
+      ...FOR_OLD_VM,
+      filename: bundle,
+    });
+    writeFileSync(bundle, `var SAMPLES = ${JSON.stringify(samples)};\n${code}`);
 
     const onHermes = JSON.parse((await run(HERMES, ["-w", bundle])).stdout);
 
