@@ -115,21 +115,23 @@ export const updateDevice = (patch) =>
     };
   });
 
+async function reread(records) {
+  const texts = await readStored(records.keys);
+  publish(records, texts, decode(records, texts));
+}
+
 function followOtherTab([key]) {
   const groupId = groupIdOf(key);
   if (key !== DEVICE_KEY && !groupId) return;
   const records = groupId ? groupRecords(groupId) : deviceRecord;
-  inTurn(async () => {
-    const texts = await readStored(records.keys);
-    publish(records, texts, decode(records, texts));
-  }).catch(console.warn);
+  inTurn(() => reread(records)).catch(console.warn);
 }
 
 /** What is left of a group whose making or deleting was cut short. It may hold a key. */
 const clearRemains = ({ keys, decode, encode }) =>
   changeStored(keys, (texts) => (decode(texts) ? [] : encode(null)));
 
-async function loadGroups() {
+async function loadGroups({ tidy }) {
   const stored = await readAllStored();
   const groups = {};
   const unreadableKeys = [];
@@ -141,7 +143,7 @@ async function loadGroups() {
       const data = records.decode(texts);
       known.set(records.keys[0], { texts, data });
       if (data) groups[groupId] = data;
-      else await clearRemains(records).catch(console.warn);
+      else if (tidy) await clearRemains(records).catch(console.warn);
     } catch {
       unreadableKeys.push(boardKey(groupId));
     }
@@ -152,8 +154,16 @@ async function loadGroups() {
 /** A group that cannot be read is listed in `unreadableKeys` and left alone. */
 export async function loadStored() {
   onStoredElsewhere(followOtherTab);
-  await inTurn(loadGroups);
+  await inTurn(() => loadGroups({ tidy: true }));
   await change(deviceRecord, (device) => device ?? newDevice(randomBytes));
+}
+
+/** As loadStored, for the editor: it writes nothing, so `device` may stay null. */
+export async function followStored() {
+  onStoredElsewhere(followOtherTab);
+  await inTurn(() => loadGroups({ tidy: false }));
+  await inTurn(() => reread(deviceRecord));
+  return state;
 }
 
 /** Keeps a damaged device record under another key, so that a new one can start. */

@@ -120,7 +120,7 @@ test("an opened group comes back as a newer revision, which Open in the app merg
   await editor.press("Remix Dinner");
   await editor.press("Slow motion");
   await editor.press("Make a button");
-  await editor.press("Replace the sound of “Dinner”");
+  await editor.press("Replace Dinner");
   await editor.sees("“Dinner” is on the board");
   await editor.saved();
   await editor.reload();
@@ -296,12 +296,14 @@ test("after one visit it works offline: example, library, generators, remixes, p
   await editor.press("Remix Boing");
   await editor.press("Giant");
   await editor.press("Make a button");
-  await editor.press("Replace the sound of “Boing”");
+  await editor.press("Replace Boing");
   await editor.sees("“Boing” is on the board");
   await editor.press("Burp");
   await editor.press("Remix Burp");
-  await editor.sees("it left the timeline");
+  await until(async () => /^Burp/.test((await editor.timeline())[0].name));
   await editor.hasClips(1);
-  await editor.press("Mix both");
+  await editor.openPanel("Board");
+  await editor.press("Boing");
+  await editor.press("Add Boing to the mix");
   await editor.hasClips(2);
 });

@@ -63,6 +63,19 @@ test("two tabs never overwrite each other, and a new project leaves the old one 
   await first.button("Delete Shared").first().click();
   await assertAccessible(first.page);
   await first.press("Delete");
+
+  // The project that the second tab has open is saved again, audio and all.
+  await first.sees("is open in another tab, so it is kept");
+  await second.saved();
+  await second.reload();
+  assert(toneAt(await second.exported(), 500, 0.5) > 0.01);
+  await second.page.close();
+
+  await first.page.bringToFront();
+  await first.press("Close");
+  await first.choose("Project menu", "Your projects");
+  await first.button("Delete Shared").first().click();
+  await first.press("Delete");
   await until(
     async () =>
       (await first.page.getByRole("dialog").getByRole("listitem").count()) ===
@@ -71,13 +84,6 @@ test("two tabs never overwrite each other, and a new project leaves the old one 
   await first.page.getByRole("button", { name: /^Shared/ }).click();
   await first.hasClips(2);
   assert.deepEqual(await names(first), ["Shared", "Mine"]);
-
-  // Its draft and its audio were deleted under it, and its next change saves both again.
-  await second.page.bringToFront();
-  await second.press("Robot");
-  await second.saved();
-  await second.reload();
-  assert(toneAt(await second.exported(), 500, 0.5) > 0.01);
 });
 
 test("full storage says so and loses nothing, and saving resumes when there is room", async (t) => {
@@ -92,10 +98,12 @@ test("full storage says so and loses nothing, and saving resumes when there is r
   await editor.add({ "Long.wav": toneFile(440, 9) });
   await editor.fault("storage is full");
   await editor.sees("Not saved");
+  const fault = await editor.page.getByRole("alert").boundingBox();
+  const main = await editor.page.getByRole("main").boundingBox();
+  assert(fault.y >= main.y + main.height, "a fault covers no control");
   assert.equal((await editor.exported()).durationMs, 9000);
 
   await limitTo(undefined);
-  await editor.press("Telephone");
   await editor.saved();
   assert.equal(await editor.page.getByRole("alert").count(), 0);
   await editor.reload();

@@ -3,10 +3,7 @@ import { test } from "node:test";
 
 import { withoutOffset } from "../../website/studio/engine/dcOffset.js";
 import { copyClips, pasteClips } from "../../website/studio/model/arrange.js";
-import {
-  putEntry,
-  removeEntry,
-} from "../../website/studio/model/boardEntries.js";
+import { chooseLook, soundDigest } from "../../website/studio/model/button.js";
 import {
   applyVoice,
   isAdjusted,
@@ -21,10 +18,6 @@ import {
   createPattern,
   toggleStep,
 } from "../../website/studio/model/pattern.js";
-import {
-  markPlaced,
-  placedEntry,
-} from "../../website/studio/model/placedMix.js";
 import { addSource } from "../../website/studio/model/project.js";
 import {
   parseProject,
@@ -32,7 +25,7 @@ import {
 } from "../../website/studio/model/projectSchema.js";
 import { addTake, nextTakeName } from "../../website/studio/model/takes.js";
 import { MAX_TRACKS, trackIndex } from "../../website/studio/model/tracks.js";
-import { entry, projectWith } from "./projects.js";
+import { projectWith } from "./projects.js";
 import { assertBelow, difference, hiss, RATE, sine } from "./signals.js";
 
 const reopened = (project) =>
@@ -81,18 +74,14 @@ test("only the latest take is exported, with any backing", () => {
   ]);
 });
 
-test("a timeline is on the board until it or its button changes, also after a reload", () => {
-  const { id } = entry(1);
-  const project = markPlaced(
-    putEntry(projectWith({ effects: { eq: {} } }), entry(1)),
-    id,
+test("a sound's digest changes with the sound, and not with its name or a reload", () => {
+  const project = projectWith({ effects: { eq: {} } });
+  const named = chooseLook(project, { label: "Boing" });
+  assert.equal(soundDigest(reopened(named)), soundDigest(project));
+  assert.notEqual(
+    soundDigest(applyVoice(project, project.clips[0].id, "robot")),
+    soundDigest(project),
   );
-  assert.equal(placedEntry(reopened(project)).id, id);
-  assert.equal(
-    placedEntry(applyVoice(project, project.clips[0].id, "robot")),
-    undefined,
-  );
-  assert.equal(placedEntry(removeEntry(project, id)), undefined);
 });
 
 test("a stored project keeps the beat being built", () => {

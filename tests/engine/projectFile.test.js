@@ -5,11 +5,8 @@ import fc from "fast-check";
 import JSZip from "jszip";
 
 import { UserError } from "../../core/errors.js";
-import {
-  putEntry,
-  replaceBoard,
-} from "../../website/studio/model/boardEntries.js";
 import { exportRange } from "../../website/studio/model/exportWindow.js";
+import { packOfList } from "../../website/studio/model/listedBoard.js";
 import {
   dropUnusedSources,
   storedIds,
@@ -26,11 +23,16 @@ import { edits, entry, projectWith, runEdits, SEEDED } from "./projects.js";
 
 const bytesOf = (id) => new TextEncoder().encode(`audio of ${id}`);
 const asJson = (value) => JSON.parse(JSON.stringify(value));
-const PROJECT = putEntry(
-  projectWith({ envelope: [{ time: 1, gain: 1 }], effects: { echo: {} } }),
-  entry(1),
+const packOf = (...entries) => packOfList({ name: "Us", emoji: "💞", entries });
+const PROJECT = projectWith({
+  envelope: [{ time: 1, gain: 1 }],
+  effects: { echo: {} },
+});
+const BOARD = packOf(entry(2), entry(1));
+const FILE = await writeProjectFile(
+  { project: PROJECT, board: BOARD },
+  bytesOf,
 );
-const FILE = await writeProjectFile(PROJECT, bytesOf);
 
 async function altered(change) {
   const zip = await JSZip.loadAsync(FILE);
@@ -68,13 +70,19 @@ test("a saved project opens as it was, with just the audio that it uses", async 
     fc.asyncProperty(edits, async (steps) => {
       const project = runEdits(steps).at(-1);
       const opened = await readProjectFile(
-        await writeProjectFile(project, bytesOf),
+        await writeProjectFile({ project, board: BOARD }, bytesOf),
       );
+      assert.deepEqual(opened.board, BOARD);
       const used = dropUnusedSources(project);
       assert.deepEqual(opened.project, asJson(used));
       assert.deepEqual(
         opened.files,
-        new Map(storedIds(used).map((id) => [id, bytesOf(id)])),
+        new Map(
+          storedIds({ project: used, board: BOARD }).map((id) => [
+            id,
+            bytesOf(id),
+          ]),
+        ),
       );
     }),
     { ...SEEDED, numRuns: 40 },
@@ -89,26 +97,27 @@ test("a project file holds no topic, key or members", async () => {
     members: [{ nickname: "SECRET" }],
   };
   const board = {
+    ...BOARD,
     ...group,
-    name: "Us",
-    emoji: "💞",
-    entries: [{ ...entry(1), ...group }],
+    sounds: [{ ...BOARD.sounds[0], ...group }],
   };
-  assert.doesNotMatch(JSON.stringify(replaceBoard(PROJECT, board)), /SECRET/);
   const text = new TextDecoder().decode(
-    await writeProjectFile({ ...PROJECT, ...group, board }, bytesOf),
+    await writeProjectFile(
+      { project: { ...PROJECT, ...group }, board },
+      bytesOf,
+    ),
   );
   assert.match(text, /"name":"Us"/);
   assert.doesNotMatch(text, /SECRET/);
 });
 
 test("a board sound whose audio was damaged is saved without any", async () => {
-  const project = putEntry(PROJECT, { ...entry(1), audioId: null });
+  const board = packOf({ ...entry(1), audioId: null });
   const opened = await readProjectFile(
-    await writeProjectFile(project, bytesOf),
+    await writeProjectFile({ project: PROJECT, board }, bytesOf),
   );
   assert.deepEqual([...opened.files.keys()], ["voice"]);
-  assert.equal(opened.project.board.entries[0].audioId, null);
+  assert.equal(opened.board.sounds[0].audio, null);
 });
 
 test("a project unpacked and zipped again on a Mac opens the same", async () => {

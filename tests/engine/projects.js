@@ -6,7 +6,7 @@
 import fc from "fast-check";
 
 import * as arrange from "../../website/studio/model/arrange.js";
-import * as board from "../../website/studio/model/boardEntries.js";
+import { chooseLook, remixing } from "../../website/studio/model/button.js";
 import * as clipEffects from "../../website/studio/model/clipEffects.js";
 import * as clips from "../../website/studio/model/clips.js";
 import { EFFECTS } from "../../website/studio/model/effects.js";
@@ -124,9 +124,8 @@ const EDITS = {
   moveWindow: (p, { x }) => moveWindow(p, x),
   resizeWindow: (p, { n, x, y }) =>
     resizeWindow(p, nth([{ start: x }, { end: y }, { start: x, end: y }], n)),
-  putEntry: (p, { n }) => board.putEntry(p, entry(n % 5)),
-  moveEntry: (p, { n }) => board.moveEntry(p, entry(n % 5).id, (n % 7) - 1),
-  removeEntry: (p, { n }) => board.removeEntry(p, entry(n % 5).id),
+  name: (p, { n }) => chooseLook(p, { label: "x".repeat(n % 30) }),
+  remix: (p, { n }) => remixing(p, entry(n).id),
 };
 
 const amount = fc.oneof(

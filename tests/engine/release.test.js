@@ -23,14 +23,14 @@ import {
 const SAMPLE_RATE = 44100;
 const { clips, buttons, rendered } = fixtureJson("project.json");
 
-async function assertWhole({ project, files }) {
+async function assertWhole({ project, board, files }) {
   assert.deepEqual(
     project.clips.map(({ name }) => name),
     clips,
   );
   assert.deepEqual(
-    project.board.entries.map(({ label, emoji, colour, audioId }) => {
-      return { label, emoji, colour, audio: sha256(files.get(audioId)) };
+    board.sounds.map(({ label, emoji, colour, audio }) => {
+      return { label, emoji, colour, audio: sha256(files.get(audio)) };
     }),
     buttons,
   );
@@ -47,8 +47,6 @@ async function assertWhole({ project, files }) {
 test("a 0.1.0 project file has its clips, buttons and sound, also once saved again", async () => {
   const opened = await readProjectFile(fixtureBytes("project.bingmix"));
   await assertWhole(opened);
-  const saved = await writeProjectFile(opened.project, (id) =>
-    opened.files.get(id),
-  );
+  const saved = await writeProjectFile(opened, (id) => opened.files.get(id));
   await assertWhole(await readProjectFile(saved));
 });

@@ -22,7 +22,8 @@ import keepFocus from "./utils/keepFocus.js";
 
 const DIALOGS = {
   record: RecordDialog,
-  entry: lazy(() => import("./dialogs/EntryDialog.jsx")),
+  eachClip: lazy(() => import("./dialogs/EachClipDialog.jsx")),
+  sound: lazy(() => import("./dialogs/SoundDialog.jsx")),
   projects: lazy(() => import("./dialogs/ProjectsDialog.jsx")),
   shortcuts: lazy(() => import("./dialogs/ShortcutsDialog.jsx")),
   track: lazy(() => import("./dialogs/TrackDialog.jsx")),

@@ -1,6 +1,6 @@
 .page {
   display: grid;
-  grid-template: auto minmax(0, 1fr) / minmax(0, 1fr);
+  grid-template: auto minmax(0, 1fr) auto / minmax(0, 1fr);
   height: 100dvh;
   padding: 0 env(safe-area-inset-right) 0 env(safe-area-inset-left);
 }

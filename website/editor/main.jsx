@@ -8,7 +8,7 @@ import "./base.css";
 
 import { createRoot } from "react-dom/client";
 
-import { openLinkedPack } from "./actions/opening.js";
+import { openLink } from "./actions/opening.js";
 import App from "./App.jsx";
 import { startPreview } from "./audio/preview.js";
 import { startAutosave } from "./storage/autosave.js";
@@ -26,8 +26,8 @@ addEventListener("error", (event) => {
   showError(event.error);
 });
 startAutosave().then(() => {
-  openLinkedPack();
-  addEventListener("hashchange", openLinkedPack);
+  openLink();
+  addEventListener("hashchange", openLink);
 });
 
 // Browsers have no service workers on plain HTTP, and may refuse one in private.

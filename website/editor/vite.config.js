@@ -22,6 +22,8 @@ export default defineConfig({
       },
     }),
   ],
+  // The app's storage names its device modules without an ending, as Metro reads them.
+  resolve: { extensions: [".web.js", ".mjs", ".js", ".jsx", ".json"] },
   worker: { format: "es" },
   // The content security policy allows no data: fonts.
   build: { emptyOutDir: true, assetsInlineLimit: 0 },

@@ -1,118 +1,187 @@
 /**
  * board.js
- * Turns the finished sound into a button, and the board into a group file.
+ * Puts the timeline's sound on the board that is shown, and takes buttons from it.
  */
 
+import { findSound, putSound, removeSound } from "../../../core/board/board.js";
+import { bringBack, missingFrom } from "../../../core/board/copies.js";
 import { UserError } from "../../../core/errors.js";
-import { putEntry } from "../../studio/model/boardEntries.js";
-import { addClip, clearClips } from "../../studio/model/clips.js";
-import { markPlaced, placedEntry } from "../../studio/model/placedMix.js";
+import { labelProblem, tidyText } from "../../../core/text.js";
 import {
-  filesOf,
-  groupAudioIds,
-  storedFile,
-  storeFile,
-} from "../storage/files.js";
-import { edit, openPanel, undo, useEditor } from "../store/editorStore.js";
+  chosenLook,
+  cleanStart,
+  remixing,
+  soundDigest,
+} from "../../studio/model/button.js";
+import { addClip } from "../../studio/model/clips.js";
+import { addSource } from "../../studio/model/project.js";
+import { stop } from "../audio/player.js";
+import { keepCopy, startDraft } from "../storage/autosave.js";
+import { audioOfSound, changeBoard, followGroups } from "../storage/boards.js";
+import {
+  isPlaced,
+  lookOf,
+  OWN_BOARD,
+  placedSound,
+  remixedSound,
+  shownGroup,
+} from "../store/boards.js";
+import {
+  amend,
+  edit,
+  freshControls,
+  hasWork,
+  useEditor,
+} from "../store/editorStore.js";
 import { notify, runTask } from "../store/notices.js";
-import { download, linkTo } from "../utils/files.js";
+import { fitExport } from "../store/viewStore.js";
+import { titleOf } from "../utils/projectTitle.js";
+import { newId } from "../utils/random.js";
 import { filesWorker } from "../workers/clients.js";
 import { placeSource, sourceFrom } from "./adding.js";
 import { finishedSound } from "./exporting.js";
 
-/** Gives the finished sound to the button `{id, label, emoji, colour}`, new or not. Resolves to true if it did. */
-export const putMixOnBoard = (entry) =>
-  runTask(`Making ${entry.label}`, async () => {
-    const mixed = useEditor.getState().project;
-    const audio = await finishedSound(mixed);
-    const { file, audioId, durationMs } = await filesWorker("encodeMp3", audio);
-    storeFile(audioId, file);
-    edit(`Put ${entry.label} on the board`, (project) =>
-      markPlaced(
-        putEntry(project, { ...entry, audioId, durationMs }),
-        entry.id,
-        mixed,
+const state = () => useEditor.getState();
+const targetOf = (group) => group?.id ?? OWN_BOARD;
+
+let finishing = null;
+
+/** Edits the board that is shown. */
+export const editShownBoard = (label, change) =>
+  runTask(label, () => changeBoard(shownGroup(state()), change));
+
+/**
+ * Changes the given parts of the button `id`, or adds one. `project` makes its
+ * audio, if that is to change. Gives the button as stored.
+ */
+export async function putButton(group, { id, ...look }, project) {
+  const problem = "label" in look && labelProblem(look.label);
+  if (problem) throw new UserError(problem);
+  const made =
+    project && (await filesWorker("encodeMp3", await finishedSound(project)));
+  const audio = made && { audio: made.audioId, durationMs: made.durationMs };
+  // The very same button, as from another tab, is not added twice.
+  const twinOn = ({ sounds }) =>
+    sounds.find(
+      (sound) =>
+        sound.audio === made.audioId && sound.label === tidyText(look.label),
+    );
+  let soundId;
+  const board = await changeBoard(
+    group,
+    (before, by) => {
+      soundId = id ?? twinOn(before)?.id ?? newId();
+      return putSound(before, { ...look, ...audio, id: soundId }, by);
+    },
+    new Map(made && [[made.audioId, made.file]]),
+  );
+  return findSound(board, soundId);
+}
+
+async function placeOn(now, replaced, look) {
+  const group = shownGroup(now);
+  const digest = soundDigest(now.project);
+  // Encoding it again would count as a change of audio.
+  const hasIt = replaced && replaced === placedSound(now);
+  const { id, audio } = await putButton(
+    group,
+    { ...look, id: replaced?.id },
+    hasIt ? undefined : now.project,
+  );
+  if (soundDigest(state().project) !== digest) return true;
+  amend((project) => remixing(project, id));
+  useEditor.setState({
+    target: targetOf(group),
+    placed: { soundId: id, audio, digest },
+  });
+  return true;
+}
+
+/** A second press, while the first is at work, joins it. Resolves to true if it worked. */
+function place(replaced, look) {
+  const now = state();
+  finishing ??= runTask("Making the button", () =>
+    placeOn(now, replaced, look),
+  ).finally(() => (finishing = null));
+  return finishing;
+}
+
+export const addButton = () => place(undefined, lookOf(state()));
+
+/** Only what was chosen is stamped, so a friend's change to the rest stands. */
+export const replaceButton = () =>
+  place(remixedSound(state()), chosenLook(state().project));
+
+/** Gives the timeline's sound to any button, whose look stays. */
+export const giveSoundTo = (sound) => place(sound, {});
+
+export async function removeButton(sound) {
+  const group = shownGroup(state());
+  const removed = await editShownBoard(`Removing ${sound.label}`, (board, by) =>
+    removeSound(board, sound.id, by),
+  );
+  if (!removed) return;
+  const restore = () =>
+    runTask(`Restoring ${sound.label}`, () =>
+      changeBoard(group, (board, by) =>
+        bringBack(board, missingFrom(board, [sound]), by),
       ),
     );
-    return true;
+  notify(`Removed ${sound.label}.`, {
+    action: { label: "Bring it back", run: restore },
   });
-
-export function entryAudio({ audioId }) {
-  const file = storedFile(audioId);
-  if (!file)
-    throw new UserError(
-      "Can't play this sound.",
-      "Its audio is damaged or missing.",
-    );
-  return file;
 }
 
-/** A timeline whose sound is on the board makes way. Other work is mixed with. */
-export const addEntryToTimeline = (entry) =>
-  runTask(`Opening ${entry.label}`, async () => {
-    const source = await sourceFrom(entryAudio(entry), entry.label);
-    const { project } = useEditor.getState();
-    const finished = placedEntry(project);
-    const alone = (before, { sourceId }) =>
-      markPlaced(addClip(clearClips(before), { sourceId }), entry.id);
-    const clean = finished || project.clips.length === 0;
-    placeSource(source, undefined, clean ? alone : addClip);
-    openPanel("voices");
-    if (!finished) return;
-    const cleared = useEditor.getState().project;
-    function mixBoth() {
-      if (useEditor.getState().project !== cleared) return;
-      undo();
-      placeSource(source);
-    }
-    notify(`“${finished.label}” is on the board, so it left the timeline.`, {
-      action: { label: "Mix both", run: mixBoth },
-    });
-  });
+/** Starts over with `fill(an empty project)`. Work that is on no button is kept as a project. */
+export async function startOver(label, fill = (project) => project) {
+  const before = state();
+  if (before.project.clips.length > 0 && !isPlaced(before)) {
+    await keepCopy();
+    notify(`“${titleOf(before)}” is kept in Your projects.`);
+  }
+  stop();
+  edit(label, (project) => fill(cleanStart(project)));
+  useEditor.setState(freshControls(state().project));
+  fitExport();
+}
 
 /** Makes room for the next sound. The board stays. */
-export function clearTimeline() {
-  edit("Clear the timeline", clearClips);
-  useEditor.setState({ playhead: 0, range: null, entryId: null, panel: null });
-}
+export const makeAnother = () =>
+  runTask("Starting over", () => startOver("Start over"));
 
-async function writeBoard({ asPack = false, whole = false }) {
-  const { project, group } = useEditor.getState();
-  const ids = project.board.entries.map(({ audioId }) => audioId);
-  const target = asPack ? null : group;
-  const files = filesOf([...ids, ...groupAudioIds(target)]);
-  const written = await filesWorker(
-    "archive",
-    "writeBoard",
-    project.board,
-    target,
-    files,
-    { whole },
-  );
-  // The next save must build on this one, even after an undo.
-  if (target && useEditor.getState().group === target) {
-    useEditor.setState({ group: written.group });
-  }
-  return written.parts;
-}
+const sourceOfSound = async (sound) =>
+  sourceFrom(await audioOfSound(sound), sound.label);
 
-export const saveBoard = ({ asPack }) =>
-  runTask("Saving the board", async () => {
-    const parts = await writeBoard({ asPack });
-    for (const { name, file } of parts) download(name, file);
-    notify(`Saved ${parts.map(({ name }) => name).join(" and ")}.`, {
-      detail: "Open it with the app, or send it to a friend.",
+export const remixButton = (sound) =>
+  runTask(`Opening ${sound.label}`, async () => {
+    const target = targetOf(shownGroup(state()));
+    const source = await sourceOfSound(sound);
+    await startOver(`Remix ${sound.label}`, (project) =>
+      remixing(
+        addClip(addSource(project, source), { sourceId: source.id }),
+        sound.id,
+      ),
+    );
+    const { id: soundId, audio } = sound;
+    const digest = soundDigest(state().project);
+    useEditor.setState({
+      target,
+      placed: { soundId, audio, digest, untouched: true },
     });
   });
 
-export const openBoardInApp = () =>
-  runTask("Saving the board", async () => {
-    const [{ file }] = await writeBoard({ whole: true });
-    const address = `../app/#file=${encodeURIComponent(linkTo(file))}`;
-    const openApp = () => window.open(address, "_blank");
-    if (openApp()) return;
-    notify("The browser held back the app's tab.", {
-      action: { label: "Open it now", run: openApp },
-      fault: true,
-    });
+export const addButtonToMix = (sound) =>
+  runTask(`Adding ${sound.label}`, async () => {
+    placeSource(await sourceOfSound(sound));
+    notify(`Added ${sound.label} to the timeline.`);
   });
+
+/** For a link from the app. The project that was open stays in Your projects. */
+export async function openGroup(groupId, soundId) {
+  await followGroups();
+  const group = state().groups.find(({ id }) => id === groupId);
+  if (!group || (hasWork(state()) && !(await startDraft()))) return;
+  useEditor.setState({ target: group.id });
+  const sound = findSound(group, soundId);
+  if (sound) await remixButton(sound);
+}

@@ -9,6 +9,7 @@ import { durationOf } from "../../studio/engine/audio.js";
 import { dropUnusedSources, storedIds } from "../../studio/model/project.js";
 import { mixOf } from "../audio/preview.js";
 import { filesOf } from "../storage/files.js";
+import { holdsKey } from "../store/boards.js";
 import { useEditor } from "../store/editorStore.js";
 import { notify, runTask } from "../store/notices.js";
 import { download } from "../utils/files.js";
@@ -34,7 +35,7 @@ export async function finishedSound(project) {
 
 function exportAs(extension, encode) {
   const { project } = useEditor.getState();
-  const name = `${fileStem(titleOf(project))}.${extension}`;
+  const name = `${fileStem(titleOf({ project }))}.${extension}`;
   return runTask(`Exporting ${name}`, async () => {
     const audio = await finishedSound(project);
     download(name, await encode(audio));
@@ -52,16 +53,16 @@ export const exportWav = () =>
   exportAs("wav", (audio) => filesWorker("encodeWav", audio));
 
 export function saveProjectFile() {
-  const { project: open, group } = useEditor.getState();
-  const project = { ...dropUnusedSources(open), fromGroup: Boolean(group) };
-  const name = `${fileStem(titleOf(project))}.bingmix`;
+  const { project, board } = useEditor.getState();
+  const contents = { project: dropUnusedSources(project), board };
+  const name = `${fileStem(titleOf(contents))}.bingmix`;
   return runTask(`Saving ${name}`, async () => {
-    const files = filesOf(storedIds(project));
+    const files = filesOf(storedIds(contents));
     download(
       name,
-      await filesWorker("archive", "writeProject", project, files),
+      await filesWorker("archive", "writeProject", contents, files),
     );
-    if (!group) return;
+    if (!holdsKey(board)) return;
     notify("The project file leaves out the group's key.", {
       detail:
         "Its board will reopen as a pack. To update the group, use Save group file.",

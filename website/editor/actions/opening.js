@@ -5,12 +5,11 @@
  */
 
 import { UserError } from "../../../core/errors.js";
-import { replaceBoard } from "../../studio/model/boardEntries.js";
-import { createProject } from "../../studio/model/project.js";
 import { openSourcesOf } from "../audio/sources.js";
 import { startDraft } from "../storage/autosave.js";
 import { storeFiles } from "../storage/files.js";
-import { edit, openPanel, useEditor } from "../store/editorStore.js";
+import { OWN_BOARD } from "../store/boards.js";
+import { openDialog, openPanel, useEditor } from "../store/editorStore.js";
 import { notify, runTask } from "../store/notices.js";
 import { pickFiles } from "../utils/files.js";
 import { audioWorker, filesWorker, warmUp } from "../workers/clients.js";
@@ -22,35 +21,28 @@ const ARCHIVE_NAME = /\.(bingbong|bingmix)$/i;
 const isArchive = async (file) =>
   ARCHIVE_NAME.test(file.name) || (await file.slice(0, 2).text()) === "PK";
 
-/**
- * A group starts a draft of its own, with the timeline carried over: undo must
- * never pair one group's key with another board.
- */
-async function openBoard({ board, group, files }) {
-  const now = useEditor.getState();
-  const hadBoard = now.project.board.entries.length > 0;
-  if (group || now.group || hadBoard) {
-    const project = replaceBoard(now.project, board);
-    if (!(await startDraft({ project, group }, files))) return;
-    if (hadBoard || now.history.past.length > 0) {
-      notify(`${board.name} opened as a new project, so undo starts afresh.`, {
-        detail: `${hadBoard ? "The board" : "What"} you had open is kept in Your projects.`,
-      });
-    }
+/** A project has one board of its own, so a second starts another, with the timeline carried over. */
+async function openBoard({ board, files }) {
+  const { project, board: earlier } = useEditor.getState();
+  const contents = { board, target: OWN_BOARD };
+  if (earlier) {
+    if (!(await startDraft({ ...contents, project }, files))) return;
+    notify(`${board.name} opened as a new project, so undo starts afresh.`, {
+      detail: "The board you had open is kept in Your projects.",
+    });
   } else {
     storeFiles(files);
-    edit(`Open ${board.name}`, (project) => replaceBoard(project, board));
+    useEditor.setState(contents);
   }
   openPanel("board");
 }
 
 async function openArchive(file) {
   const contents = await filesWorker("archive", "read", file);
-  if (!contents.project) return openBoard(contents);
-  const { files } = contents;
-  const { fromGroup, ...project } = contents.project;
+  const { project, board, fromGroup, files } = contents;
+  if (!project) return openBoard(contents);
   await openSourcesOf(project, (id) => files.get(id));
-  if ((await startDraft({ project }, files)) && fromGroup) {
+  if ((await startDraft({ project, board }, files)) && fromGroup) {
     notify("This board came from a group, and is now a pack.", {
       detail:
         "A project file holds no key. To change the group, open its group file.",
@@ -69,12 +61,20 @@ async function openFile(file, place) {
 
 /** `place` is where on the timeline the first of them was dropped. */
 export async function openFiles(files, place) {
+  const countClips = () => useEditor.getState().project.clips.length;
+  const before = countClips();
   for (const file of files) {
     await runTask(
       `Opening ${file.name}`,
       () => openFile(file, file === files[0] ? place : undefined),
       `“${file.name}” could not be opened.`,
     );
+  }
+  if (before === 0 && files.length > 1 && countClips() > 1) {
+    const run = () => openDialog({ name: "eachClip" });
+    notify(`These ${countClips()} sounds now play together.`, {
+      action: { label: "Make a button of each", run },
+    });
   }
 }
 
@@ -86,12 +86,7 @@ export function pickAudio() {
 
 export const pickArchive = () => pickFiles({}, openFiles);
 
-/** Opens the pack that `#pack=<slug>` names, in a draft of its own. */
-export function openLinkedPack() {
-  const slug = new URLSearchParams(location.hash.slice(1)).get("pack");
-  if (!slug) return;
-  // Or a reload would open the pack again, in place of the work done on it.
-  history.replaceState(null, "", location.pathname + location.search);
+function openPack(slug) {
   runTask(
     "Opening the pack",
     async () => {
@@ -99,11 +94,21 @@ export function openLinkedPack() {
       if (!pack) throw new UserError("There is no pack of that name.");
       const file = await fetchFromLibrary(pack.file);
       const { board, files } = await filesWorker("archive", "read", file);
-      await startDraft(
-        { project: replaceBoard(createProject(), board) },
-        files,
-      );
+      await startDraft({ board }, files);
     },
     `The pack “${slug}” could not be opened.`,
   );
+}
+
+/** Follows `#pack=<slug>`, or the app's `#group=<ID>` with or without `&sound=<ID>`. */
+export function openLink() {
+  const link = new URLSearchParams(location.hash.slice(1));
+  if (!link.get("pack") && !link.get("group")) return;
+  // Or a reload would follow it again, in place of the work done since.
+  history.replaceState(null, "", location.pathname + location.search);
+  if (link.get("pack")) return openPack(link.get("pack"));
+  runTask("Opening your group", async () => {
+    const { openGroup } = await import("./board.js");
+    await openGroup(link.get("group"), link.get("sound"));
+  });
 }

@@ -25,7 +25,7 @@ const STATUS = {
 };
 
 export default function Header() {
-  const title = useEditor(({ project }) => titleOf(project));
+  const title = useEditor(titleOf);
   const toUndo = useEditor(({ history }) => undoLabel(history));
   const toRedo = useEditor(({ history }) => redoLabel(history));
   const status = STATUS[useAutosave((state) => state.status)];

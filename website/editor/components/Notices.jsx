@@ -1,6 +1,7 @@
 /**
  * Notices.jsx
- * News, faults and the work in progress, over the top of the page.
+ * News and the work in progress pass over the page. Faults stay, so they take a
+ * row of their own, and cover nothing that is needed to try again.
  */
 
 import { LoaderCircle, TriangleAlert, X } from "lucide-react";
@@ -45,17 +46,22 @@ export default function Notices() {
       addEventListener(type, noteInput, options);
     return () => listening.abort();
   }, []);
+  const show = (fault) =>
+    notices
+      .filter((notice) => notice.fault === fault)
+      .map((notice) => <Notice key={notice.text} notice={notice} />);
   return (
-    <div className={styles.notices} role="status">
-      {tasks.length > 0 && (
-        <div className={classes(styles.notice, styles.task)}>
-          <LoaderCircle size={20} aria-hidden />
-          <p className={styles.words}>{tasks.at(-1).label}…</p>
-        </div>
-      )}
-      {notices.map((notice) => (
-        <Notice key={notice.text} notice={notice} />
-      ))}
-    </div>
+    <>
+      <div className={styles.notices} role="status">
+        {tasks.length > 0 && (
+          <div className={classes(styles.notice, styles.task)}>
+            <LoaderCircle size={20} aria-hidden />
+            <p className={styles.words}>{tasks.at(-1).label}…</p>
+          </div>
+        )}
+        {show(false)}
+      </div>
+      <div className={styles.faults}>{show(true)}</div>
+    </>
   );
 }

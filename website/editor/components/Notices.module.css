@@ -28,10 +28,23 @@
   pointer-events: auto;
 }
 
+.faults {
+  max-height: 35dvh;
+  overflow-y: auto;
+}
+
 .fault {
+  border-width: 1px 0 0;
+  border-radius: 0;
   background: var(--color-warning-tint);
   color: var(--color-warning-text);
-  pointer-events: auto;
+}
+
+.fault .words {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  column-gap: var(--margin);
 }
 
 .words {

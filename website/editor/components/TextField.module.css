@@ -12,12 +12,14 @@
   font-weight: 600;
 }
 
-.field input {
+.field :is(input, select) {
   width: 100%;
   min-height: var(--control);
   padding: 0 var(--gap);
   border: 1px solid var(--color-outline);
   border-radius: var(--radius);
+  background: var(--color-background);
+  color: inherit;
   outline-offset: -1px;
 }
 

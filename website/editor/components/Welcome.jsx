@@ -12,9 +12,9 @@ import {
   Sparkles,
 } from "lucide-react";
 
-import { counted } from "../../../core/text.js";
 import { openExample } from "../actions/example.js";
 import { pickArchive } from "../actions/opening.js";
+import { shownGroup } from "../store/boards.js";
 import { openPanel, useEditor } from "../store/editorStore.js";
 import classes from "../utils/classes.js";
 import { nthSwatch, paintedIn } from "../utils/swatches.js";
@@ -40,7 +40,7 @@ function Way({ icon: Icon, label, detail, onClick }) {
 }
 
 export default function Welcome({ compact }) {
-  const board = useEditor(({ project }) => project.board);
+  const board = useEditor((state) => shownGroup(state) ?? state.board);
   return (
     <div className={classes(styles.welcome, compact && styles.compact)}>
       <div className={styles.picture} aria-hidden>
@@ -83,11 +83,15 @@ export default function Welcome({ compact }) {
           detail="Remix the sounds in a .bingbong file"
           onClick={pickArchive}
         />
-        {board.entries.length > 0 && !compact && (
+        {!compact && (
           <Way
             icon={LayoutGrid}
-            label="Back to your board"
-            detail={`${board.name}, ${counted(board.entries.length, "sound")}`}
+            label={board ? `${board.emoji} ${board.name}` : "Your groups"}
+            detail={
+              board
+                ? "New sounds go here. See its buttons"
+                : "Remix a button that you already have"
+            }
             onClick={() => openPanel("board")}
           />
         )}

@@ -13,8 +13,9 @@ import CommandButton from "../components/CommandButton.jsx";
 import Dialog from "../components/Dialog.jsx";
 import NameField from "../components/NameField.jsx";
 import panel from "../panels/panel.module.css";
-import { resumeDraft, saveNow, useAutosave } from "../storage/autosave.js";
-import { deleteDraft, listDrafts } from "../storage/drafts.js";
+import { discardDraft, resumeDraft, useAutosave } from "../storage/autosave.js";
+import { listDrafts, upgradeDraft } from "../storage/drafts.js";
+import { holdsKey } from "../store/boards.js";
 import { closeDialog, useEditor } from "../store/editorStore.js";
 import { runTask } from "../store/notices.js";
 import { titleOf } from "../utils/projectTitle.js";
@@ -27,16 +28,24 @@ const WHEN = new Intl.DateTimeFormat("en", {
 const countOf = (items, noun) =>
   items?.length > 0 && counted(items.length, noun);
 
-/** What tells a draft from others of the same title. */
-function describe({ savedAt, saved: { project }, group }) {
+function contentsOf(draft) {
+  const { saved, board } = upgradeDraft(draft);
   return [
-    group && `Holds the key of “${group.board.name}”`,
-    countOf(project.clips, "clip"),
-    countOf(project.board.entries, "button"),
-    WHEN.format(savedAt),
-  ]
-    .filter(Boolean)
-    .join(" · ");
+    holdsKey(board) && `Holds the key of “${board.name}”`,
+    countOf(saved.project.clips, "clip"),
+    countOf(board?.sounds, "button"),
+  ];
+}
+
+/** What tells a draft from others of the same title. */
+function describe(draft) {
+  let contents;
+  try {
+    contents = contentsOf(draft);
+  } catch {
+    contents = ["Can't be read"];
+  }
+  return [...contents, WHEN.format(draft.savedAt)].filter(Boolean).join(" · ");
 }
 
 function DraftRow({ draft, onDeleted }) {
@@ -53,10 +62,8 @@ function DraftRow({ draft, onDeleted }) {
   }
 
   async function remove() {
-    await runTask(`Deleting ${title}`, () => deleteDraft(id));
+    await runTask(`Deleting ${title}`, () => discardDraft(id));
     onDeleted();
-    // There may be room now for what could not be saved.
-    saveNow();
   }
 
   return asking ? (
@@ -87,7 +94,7 @@ function DraftRow({ draft, onDeleted }) {
 }
 
 export default function ProjectsDialog() {
-  const title = useEditor(({ project }) => titleOf(project));
+  const title = useEditor(titleOf);
   const draftId = useAutosave((state) => state.draftId);
   const [drafts, setDrafts] = useState(null);
   const others = drafts?.filter(({ id }) => id !== draftId);

@@ -18,12 +18,24 @@ import { dismiss, notify, showError } from "../store/notices.js";
 import { fitExport } from "../store/viewStore.js";
 import { titleOf } from "../utils/projectTitle.js";
 import { newId } from "../utils/random.js";
-import { listDrafts, readDraft, sweepFiles, writeDraft } from "./drafts.js";
-import { filesOf, groupAudioIds, keepOnly, storeFiles } from "./files.js";
+import {
+  deleteDraft,
+  listDrafts,
+  readDraft,
+  sweepFiles,
+  writeDraft,
+} from "./drafts.js";
+import { filesOf, keepOnly, storeFiles } from "./files.js";
 
 // Per tab, so that each tab comes back to its own project.
 const TAB_KEY = "sound-editor-draft";
 const PAUSE_MS = 100;
+// No event says that there is room again.
+const RETRY_MS = 3000;
+const SAVED_PARTS = ["project", "board", "target", "placed"];
+
+// A message is `{deleted: a draft's ID}`, or in answer `{kept: its title}`.
+const otherTabs = new BroadcastChannel("sound-editor-drafts");
 
 /** `status` is null before the first change, then "saving", "saved" or "failed". */
 export const useAutosave = create(() => ({ status: null, draftId: null }));
@@ -32,8 +44,9 @@ let version = 0;
 let written = useEditor.getState();
 let saving = null;
 let warning = null;
+let retry;
 
-const differs = (a, b) => a.project !== b.project || a.group !== b.group;
+const differs = (a, b) => SAVED_PARTS.some((part) => a[part] !== b[part]);
 
 function adopt(draftId, savedVersion = 0) {
   version = savedVersion;
@@ -45,19 +58,29 @@ function adopt(draftId, savedVersion = 0) {
   }
 }
 
-async function write(state) {
-  const { group } = state;
+function store(id, number, state) {
+  const { board, target, placed } = state;
   const project = dropUnusedSources(state.project);
   const draft = {
-    id: useAutosave.getState().draftId,
-    version: version + 1,
+    id,
+    version: number,
     savedAt: Date.now(),
-    title: titleOf(project),
+    title: titleOf(state),
     saved: serialiseProject(project),
-    group,
+    board,
+    target,
+    placed,
   };
-  const files = filesOf([...storedIds(project), ...groupAudioIds(group)]);
-  if (await writeDraft(draft, files)) return void (version += 1);
+  return writeDraft(draft, filesOf(storedIds({ project, board })));
+}
+
+/** Keeps the timeline as it is now, as a project of its own. */
+export const keepCopy = () =>
+  store(newId(), 1, { ...useEditor.getState(), board: null, placed: null });
+
+async function write(state) {
+  const { draftId } = useAutosave.getState();
+  if (await store(draftId, version + 1, state)) return void (version += 1);
   adopt(newId());
   await write(state);
   notify(
@@ -108,12 +131,15 @@ async function catchUp() {
   } catch (error) {
     warn(error);
     useAutosave.setState({ status: "failed" });
+    retry = setTimeout(saveNow, RETRY_MS);
   }
 }
 
 /** Resolves when all changes so far are saved, or have failed to be. */
 export function saveNow() {
-  if (!saving && differs(written, useEditor.getState())) {
+  const failed = useAutosave.getState().status === "failed";
+  if (!saving && (failed || differs(written, useEditor.getState()))) {
+    clearTimeout(retry);
     saving = catchUp().finally(() => (saving = null));
   }
   return saving;
@@ -130,9 +156,10 @@ async function mayLeave() {
 
 function show(contents, files, status) {
   const state = opened(contents);
-  const kept = [...storedIds(state.project), ...groupAudioIds(state.group)];
   storeFiles(files);
-  keepOnly(kept).forEach(closeSource);
+  keepOnly(storedIds(state)).forEach(closeSource);
+  dismiss(warning);
+  warning = null;
   if (status !== "saving") written = state;
   useAutosave.setState({ status });
   useEditor.setState(state);
@@ -143,7 +170,8 @@ function show(contents, files, status) {
 export async function startDraft(contents, files = new Map()) {
   if (!(await mayLeave())) return false;
   adopt(newId());
-  show(contents ?? {}, files, contents ? "saving" : null);
+  const { target } = useEditor.getState();
+  show(contents ?? { target }, files, contents ? "saving" : null);
   return true;
 }
 
@@ -151,10 +179,27 @@ export async function resumeDraft(id) {
   if (!(await mayLeave())) return;
   const found = await readDraft(id);
   if (!found) return;
-  const { saved, group } = found.draft;
+  const { saved, board, target, placed } = found.draft;
   const project = parseProject(saved);
   adopt(id, found.draft.version);
-  show({ project, group }, found.files, "saved");
+  show({ project, board, target, placed }, found.files, "saved");
+}
+
+export async function discardDraft(id) {
+  await deleteDraft(id);
+  otherTabs.postMessage({ deleted: id });
+  // There may be room now for what could not be saved.
+  saveNow();
+}
+
+/** A project that is open is never lost: its tab saves it again, and says so. */
+async function onOtherTab({ data: { deleted, kept } }) {
+  if (kept) return notify(`“${kept}” is open in another tab, so it is kept.`);
+  if (deleted !== useAutosave.getState().draftId) return;
+  await saving;
+  written = {};
+  await saveNow();
+  otherTabs.postMessage({ kept: titleOf(useEditor.getState()) });
 }
 
 export async function startAutosave() {
@@ -169,6 +214,7 @@ export async function startAutosave() {
   if (!useAutosave.getState().draftId) adopt(newId());
   useEditor.setState({ loaded: true });
   useEditor.subscribe((now, before) => differs(now, before) && saveNow());
+  otherTabs.onmessage = onOtherTab;
   addEventListener("beforeunload", (event) => {
     if (differs(written, useEditor.getState())) event.preventDefault();
   });

@@ -1,22 +1,15 @@
 /**
  * drafts.js
  * Autosaved projects in IndexedDB, with their audio in a store of its own.
- * A draft is `{id, format, version, savedAt, title, saved, group, fileIds}`,
- * where `version` counts its saves.
+ * A draft is `{id, format, version, savedAt, title, saved, board, target,
+ * placed, fileIds}`, where `version` counts its saves. It is migrated as it is
+ * read, and stored anew with its next change.
  */
 
 import { openDB } from "idb";
 
-import { stampByRevision } from "../../../core/board/revisions.js";
 import { migrate, versionOf } from "../../../core/migrations.js";
-
-// A draft is migrated as it is read, and stored anew with its next change.
-const MIGRATIONS = [
-  ({ group, ...draft }) => ({
-    ...draft,
-    group: group && { ...group, board: stampByRevision(group.board) },
-  }),
-];
+import { DRAFT_MIGRATIONS } from "./draftMigrations.js";
 
 const BOTH = ["drafts", "files"];
 
@@ -43,7 +36,11 @@ async function transact(mode, work) {
   return result;
 }
 
-/** Newest first. */
+/** Throws a UserError if the draft is damaged, or from a newer editor. */
+export const upgradeDraft = (draft) =>
+  migrate(DRAFT_MIGRATIONS, draft.format ?? 1, draft);
+
+/** Newest first, each as it was stored. */
 export async function listDrafts() {
   const all = await (await database()).getAll("drafts");
   return all.sort((a, b) => b.savedAt - a.savedAt);
@@ -57,7 +54,7 @@ export const readDraft = (id) =>
     const files = new Map();
     for (const fileId of draft.fileIds)
       files.set(fileId, await stored.get(fileId));
-    return { draft: migrate(MIGRATIONS, draft.format ?? 1, draft), files };
+    return { draft: upgradeDraft(draft), files };
   });
 
 /**
@@ -74,7 +71,7 @@ export const writeDraft = (draft, files) =>
     }
     await drafts.put({
       ...draft,
-      format: versionOf(MIGRATIONS),
+      format: versionOf(DRAFT_MIGRATIONS),
       fileIds: [...files.keys()],
     });
     return true;

@@ -17,10 +17,6 @@ export function storeFiles(map) {
 export const filesOf = (ids) =>
   new Map(ids.filter((id) => files.has(id)).map((id) => [id, files.get(id)]));
 
-/** The IDs of a group's audio, which includes sounds that wait off its board. */
-export const groupAudioIds = (group) =>
-  group?.board.sounds.map(({ audio }) => audio) ?? [];
-
 /** Forgets every file but those of `ids`, and gives the IDs that went. */
 export function keepOnly(ids) {
   const gone = [...files.keys()].filter((id) => !ids.includes(id));

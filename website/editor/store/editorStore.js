@@ -8,32 +8,46 @@ import { create } from "zustand";
 import * as history from "../../studio/model/history.js";
 import { createProject, findClip } from "../../studio/model/project.js";
 
-/** The state in which a project is opened. `group` is the opened group, if any. */
-export const opened = ({ project = createProject(), group = null }) => ({
-  project,
-  history: history.createHistory(project),
-  group,
+/** What is selected and open when work on a project begins. */
+export const freshControls = (project) => ({
   selection: project.clips.slice(0, 1).map(({ id }) => id),
   trackId: null,
-  entryId: null,
+  soundId: null,
   range: null,
   playhead: project.window.start,
+  looping: false,
+  tool: "move",
+  panel: project.clips.length > 0 ? "voices" : null,
+});
+
+/**
+ * The state in which a project is opened. Beside it, and out of undo's reach,
+ * are its own `board`, if any, the `target` that its sound goes to (boards.js),
+ * and where that was last `placed`: `{soundId, audio, digest}`.
+ */
+export const opened = ({
+  project = createProject(),
+  board = null,
+  target = null,
+  placed = null,
+}) => ({
+  project,
+  history: history.createHistory(project),
+  board,
+  target,
+  placed,
   clipboard: null,
-  panel:
-    project.clips.length > 0
-      ? "voices"
-      : project.board.entries.length > 0
-        ? "board"
-        : null,
+  ...freshControls(project),
+  ...(board && project.clips.length === 0 && { panel: "board" }),
 });
 
 export const useEditor = create(() => ({
   ...opened({}),
+  // The app's groups in this browser, once they have been read.
+  groups: null,
   loaded: false,
   playing: false,
-  looping: false,
   snapping: true,
-  tool: "move",
   dialog: null,
 }));
 
@@ -67,10 +81,20 @@ export const edit = (label, change, gesture) =>
     history.record(steps, change(steps.present), { label, gesture }),
   );
 
+/** Changes the project without a step of undo. */
+export const amend = (change) =>
+  changeHistory((steps) => ({
+    ...history.endGesture(steps),
+    present: change(steps.present),
+  }));
+
 export const endGesture = () => changeHistory(history.endGesture);
 export const cancelGesture = () => changeHistory(history.cancelGesture);
 export const undo = () => changeHistory(history.undo);
 export const redo = () => changeHistory(history.redo);
+
+export const hasWork = ({ project, board }) =>
+  project.clips.length > 0 || Boolean(board);
 
 /** The clip that the panels work on: the one selected last, or the only one. */
 export const currentClip = ({ project, selection }) =>

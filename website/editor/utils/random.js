@@ -1,11 +1,9 @@
 /**
  * random.js
- * Randomness that is there on plain HTTP too, unlike `crypto.randomUUID`.
+ * IDs that can be made on plain HTTP too, unlike `crypto.randomUUID`'s.
  */
 
 import { newUuid } from "../../../core/identity.js";
-
-export const randomBytes = (count) =>
-  crypto.getRandomValues(new Uint8Array(count));
+import { randomBytes } from "../../../src/device/system/random.web.js";
 
 export const newId = () => newUuid(randomBytes);

@@ -4,10 +4,12 @@
  * from a stored ID to its Blob.
  */
 
+import { PACK_IDENTITY } from "../../../core/board/board.js";
+import { copyBoard } from "../../../core/board/copies.js";
+import { BY_NOBODY } from "../../../core/board/stamps.js";
 import { openArchive } from "../../../core/file/archive.js";
 import {
   groupFileName,
-  isPack,
   readGroupFile,
   splitForSharing,
   writeGroupFile,
@@ -19,7 +21,6 @@ import {
   writeProjectFile,
 } from "../../studio/model/projectFile.js";
 import { checkSize } from "../limits.js";
-import { boardToPanel, panelToGroup, panelToPack } from "./boardRevision.js";
 
 // Browsers add ".zip" to the name of a download whose type is a zip's.
 const toBlob = (bytes) =>
@@ -33,43 +34,37 @@ async function holdsProject(bytes) {
   return [...entries.keys()].some((key) => `/${key}`.endsWith("/project.json"));
 }
 
-/** Gives `{project, files}` or `{board, group, files}`, as the content decides. */
+/** Gives `{board, files}`, and for a project file also `project` and `fromGroup`. */
 export async function read(file) {
   checkSize(file, MAX_PROJECT_BYTES);
   const bytes = await bytesOf(file);
   if (file.name?.endsWith(PROJECT_EXTENSION) || (await holdsProject(bytes))) {
-    const { project, files } = await readProjectFile(bytes);
-    return { project, files: toBlobs(files) };
+    const { files, ...contents } = await readProjectFile(bytes);
+    return { ...contents, files: toBlobs(files) };
   }
   const { board, audio } = await readGroupFile(bytes);
-  const { panel, group } = boardToPanel(board);
-  return {
-    board: panel,
-    group: isPack(board) ? null : group,
-    files: toBlobs(audio),
-  };
+  return { board, files: toBlobs(audio) };
 }
 
-export async function writeProject(project, files) {
+export async function writeProject(contents, files) {
   return toBlob(
-    await writeProjectFile(project, (id) => bytesOf(files.get(id))),
+    await writeProjectFile(contents, (id) => bytesOf(files.get(id))),
   );
 }
 
 /**
- * Gives `{parts: [{name, file}], group}`: a pack, or the next revision of
- * `group`. Unless it is wanted `whole`, it comes in parts that the app can share.
+ * Gives `[{name, file}]`: a pack, or the group's file. Unless that is wanted
+ * `whole`, it comes in parts that the app can share.
  */
-export async function writeBoard(panel, group, files, { whole }) {
-  const revised = group && panelToGroup(panel, group, Date.now());
-  const board = revised?.board ?? panelToPack(panel);
+export async function writeBoard(shown, files, { asPack, whole }) {
+  const board = asPack ? copyBoard(shown, PACK_IDENTITY, BY_NOBODY) : shown;
   const audio = new Map();
   for (const [id, blob] of files) audio.set(id, await bytesOf(blob));
   const contents = { board, audio };
   const parts = [];
-  for (const part of whole || !group ? [contents] : splitForSharing(contents)) {
+  for (const part of whole || asPack ? [contents] : splitForSharing(contents)) {
     const file = toBlob(await writeGroupFile(part));
     parts.push({ name: groupFileName(part.board), file });
   }
-  return { parts, group: revised };
+  return parts;
 }

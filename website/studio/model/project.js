@@ -6,6 +6,7 @@
 
 import { patch } from "./changes.js";
 import { MAX_EXPORT } from "./exportWindow.js";
+import { audioNames } from "./listedBoard.js";
 import { clipEnd } from "./timing.js";
 import { addTrack } from "./tracks.js";
 
@@ -19,7 +20,6 @@ export function createProject() {
     tracks: [],
     clips: [],
     window: { start: 0, length: MAX_EXPORT },
-    board: { name: "My sounds", emoji: "🎛️", entries: [] },
   };
   while (project.tracks.length < FIRST_TRACKS) project = addTrack(project);
   return project;
@@ -41,10 +41,9 @@ export function dropUnusedSources(project) {
   return patch(project, { sources: Object.fromEntries(kept) });
 }
 
-/** The IDs of all the audio that the project refers to, each once. */
-export function storedIds(project) {
-  const onBoard = project.board.entries.flatMap((entry) => entry.audioId ?? []);
-  return [...new Set([...Object.keys(project.sources), ...onBoard])];
+/** The IDs of all the audio that a project and its own board refer to, each once. */
+export function storedIds({ project, board }) {
+  return [...new Set([...Object.keys(project.sources), ...audioNames(board)])];
 }
 
 export function findClip(project, id) {

@@ -12,10 +12,13 @@ import {
   openArchive,
   TOO_LARGE,
 } from "../../../core/file/archive.js";
+import { isPack } from "../../../core/file/groupFile.js";
 import { MEGABYTE } from "../../../core/limits.js";
+import { EMPTY_PACK, listBoard, packOfList } from "./listedBoard.js";
 import { dropUnusedSources, storedIds } from "./project.js";
 import {
   notAProject,
+  parseListedBoard,
   parseProject,
   serialiseProject,
 } from "./projectSchema.js";
@@ -33,13 +36,18 @@ const tooLarge = () =>
   );
 
 /** `readBytes(id)` resolves to the bytes of a source or a board sound. */
-export async function writeProjectFile(project, readBytes) {
+export async function writeProjectFile({ project, board }, readBytes) {
   // Reading it back first lets nothing in that the format does not name, and
   // nothing out that could not be opened again.
   const clean = parseProject(serialiseProject(dropUnusedSources(project)));
-  const files = [[DOCUMENT, JSON.stringify(serialiseProject(clean))]];
+  const stored = serialiseProject({
+    ...clean,
+    board: listBoard(board ?? EMPTY_PACK),
+    fromGroup: !isPack(board ?? EMPTY_PACK),
+  });
+  const files = [[DOCUMENT, JSON.stringify(stored)]];
   let room = MAX_PROJECT_BYTES - MAX_DOCUMENT_BYTES;
-  for (const id of storedIds(clean)) {
+  for (const id of storedIds({ project: clean, board })) {
     const bytes = await readBytes(id);
     room -= bytes.length;
     if (room < 0) throw tooLarge();
@@ -57,7 +65,7 @@ async function readDocument(entry) {
   }
 }
 
-/** `{project, files}`, where `files` maps IDs to bytes. All or nothing. */
+/** `{project, board, fromGroup, files}`, where `files` maps IDs to bytes. All or nothing. */
 export async function readProjectFile(bytes) {
   if (bytes.length > MAX_PROJECT_BYTES) throw tooLarge();
   const entries = await openArchive(bytes).catch(() => {
@@ -68,23 +76,26 @@ export async function readProjectFile(bytes) {
     `/${key}`.endsWith(`/${DOCUMENT}`),
   );
   if (!path) throw notAProject(`It has no ${DOCUMENT}.`);
-  const project = parseProject(await readDocument(entries.get(path)));
+  const stored = await readDocument(entries.get(path));
+  const project = parseProject(stored);
+  const { board: list, fromGroup } = parseListedBoard(stored);
+  const board = packOfList(list);
   const folder = path.slice(0, -DOCUMENT.length);
 
   const files = new Map();
   let room = MAX_PROJECT_BYTES;
-  for (const id of storedIds(project)) {
+  for (const id of storedIds({ project, board })) {
     const entry = entries.get(folder + entryKey(audioPath(id)));
     const audio = entry && (await inflate(entry, room));
     if (audio === TOO_LARGE) throw tooLarge();
     if (!audio) {
       const name =
         project.sources[id]?.name ??
-        project.board.entries.find(({ audioId }) => audioId === id).label;
+        list.entries.find(({ audioId }) => audioId === id).label;
       throw notAProject(`The audio of "${name}" is missing or damaged.`);
     }
     room -= audio.length;
     files.set(id, audio);
   }
-  return { project, files };
+  return { project, board, fromGroup, files };
 }

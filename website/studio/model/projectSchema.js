@@ -8,6 +8,7 @@ import * as v from "valibot";
 
 import { UserError } from "../../../core/errors.js";
 import { isUuid } from "../../../core/identity.js";
+import { MAX_STORED_SOUNDS } from "../../../core/limits.js";
 import { CLIP_PARAMS, MAX_CLIPS } from "./clips.js";
 import { EFFECTS } from "./effects.js";
 import { MAX_ENVELOPE_GAIN } from "./envelope.js";
@@ -32,6 +33,8 @@ const span = between(0, 16 * MAX_TIME);
 const extent = v.pipe(span, v.minValue(INSTANT));
 // These name entries of a zip, so they hold no slash.
 const storedId = matching(/^[\w-][\w.-]{0,99}$/);
+
+const colour = matching(/^#[0-9a-f]{6}$/i);
 
 const source = v.object({
   id: storedId,
@@ -79,15 +82,37 @@ const clip = v.object({
   voice: v.nullable(v.string()),
 });
 
-// Names may be half typed: the board is checked when it is saved as a file.
 const entry = v.object({
   id: v.pipe(v.string(), v.check(isUuid)),
   label: v.string(),
   emoji: v.string(),
-  colour: matching(/^#[0-9a-f]{6}$/i),
+  colour,
   audioId: v.nullable(storedId),
   durationMs: between(0, Number.MAX_SAFE_INTEGER),
 });
+
+const listedBoard = v.object({
+  // It says that the board was a group's, but not whose.
+  fromGroup: v.optional(v.boolean()),
+  board: v.object({
+    name: v.string(),
+    emoji: v.string(),
+    entries: v.pipe(
+      listOf(entry, 0, MAX_STORED_SOUNDS),
+      v.check((all) => new Set(all.map(({ id }) => id)).size === all.length),
+    ),
+  }),
+});
+
+// The label may be half typed: it is checked when the button is made.
+const button = v.partial(
+  v.object({
+    label: v.string(),
+    emoji: v.string(),
+    colour,
+    remixOf: v.string(),
+  }),
+);
 
 const beat = v.object({
   slicing: v.object({
@@ -117,22 +142,14 @@ const schema = v.object({
     fadeOut: v.optional(between(0, MAX_EXPORT)),
   }),
   beat: v.optional(beat),
-  placed: v.optional(v.object({ entryId: v.string(), digest: v.string() })),
-  // In a file, which says that the board was a group's but not whose.
-  fromGroup: v.optional(v.boolean()),
-  board: v.object({
-    name: v.string(),
-    emoji: v.string(),
-    entries: v.array(entry),
-  }),
+  button: v.optional(button),
 });
 
 /** What is wrong between the parts of a project, if anything. */
-function linkProblem({ nextId, sources, tracks, clips, board }) {
+function linkProblem({ nextId, sources, tracks, clips }) {
   const numbered = [...tracks, ...clips].map(({ id }) => id);
-  const ids = [...numbered, ...board.entries.map(({ id }) => id)];
   if (
-    new Set(ids).size < ids.length ||
+    new Set(numbered).size < numbered.length ||
     numbered.some((id) => Number(id.slice(1)) >= nextId)
   ) {
     return "Two of its parts share an ID.";
@@ -157,6 +174,19 @@ export function serialiseProject(project) {
   return { format: PROJECT_FORMAT, project };
 }
 
+function check(shape, project) {
+  const { success, output, issues } = v.safeParse(shape, project, {
+    abortEarly: true,
+  });
+  if (success) return output;
+  throw notAProject(
+    `Its "${v.getDotPath(issues[0]) ?? "project"}" is missing or out of range.`,
+  );
+}
+
+/** The `{board, fromGroup}` that a project file holds among the project's fields. */
+export const parseListedBoard = (stored) => check(listedBoard, stored.project);
+
 /** The project in what `serialiseProject` gave. Throws a UserError. */
 export function parseProject(stored) {
   if (stored?.format > PROJECT_FORMAT) {
@@ -167,14 +197,7 @@ export function parseProject(stored) {
   }
   if (stored?.format !== PROJECT_FORMAT)
     throw notAProject("It has no format number.");
-  const { success, output, issues } = v.safeParse(schema, stored.project, {
-    abortEarly: true,
-  });
-  if (!success) {
-    throw notAProject(
-      `Its "${v.getDotPath(issues[0]) ?? "project"}" is missing or out of range.`,
-    );
-  }
+  const output = check(schema, stored.project);
   const problem = linkProblem(output);
   if (problem) throw notAProject(problem);
   return output;

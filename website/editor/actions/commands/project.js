@@ -19,13 +19,12 @@ import {
 
 import { redoLabel, undoLabel } from "../../../studio/model/history.js";
 import { startDraft } from "../../storage/autosave.js";
-import { openDialog, redo, undo } from "../../store/editorStore.js";
+import { hasWork, openDialog, redo, undo } from "../../store/editorStore.js";
 import { exportMp3, exportWav, saveProjectFile } from "../exporting.js";
 import { keepingInView } from "../keepingInView.js";
 import { pickArchive, pickAudio } from "../opening.js";
 import { hasClips } from "./conditions.js";
 
-const hasWork = (now) => hasClips(now) || now.project.board.entries.length > 0;
 const dialog = (name) => () => openDialog({ name });
 
 export default {

@@ -1,187 +1,130 @@
 /**
  * BoardPanel.jsx
- * The buttons made so far, or those of an opened file, and saving them for the app.
+ * Makes a button of the timeline's sound, and shows the board that it goes to.
  */
 
-import {
-  Download,
-  ExternalLink,
-  Pencil,
-  TriangleAlert,
-  Volume2,
-  WandSparkles,
-} from "lucide-react";
+import { CircleCheck } from "lucide-react";
 
-import { UserError } from "../../../../core/errors.js";
+import { visibleSounds, waitingSounds } from "../../../../core/board/board.js";
 import { MAX_SOUNDS } from "../../../../core/limits.js";
-import { updateBoard } from "../../../studio/model/boardEntries.js";
-import {
-  addEntryToTimeline,
-  entryAudio,
-  openBoardInApp,
-  saveBoard,
-} from "../../actions/board.js";
-import { audioIn, toggleAudition, useAudition } from "../../audio/audition.js";
+import { counted } from "../../../../core/text.js";
+import { makeAnother } from "../../actions/board.js";
+import { saveBoard } from "../../actions/boardFiles.js";
 import Button from "../../components/Button.jsx";
 import CommandButton from "../../components/CommandButton.jsx";
-import NameField from "../../components/NameField.jsx";
-import { edit, openDialog, useEditor } from "../../store/editorStore.js";
-import { showError } from "../../store/notices.js";
+import EachClipButton from "../../components/EachClipButton.jsx";
+import {
+  holdsKey,
+  isNamed,
+  madeButton,
+  shownBoard,
+  shownGroup,
+} from "../../store/boards.js";
+import { useEditor } from "../../store/editorStore.js";
 import panel from "../panel.module.css";
+import BoardButtons, {
+  ChosenButtonActions,
+  chosenSound,
+} from "./BoardButtons.jsx";
+import BoardChooser from "./BoardChooser.jsx";
+import BoardNames from "./BoardNames.jsx";
 import styles from "./BoardPanel.module.css";
-import EmojiField from "./EmojiField.jsx";
+import HandOver from "./HandOver.jsx";
 import NewButtonForm from "./NewButtonForm.jsx";
-import Tile from "./Tile.jsx";
+import useGroups from "./useGroups.js";
+import { howItTravels, whereItIs } from "./wording.js";
 
-function BoardButton({ entry, chosen }) {
-  const playing = useAudition(({ key }) => key === entry.id);
-
-  function onClick() {
-    useEditor.setState({ entryId: entry.id });
-    toggleAudition(entry.id, () => audioIn(entryAudio(entry)));
+function NewButton() {
+  const made = useEditor(madeButton);
+  const where = useEditor(whereItIs);
+  if (made) {
+    return (
+      <div className={styles.done}>
+        <CircleCheck size={22} aria-hidden />
+        <p role="status">
+          “{made.label}” is {where}.
+        </p>
+        <Button label="Make another" onClick={makeAnother} />
+      </div>
+    );
   }
-
   return (
-    <button
-      type="button"
-      aria-pressed={chosen}
-      className={styles.button}
-      onClick={onClick}
-    >
-      <Tile
-        look={entry}
-        mark={entry.audioId ? playing && Volume2 : TriangleAlert}
-      />
-    </button>
+    <>
+      <h2>Make a button</h2>
+      <NewButtonForm className={styles.form} fieldsClass={styles.form} />
+      <EachClipButton />
+    </>
   );
 }
 
-/** The editor is kept for use offline, but the app is not. */
-const openInApp = () =>
-  fetch("../app/", { cache: "no-store" }).then(openBoardInApp, () =>
-    showError(
-      new UserError(
-        "The app can't be reached.",
-        "Try again when you are online, or save the board as a file now.",
-      ),
-    ),
-  );
-
-function Footer({ chosen, isGroup }) {
+function Contents({ board }) {
+  const isOwn = useEditor((state) => !shownGroup(state));
+  const travel = useEditor(howItTravels);
+  const shown = visibleSounds(board).length;
+  const waiting = waitingSounds(board).length;
   return (
-    <div className={panel.footer}>
-      {chosen && (
-        <div className={panel.heading}>
-          <strong>{chosen.label}</strong>
-          <Button
-            label="Remix"
-            aria-label={`Remix ${chosen.label}`}
-            icon={WandSparkles}
-            disabled={!chosen.audioId}
-            onClick={() => addEntryToTimeline(chosen)}
-          />
-          <Button
-            label="Edit"
-            aria-label={`Edit ${chosen.label}`}
-            icon={Pencil}
-            onClick={() => openDialog({ name: "entry", entryId: chosen.id })}
-          />
-        </div>
-      )}
-      <div className={panel.buttons}>
-        <Button
-          label={isGroup ? "Save group file" : "Save pack"}
-          icon={Download}
-          onClick={() => saveBoard({ asPack: !isGroup })}
-        />
-        <Button
-          label="Open in the app"
-          icon={ExternalLink}
-          look="primary"
-          onClick={openInApp}
-        />
+    <>
+      <div className={panel.heading}>
+        <h2>
+          {board.emoji} {board.name}
+        </h2>
+        <p className={panel.note}>
+          {shown} of {MAX_SOUNDS}
+          {waiting > 0 && `, and ${counted(waiting, "sound")} waiting`}
+        </p>
       </div>
-    </div>
+      <p className={panel.note}>
+        {shown > 0
+          ? "Press a button to hear it, then remix or edit it."
+          : "No buttons yet. Make a sound and it can go here."}
+      </p>
+      <BoardButtons board={board} />
+      {isOwn && <BoardNames board={board} />}
+      <p className={panel.note}>{travel}</p>
+      {holdsKey(board) && shown > 0 && (
+        <Button
+          label="Save a pack, with no key"
+          onClick={() => saveBoard({ asPack: true })}
+        />
+      )}
+    </>
   );
 }
 
 export default function BoardPanel() {
-  const board = useEditor(({ project }) => project.board);
+  const ready = useGroups();
+  const board = useEditor(shownBoard);
   const hasClips = useEditor(({ project }) => project.clips.length > 0);
-  const isGroup = useEditor(({ group }) => Boolean(group));
-  const entryId = useEditor((state) => state.entryId);
-  const chosen = board.entries.find(({ id }) => id === entryId);
-  const filled = board.entries.length > 0;
+  const chosen = useEditor(chosenSound);
+  const named = useEditor(isNamed);
   // A group with its last sound removed is still a change to save.
-  const savable = filled || isGroup;
+  const exists = board.sounds.length > 0 || holdsKey(board);
+  if (!ready) return null;
 
   return (
     <>
       <div className={panel.body}>
-        {hasClips && <NewButtonForm chosen={chosen} />}
-        {!hasClips && !savable && (
+        <BoardChooser />
+        {hasClips && <NewButton />}
+        {exists && <Contents board={board} />}
+        {!hasClips && !exists && (
           <>
             <h2>No buttons yet</h2>
             <p className={panel.note}>
-              Make a sound and it can go on a button here. Or open a group file
-              to change its sounds.
+              Make a sound and it can go on a button here. Groups that you have
+              in the app in this browser show here too. Or open a group file to
+              change its sounds.
             </p>
             <CommandButton id="openFile" look="outline" text="always" />
           </>
         )}
-        {savable && (
-          <>
-            <div className={panel.heading}>
-              <h2>
-                {board.emoji} {board.name}
-              </h2>
-              <p className={panel.note}>
-                {board.entries.length} of {MAX_SOUNDS}
-              </p>
-            </div>
-            <p className={panel.note}>
-              {filled
-                ? "Press a button to hear it, then remix or edit it."
-                : "This group has no buttons. Saving the group file passes that on to its members."}
-            </p>
-            <div role="group" aria-label="Buttons" className={styles.buttons}>
-              {board.entries.map((entry) => (
-                <BoardButton
-                  key={entry.id}
-                  entry={entry}
-                  chosen={entry === chosen}
-                />
-              ))}
-            </div>
-            <NameField
-              label="Board name"
-              value={board.name}
-              change={(project, name) => updateBoard(project, { name })}
-            />
-            <EmojiField
-              label="Board emoji"
-              value={board.emoji}
-              onChange={(emoji) =>
-                edit("Board emoji", (project) =>
-                  updateBoard(project, { emoji }),
-                )
-              }
-            />
-            <p className={panel.note}>
-              {isGroup
-                ? "The group file holds the group's key, so send it only to members. Their apps merge it with the board they have."
-                : "A pack holds no key and no members, so anyone may have it. The app makes a new group of it, or adds it to one."}
-            </p>
-            {isGroup && filled && (
-              <Button
-                label="Save a pack, with no key"
-                onClick={() => saveBoard({ asPack: true })}
-              />
-            )}
-          </>
-        )}
       </div>
-      {savable && <Footer chosen={chosen} isGroup={isGroup} />}
+      {(exists || named) && (
+        <div className={panel.footer}>
+          {chosen && <ChosenButtonActions sound={chosen} />}
+          <HandOver />
+        </div>
+      )}
     </>
   );
 }

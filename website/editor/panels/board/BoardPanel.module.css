@@ -2,7 +2,6 @@
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: var(--gap);
-  margin-bottom: var(--gap);
 }
 
 .done {

@@ -7,7 +7,7 @@
 import { ChevronDown, ChevronUp } from "lucide-react";
 import { useId, useState } from "react";
 
-import { emojiProblem, lastCharacter } from "../../../../core/text.js";
+import { emojiProblem, isEmoji, lastCharacter } from "../../../../core/text.js";
 import EMOJI from "../../../../src/constants/emoji.js";
 import Button from "../../components/Button.jsx";
 import TextField from "../../components/TextField.jsx";
@@ -22,7 +22,7 @@ export default function EmojiField({ label, value, onChange }) {
 
   function onTyped(text) {
     const emoji = lastCharacter(text.replace(value, "").trim());
-    if (!emojiProblem(emoji)) onChange(emoji);
+    if (isEmoji(emoji) && !emojiProblem(emoji)) onChange(emoji);
   }
 
   return (

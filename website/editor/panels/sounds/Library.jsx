@@ -17,6 +17,13 @@ import { paintedIn } from "../../utils/swatches.js";
 import panel from "../panel.module.css";
 import styles from "./Library.module.css";
 
+// Phones type curly apostrophes, and people leave out accents and punctuation.
+const plain = (text) =>
+  text
+    .normalize("NFD")
+    .replace(/[\p{M}\p{P}\p{Z}ʼ`´]/gu, "")
+    .toLowerCase();
+
 function SoundRow({ sound: { label, emoji, colour, durationMs, file } }) {
   const playing = useAudition(({ key }) => key === file);
   const Icon = playing ? Square : Play;
@@ -72,12 +79,12 @@ export default function Library() {
   }
   if (!packs) return <p className={panel.note}>Loading the library…</p>;
 
-  const wanted = search.trim().toLowerCase();
+  const wanted = plain(search);
   const found = packs
     .map((pack) => ({
       ...pack,
       sounds: pack.sounds.filter(({ label, emoji }) =>
-        `${label} ${emoji} ${pack.name}`.toLowerCase().includes(wanted),
+        plain(`${label} ${emoji} ${pack.name}`).includes(wanted),
       ),
     }))
     .filter(({ sounds }) => sounds.length > 0);
