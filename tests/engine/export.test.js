@@ -2,13 +2,10 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { probeAudio } from "../../core/audio/audioProbe.js";
+import { measureLoudness, measureTruePeak } from "../../core/audio/loudness.js";
 import { encodeWav } from "../../core/audio/wav.js";
 import { loadMp3Encoder } from "../../website/sounds/renderPack.node.js";
 import { loadSample } from "../../website/sounds/samples.node.js";
-import {
-  measureLoudness,
-  measureTruePeak,
-} from "../../website/studio/engine/loudness.js";
 import { resizeWindow } from "../../website/studio/model/exportWindow.js";
 import { inspect } from "./ffmpeg.js";
 import {

@@ -4,6 +4,7 @@
  * which the editor's renderer mixes.
  */
 
+import { levelling, TARGET_LOUDNESS } from "../../core/audio/loudness.js";
 import {
   audioOf,
   describeAudio,
@@ -15,7 +16,6 @@ import {
 } from "../studio/engine/audio.js";
 import { withEffects } from "../studio/engine/effects/index.js";
 import trimSilence from "../studio/engine/effects/trimSilence.js";
-import { levelling, TARGET_LOUDNESS } from "../studio/engine/loudness.js";
 import { createRandom } from "../studio/engine/random.js";
 import { createRenderer } from "../studio/engine/renderer.js";
 import { addClip } from "../studio/model/clips.js";

@@ -4,13 +4,14 @@
  * operations on it, and on bare lists of channels, that everything else uses.
  */
 
+import { peakOf } from "../../../core/audio/levels.js";
 import { SAMPLE_RATE, toFrames } from "../model/frames.js";
+
+export { peakOf, toDecibels, toGain } from "../../../core/audio/levels.js";
 
 // Long enough that a cut does not click, too short to be heard as a fade.
 export const DECLICK_FRAMES = toFrames(0.004);
 
-export const toGain = (decibels) => 10 ** (decibels / 20);
-export const toDecibels = (gain) => 20 * Math.log10(gain);
 export const toRatio = (semitones) => 2 ** (semitones / 12);
 
 export const audioOf = (channels) => ({ sampleRate: SAMPLE_RATE, channels });
@@ -27,17 +28,6 @@ export function describeAudio(audio) {
 
 export function silence(channelCount, frames) {
   return Array.from({ length: channelCount }, () => new Float32Array(frames));
-}
-
-export function peakOf({ channels }) {
-  let peak = 0;
-  for (const samples of channels) {
-    for (let i = 0; i < samples.length; i++) {
-      const level = Math.abs(samples[i]);
-      if (level > peak) peak = level;
-    }
-  }
-  return peak;
 }
 
 /** The level of the loudest channel at each frame. */

@@ -7,9 +7,9 @@
 import { MPEGDecoder } from "mpg123-decoder";
 import { createEncoder } from "wasm-media-encoders";
 
+import { levelling, MAX_TRUE_PEAK } from "../../../core/audio/loudness.js";
 import { encodeMp3 } from "../../../core/audio/mp3Encode.js";
 import { amplify, audioOf, copyFrames, durationOf, toGain } from "./audio.js";
-import { levelling, MAX_TRUE_PEAK } from "./loudness.js";
 
 // Transparent to most ears, and 48 stereo sounds of 10 s still fit in 15 MB.
 const QUALITY = { vbrQuality: 2 };

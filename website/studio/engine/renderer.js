@@ -7,6 +7,7 @@
  * and volume are applied only in the mix, so most edits redo little or nothing.
  */
 
+import { levelling } from "../../../core/audio/loudness.js";
 import { clamp } from "../../../core/clamp.js";
 import { MEGABYTE } from "../../../core/limits.js";
 import {
@@ -33,7 +34,6 @@ import { createCache } from "./cache.js";
 import { describeShape, withShape } from "./clipShape.js";
 import { sortEffects, withEffects } from "./effects/index.js";
 import { findSounding } from "./findSounding.js";
-import { levelling } from "./loudness.js";
 import { playClip } from "./playClip.js";
 import { createSourceReader } from "./sourceReader.js";
 

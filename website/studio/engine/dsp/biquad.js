@@ -4,10 +4,10 @@
  * `[b0, b1, b2, a1, a2]`.
  */
 
+import { NEVER_ZERO } from "../../../../core/audio/levels.js";
 import { SAMPLE_RATE } from "../../model/frames.js";
 
-// Keeps feedback from decaying into subnormal numbers, which are very slow.
-export const NEVER_ZERO = 1e-20;
+export { NEVER_ZERO };
 
 function design(frequency, q, coefficients) {
   const angle = 2 * Math.PI * Math.min(0.49, frequency / SAMPLE_RATE);

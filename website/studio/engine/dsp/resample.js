@@ -3,8 +3,8 @@
  * Band-limited resampling by any ratio, with a polyphase windowed sinc.
  */
 
+import { windowedSinc } from "../../../../core/audio/interpolate.js";
 import { copyFrames, silence } from "../audio.js";
-import { windowedSinc } from "./interpolate.js";
 
 // With this many phases 8, 16, 22.05, 32, 48 and 96 kHz convert exactly.
 const PHASES = 882;

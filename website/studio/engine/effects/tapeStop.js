@@ -3,9 +3,9 @@
  * Slows the end of a sound evenly to a halt, its pitch falling with it.
  */
 
+import { sampleAt } from "../../../../core/audio/interpolate.js";
 import { toFrames } from "../../model/frames.js";
 import { copyFrames, softenEdges } from "../audio.js";
-import { sampleAt } from "../dsp/interpolate.js";
 import { blockLevels, soundingFrames } from "./trimSilence.js";
 
 // A tape's output fades as it slows, which also keeps a halt from thumping.

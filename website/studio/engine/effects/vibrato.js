@@ -3,9 +3,9 @@
  * Wobble: reads the sound alternately a little early and a little late.
  */
 
+import { sampleAt } from "../../../../core/audio/interpolate.js";
 import { SAMPLE_RATE } from "../../model/frames.js";
 import { toRatio } from "../audio.js";
-import { sampleAt } from "../dsp/interpolate.js";
 
 export default function vibrato(channels, { rate, depth }, firstFrame) {
   const turn = (2 * Math.PI * rate) / SAMPLE_RATE;

@@ -1,27 +1,25 @@
 /**
  * loudness.js
  * Integrated loudness and true peak as in ITU-R BS.1770, and the gain that
- * brings a sound to the level at which all sounds are exported.
+ * brings a sound to the level at which all sounds are stored.
  */
 
-import { SAMPLE_RATE, toFrames } from "../model/frames.js";
-import { peakOf, toDecibels, toGain } from "./audio.js";
-import { highPass, NEVER_ZERO } from "./dsp/biquad.js";
-import { windowedSinc } from "./dsp/interpolate.js";
+import { windowedSinc } from "./interpolate.js";
+import { NEVER_ZERO, peakOf, toDecibels, toGain } from "./levels.js";
 
 export const TARGET_LOUDNESS = -16;
 export const MAX_TRUE_PEAK = -1;
 
 // Below this a sound is silence, and raising it would only bring up noise.
 const SILENT_PEAK = toGain(-80);
-const HOP = toFrames(0.1);
+const HOP_SECONDS = 0.1;
 const HOPS_PER_BLOCK = 4;
 const ABSOLUTE_GATE = -70;
 const RELATIVE_GATE = 0.1;
 
-/** The standard's head filter, given for 48 kHz, designed again for our rate. */
-function headShelf() {
-  const k = Math.tan((Math.PI * 1681.9745) / SAMPLE_RATE);
+/** The standard's head filter, given for 48 kHz, designed again for any rate. */
+function headShelf(sampleRate) {
+  const k = Math.tan((Math.PI * 1681.9745) / sampleRate);
   const [damping, high] = [k / 0.7071752, toGain(3.9998439)];
   const band = high ** 0.4996668 * damping;
   return [
@@ -33,9 +31,14 @@ function headShelf() {
   ].map((coefficient) => coefficient / (1 + damping + k * k));
 }
 
-const SHELF = Float64Array.from(headShelf());
-// The standard takes only its poles: the zeros' weights are 1, -2 and 1.
-const HIGH_PASS = Float64Array.from(highPass(38.13547, 0.500327));
+/** The poles of its high-pass filter. The zeros' weights are 1, -2 and 1. */
+function highPassPoles(sampleRate) {
+  const k = Math.tan((Math.PI * 38.13547) / sampleRate);
+  const damping = k / 0.500327;
+  return [2 * (k * k - 1), 1 - damping + k * k].map(
+    (coefficient) => coefficient / (1 + damping + k * k),
+  );
+}
 
 const toLoudness = (power) => -0.691 + 10 * Math.log10(power);
 const sum = (values) => values.reduce((total, value) => total + value, 0);
@@ -45,22 +48,23 @@ const mean = (values) => sum(values) / values.length;
  * Adds one channel's weighted energy to each hop. Every edit waits for this, so
  * both filters run in one loop, where the processor overlaps them.
  */
-function addEnergies(energies, samples, shelf, pass) {
+function addEnergies(energies, samples, size, shelf, pass) {
   const b0 = shelf[0],
     b1 = shelf[1],
     b2 = shelf[2],
     a1 = shelf[3],
     a2 = shelf[4];
-  const c1 = pass[3],
-    c2 = pass[4];
+  const c1 = pass[0],
+    c2 = pass[1];
+  const count = samples.length;
   let shelf1 = 0,
     shelf2 = 0,
     pass1 = 0,
     pass2 = 0;
   for (let hop = 0; hop < energies.length; hop++) {
     let energy = 0;
-    for (let i = hop * HOP, end = i + HOP; i < end; i++) {
-      const input = (i < samples.length ? samples[i] : 0) + NEVER_ZERO;
+    for (let i = hop * size, end = i + size; i < end; i++) {
+      const input = (i < count ? samples[i] : 0) + NEVER_ZERO;
       const shelved = b0 * input + shelf1;
       shelf1 = b1 * input + shelf2 - a1 * shelved;
       shelf2 = b2 * input - a2 * shelved;
@@ -73,24 +77,27 @@ function addEnergies(energies, samples, shelf, pass) {
   }
 }
 
-/** The weighted energy in each whole tenth of a second. */
-function hopEnergies(channels) {
-  const hops = Math.max(HOPS_PER_BLOCK, Math.floor(channels[0].length / HOP));
+/** The weighted power in each whole tenth of a second. */
+function hopPowers({ sampleRate, channels }) {
+  const size = Math.round(HOP_SECONDS * sampleRate);
+  const hops = Math.max(HOPS_PER_BLOCK, Math.floor(channels[0].length / size));
   const energies = new Float64Array(hops);
+  const shelf = Float64Array.from(headShelf(sampleRate));
+  const pass = Float64Array.from(highPassPoles(sampleRate));
   for (const samples of channels)
-    addEnergies(energies, samples, SHELF, HIGH_PASS);
-  return energies;
+    addEnergies(energies, samples, size, shelf, pass);
+  return energies.map((energy) => energy / size);
 }
 
 /**
  * In LUFS. The standard has no value under 400 ms, so a shorter sound counts as
  * one such block filled up with silence, much as the ear weighs it.
  */
-export function measureLoudness({ channels }, gate = ABSOLUTE_GATE) {
-  const energies = hopEnergies(channels);
-  const blocks = energies
+export function measureLoudness(audio, gate = ABSOLUTE_GATE) {
+  const powers = hopPowers(audio);
+  const blocks = powers
     .subarray(HOPS_PER_BLOCK - 1)
-    .map((_, hop) => mean(energies.subarray(hop, hop + HOPS_PER_BLOCK)) / HOP)
+    .map((_, hop) => mean(powers.subarray(hop, hop + HOPS_PER_BLOCK)))
     .filter((power) => toLoudness(power) > gate);
   if (blocks.length === 0) return -Infinity;
   const floor = mean(blocks) * RELATIVE_GATE;
