@@ -16,7 +16,7 @@ module.exports = {
   version,
   scheme: "groupsoundboard",
   orientation: "portrait",
-  userInterfaceStyle: "light",
+  userInterfaceStyle: "automatic",
   backgroundColor: colors.background,
   icon: `${ICONS}/icon.png`,
   ios: {
@@ -41,7 +41,8 @@ module.exports = {
     favicon: `${ICONS}/favicon.png`,
     themeColor: colors.header,
   },
-  experiments: { baseUrl: "/app" },
+  // Relative, so that the site works under any path.
+  experiments: { baseUrl: "." },
   plugins: [
     // Expo runs the first plugin's changes last, and this one removes what the others add.
     "./plugins/withLeastAccess",

@@ -47,6 +47,9 @@ async function takeEditor(browser, url) {
   await page.waitForTimeout(1500);
   await page.mouse.move(0, 0);
   await page.screenshot(image("editor"));
+  await page.emulateMedia({ colorScheme: "dark" });
+  await page.waitForTimeout(300);
+  await page.screenshot(image("editor-dark"));
 }
 
 const [site, browser] = await Promise.all([startSite(), launchBrowser()]);

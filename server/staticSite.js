@@ -5,12 +5,20 @@
  */
 
 import { readFile, stat } from "node:fs/promises";
-import { join } from "node:path";
+import { basename, join } from "node:path";
 import fastifyStatic from "@fastify/static";
 import { cacheControl, securityHeaders } from "./policies.js";
 
 // Parent folders, hidden files, and slashes that a browser could read as a host.
 const UNSAFE = /\/[./]|\\/;
+// A join link whose "#" a mail or chat app has rewritten as "%23".
+const REWRITTEN_LINK = /^\/join\/?#([\w.-]*)/;
+
+/** Addresses in answers are relative, since a proxy may serve the site under a path. */
+function wayHome({ url }) {
+  const depth = url.split("?")[0].split("/").length - 2;
+  return "../".repeat(depth) || "./";
+}
 
 export default async function staticSite(app, { root }) {
   await app.register(fastifyStatic, {
@@ -35,6 +43,13 @@ export default async function staticSite(app, { root }) {
     const path = `/${request.params["*"]}`;
     reply.headers(securityHeaders(path));
 
+    const fragment = REWRITTEN_LINK.exec(path)?.[1];
+    if (fragment) {
+      return reply
+        .header("cache-control", "no-store")
+        .redirect(`${wayHome(request)}join/#${fragment}`);
+    }
+
     if (!UNSAFE.test(path)) {
       const file = path.endsWith("/") ? `${path}index.html` : path;
       if (await isFile(file)) {
@@ -45,17 +60,20 @@ export default async function staticSite(app, { root }) {
       }
       if (await isFile(`${path}/index.html`)) {
         const query = request.url.replace(/^[^?]*/, "");
-        return reply.redirect(`${encodeURI(path)}/${query}`, 301);
+        return reply.redirect(
+          `./${encodeURIComponent(basename(path))}/${query}`,
+          301,
+        );
       }
     }
 
-    const page = await readFile(join(root, "404.html")).catch(
+    const page = await readFile(join(root, "404.html"), "utf8").catch(
       () => "Not found",
     );
     return reply
       .code(404)
       .header("cache-control", "no-cache")
       .type("text/html; charset=utf-8")
-      .send(page);
+      .send(page.replace('<base href="/"', `<base href="${wayHome(request)}"`));
   });
 }

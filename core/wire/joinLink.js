@@ -6,20 +6,37 @@
 
 import { base64, base64urlnopad } from "@scure/base";
 import CRC32 from "crc-32";
+import { splitGraphemes } from "unicode-segmenter/grapheme";
 
 import { UserError } from "../errors.js";
 import { isKey, isTopicId } from "../identity.js";
-import { emojiProblem, groupNameProblem, tidyText } from "../text.js";
+import {
+  emojiProblem,
+  groupNameProblem,
+  nicknameProblem,
+  tidyText,
+} from "../text.js";
 import { normaliseRelay } from "./relayAddress.js";
 
 const VERSION = "1";
+// Room for 20 Chinese characters, in a QR code that a camera can still read.
+const SCANNED_NAME_BYTES = 60;
 
 // Without it, one mistyped character would join a group that nobody is in.
 const checksum = (text) =>
   (CRC32.str(text) >>> 0).toString(16).padStart(8, "0");
 
-export function writeJoinFragment({ topicId, keyB64, relay, name, emoji }) {
-  const details = JSON.stringify([relay, name, emoji]);
+/** `from` is the inviter's nickname, if there is one. */
+export function writeJoinFragment(invitation) {
+  const { topicId, keyB64, relay, name, emoji, from } = invitation;
+  const extras = { ...(from && { from }) };
+  const hasExtras = Object.keys(extras).length > 0;
+  const details = JSON.stringify([
+    relay,
+    name,
+    emoji,
+    ...(hasExtras ? [extras] : []),
+  ]);
   const body = [
     VERSION,
     topicId,
@@ -29,14 +46,32 @@ export function writeJoinFragment({ topicId, keyB64, relay, name, emoji }) {
   return `${body}.${checksum(body)}`;
 }
 
-export const joinLink = (site, group) =>
-  `${site}/join#${writeJoinFragment(group)}`;
+export const joinLink = (site, invitation) =>
+  `${site}/join#${writeJoinFragment(invitation)}`;
+
+function shortened(text) {
+  let start = "";
+  for (const character of splitGraphemes(text)) {
+    const { length } = new TextEncoder().encode(start + character);
+    if (length > SCANNED_NAME_BYTES) return `${start}…`;
+    start += character;
+  }
+  return text;
+}
+
+/** For a QR code, with long names cut short. The whole ones come with the sounds. */
+export const scannableLink = (site, { name, from, ...rest }) =>
+  joinLink(site, {
+    ...rest,
+    name: shortened(name),
+    from: from && shortened(from),
+  });
 
 function decode(fragment) {
-  // Punctuation that a chat app took for part of the link may follow it.
+  // Mail and chat apps add anything to a link. The checksum says where it ends.
   const [, body, topicId, key, details, sum] =
-    /^(1\.(\w+)\.([\w-]+)\.([\w-]+))\.([0-9a-f]{8})\W*$/.exec(fragment);
-  const [relay, name, emoji] = JSON.parse(
+    /^(1\.(\w+)\.([\w-]+)\.([\w-]+))\.([0-9a-f]{8})/.exec(fragment);
+  const [relay, name, emoji, extras] = JSON.parse(
     new TextDecoder().decode(base64urlnopad.decode(details)),
   );
   const invitation = {
@@ -45,6 +80,7 @@ function decode(fragment) {
     relay: normaliseRelay(relay),
     name: tidyText(name),
     emoji: tidyText(emoji),
+    ...(!nicknameProblem(extras?.from) && { from: tidyText(extras.from) }),
   };
   const valid =
     sum === checksum(body) &&
@@ -57,10 +93,10 @@ function decode(fragment) {
   return invitation;
 }
 
-/** Takes a whole link or its fragment. Gives `{topicId, keyB64, relay, name, emoji}`. */
+/** Takes a whole link or its fragment. Gives `{topicId, keyB64, relay, name, emoji}`, and any extras. */
 export function readJoinLink(text) {
-  const fragment = text.slice(text.indexOf("#") + 1).trim();
-  if (Number(/^(\d{1,3})\./.exec(fragment)?.[1]) > Number(VERSION)) {
+  const fragment = /(?:^|#|%23)\s*(\d{1,3}\..*)/.exec(text)?.[1] ?? "";
+  if (parseInt(fragment, 10) > Number(VERSION)) {
     throw new UserError("This join link needs a newer version of the app.");
   }
   try {

@@ -26,8 +26,8 @@ export default function Dialog({ title, children, onClose }) {
       aria-label={title}
       animationIn="fadeIn"
       animationInTiming={150}
-      backdropColor={colors.shade}
-      backdropOpacity={0.5}
+      backdropColor={colors.scrim}
+      backdropOpacity={1}
       backdropTransitionInTiming={150}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
@@ -57,6 +57,8 @@ const useStyles = themedStyles((colors) =>
       maxWidth: 420,
       maxHeight: "100%",
       alignSelf: "center",
+      borderWidth: 1,
+      borderColor: colors.line,
       borderRadius: layout.radiusLarge,
       backgroundColor: colors.background,
     },

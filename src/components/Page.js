@@ -14,7 +14,7 @@ import {
   StyleSheet,
   View,
 } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
+import SafeEdges from "./SafeEdges";
 
 import layout from "../constants/layout";
 import { themedStyles } from "../utils/theme";
@@ -28,7 +28,7 @@ export default function Page({ children, footer }) {
       keyboardVerticalOffset={headerHeight}
       style={styles.page}
     >
-      <SafeAreaView edges={["bottom", "left", "right"]} style={styles.page}>
+      <SafeEdges edges={["bottom", "left", "right"]} style={styles.page}>
         <ScrollView keyboardShouldPersistTaps="handled">
           <View style={[styles.column, styles.content]}>{children}</View>
         </ScrollView>
@@ -37,7 +37,7 @@ export default function Page({ children, footer }) {
             <View style={[styles.column, styles.actions]}>{footer}</View>
           </View>
         )}
-      </SafeAreaView>
+      </SafeEdges>
     </KeyboardAvoidingView>
   );
 }

@@ -47,8 +47,41 @@ const light = {
   qrGround: "#FFFFFF",
 };
 
-/** By the system's name for each: "light" or "dark". */
-export const themes = { light };
+// For a dark bedroom: no white ground, and a header that does not glare.
+const dark = {
+  ...light,
+  background: "#101412",
+  surface: "#1B211D",
+  line: "#2F3832",
+  outline: "#78847B",
+
+  text: "#ECF0EC",
+  secondary: "#CBD3CC",
+  muted: "#A0ABA2",
+
+  header: "#0B3D14",
+  headerTop: "#11521C",
+  headerBottom: "#07290D",
+  onHeader: "#F2F7F2",
+  onHeaderMuted: "#C4DCC6",
+
+  accent: "#79D683",
+  accentSoft: "#4DBA5B",
+  accentStrong: "#A6E8AD",
+  accentTint: "#16301B",
+  onAccent: "#06210A",
+
+  dangerText: "#FF9C8A",
+  dangerTint: "#3B1812",
+  warningText: "#F5CF72",
+  warningTint: "#352A0D",
+
+  toast: "#343D37",
+  scrim: "#000000B3",
+};
+
+/** By the system's name for each. */
+export const themes = { light, dark };
 
 export const colorsFor = (scheme) => themes[scheme] ?? light;
 

@@ -6,7 +6,7 @@
  */
 
 import { StyleSheet } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
+import SafeEdges from "../components/SafeEdges";
 
 import ActionButton from "../components/ActionButton";
 import EmptyState from "../components/EmptyState";
@@ -19,7 +19,7 @@ export default function FailurePage({ error, resetError }) {
   const { message, detail = "Your groups have not been changed." } =
     describeError(error);
   return (
-    <SafeAreaView role="main" edges={["top"]} style={styles.page}>
+    <SafeEdges role="main" edges={["top"]} style={styles.page}>
       <Page>
         <EmptyState emoji="🔧" title={message} message={detail}>
           <ActionButton label="Try again" onPress={resetError} />
@@ -32,7 +32,7 @@ export default function FailurePage({ error, resetError }) {
           )}
         </EmptyState>
       </Page>
-    </SafeAreaView>
+    </SafeEdges>
   );
 }
 

@@ -8,7 +8,7 @@
 import { LinearGradient } from "expo-linear-gradient";
 import Settings from "lucide-react-native/icons/settings";
 import { StyleSheet, View } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
+import SafeEdges from "../components/SafeEdges";
 
 import AppText from "../components/AppText";
 import IconButton from "../components/IconButton";
@@ -19,7 +19,7 @@ export default function GroupsHeader({ navigation }) {
   const colors = useColors();
   return (
     <LinearGradient colors={[colors.headerTop, colors.headerBottom]}>
-      <SafeAreaView role="banner" edges={["top", "left", "right"]}>
+      <SafeEdges role="banner" edges={["top", "left", "right"]}>
         <View style={styles.bar}>
           <AppText
             role="heading"
@@ -37,7 +37,7 @@ export default function GroupsHeader({ navigation }) {
             onPress={() => navigation.navigate("Settings")}
           />
         </View>
-      </SafeAreaView>
+      </SafeEdges>
     </LinearGradient>
   );
 }

@@ -9,7 +9,7 @@
 
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import { StyleSheet, View } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
+import SafeEdges from "../components/SafeEdges";
 
 import AppText from "../components/AppText";
 import IconButton from "../components/IconButton";
@@ -20,7 +20,7 @@ export default function ScreenHeader({ navigation, route, options, back }) {
   const colors = useColors();
   const styles = useStyles();
   return (
-    <SafeAreaView
+    <SafeEdges
       role="banner"
       edges={["top", "left", "right"]}
       style={styles.header}
@@ -46,7 +46,7 @@ export default function ScreenHeader({ navigation, route, options, back }) {
         </AppText>
         {options.headerRight?.({ tintColor: colors.onHeader })}
       </View>
-    </SafeAreaView>
+    </SafeEdges>
   );
 }
 

@@ -20,6 +20,7 @@ import {
 import {
   joinLink,
   readJoinLink,
+  scannableLink,
   writeJoinFragment,
 } from "../../core/wire/joinLink.js";
 import { normaliseRelay } from "../../core/wire/relayAddress.js";
@@ -123,6 +124,42 @@ test("a join link carries any name, all in its fragment", () => {
     }),
     { seed: 2 },
   );
+});
+
+test("a join link opens whatever mail and chat apps add to it or rewrite", () => {
+  const link = joinLink("https://site.example", invitation);
+  for (const changed of [
+    ...["&utm_source=x", "%20", "%3E", "%E3%80%82", "。", "#_=_"].map(
+      (end) => link + end,
+    ),
+    link.replace("#", "%23"),
+    link.replace("#", "?fbclid=1.2#"),
+  ]) {
+    assert.deepEqual(readJoinLink(changed), invitation, changed);
+  }
+});
+
+test("a join link may say who invites, and a bad name there is left out", () => {
+  const read = (from) =>
+    readJoinLink(writeJoinFragment({ ...invitation, from }));
+  assert.deepEqual(read("Ana"), { ...invitation, from: "Ana" });
+  for (const from of [null, 7, " ", "x".repeat(99)]) {
+    assert.deepEqual(read(from), invitation);
+  }
+});
+
+test("the link of a QR code cuts long names between characters", () => {
+  const family = "👨‍👩‍👧‍👦";
+  const long = {
+    ...invitation,
+    name: family.repeat(40),
+    from: family.repeat(9),
+  };
+  const link = scannableLink("https://site.example", long);
+  const cut = `${family.repeat(2)}…`;
+  assert.deepEqual(readJoinLink(link), { ...invitation, name: cut, from: cut });
+  const plain = { ...invitation, name: "W".repeat(40) };
+  assert.equal(scannableLink("https://s", plain), joinLink("https://s", plain));
 });
 
 test("a join link that was cut or changed anywhere is refused", () => {

@@ -1,4 +1,6 @@
 import assert from "node:assert/strict";
+import { once } from "node:events";
+import { createServer, request } from "node:http";
 import { after, test } from "node:test";
 import fastifyStatic from "@fastify/static";
 import Fastify from "fastify";
@@ -43,8 +45,12 @@ for (const [name, [url, selector]] of Object.entries(PAGES)) {
   test(`the ${name} page is accessible, fits the screen, and has no dead link`, async (t) => {
     const page = await visit(t, browser, url);
     await page.locator(selector).first().waitFor();
-    for (const viewport of [SMALL_PHONE, DESKTOP]) {
+    for (const [viewport, colorScheme] of [
+      [SMALL_PHONE, "dark"],
+      [DESKTOP, "light"],
+    ]) {
       await page.setViewportSize(viewport);
+      await page.emulateMedia({ colorScheme });
       await assertAccessible(page);
       const width = await page.evaluate(() => document.body.scrollWidth);
       assert.equal(width, viewport.width);
@@ -58,6 +64,21 @@ for (const [name, [url, selector]] of Object.entries(PAGES)) {
     }
   });
 }
+
+test("every button on the home page's board plays a sound of its own", async (t) => {
+  const page = await visit(t, browser, site.url);
+  const buttons = page
+    .getByRole("group", { name: "A board to try" })
+    .getByRole("button");
+  await buttons.nth(8).waitFor();
+  const heard = new Set();
+  for (const button of await buttons.all()) {
+    await button.click();
+    await button.and(page.getByRole("button", { pressed: true })).waitFor();
+    heard.add(await page.evaluate(() => window.started));
+  }
+  assert.equal(heard.size, 9);
+});
 
 test("the home page leads to the app, which keeps to its own origin", async (t) => {
   const page = await visit(t, browser, site.url);
@@ -126,6 +147,37 @@ test("the pages work in a folder of a plain static host", async (t) => {
   await page.getByRole("button", { pressed: true }).waitFor();
   await page.goto(`${url}join/#${writeJoinFragment(GROUP)}`);
   await heading(page, "Sunday dinner").waitFor();
+});
+
+test("behind a proxy's path, a rewritten link opens, nothing leaves the path, and no key is logged", async (t) => {
+  const proxy = createServer((incoming, outgoing) => {
+    const { url, method, headers } = incoming;
+    if (!url.startsWith("/sounds/")) return outgoing.writeHead(404).end();
+    const passed = request(
+      site.url + url.slice("/sounds".length),
+      { method, headers },
+      (answer) =>
+        answer.pipe(outgoing.writeHead(answer.statusCode, answer.headers)),
+    );
+    incoming.pipe(passed);
+  }).listen(0, "127.0.0.1");
+  await once(proxy, "listening");
+  t.after(() => proxy.close().closeAllConnections());
+  const url = `http://127.0.0.1:${proxy.address().port}/sounds`;
+
+  const page = await visit(t, browser, `${url}/editor`);
+  await page.getByRole("button", { name: "Try an example" }).waitFor();
+  await page.goto(`${url}/no/such/page`);
+  await link(page, "Open the app").click();
+  await page.getByRole("button", { name: "Add demo group" }).click();
+  await page.getByRole("button", { name: "Add sound" }).waitFor();
+
+  const fragment = writeJoinFragment({ ...GROUP, relay: url });
+  await page.goto(`${url}/join%23${fragment}%3E`);
+  await heading(page, "Sunday dinner").waitFor();
+  assert.ok(page.url().startsWith(`${url}/`));
+  assert.equal(await page.getByText("uses the relay").isVisible(), false);
+  assert.ok(!site.output().includes(fragment.split(".")[2]));
 });
 
 test("the app's script has a new address whenever any of its chunks changes", async () => {

@@ -45,7 +45,18 @@ test("pages are served with the slash, and redirect to it without", async () => 
   for (const name of ["app", "editor", "join"]) {
     assert.equal(String((await request(`/${name}/?a=1`)).body), page(name));
     const { status, headers } = await request(`/${name}?a=1`, BROWSER);
-    assert.deepEqual([status, headers.location], [301, `/${name}/?a=1`]);
+    assert.deepEqual([status, headers.location], [301, `./${name}/?a=1`]);
+  }
+});
+
+test("a join link with its # rewritten is sent on to the whole one, uncached", async () => {
+  for (const path of ["/join%231.a.b-c", "/join/%231.a.b-c%3E?utm_source=x"]) {
+    const { status, headers } = await request(path);
+    const target = new URL(headers.location, `http://proxy/sounds${path}`);
+    assert.deepEqual(
+      [status, target.href, headers["cache-control"]],
+      [302, "http://proxy/sounds/join/#1.a.b-c", "no-store"],
+    );
   }
 });
 

@@ -14,13 +14,18 @@ const COMMAND = fileURLToPath(
   new URL("../../bin/group-soundboard.js", import.meta.url),
 );
 
-/** Gives `{url, port, stop}`. Starting again with the same PORT is a wiped relay. */
+/** Gives `{url, port, output, stop}`. Starting again with the same PORT is a wiped relay. */
 export async function startSite({ env = {}, command = COMMAND } = {}) {
   const dataDir = mkdtempSync(join(tmpdir(), "soundboard-"));
   const server = spawn(process.execPath, [command], {
     env: { ...process.env, PORT: "0", DATA_DIR: dataDir, ...env },
-    stdio: ["ignore", "pipe", "inherit"],
+    stdio: ["ignore", "pipe", "pipe"],
   });
+  server.stderr.pipe(process.stderr);
+  let output = "";
+  for (const stream of [server.stdout, server.stderr]) {
+    stream.on("data", (chunk) => (output += chunk));
+  }
   const exited = once(server, "exit");
   const url = await new Promise((resolve, reject) => {
     server.stdout.on("data", (chunk) => {
@@ -32,6 +37,7 @@ export async function startSite({ env = {}, command = COMMAND } = {}) {
   return {
     url,
     port: new URL(url).port,
+    output: () => output,
     async stop() {
       server.kill();
       await exited;

@@ -1,6 +1,6 @@
 /**
  * catalogue.js
- * Loads the list of packs that the build wrote.
+ * Loads the list of packs that the build wrote, and links to each.
  */
 
 /** `folder` is the address of packs/. Each `file` comes back as a full address. */
@@ -12,3 +12,10 @@ export async function loadPacks(folder) {
     key === "file" ? new URL(value, index).href : value,
   );
 }
+
+/** A link to a pack on the packs page, which is at `folder`. */
+export const createShortcut = ({ slug, name, emoji }, folder) =>
+  Object.assign(document.createElement("a"), {
+    href: `${folder}#${slug}`,
+    textContent: `${emoji} ${name}`,
+  });

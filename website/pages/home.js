@@ -1,27 +1,36 @@
 /**
  * home.js
- * Puts a few of the packs' sounds on the home page, to try.
+ * Fills the home page's board with some of the packs' sounds, and lists the packs.
  */
 
-import { loadPacks } from "./catalogue.js";
+import { createShortcut, loadPacks } from "./catalogue.js";
 import { createTile } from "./tiles.js";
 
-const SAMPLES = 6;
+const ON_THE_BOARD = [
+  "Dinner's ready",
+  "Drum roll",
+  "Sad trombone",
+  "Wedding bells",
+  "Air horn",
+  "Ta-da",
+  "Applause",
+  "Good night",
+  "Happy birthday",
+];
 
-/** Takes a sound from each pack in turn, each in a colour not yet used. */
-function chooseSamples(packs) {
-  const chosen = [];
-  const isNew = (sound) =>
-    chosen.every(({ colour }) => colour !== sound.colour);
-  for (let turn = 0; turn < SAMPLES; turn++) {
-    chosen.push(packs[turn % packs.length].sounds.find(isNew));
-  }
-  return chosen;
+const element = (id) => document.getElementById(id);
+
+function show(packs) {
+  const sounds = packs.flatMap((pack) => pack.sounds);
+  const named = (label) => sounds.find((sound) => sound.label === label);
+  element("samples").append(...ON_THE_BOARD.map(named).map(createTile));
+  element("packs").append(
+    ...packs.map((pack) => createShortcut(pack, "packs/")),
+  );
 }
 
-const list = document.getElementById("samples");
 loadPacks("packs/").then(
-  (packs) => list.append(...chooseSamples(packs).map(createTile)),
-  // The link under the list leads to a page that says what went wrong.
-  () => (list.hidden = true),
+  show,
+  // The links to the packs lead to a page that says what went wrong.
+  () => (element("samples").parentElement.hidden = true),
 );

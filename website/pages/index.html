@@ -19,8 +19,8 @@
             <h1>Hold a button.<br />Your friends hear&nbsp;it.</h1>
             <p>
               A board of sound buttons that you share with your partner, family
-              or friends. Send a kiss, a dinner bell or a sad trombone straight
-              to their phones.
+              or friends. Ring the dinner bell, sound the air horn or say good
+              night in your own voice.
             </p>
             <div class="actions">
               <a class="button primary" href="./app/"
@@ -28,17 +28,41 @@
               >
               <a class="button" href="./packs/">Browse sound packs</a>
             </div>
+            <p class="caption">No account, and nothing to install.</p>
+            <h2 id="reach">When will they hear it?</h2>
+            <ul class="limits">
+              <li>
+                {{icon:Globe}}<span
+                  ><b>In a browser:</b> while the page is open.</span
+                >
+              </li>
+              <li>
+                {{icon:Smartphone}}<span
+                  ><b>Android app:</b> open or closed, unless Do Not Disturb is
+                  on.</span
+                >
+              </li>
+              <li>
+                {{icon:Smartphone}}<span
+                  ><b>iPhone app:</b> while it is open. The rest wait for
+                  you.</span
+                >
+              </li>
+            </ul>
             <p class="caption">
-              Runs in your browser. No account, nothing to install.
+              The phone apps are built from the source code, and have not yet
+              been run on a phone.
             </p>
           </div>
-          <img
-            class="phone"
-            src="../../docs/images/board.png"
-            width="390"
-            height="682"
-            alt="The app showing a group's board: a grid of coloured buttons, each with an emoji and a label."
-          />
+          <div class="phone" role="group" aria-label="A board to try">
+            <p class="phone-title">
+              <span aria-hidden="true">🏡</span> Our lot
+            </p>
+            <ul id="samples" class="tiles samples"></ul>
+            <p class="phone-foot">
+              {{icon:Pointer}} Go on, tap one. They really play.
+            </p>
+          </div>
         </div>
       </section>
 
@@ -57,8 +81,8 @@
             {{icon:Users}}
             <h3>Invite your people</h3>
             <p>
-              Send them the group file or show its QR code. Nobody signs up, and
-              anyone can mute a sound or the whole group.
+              Send a link or show its QR code, and the sounds follow. Nobody
+              signs up, and anyone can mute a sound or the whole group.
             </p>
           </li>
           <li>
@@ -76,10 +100,10 @@
         <div class="wrap band">
           <h2 id="try">Sounds for every group</h2>
           <p class="lede">
-            There are packs for jokers, couples, families and group chats. Tap a
-            button to hear it.
+            There are packs for jokers, couples, families and group chats. Start
+            from one, then add your own.
           </p>
-          <ul id="samples" class="tiles samples"></ul>
+          <nav id="packs" class="chips" aria-label="Packs"></nav>
           <div class="actions">
             <a class="button" href="./packs/"
               >See all the packs {{icon:ArrowRight}}</a
@@ -102,41 +126,33 @@
             >
           </div>
         </div>
-        <img
-          class="window"
-          src="../../docs/images/editor.png"
-          width="1280"
-          height="800"
-          loading="lazy"
-          alt="The editor, with the waveforms of several sounds on a timeline."
-        />
+        <picture>
+          <source
+            srcset="../../docs/images/editor-dark.png"
+            media="(prefers-color-scheme: dark)"
+          />
+          <img
+            class="window"
+            src="../../docs/images/editor.png"
+            width="1280"
+            height="800"
+            loading="lazy"
+            alt="The editor, with the waveforms of several sounds on a timeline."
+          />
+        </picture>
       </section>
 
       <section id="privacy" class="wrap band" aria-labelledby="private">
         <h2 id="private">Your sounds stay yours</h2>
         <p class="lede">
-          A small server, the relay, passes each press along. The press is
-          encrypted with a key that only your group has. Anyone with the group's
-          file or link has that key, so share them with care.
+          A small server, the relay, passes each press along, locked with a key
+          that only your group has. Anyone with the group's file or link has
+          that key, so share them with care. The sounds themselves go straight
+          from device to device, or in a file that you send.
         </p>
         <div class="columns">
           <div>
-            <h3>The relay can see</h3>
-            <ul class="rows">
-              <li>
-                {{icon:Eye}} Random IDs for each group and each device in it
-              </li>
-              <li>
-                {{icon:Eye}} When a device is connected, and when it sends
-              </li>
-              <li>
-                {{icon:Eye}} Encrypted messages, all one size, kept for 72 hours
-              </li>
-              <li>{{icon:Eye}} Your IP address, which it does not store</li>
-            </ul>
-          </div>
-          <div>
-            <h3>The relay cannot see</h3>
+            <h3>The relay never sees</h3>
             <ul class="rows safe">
               <li>{{icon:Lock}} Your recordings, or any other audio</li>
               <li>{{icon:Lock}} Which button you pressed</li>
@@ -144,42 +160,43 @@
               <li>{{icon:Lock}} Your group's key</li>
             </ul>
           </div>
+          <div>
+            <h3>The relay can see</h3>
+            <ul class="rows">
+              <li>
+                {{icon:Eye}} Random IDs for each group and each device in it
+              </li>
+              <li>
+                {{icon:Eye}} When a device is connected, sends, or calls another
+                to swap sounds
+              </li>
+              <li>
+                {{icon:Eye}} Locked messages. It keeps each press for 72 hours
+              </li>
+              <li>
+                {{icon:Eye}} Your network (IP) address, which it does not store
+              </li>
+            </ul>
+          </div>
+          <div>
+            <h3>Members can see</h3>
+            <ul class="rows">
+              <li>
+                {{icon:Users}} The board, your nickname, what you send and when
+                you are online
+              </li>
+              <li>
+                {{icon:ArrowLeftRight}} Your network (IP) address, while “Swap
+                sounds directly” is on. It can show roughly where you are
+              </li>
+              <li>
+                {{icon:ToggleRight}} That is a switch in each group, shown
+                before you join or share. With it off, sounds travel only in
+                files
+              </li>
+            </ul>
+          </div>
         </div>
-      </section>
-
-      <section class="wrap band" aria-labelledby="reach">
-        <h2 id="reach">When will it reach them?</h2>
-        <p class="lede">
-          No outside push service is involved, so it depends on the device. The
-          phone apps are built from the source code, and have not yet been run
-          on a phone.
-        </p>
-        <ul class="points">
-          <li>
-            {{icon:Globe}}
-            <h3>In a browser</h3>
-            <p>
-              While the tab is open. Turn on “Play sounds here” to hear them out
-              loud.
-            </p>
-          </li>
-          <li>
-            {{icon:Smartphone}}
-            <h3>In the Android app</h3>
-            <p>
-              In the background too, as a notification that respects Do Not
-              Disturb.
-            </p>
-          </li>
-          <li>
-            {{icon:Smartphone}}
-            <h3>In the iPhone app</h3>
-            <p>
-              While the app is open. Sounds that were missed are waiting when it
-              is next opened.
-            </p>
-          </li>
-        </ul>
       </section>
       {{part:tile}}
     </main>

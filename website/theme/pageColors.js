@@ -8,3 +8,9 @@ import { colorsFor } from "../../src/constants/colors.js";
 const dark = matchMedia("(prefers-color-scheme: dark)");
 
 export const pageColors = () => colorsFor(dark.matches ? "dark" : "light");
+
+/** Gives the way to stop. */
+export function onPageColorsChange(listener) {
+  dark.addEventListener("change", listener);
+  return () => dark.removeEventListener("change", listener);
+}

@@ -17,7 +17,7 @@ export const siteFor = (relay) =>
 export function watchLinks({ onJoinLink, onFile }) {
   function open(url) {
     if (/^(file|content):/.test(url)) onFile(url);
-    else if (/\/join\/?(#|$)/.test(url)) onJoinLink(url);
+    else if (/\/join\/?([#?]|%23|$)/.test(url)) onJoinLink(url);
   }
   Linking.getInitialURL().then(open);
   const subscription = Linking.addEventListener("url", ({ url }) => open(url));

@@ -6,9 +6,12 @@
 
 import { normaliseRelay } from "../../../core/wire/relayAddress";
 
-export const builtInRelay = normaliseRelay(location.origin);
+// The app is one folder below the site, which may be below the origin.
+const site = new URL("..", location.href).href.slice(0, -1);
 
-export const siteFor = () => location.origin;
+export const builtInRelay = normaliseRelay(site);
+
+export const siteFor = () => site;
 
 /** A fragment may hold a key, so it is taken out of the address bar. */
 function takeFragment() {

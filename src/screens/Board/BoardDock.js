@@ -9,7 +9,7 @@
 import Plus from "lucide-react-native/icons/plus";
 import VolumeX from "lucide-react-native/icons/volume-x";
 import { StyleSheet, View } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
+import SafeEdges from "../../components/SafeEdges";
 
 import IconButton from "../../components/IconButton";
 import layout from "../../constants/layout";
@@ -22,7 +22,7 @@ export default function BoardDock({ group, instruction, onAdd }) {
   const styles = useStyles();
   const playing = useAppStore((state) => state.playing !== null);
   return (
-    <SafeAreaView edges={["bottom"]} style={styles.dock}>
+    <SafeEdges edges={["bottom", "left", "right"]} style={styles.dock}>
       <View style={styles.bar}>
         <BoardStatus group={group} instruction={instruction} />
         {playing && (
@@ -41,7 +41,7 @@ export default function BoardDock({ group, instruction, onAdd }) {
           style={[styles.round, styles.add]}
         />
       </View>
-    </SafeAreaView>
+    </SafeEdges>
   );
 }
 

@@ -9,11 +9,13 @@ import { useLayoutEffect, useMemo, useRef } from "react";
 import { durationOf } from "../../studio/engine/audio.js";
 import { extremesBetween, peaksOf } from "../audio/peaks.js";
 import { drawWave, freshContext } from "../utils/drawing.js";
+import usePageColors from "../utils/usePageColors.js";
 import useWidth from "../utils/useWidth.js";
 
 export default function Wave({ audio, className }) {
   const canvas = useRef();
   const width = useWidth(canvas);
+  const colors = usePageColors();
   const peaks = useMemo(() => peaksOf(audio), [audio]);
 
   useLayoutEffect(() => {
@@ -30,7 +32,7 @@ export default function Wave({ audio, className }) {
         (value) => value * scale,
       ),
     );
-  }, [audio, peaks, width]);
+  }, [audio, peaks, width, colors]);
 
   return <canvas ref={canvas} className={className} aria-hidden />;
 }

@@ -8,7 +8,6 @@ import { Download } from "lucide-react";
 import { useLayoutEffect, useRef } from "react";
 
 import { exportRange, resizeWindow } from "../../studio/model/exportWindow.js";
-import { pageColors } from "../../theme/pageColors.js";
 import { extremesBetween } from "../audio/peaks.js";
 import { usePreview } from "../audio/preview.js";
 import { edit, useEditor } from "../store/editorStore.js";
@@ -21,6 +20,7 @@ import {
 import classes from "../utils/classes.js";
 import { drawWave, freshContext } from "../utils/drawing.js";
 import { formatLength, formatTime } from "../utils/format.js";
+import usePageColors from "../utils/usePageColors.js";
 import arrowKeys from "./arrowKeys.js";
 import styles from "./ExportLane.module.css";
 import { boxOf, xOf } from "./geometry.js";
@@ -31,18 +31,19 @@ const WAVE_HEIGHT = 36;
 function MixWave({ view }) {
   const canvas = useRef();
   const mix = usePreview((state) => state.mix);
+  const { onAccent } = usePageColors();
 
   useLayoutEffect(() => {
     const context = freshContext(canvas.current, view.width, WAVE_HEIGHT);
     if (!mix) return;
     const { left, width, skipped } = boxOf(view, mix.start, mix.end);
     const step = 1 / pixelsPerSecond(view);
-    context.fillStyle = pageColors().onAccent;
+    context.fillStyle = onAccent;
     context.translate(Math.round(left), 0);
     drawWave(context, width, WAVE_HEIGHT, (x) =>
       extremesBetween(mix.peaks, skipped + x * step, skipped + (x + 1) * step),
     );
-  }, [view, mix]);
+  }, [view, mix, onAccent]);
 
   return <canvas ref={canvas} className={styles.wave} aria-hidden />;
 }

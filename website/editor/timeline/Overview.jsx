@@ -10,7 +10,6 @@ import { clamp } from "../../../core/clamp.js";
 import { MAX_EXPORT, moveWindow } from "../../studio/model/exportWindow.js";
 import { projectEnd } from "../../studio/model/project.js";
 import { clipEnd, sourceTimeAt } from "../../studio/model/timing.js";
-import { pageColors } from "../../theme/pageColors.js";
 import { extremesBetween } from "../audio/peaks.js";
 import { useWaveforms } from "../audio/sources.js";
 import { edit, useEditor } from "../store/editorStore.js";
@@ -22,6 +21,7 @@ import {
 } from "../store/viewStore.js";
 import { drawWave, freshContext } from "../utils/drawing.js";
 import { formatTime } from "../utils/format.js";
+import usePageColors from "../utils/usePageColors.js";
 import useWidth from "../utils/useWidth.js";
 import arrowKeys from "./arrowKeys.js";
 import { startDrag } from "./drag.js";
@@ -33,7 +33,7 @@ const GRAB_PIXELS = 12;
 // It reads every clip, which is too much for each frame of a drag.
 const REDRAW_MS = 100;
 
-function draw(canvas, width, seconds, clips, waveforms) {
+function draw(canvas, width, seconds, clips, waveforms, ink) {
   const step = seconds / width;
   const heights = new Float32Array(width);
   for (const clip of clips) {
@@ -51,7 +51,7 @@ function draw(canvas, width, seconds, clips, waveforms) {
   }
   const scale = 0.85 / Math.max(0.05, ...heights);
   const context = freshContext(canvas, width, HEIGHT);
-  context.fillStyle = pageColors().outline;
+  context.fillStyle = ink;
   drawWave(context, width, HEIGHT, (x) => [
     -heights[x] * scale,
     heights[x] * scale,
@@ -115,18 +115,19 @@ export default function Overview() {
     ...clips.map(({ sourceId }) => waveforms[sourceId]?.progress ?? 0),
   );
 
+  const ink = usePageColors().outline;
   const drawnAt = useRef(0);
   useEffect(() => {
     if (width === 0) return;
     const timer = setTimeout(
       () => {
         drawnAt.current = performance.now();
-        draw(canvas.current, width, seconds, clips, waveforms);
+        draw(canvas.current, width, seconds, clips, waveforms, ink);
       },
       drawnAt.current + REDRAW_MS - performance.now(),
     );
     return () => clearTimeout(timer);
-  }, [width, seconds, clips, waveforms]);
+  }, [width, seconds, clips, waveforms, ink]);
 
   function moveTo(start) {
     placeWindow(start);

@@ -5,12 +5,12 @@
 
 import { useLayoutEffect, useRef } from "react";
 
-import { pageColors } from "../../theme/pageColors.js";
 import { seek } from "../audio/player.js";
 import { useEditor } from "../store/editorStore.js";
 import { pixelsPerSecond, timelineEnd, useView } from "../store/viewStore.js";
 import { freshContext } from "../utils/drawing.js";
 import { formatTime } from "../utils/format.js";
+import usePageColors from "../utils/usePageColors.js";
 import { snapper, startDrag } from "./drag.js";
 import { timeAt, xOf } from "./geometry.js";
 import styles from "./Ruler.module.css";
@@ -18,12 +18,11 @@ import { tickSeconds } from "./ticks.js";
 
 const HEIGHT = 26;
 
-function draw(canvas, view) {
+function draw(canvas, view, colors) {
   const context = freshContext(canvas, view.width, HEIGHT);
   const { major, minor, decimals } = tickSeconds(pixelsPerSecond(view));
   const perLabel = Math.round(major / minor);
   context.font = getComputedStyle(canvas).font;
-  const colors = pageColors();
   const first = Math.max(0, Math.floor(view.start / major) * perLabel);
   for (let tick = first; tick * minor < view.start + view.seconds; tick++) {
     const x = Math.round(xOf(view, tick * minor));
@@ -51,7 +50,8 @@ export default function Ruler() {
   const view = useView();
   const playhead = useEditor((state) => state.playhead);
   const end = useEditor(({ project }) => Math.ceil(timelineEnd(project)));
-  useLayoutEffect(() => draw(canvas.current, view), [view]);
+  const colors = usePageColors();
+  useLayoutEffect(() => draw(canvas.current, view, colors), [view, colors]);
 
   // Its arrow keys are the page's own shortcuts.
   return (

@@ -3,12 +3,7 @@
  * The sound buttons' colours, as used for tracks and pads.
  */
 
-import {
-  isLight,
-  labelColourOn,
-  SWATCHES,
-} from "../../../core/board/colours.js";
-import { pageColors } from "../../theme/pageColors.js";
+import { labelColourOn, SWATCHES } from "../../../core/board/colours.js";
 
 // Neighbours differ in lightness as well as in hue.
 const ORDER = [
@@ -35,6 +30,6 @@ export const paintedIn = (hex) => ({
   "--on-swatch": labelColourOn(hex),
 });
 
-/** The swatch, dark enough to draw a waveform on its own tint. */
+/** The swatch, moved towards the text's colour to show on its own tint. */
 export const inkOf = (hex) =>
-  isLight(hex) ? `color-mix(in srgb, ${hex} 72%, ${pageColors().shade})` : hex;
+  `color-mix(in srgb, ${hex} 72%, var(--color-text))`;

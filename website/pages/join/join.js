@@ -15,7 +15,8 @@ function showInvitation(invitation) {
   const fragment = writeJoinFragment(invitation);
   element("emoji").textContent = invitation.emoji;
   element("name").textContent = invitation.name;
-  element("relay").hidden = invitation.relay === location.origin;
+  element("relay").hidden =
+    `${invitation.relay}/` === new URL("..", location.href).href;
   element("relay-host").textContent = relayHost(invitation.relay);
   element("in-browser").href = `../app/#${fragment}`;
   element("in-app").href = `groupsoundboard://join#${fragment}`;

@@ -3,7 +3,7 @@
  * Lists each pack with its sounds and the three things to do with it.
  */
 
-import { loadPacks } from "../catalogue.js";
+import { createShortcut, loadPacks } from "../catalogue.js";
 import { createTile } from "../tiles.js";
 
 const element = (id) => document.getElementById(id);
@@ -40,15 +40,14 @@ function createPack({ slug, name, emoji, description, file, sounds }) {
   return section;
 }
 
-const createShortcut = ({ slug, name, emoji }) =>
-  create("a", { href: `#${slug}`, textContent: `${emoji} ${name}` });
-
 async function show() {
   element("failed").hidden = true;
   element("loading").hidden = false;
   try {
     const packs = await loadPacks("./");
-    element("contents").append(...packs.map(createShortcut));
+    element("contents").append(
+      ...packs.map((pack) => createShortcut(pack, "")),
+    );
     element("packs").append(...packs.map(createPack));
   } catch {
     element("failed").hidden = false;

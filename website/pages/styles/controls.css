@@ -122,14 +122,15 @@
 
 .tiles {
   --tile-height: clamp(112px, 15vw, 132px);
+  /* In rem, so that larger text gives fewer across. */
+  --tile-width: clamp(5.5rem, 14vw, 7.5rem);
   display: grid;
-  grid-template-columns: repeat(3, minmax(0, 1fr));
+  grid-template-columns: repeat(
+    auto-fill,
+    minmax(min(var(--tile-width), 100%), 1fr)
+  );
   gap: var(--gap);
   margin-top: 1.5rem;
-
-  @media (width >= 700px) {
-    grid-template-columns: repeat(6, minmax(0, 1fr));
-  }
 }
 
 .tile {
@@ -171,7 +172,22 @@
 .tile-label {
   font-weight: 700;
   line-height: 1.15;
-  overflow-wrap: anywhere;
+}
+
+@media (prefers-reduced-motion: no-preference) {
+  [aria-pressed="true"] .tile-emoji {
+    animation: ring 0.5s ease-in-out;
+  }
+}
+
+@keyframes ring {
+  30% {
+    transform: scale(1.3) rotate(-12deg);
+  }
+
+  65% {
+    transform: scale(1.15) rotate(9deg);
+  }
 }
 
 @keyframes progress {

@@ -5,6 +5,7 @@ body {
   flex-direction: column;
   min-height: 100dvh;
   line-height: 1.5;
+  overflow-wrap: anywhere;
 }
 
 main {
@@ -98,6 +99,7 @@ svg {
 
   nav {
     display: flex;
+    flex-wrap: wrap;
     margin-inline: calc(-1 * var(--gap));
   }
 
@@ -167,7 +169,6 @@ svg {
 .message {
   max-width: 460px;
   text-align: center;
-  overflow-wrap: anywhere;
 
   .avatar {
     --size: 96px;

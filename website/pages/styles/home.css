@@ -8,9 +8,10 @@
 
   .wrap {
     display: grid;
+    grid-template-columns: minmax(0, 1fr);
     justify-items: center;
     gap: 2.5rem;
-    padding-top: 2rem;
+    padding-block: 2rem;
   }
 
   h1 {
@@ -24,6 +25,11 @@
     max-width: 32rem;
     margin-top: 1.25rem;
     font-size: clamp(var(--text-title), 2vw, 1.25rem);
+  }
+
+  h2 {
+    margin-top: 2rem;
+    font-size: var(--text-title);
   }
 
   .caption {
@@ -54,33 +60,66 @@
 
   @media (width < 480px) {
     .button {
-      flex: 1 0 auto;
+      flex: 1 1 auto;
     }
   }
 
   @media (width >= 800px) {
     .wrap {
-      grid-template-columns: 1fr auto;
+      grid-template-columns: 1fr 370px;
       align-items: center;
       justify-items: start;
-      padding-top: 3rem;
-    }
-
-    .hero-text {
-      padding-bottom: 3rem;
+      padding-block: 3rem;
     }
   }
 }
 
-/* It rises from the hero's lower edge. */
-.phone {
-  align-self: end;
-  width: min(330px, 84vw);
-  height: auto;
-  border: solid var(--color-text);
-  border-width: 10px 10px 0;
-  border-radius: 36px 36px 0 0;
+.limits {
+  display: grid;
+  gap: 6px;
+  margin-top: var(--gap);
+
+  li {
+    display: flex;
+    gap: var(--gap);
+  }
+
+  svg {
+    width: 1.25em;
+    height: 1.5em;
+  }
+}
+
+/* A board that plays. */
+.hero .phone {
+  --focus: var(--color-text);
+  width: min(370px, 100%);
+  overflow: hidden;
+  border: 8px solid var(--color-shade);
+  border-radius: 34px;
   outline: 1px solid var(--color-outline);
+  background: var(--color-background);
+
+  p {
+    display: flex;
+    align-items: center;
+    gap: var(--gap);
+    margin: 0;
+    padding: var(--margin);
+  }
+
+  .phone-title {
+    background: var(--color-header);
+    font-size: var(--text-title);
+    font-weight: 700;
+  }
+
+  .phone-foot {
+    border-top: 1px solid var(--color-line);
+    background: var(--color-surface);
+    color: var(--color-text);
+    font-size: var(--text-body);
+  }
 }
 
 .window {
@@ -94,13 +133,21 @@
   background: var(--color-surface);
 }
 
-/* Holds the tiles' place, so that the page does not jump when they arrive. */
-.samples:empty {
-  height: calc(2 * var(--tile-height) + var(--gap));
+.samples {
+  --tile-height: 112px;
+  --tile-width: 4.75rem;
+  /* Holds the tiles' place, so that the page does not jump when they arrive. */
+  min-height: calc(3 * var(--tile-height) + 2 * var(--gap));
+  margin: 12px;
 
-  @media (width >= 700px) {
-    height: var(--tile-height);
+  @media (width >= 440px) {
+    --tile-width: 5.5rem;
   }
+}
+
+.tinted .chips a {
+  border: 1px solid var(--color-line);
+  background: var(--color-background);
 }
 
 .points,
@@ -168,7 +215,8 @@
   }
 
   .columns {
-    grid-template-columns: 1fr 1fr;
+    grid-template-columns: repeat(3, 1fr);
+    column-gap: var(--margin);
   }
 
   .split {

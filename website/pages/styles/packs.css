@@ -24,7 +24,7 @@
 
   @media (width < 560px) {
     display: grid;
-    grid-template-columns: 1fr 1fr;
+    grid-template-columns: repeat(auto-fit, minmax(min(8.5rem, 100%), 1fr));
 
     a {
       justify-content: center;
@@ -52,10 +52,6 @@
 
   .tiles {
     margin-top: var(--margin);
-
-    @media (width >= 900px) {
-      grid-template-columns: repeat(7, minmax(0, 1fr));
-    }
   }
 
   details {
@@ -72,7 +68,7 @@
 
   @media (width < 560px) {
     .button {
-      flex: 1 0 auto;
+      flex: 1 1 auto;
       padding-inline: var(--gap);
     }
 
@@ -89,8 +85,6 @@
 }
 
 .credits {
-  overflow-wrap: anywhere;
-
   dt {
     color: var(--color-secondary);
     font-weight: 700;

@@ -215,6 +215,29 @@ export default {
       make: sadTrombone,
     },
     {
+      label: "Clown horn",
+      emoji: "🤡",
+      colour: "Orange",
+      room: 0.4,
+      make: () => repeat([0, 0.27], (index) => honk(0.19 + 0.1 * index, 420)),
+    },
+    {
+      label: "Dun dun dunnn",
+      emoji: "😱",
+      colour: "Purple",
+      room: 1.5,
+      make: () =>
+        blend(
+          play(
+            "Eb2+Eb3+Eb4 -:0.4 C2+C3+C4 -:0.6 F#2+F#3+C4+Eb4+F#4:6",
+            0.27,
+            section({ bell: 700, vibrato: 0.012 }),
+          ),
+          play("Eb2:1.4 C2:1.6 F#2", 0.27, (frequency) => timpani(frequency)),
+          1.4,
+        ),
+    },
+    {
       label: "Whoopee cushion",
       emoji: "💨",
       colour: "Brown",
@@ -232,13 +255,6 @@ export default {
         const pitch = (time) => slide(time) * (1 + 0.012 * wave(7, time));
         return whistle(1.15, pitch, { breath: 0.2, edge: 0.1 });
       },
-    },
-    {
-      label: "Clown horn",
-      emoji: "🤡",
-      colour: "Orange",
-      room: 0.4,
-      make: () => repeat([0, 0.27], (index) => honk(0.19 + 0.1 * index, 420)),
     },
     {
       label: "Crickets",
@@ -277,22 +293,6 @@ export default {
       ],
     },
     {
-      label: "Dun dun dunnn",
-      emoji: "😱",
-      colour: "Purple",
-      room: 1.5,
-      make: () =>
-        blend(
-          play(
-            "Eb2+Eb3+Eb4 -:0.4 C2+C3+C4 -:0.6 F#2+F#3+C4+Eb4+F#4:6",
-            0.27,
-            section({ bell: 700, vibrato: 0.012 }),
-          ),
-          play("Eb2:1.4 C2:1.6 F#2", 0.27, (frequency) => timpani(frequency)),
-          1.4,
-        ),
-    },
-    {
       label: "Bonk",
       emoji: "🔨",
       colour: "Sky",
@@ -321,13 +321,6 @@ export default {
         ),
     },
     {
-      label: "Evil laugh",
-      emoji: "😈",
-      colour: "Red",
-      room: 1.4,
-      make: evilLaugh,
-    },
-    {
       label: "Squeaky toy",
       emoji: "🐤",
       colour: "Pink",
@@ -335,6 +328,13 @@ export default {
         repeat([0, 0.2, 0.42, 0.62], (index) =>
           index % 2 ? squeak(0.17, 1500, 2050) : squeak(0.15, 1150, 1600),
         ),
+    },
+    {
+      label: "Evil laugh",
+      emoji: "😈",
+      colour: "Red",
+      room: 1.4,
+      make: evilLaugh,
     },
   ],
 };

@@ -198,21 +198,16 @@ export default {
   name: "Relationship",
   emoji: "💞",
   description:
-    "Kisses, good mornings and good nights, for two people far apart.",
+    "Bells, good mornings and good nights, for two people far apart.",
   sounds: [
     {
-      label: "Heartbeat",
-      emoji: "💓",
-      colour: "Red",
+      label: "Wedding bells",
+      emoji: "💒",
+      colour: "Teal",
+      room: 1.5,
       make: () =>
-        repeat(evenly(3, 0.82), () =>
-          layer([
-            { sound: thump(58, 0.3) },
-            { at: 0.27, sound: thump(76, 0.2), gain: 0.8 },
-          ]),
-        ),
+        play("D5 C#5 B4 A4 G4 F#4 E4 D4", 0.27, ringing(churchBell, 0.8)),
     },
-    { label: "Kiss", emoji: "💋", colour: "Pink", room: 0.3, make: kiss },
     {
       label: "Good night",
       emoji: "🌙",
@@ -227,11 +222,53 @@ export default {
         ),
     },
     {
+      label: "Heartbeat",
+      emoji: "💓",
+      colour: "Red",
+      make: () =>
+        repeat(evenly(3, 0.82), () =>
+          layer([
+            { sound: thump(58, 0.3) },
+            { at: 0.27, sound: thump(76, 0.2), gain: 0.8 },
+          ]),
+        ),
+    },
+    {
       label: "Good morning",
       emoji: "🌅",
       colour: "Yellow",
       room: 0.8,
       make: birdsong,
+    },
+    {
+      label: "Serenade",
+      emoji: "🌹",
+      colour: "Brown",
+      room: 0.9,
+      make: () =>
+        play(
+          "A2+E3+A3+C#4+E4:3 F#4 G#4 D3+A3+D4+A4:3 F4:2 A2+E3+G#3+C#4+E4",
+          0.22,
+          guitar,
+          0.03,
+        ),
+    },
+    {
+      label: "Cheers",
+      emoji: "🥂",
+      colour: "Lime",
+      room: 0.5,
+      make: () =>
+        dwindle([0, 0.42], 0.8, (index) =>
+          blend(glass(1480, 1 - 0.1 * index), glass(1835), 0.8),
+        ),
+    },
+    {
+      label: "Thinking of you",
+      emoji: "✨",
+      colour: "Purple",
+      room: 1.2,
+      make: sparkle,
     },
     {
       label: "Looking good",
@@ -249,7 +286,6 @@ export default {
           },
         ]),
     },
-    { label: "Aww", emoji: "🥰", colour: "Purple", room: 0.7, make: aww },
     {
       label: "Dreaming of you",
       emoji: "💭",
@@ -260,19 +296,6 @@ export default {
           "Db3 Ab3 Db4 Eb4 F4 Ab4 Bb4 Db5 Eb5 F5 Ab5 Bb5 Db6:2 Ab5 F5 Eb5 F5 Ab5 Db6 F6",
           0.07,
           harp,
-        ),
-    },
-    {
-      label: "Serenade",
-      emoji: "🌹",
-      colour: "Brown",
-      room: 0.9,
-      make: () =>
-        play(
-          "A2+E3+A3+C#4+E4:3 F#4 G#4 D3+A3+D4+A4:3 F4:2 A2+E3+G#3+C#4+E4",
-          0.22,
-          guitar,
-          0.03,
         ),
     },
     {
@@ -288,24 +311,6 @@ export default {
           0.015,
         ),
     },
-    {
-      label: "Wedding bells",
-      emoji: "💒",
-      colour: "Teal",
-      room: 1.5,
-      make: () =>
-        play("D5 C#5 B4 A4 G4 F#4 E4 D4", 0.27, ringing(churchBell, 0.8)),
-    },
-    {
-      label: "Cheers",
-      emoji: "🥂",
-      colour: "Lime",
-      room: 0.5,
-      make: () =>
-        dwindle([0, 0.42], 0.8, (index) =>
-          blend(glass(1480, 1 - 0.1 * index), glass(1835), 0.8),
-        ),
-    },
     { label: "Purr", emoji: "😽", colour: "Green", make: purr },
     {
       label: "Cupid's arrow",
@@ -314,12 +319,7 @@ export default {
       room: 0.6,
       make: cupidsArrow,
     },
-    {
-      label: "Thinking of you",
-      emoji: "✨",
-      colour: "Purple",
-      room: 1.2,
-      make: sparkle,
-    },
+    { label: "Kiss", emoji: "💋", colour: "Pink", room: 0.3, make: kiss },
+    { label: "Aww", emoji: "🥰", colour: "Purple", room: 0.7, make: aww },
   ],
 };
