@@ -36,7 +36,7 @@ function skipTags(bytes, start) {
   return at;
 }
 
-/** The offsets of all whole frames. Throws if their kind changes on the way. */
+/** The offsets of all whole frames. Throws, with `changesAt`, if their kind changes. */
 function findFrames(bytes) {
   const offsets = [];
   let kind;
@@ -52,9 +52,10 @@ function findFrames(bytes) {
     }
     kind ??= frameKind(bytes, at);
     if (frameKind(bytes, at) !== kind) {
-      throw new UserError(
+      const error = new UserError(
         `This MP3 switches between mono and stereo, or between sample rates, part-way through. ${CONVERT}`,
       );
+      throw Object.assign(error, { changesAt: at });
     }
     let size = frameSize(bytes, at);
     while (size && frameKind(bytes, at) === kind) {

@@ -5,12 +5,13 @@ import fc from "fast-check";
 import {
   createPeaks,
   extremesBetween,
-  fillPeaks,
+  addOutline,
+  outlineOf,
 } from "../../website/editor/audio/peaks.js";
 import { CHUNK_FRAMES } from "../../website/editor/limits.js";
 import {
-  openMp3,
   readSource,
+  shelveSource,
 } from "../../website/editor/workers/sourceShelf.js";
 import { difference } from "../engine/signals.js";
 import { decode, ffmpeg } from "../support/ffmpeg.js";
@@ -34,7 +35,10 @@ const MP3S = [
 
 for (const { name, bytes } of MP3S) {
   test(`any part of an MP3 reads as it does from the whole file: ${name}`, async () => {
-    const { frameCount, channelCount } = await openMp3(name, new Blob([bytes]));
+    const { frameCount, channelCount } = await shelveSource(
+      name,
+      new Blob([bytes]),
+    );
     const whole = decode(bytes).channels;
     assert.deepEqual(
       [frameCount, channelCount],
@@ -71,11 +75,8 @@ test("a single loud sample shows at every zoom, and only near where it is", () =
       samples[at] = -1;
       for (const chunk of [2, 0, 1]) {
         const start = chunk * CHUNK_FRAMES;
-        fillPeaks(
-          peaks,
-          [samples.subarray(start, start + CHUNK_FRAMES)],
-          start,
-        );
+        const part = samples.subarray(start, start + CHUNK_FRAMES);
+        addOutline(peaks, outlineOf([part], peaks.scales[0].frames), start);
       }
       const lit = [];
       for (let column = 0; column * perColumn < frames; column++) {

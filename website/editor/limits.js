@@ -6,16 +6,18 @@
 import { UserError } from "../../core/errors.js";
 import { MEGABYTE } from "../../core/limits.js";
 
-export const MAX_FILE_BYTES = 200 * MEGABYTE;
-// An MP3 is decoded a chunk at a time, so only its waveform grows with length.
-export const MAX_MP3_SECONDS = 3 * 60 * 60;
-// Other formats are decoded whole: 10 minutes of stereo take 212 MB.
-export const MAX_DECODED_SECONDS = 10 * 60;
+export const MAX_FILE_BYTES = 4096 * MEGABYTE;
+// Of a file only the sound is kept, and that has to fit in a project file.
+export const MAX_SOUND_BYTES = 500 * MEGABYTE;
+// A source is decoded a chunk at a time, so only its waveform grows with length.
+export const MAX_SOURCE_SECONDS = 3 * 60 * 60;
 export const MIN_RECORDING_SECONDS = 0.3;
 export const MAX_RECORDING_SECONDS = 120;
 
 /** Sources are decoded and drawn in chunks of this many frames: 6 s at 44.1 kHz. */
 export const CHUNK_FRAMES = 2 ** 18;
+
+const SHORTEN = "Cut out the part you want with another app, and add that.";
 
 /** Refuses a file before any of it is read. */
 export function checkSize({ size }, limit) {
@@ -25,4 +27,20 @@ export function checkSize({ size }, limit) {
       `It is ${Math.ceil(size / MEGABYTE)} MB, and the limit is ${limit / MEGABYTE} MB.`,
     );
   }
+}
+
+export function checkSoundBytes(bytes) {
+  if (bytes <= MAX_SOUND_BYTES) return;
+  throw new UserError(
+    `Its sound takes more than the limit of ${MAX_SOUND_BYTES / MEGABYTE} MB.`,
+    SHORTEN,
+  );
+}
+
+export function checkSourceSeconds(seconds) {
+  if (seconds <= MAX_SOURCE_SECONDS) return;
+  throw new UserError(
+    `It is longer than the limit of ${MAX_SOURCE_SECONDS / 3600} hours.`,
+    SHORTEN,
+  );
 }

@@ -11,9 +11,10 @@ import {
   precacheAndRoute,
 } from "workbox-precaching";
 import { registerRoute } from "workbox-routing";
-import { NetworkFirst } from "workbox-strategies";
+import { CacheFirst, NetworkFirst } from "workbox-strategies";
 
 const LIBRARY = new URL("../packs/", self.location.href).href;
+const DECODERS = new URL("assets/decoders/", self.location.href).href;
 const LIBRARY_CACHE = "editor-library";
 // Workbox's name for it, which every build so far has used.
 const PRECACHE = `workbox-precache-v2-${self.registration.scope}`;
@@ -71,6 +72,10 @@ registerRoute(
     cacheName: LIBRARY_CACHE,
     networkTimeoutSeconds: PATIENCE_SECONDS,
   }),
+);
+registerRoute(
+  ({ url }) => url.href.startsWith(DECODERS),
+  new CacheFirst({ cacheName: "editor-decoders" }),
 );
 
 self.addEventListener("install", (event) => {

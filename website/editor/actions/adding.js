@@ -11,26 +11,19 @@ import { openSource } from "../audio/sources.js";
 import { checkSize, MAX_FILE_BYTES, MIN_RECORDING_SECONDS } from "../limits.js";
 import { storeFile } from "../storage/files.js";
 import { edit, openPanel, select, useEditor } from "../store/editorStore.js";
-import { notify, runTask, showError } from "../store/notices.js";
+import { notify, runTask } from "../store/notices.js";
 import { fitExport } from "../store/viewStore.js";
 import { newId } from "../utils/random.js";
-import { audioWorker, filesWorker } from "../workers/clients.js";
+import { filesWorker } from "../workers/clients.js";
 
 const MAX_NAME_LENGTH = 60;
 
-/** Opens encoded audio as a source, which is not yet in the project. */
+/** Opens the sound of a file as a source, which is not yet in the project. */
 export async function sourceFrom(file, name) {
   checkSize(file, MAX_FILE_BYTES);
   const id = newId();
-  const facts = await openSource(id, file, file.name);
-  storeFile(id, file);
-  // A picked file is only a pointer to the disk, where it may be moved or changed.
-  if (file instanceof File) {
-    audioWorker("copyFile", file).then(
-      (copy) => storeFile(id, copy),
-      showError,
-    );
-  }
+  const { file: sound, ...facts } = await openSource(id, file);
+  storeFile(id, sound);
   return { id, name: [...name].slice(0, MAX_NAME_LENGTH).join(""), ...facts };
 }
 

@@ -12,6 +12,6 @@ export const callEngine = (method, ...args) =>
 
 /** Calls it with a project, once the worker has all that the clips play. */
 export async function callOnProject(method, project, ...args) {
-  await openSourcesOf(project, storedFile);
-  return callEngine(method, project, ...args);
+  const sources = await openSourcesOf(project, storedFile);
+  return callEngine(method, { ...project, sources }, ...args);
 }

@@ -24,9 +24,8 @@ export function createPeaks(frameCount, sampleRate) {
   return { sampleRate, scales };
 }
 
-function fillFinest({ frames, pairs }, samples, firstFrame) {
-  let at = (2 * firstFrame) / frames;
-  for (let start = 0; start < samples.length; start += frames, at += 2) {
+function widen(pairs, samples, frames) {
+  for (let start = 0, at = 0; start < samples.length; start += frames) {
     const end = Math.min(start + frames, samples.length);
     let low = 0;
     let high = 0;
@@ -37,7 +36,15 @@ function fillFinest({ frames, pairs }, samples, firstFrame) {
     }
     pairs[at] = Math.min(pairs[at], Math.max(low, -1) * FULL);
     pairs[at + 1] = Math.max(pairs[at + 1], Math.min(high, 1) * FULL);
+    at += 2;
   }
+}
+
+/** The lowest and highest sample of every `frames` frames, in turn. */
+export function outlineOf(channels, frames) {
+  const pairs = new Int16Array(2 * Math.ceil(channels[0].length / frames));
+  for (const samples of channels) widen(pairs, samples, frames);
+  return pairs;
 }
 
 function fillCoarser(finer, { pairs }, firstFrame, frameCount) {
@@ -53,18 +60,19 @@ function fillCoarser(finer, { pairs }, firstFrame, frameCount) {
   }
 }
 
-/** Adds a chunk, which must start at a multiple of the chunk size. */
-export function fillPeaks({ scales }, channels, firstFrame) {
-  for (const samples of channels) fillFinest(scales[0], samples, firstFrame);
-  for (let number = 1; number < SCALES; number++) {
-    const frameCount = channels[0].length;
+/** Adds a chunk's finest outline. It must start at a multiple of the chunk size. */
+export function addOutline({ scales }, outline, firstFrame) {
+  const [{ frames, pairs }] = scales;
+  const at = (2 * firstFrame) / frames;
+  pairs.set(outline.subarray(0, pairs.length - at), at);
+  const frameCount = (outline.length / 2) * frames;
+  for (let number = 1; number < SCALES; number++)
     fillCoarser(scales[number - 1], scales[number], firstFrame, frameCount);
-  }
 }
 
 export function peaksOf({ sampleRate, channels }) {
   const peaks = createPeaks(channels[0].length, sampleRate);
-  fillPeaks(peaks, channels, 0);
+  addOutline(peaks, outlineOf(channels, peaks.scales[0].frames), 0);
   return peaks;
 }
 

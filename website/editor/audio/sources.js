@@ -1,28 +1,23 @@
 /**
  * sources.js
  * Opens stored files as sources: hands them to the audio worker and draws up
- * their waveforms. An MP3 can be edited as soon as its first seconds are
+ * their waveforms. A source can be edited as soon as its first seconds are
  * drawn; the rest follow, those in view first.
  */
 
 import { create } from "zustand";
 
 import { UserError } from "../../../core/errors.js";
-import {
-  CHUNK_FRAMES,
-  MAX_DECODED_SECONDS,
-  MAX_MP3_SECONDS,
-} from "../limits.js";
+import { CHUNK_FRAMES } from "../limits.js";
 import { audioWorker } from "../workers/clients.js";
-import { channelsOf, decodeAudio, probeDuration } from "./decoding.js";
-import { createPeaks, fillPeaks } from "./peaks.js";
+import { channelsOf, decodeAudio } from "./decoding.js";
+import { addOutline, createPeaks, outlineOf } from "./peaks.js";
 
 // Two chunks cover the first ten seconds.
 const FIRST_CHUNKS = 2;
+// Shared by all sources, so that memory does not grow with their number.
 const LANES = Math.min(4, navigator.hardwareConcurrency ?? 2);
 const REDRAW_MS = 120;
-// The rest waits until the clip is on screen, but no longer than this.
-const HEAD_START_MS = 500;
 const LONG_SECONDS = 30;
 
 /** By source ID: `{peaks, progress}`, replaced whenever more has been drawn up. */
@@ -30,112 +25,92 @@ export const useWaveforms = create(() => ({}));
 
 const openings = new Map();
 const wantedTimes = new Map();
-const onDrawn = new Map();
-
-const firstDrawn = (id) => new Promise((resolve) => onDrawn.set(id, resolve));
-const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+const scans = new Map();
+let busyLanes = 0;
 
 /** Says that a source is on screen from `seconds`, which puts that part first in the queue. */
 export function noteDrawn(id, seconds) {
   wantedTimes.set(id, seconds);
-  onDrawn.get(id)?.();
 }
 
-const publish = (id, peaks, progress) =>
-  useWaveforms.setState({ [id]: { peaks, progress } });
-
-function refuseOver(limit, seconds, what) {
-  if (seconds <= limit) return;
-  throw new UserError(
-    `It is ${Math.ceil(seconds / 60)} minutes long, and the limit for ${what} is ${limit / 60} minutes.`,
+async function outlineChunk({ id, peaks }, number) {
+  const [{ frames }] = peaks.scales;
+  const { outline, mp3 } = await audioWorker(
+    "outlineChunk",
+    id,
+    number,
+    frames,
+  );
+  if (outline) return outline;
+  const decoded = channelsOf(await decodeAudio(mp3.buffer, peaks.sampleRate));
+  return outlineOf(
+    decoded.map((samples) => samples.subarray(0, CHUNK_FRAMES)),
+    frames,
   );
 }
 
-async function scanMp3(id, { sampleRate, frameCount }) {
-  const peaks = createPeaks(frameCount, sampleRate);
+async function scanNext(scan) {
+  const { id, peaks, left } = scan;
+  const wanted = ((wantedTimes.get(id) ?? 0) * peaks.sampleRate) / CHUNK_FRAMES;
+  const place = left.findIndex((number) => number + 1 > wanted);
+  const [number] = left.splice(Math.max(0, place), 1);
+  try {
+    addOutline(peaks, await outlineChunk(scan, number), number * CHUNK_FRAMES);
+  } catch {
+    // A damaged stretch is drawn flat. The worker's decoder plays what it can.
+  }
+  scan.done += 1;
+}
+
+function show(scan) {
+  const { id, peaks, done, total } = scan;
+  scan.shownAt = performance.now();
+  if (scans.get(id) === scan)
+    useWaveforms.setState({ [id]: { peaks, progress: done / total } });
+}
+
+async function runLane() {
+  busyLanes += 1;
+  const next = () => [...scans.values()].findLast(({ left }) => left.length);
+  for (let scan = next(); scan; scan = next()) {
+    await scanNext(scan);
+    const due = performance.now() - scan.shownAt > REDRAW_MS;
+    if (due || scan.done === scan.total) show(scan);
+  }
+  busyLanes -= 1;
+}
+
+async function load(id, blob) {
+  const { frameCount, ...sound } = await audioWorker("openSource", id, blob);
   const total = Math.ceil(frameCount / CHUNK_FRAMES);
-  const left = Array.from({ length: total }, (_, number) => number);
-  let done = 0;
-  let shownAt = 0;
-
-  async function scanNext() {
-    const wanted = ((wantedTimes.get(id) ?? 0) * sampleRate) / CHUNK_FRAMES;
-    const place = left.findIndex((number) => number + 1 > wanted);
-    const [number] = left.splice(Math.max(0, place), 1);
-    try {
-      const { buffer } = await audioWorker("cutChunk", id, number);
-      const decoded = await decodeAudio(buffer, sampleRate);
-      const channels = channelsOf(decoded, 0, CHUNK_FRAMES);
-      fillPeaks(peaks, channels, number * CHUNK_FRAMES);
-    } catch {
-      // A damaged stretch is drawn flat. The worker's decoder plays what it can.
-    }
-    done += 1;
-  }
-
-  function show() {
-    shownAt = performance.now();
-    if (openings.has(id)) publish(id, peaks, done / total);
-  }
-
-  async function scanRest() {
-    while (left.length > 0 && openings.has(id)) {
-      await scanNext();
-      if (done === total || performance.now() - shownAt > REDRAW_MS) show();
-    }
-  }
-
-  await Promise.all(left.slice(0, FIRST_CHUNKS).map(scanNext));
-  show();
-  const scanAll = () => Array.from({ length: LANES }, scanRest);
-  Promise.race([firstDrawn(id), pause(HEAD_START_MS)]).then(scanAll);
-}
-
-async function decodeWhole(id, blob, whyNot) {
-  const what = "formats other than MP3";
-  refuseOver(MAX_DECODED_SECONDS, await probeDuration(blob), what);
-  const buffer = await decodeAudio(await blob.arrayBuffer()).catch(() => {
-    throw new UserError(whyNot);
-  });
-  const { sampleRate, length: frameCount, duration } = buffer;
-  refuseOver(MAX_DECODED_SECONDS, duration, what);
-  const peaks = createPeaks(frameCount, sampleRate);
-  let channels;
-  for (let start = 0; start < frameCount; start += CHUNK_FRAMES) {
-    channels = channelsOf(buffer, start, start + CHUNK_FRAMES);
-    fillPeaks(peaks, channels, start);
-    // Posting a view would copy all of the buffer behind it.
-    const copies = channels.map((samples) => samples.slice());
-    await audioWorker("putChunk", id, start / CHUNK_FRAMES, copies);
-  }
-  publish(id, peaks, 1);
-  return { sampleRate, duration, channelCount: channels.length };
-}
-
-async function load(id, blob, name) {
-  const { problem, ...mp3 } = await audioWorker("openMp3", id, blob);
-  if (problem) {
-    const unknown =
-      "It is not audio that this browser can decode, or it is damaged.";
-    return decodeWhole(id, blob, /\.mp3$/i.test(name) ? problem : unknown);
-  }
-  const { sampleRate, frameCount, channelCount } = mp3;
-  const duration = frameCount / sampleRate;
-  refuseOver(MAX_MP3_SECONDS, duration, "an MP3");
-  await scanMp3(id, mp3);
-  return { sampleRate, duration, channelCount };
+  const scan = {
+    id,
+    peaks: createPeaks(frameCount, sound.sampleRate),
+    left: Array.from({ length: total }, (_, number) => number),
+    total,
+    done: 0,
+  };
+  scans.set(id, scan);
+  const first = scan.left.slice(0, FIRST_CHUNKS).map(() => scanNext(scan));
+  for (let lane = busyLanes; lane < LANES; lane++) runLane();
+  await Promise.all(first);
+  show(scan);
+  return { ...sound, duration: frameCount / sound.sampleRate };
 }
 
 export function closeSource(id) {
-  openings.delete(id);
+  for (const map of [openings, scans, wantedTimes]) map.delete(id);
   useWaveforms.setState({ [id]: undefined });
   audioWorker("forgetSource", id).catch(() => {});
 }
 
-/** Gives `{duration, sampleRate, channelCount}`, or rejects with the cause. Each ID is opened once. */
-export function openSource(id, blob, name = "") {
+/**
+ * Gives `{file, duration, sampleRate, channelCount}`, where `file` holds the
+ * sound alone, or rejects with the cause. Each ID is opened once.
+ */
+export function openSource(id, blob) {
   if (!openings.has(id)) {
-    const opening = load(id, blob, name).catch((error) => {
+    const opening = load(id, blob).catch((error) => {
       closeSource(id);
       throw error;
     });
@@ -144,19 +119,25 @@ export function openSource(id, blob, name = "") {
   return openings.get(id);
 }
 
-/** Opens all that a project's clips play. `fileOf(id)` gives each one's Blob. */
-export function openSourcesOf({ clips, sources }, fileOf) {
-  const ids = new Set(clips.map(({ sourceId }) => sourceId));
-  return Promise.all(
-    [...ids].map((id) =>
-      openSource(id, fileOf(id)).catch(({ message }) => {
-        throw new UserError(
-          `The audio of “${sources[id].name}” can't be played.`,
-          message,
-        );
-      }),
-    ),
-  );
+/**
+ * Opens all that a project's clips play. `fileOf(id)` gives each one's Blob.
+ * Gives those sources with the rate that they are read at, which 0.1.0 did not note.
+ */
+export async function openSourcesOf({ clips, sources }, fileOf) {
+  const opened = {};
+  const open = async (id) => {
+    const { sampleRate } = await openSource(id, fileOf(id)).catch((error) => {
+      throw new UserError(
+        `The audio of “${sources[id].name}” can't be played.`,
+        error.message,
+      );
+    });
+    opened[id] = { ...sources[id], sampleRate };
+  };
+  // One at a time, as opening an MP3 has all of its bytes in memory.
+  for (const id of new Set(clips.map(({ sourceId }) => sourceId)))
+    await open(id);
+  return opened;
 }
 
 /** Frees the memory of long sources that no clip plays. Undo opens them again. */

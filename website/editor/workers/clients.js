@@ -4,6 +4,7 @@
  * delays what is heard.
  */
 
+import { decodeForWorker } from "../audio/decoding.js";
 import { connect } from "./rpc.js";
 
 export const audioWorker = connect(
@@ -11,6 +12,7 @@ export const audioWorker = connect(
     new Worker(new URL("./audio.worker.js", import.meta.url), {
       type: "module",
     }),
+  { decode: decodeForWorker },
 );
 
 export const filesWorker = connect(

@@ -1,61 +1,73 @@
 /**
  * rpc.js
- * Calls a worker's functions as if they were local and async. A UserError
- * crosses whole, and a worker that fails to load rejects its calls.
+ * Lets the page and a worker call each other's functions as if they were local
+ * and async. A UserError crosses whole, and a worker that fails to load rejects
+ * its calls.
  */
 
 import { UserError } from "../../../core/errors.js";
 
-/** In the worker: answers calls to `methods`. */
-export function serve(methods) {
-  self.onmessage = async ({ data: { id, method, args } }) => {
-    try {
-      const result = await methods[method](...args);
-      // The engine's audio is always fresh, so it can be handed over uncopied.
-      const channels = result?.audio?.channels ?? [];
-      self.postMessage({ id, result }, [
-        ...new Set(channels.map(({ buffer }) => buffer)),
-      ]);
-    } catch (error) {
-      const { name, message, detail } = error;
-      self.postMessage({ id, error: { name, message, detail } });
-    }
-  };
-}
-
 const revive = ({ name, message, detail }) =>
   name === "UserError" ? new UserError(message, detail) : new Error(message);
 
-/** In the page: gives `call(method, ...args)`, which starts the worker when first used. */
-export function connect(startWorker) {
+/** Audio in a result is always fresh, so it can be handed over uncopied. */
+const buffersOf = (result) => [
+  ...new Set(result?.audio?.channels.map(({ buffer }) => buffer)),
+];
+
+/** One end of a line. `receive` takes what arrives on `port`, and answers calls to `methods`. */
+export function openLine(port, methods) {
   const waiting = new Map();
-  let worker;
   let lastId = 0;
 
-  function start() {
-    worker = startWorker();
-    worker.onmessage = ({ data: { id, result, error } }) => {
-      const { resolve, reject } = waiting.get(id);
-      waiting.delete(id);
-      if (error) reject(revive(error));
-      else resolve(result);
-    };
-    worker.onerror = () => {
-      worker.terminate();
-      worker = null;
-      const error = new UserError(
-        "A part of the editor could not be loaded.",
-        "Check your connection, then reload the page.",
-      );
-      for (const { reject } of waiting.values()) reject(error);
-      waiting.clear();
-    };
+  async function answer({ id, method, args }) {
+    try {
+      const result = await methods[method](...args);
+      port.postMessage({ id, result }, buffersOf(result));
+    } catch (error) {
+      const { name, message, detail } = error;
+      port.postMessage({ id, error: { name, message, detail } });
+    }
   }
 
-  return (method, ...args) =>
-    new Promise((resolve, reject) => {
-      if (!worker) start();
-      waiting.set(++lastId, { resolve, reject });
-      worker.postMessage({ id: lastId, method, args });
-    });
+  function settle({ id, result, error }) {
+    const { resolve, reject } = waiting.get(id);
+    waiting.delete(id);
+    if (error) reject(revive(error));
+    else resolve(result);
+  }
+
+  return {
+    receive: ({ data }) => (data.method ? answer(data) : settle(data)),
+    call: (method, ...args) =>
+      new Promise((resolve, reject) => {
+        waiting.set(++lastId, { resolve, reject });
+        port.postMessage({ id: lastId, method, args });
+      }),
+    fail: (error) => waiting.forEach(({ reject }) => reject(error)),
+  };
+}
+
+/** In the page: gives `call(method, ...args)`, which starts the worker when first used. */
+export function connect(startWorker, methods) {
+  let line;
+
+  function start() {
+    const worker = startWorker();
+    const started = openLine(worker, methods);
+    worker.onmessage = started.receive;
+    worker.onerror = () => {
+      worker.terminate();
+      line = null;
+      started.fail(
+        new UserError(
+          "A part of the editor could not be loaded.",
+          "Check your connection, then reload the page.",
+        ),
+      );
+    };
+    return started;
+  }
+
+  return (...call) => (line ??= start()).call(...call);
 }
