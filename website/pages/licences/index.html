@@ -39,6 +39,23 @@
         <a href="./xiph.txt">Xiph.org's BSD licence</a>.
       </p>
 
+      <h2>Other formats</h2>
+      <p>
+        The editor decodes AC-3 and Windows Media with code of
+        <a href="https://ffmpeg.org/">FFmpeg</a>, under the same Lesser General
+        Public License, and again as separate files. Their source and build
+        scripts are in
+        <a href="https://github.com/audiojs/decode">audiojs/decode</a>. Opus,
+        Vorbis and FLAC are decoded by Xiph.org's libraries, under
+        <a href="./xiph.txt">its BSD licence</a>.
+      </p>
+      <p>
+        AMR is decoded by OpenCORE, and Apple Lossless by a port of Apple's
+        decoder, © 2011 Apple Inc., both under the Apache License 2.0. That port
+        is the only file that the editor takes from @audio/decode-aac: the
+        package's AAC decoder, which is under the GPL, is not included.
+      </p>
+
       <h2>Sounds</h2>
       <p>
         The packs are synthesised, or made from recordings that their authors
