@@ -62,6 +62,11 @@ registerRoute(
 );
 // No query changes what the editor serves, and shared links often gain one.
 precacheAndRoute(self.__WB_MANIFEST, { ignoreURLParametersMatching: [/.*/] });
+// Few people need these, so each is fetched and kept only once it is used.
+registerRoute(
+  ({ url }) => url.href.startsWith(DECODERS),
+  new CacheFirst({ cacheName: "editor-decoders" }),
+);
 registerRoute(
   ({ url }) => url.href.startsWith(ASSETS),
   async ({ request }) => (await caches.match(request)) ?? fetch(request),
@@ -72,10 +77,6 @@ registerRoute(
     cacheName: LIBRARY_CACHE,
     networkTimeoutSeconds: PATIENCE_SECONDS,
   }),
-);
-registerRoute(
-  ({ url }) => url.href.startsWith(DECODERS),
-  new CacheFirst({ cacheName: "editor-decoders" }),
 );
 
 self.addEventListener("install", (event) => {
