@@ -43,6 +43,8 @@ export const MAX_GROUP_FILE_BYTES = 100 * MEGABYTE;
 // Sending and receiving
 export const HOLD_MS = 400;
 export const SEND_INTERVAL_MS = 5 * SECOND;
+// A hold that has not reached the relay in this time never will.
+export const SEND_PATIENCE_MS = 8 * SECOND;
 // A sound that arrives later than this has lost its moment, and stays silent.
 export const FRESH_BING_MS = 10 * MINUTE;
 export const ACTIVITY_LENGTH = 100;

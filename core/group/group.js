@@ -12,6 +12,7 @@ export const freshTopicState = () => ({
   members: [],
   // What the relay has accepted: null, or the card's text ("" for none).
   registration: null,
+  knownCards: null,
   cursor: null,
   handledNonces: [],
   activity: [],
@@ -61,6 +62,7 @@ export function createGroup(board, { id, now, isDemo = false }) {
     recentlyDeleted: [],
     muted: false,
     mutedUntil: null,
+    muteSpans: [],
     playHere: false,
     // Null until the user has been asked.
     swapDirectly: null,

@@ -7,8 +7,9 @@
 import { findSound } from "../board/board.js";
 import { ACTIVITY_LENGTH, FRESH_BING_MS, KEPT_BINGS } from "../limits.js";
 import { openBing } from "../wire/messages.js";
-import { describeSound, groupTitle, isGroupMuted } from "./group.js";
+import { describeSound, groupTitle } from "./group.js";
 import { findMember, memberName, withMember } from "./members.js";
+import { isBingMuted } from "./mutes.js";
 
 // Ten times what a relay keeps, and so can replay.
 const REMEMBERED_NONCES = 10 * KEPT_BINGS;
@@ -16,14 +17,21 @@ const REMEMBERED_NONCES = 10 * KEPT_BINGS;
 /** Lists `{id, soundId, senderTag, at, missed}` first in the group's Activity. */
 export const withActivity = (group, entry) => ({
   ...group,
-  activity: [entry, ...group.activity].slice(0, ACTIVITY_LENGTH),
+  activity: [
+    entry,
+    ...group.activity.filter(({ id }) => id !== entry.id),
+  ].slice(0, ACTIVITY_LENGTH),
 });
 
-// By when it was sent: a mute that has ended since still covers it.
-const isMuted = (group, { soundId, senderTag }, sentAt) =>
-  isGroupMuted(group, sentAt) ||
-  findSound(group, soundId)?.muted ||
-  findMember(group, senderTag)?.muted;
+/** Takes the missed mark off a sound's entries, or with no `soundId` off all. */
+export const withoutMissed = (group, soundId) => ({
+  ...group,
+  activity: group.activity.map((entry) =>
+    entry.soundId === (soundId ?? entry.soundId)
+      ? { ...entry, missed: false }
+      : entry,
+  ),
+});
 
 function withSender(group, senderTag, { backlog, at }) {
   // A backlog can hold the last words of someone who has since left.
@@ -54,8 +62,10 @@ export function receiveBings(group, frames, context) {
     next.handledNonces = [...next.handledNonces, frame.nonceB64].slice(
       -REMEMBERED_NONCES,
     );
-    if (isMuted(next, bing, at)) continue;
+    if (isBingMuted(next, bing, { sentAt: at, now })) continue;
     const entry = { id: frame.nonceB64, ...bing, at, missed: backlog || quiet };
+    // The user has looked at the Board since the earlier ones, so they are old news.
+    if (entry.missed && !next.unread) next = withoutMissed(next);
     next = { ...withActivity(next, entry), unread: true };
     arrivals.push(entry);
   }

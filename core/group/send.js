@@ -1,10 +1,10 @@
 /**
  * send.js
- * The rules of sending, and the states of an outgoing bing:
- * pending → sent | failed | rateLimited.
+ * When a device may send, and the words for what a hold came to (hold.js).
  */
 
 import { SEND_INTERVAL_MS } from "../limits.js";
+import { membersLacking, membersWho } from "./comparison.js";
 
 /** A moment further off than one window means that the clock was set back. */
 const stillAhead = (until, now) =>
@@ -21,25 +21,12 @@ export function blockedUntil(groups, topicBusyUntil, now) {
   return Math.max(stillAhead(topicBusyUntil, now), ...own);
 }
 
-export const startBing = ({ groupId, soundId, blocked, now }) => ({
-  groupId,
-  soundId,
-  state: blocked ? "rateLimited" : "pending",
-  createdAt: new Date(now).toISOString(),
-});
-
-/** `answer` is the transport's, or null after a network error. */
-export function settleBing(bing, answer) {
-  if (bing.state !== "pending") return bing;
-  if (answer?.status === 200) {
-    const { recipients, online } = answer;
-    return { ...bing, state: "sent", recipients, online };
-  }
-  const retryAfterMs = answer?.retryAfterMs ?? SEND_INTERVAL_MS;
-  // A longer wait is some other limit, which the countdown cannot explain.
-  return answer?.status === 429 && retryAfterMs <= SEND_INTERVAL_MS
-    ? { ...bing, state: "rateLimited", retryAfterMs }
-    : { ...bing, state: "failed" };
+/** A group's next `lastSentAt`. A hold that is settled late undoes no later one. */
+export function laterSend(lastSentAt, sentAt, now) {
+  const last = Date.parse(lastSentAt);
+  return last > sentAt && last <= now
+    ? lastSentAt
+    : new Date(sentAt).toISOString();
 }
 
 /** Tells the sender the truth: "1 reached now, 1 when they open the app". */
@@ -49,4 +36,50 @@ export function describeReach({ recipients, online }) {
   const later = recipients - online;
   if (later <= 0) return `${online} reached now`;
   return `${online} reached now, ${later} when they open the app`;
+}
+
+const REASONS = {
+  offline: "There was no connection",
+  busy: "Another sound was still on its way",
+  countdown: "One sound every 5 seconds",
+  unreachable: "The server did not answer",
+  refused: "The server refused it",
+};
+
+/** A headline and a line below it, for the group's own Board. */
+export function describeHold(group, hold) {
+  const { state, reason, soundId, soundTitle } = hold;
+  if (state === "pending") return ["Sending…", soundTitle];
+  if (state === "unsure")
+    return [`Not sure ${soundTitle} went out`, "Checking…"];
+  if (state === "unknown") {
+    return [`Not sure ${soundTitle} went out`, "Friends may have heard it"];
+  }
+  if (state === "rateLimited")
+    return ["Not sent: wait for the countdown", REASONS[reason]];
+  if (state === "failed") return [`Not sent: ${soundTitle}`, REASONS[reason]];
+  const lacking = membersLacking(group, soundId);
+  const reach = describeReach(hold);
+  if (lacking.length === 0) return [`Sent ${soundTitle}`, reach];
+  const who = membersWho(group, lacking, "doesn't", "don't");
+  return [`Sent ${soundTitle}`, `${reach}. ${who} have this sound yet`];
+}
+
+/** For a hold that ended any way but sent. It may be read on any screen. */
+export function describeFailure({
+  state,
+  reason,
+  message,
+  soundTitle,
+  groupTitle,
+}) {
+  return state === "unknown"
+    ? {
+        title: `Not sure ${soundTitle} reached ${groupTitle}`,
+        detail: "If you retry, nobody hears it twice.",
+      }
+    : {
+        title: `Couldn't send ${soundTitle} to ${groupTitle}`,
+        detail: message ? String(message) : `${REASONS[reason]}.`,
+      };
 }

@@ -11,6 +11,7 @@ import { findSound } from "../../core/board/board";
 import { describeSound } from "../../core/group/group";
 import { memberName } from "../../core/group/members";
 import { getDevice } from "../storage/repository";
+import { clearMissed } from "../store/groupActions";
 import { playSound } from "../store/playback";
 import { formatMoment } from "../utils/formatMoment";
 import { useColors } from "../utils/theme";
@@ -42,7 +43,9 @@ export default function ActivityRow({
       detail={detail}
       name={`Replay ${sound.label}, ${detail}`}
       trailing={<Play aria-hidden size={20} color={colors.accent} />}
-      onPress={() => playSound(sound)}
+      onPress={async () => {
+        if (await playSound(sound)) await clearMissed(group.id, soundId);
+      }}
     />
   );
 }

@@ -30,7 +30,14 @@ const byDevice = (members, valueOf) =>
 
 function split(group) {
   const { sounds, members } = group;
-  const { muted, mutedUntil, playHere, swapDirectly, ...notPreferred } = group;
+  const {
+    muted,
+    mutedUntil,
+    muteSpans,
+    playHere,
+    swapDirectly,
+    ...notPreferred
+  } = group;
   const {
     activity,
     cursor,
@@ -40,12 +47,21 @@ function split(group) {
     newSounds,
     ...lasting
   } = notPreferred;
-  const { relay, topicId, keyB64, shared, needsFile, registration, ...board } =
-    lasting;
+  const {
+    relay,
+    topicId,
+    keyB64,
+    shared,
+    needsFile,
+    registration,
+    knownCards,
+    ...board
+  } = lasting;
   return {
     preferences: {
       muted,
       mutedUntil,
+      muteSpans,
       playHere,
       swapDirectly,
       mutedSounds: sounds.filter((one) => one.muted).map(({ id }) => id),
@@ -61,6 +77,7 @@ function split(group) {
       shared,
       needsFile,
       registration,
+      knownCards,
       members: members.map(
         ({ groupId, localName, muted, lastSeenAt, ...member }) => member,
       ),

@@ -29,6 +29,7 @@ export const MIGRATIONS = {
   channel: [
     (group) => ({
       ...pick(group, "relay topicId keyB64 shared needsFile registration"),
+      knownCards: null,
       members: group.members.map((member) => ({
         ...pick(member, "deviceTag nickname status card onRelay heardFrom"),
         named: 0,
@@ -39,6 +40,7 @@ export const MIGRATIONS = {
     (group) => ({
       ...pick(group, "muted mutedUntil playHere"),
       swapDirectly: null,
+      muteSpans: [],
       mutedSounds: group.sounds.filter((one) => one.muted).map(({ id }) => id),
       devices: byDevice(group, (member) => pick(member, "localName muted")),
     }),

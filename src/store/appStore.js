@@ -19,7 +19,7 @@ export const useAppStore = create(() => ({
   registrationProblems: {},
 
   // Sending and playing
-  outgoing: null,
+  holds: {},
   topicBusyUntil: {},
   playing: null,
   recording: false,

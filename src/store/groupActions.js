@@ -7,6 +7,8 @@ import { renameBoard } from "../../core/board/board";
 import { copyBoard } from "../../core/board/copies";
 import { createGroup, freshTopicState } from "../../core/group/group";
 import { withMember } from "../../core/group/members";
+import { withMuteSpans } from "../../core/group/mutes";
+import { withoutMissed } from "../../core/group/receive";
 import { newTopic, newUuid } from "../../core/identity";
 import { askToKeepStorage } from "../device/files/storage";
 import { builtInRelay } from "../device/system/links";
@@ -65,26 +67,35 @@ export const renameGroup = (groupId, names) =>
 export const patchGroup = (groupId, patch) =>
   updateGroup(groupId, (group) => ({ ...group, ...patch }));
 
+/** For an edit that may turn a mute on or off. */
+export const updateMutes = (groupId, edit) =>
+  updateGroup(groupId, (group) =>
+    withMuteSpans(group, edit(group), Date.now()),
+  );
+
 /** Mutes for `durationMs`, or with null until turned on again. */
 export const muteGroup = (groupId, durationMs) =>
-  patchGroup(groupId, {
+  updateMutes(groupId, (group) => ({
+    ...group,
     muted: true,
     mutedUntil: durationMs && new Date(Date.now() + durationMs).toISOString(),
-  });
+  }));
 
 export const unmuteGroup = (groupId) =>
-  patchGroup(groupId, { muted: false, mutedUntil: null });
+  updateMutes(groupId, (group) => ({
+    ...group,
+    muted: false,
+    mutedUntil: null,
+  }));
 
 export const patchMember = (groupId, deviceTag, patch) =>
-  updateGroup(groupId, (group) =>
+  updateMutes(groupId, (group) =>
     withMember(group, deviceTag, patch, Date.now()),
   );
 
-export const clearMissed = (groupId) =>
-  updateGroup(groupId, (group) => ({
-    ...group,
-    activity: group.activity.map((entry) => ({ ...entry, missed: false })),
-  }));
+/** For one sound, or with no `soundId` for all. */
+export const clearMissed = (groupId, soundId) =>
+  updateGroup(groupId, (group) => withoutMissed(group, soundId));
 
 /** Noted first, so that the relay is told even if the app is killed or offline. */
 async function noteDeparture({ relay, topicId, cursor }) {

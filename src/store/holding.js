@@ -1,20 +1,42 @@
 /**
  * holding.js
- * What a completed hold does. The store's `outgoing` follows its state.
+ * What a completed hold does. The store's `holds` has each group's latest news of one.
  */
 
+import { findSound } from "../../core/board/board";
+import { groupTitle, soundTitle } from "../../core/group/group";
+import {
+  isOnTopic,
+  isOpen,
+  isRepeatOf,
+  refuseHold,
+  startHold,
+} from "../../core/group/hold";
 import { describeArrival } from "../../core/group/receive";
-import { blockedUntil, settleBing, startBing } from "../../core/group/send";
+import { blockedUntil, describeFailure } from "../../core/group/send";
 import { sealBing } from "../../core/wire/messages";
 import { hapticTick } from "../device/system/haptics";
 import { randomBytes } from "../device/system/random";
 import { getDevice, getGroup, updateDevice } from "../storage/repository";
-import { hasOthers, isSolo, sendBing } from "../sync/sending";
-import { hideToast, showArrival, showProblem } from "../utils/toasts";
+import { hasOthers, isSolo, sendHold } from "../sync/sending";
+import { isAwayFromBoard } from "../utils/navigation";
+import {
+  hideToast,
+  showArrival,
+  showError,
+  showProblem,
+} from "../utils/toasts";
 import { setEntry, useAppStore } from "./appStore";
 import { playSound } from "./playback";
 
-const setOutgoing = (outgoing) => useAppStore.setState({ outgoing });
+/** By nonce, the holds that friends may or may not hear. */
+const undecided = new Map();
+const nonceOf = (hold) => hold.envelope.nonceB64;
+
+const findUndecided = (test) =>
+  [...undecided.values()].find(
+    (hold) => isOnTopic(hold, getGroup(hold.groupId)) && test(hold),
+  );
 
 /** When the group may next be sent to, or 0 for now. A solo board never waits. */
 export const selectBlockedUntil = (state, group) =>
@@ -27,23 +49,25 @@ export const selectBlockedUntil = (state, group) =>
     : 0;
 
 /** Alone with no way to learn otherwise, a hold just plays here. */
-const isSurelyAlone = (group, online) =>
-  !group.shared || (!online && !hasOthers(group));
+const isSurelyAlone = (group) =>
+  !group.shared || (!useAppStore.getState().online && !hasOthers(group));
+
+/** Why nothing may be sent to the group now, if so. */
+function obstacleTo(group) {
+  const state = useAppStore.getState();
+  if (!state.online) return "offline";
+  if (findUndecided((hold) => hold.state === "pending")) return "busy";
+  if (selectBlockedUntil(state, group)) return "countdown";
+}
 
 /** Whether a hold would do something now, and so should fill the button. */
 export function canHold(groupId) {
-  const state = useAppStore.getState();
-  const group = state.groups[groupId];
-  return (
-    isSurelyAlone(group, state.online) ||
-    (state.online &&
-      state.outgoing?.state !== "pending" &&
-      !selectBlockedUntil(state, group))
-  );
+  const group = getGroup(groupId);
+  return isSurelyAlone(group) || !obstacleTo(group);
 }
 
 function playAlone(group, sound) {
-  setOutgoing(null);
+  setEntry("holds", group.id, undefined);
   playSound(sound);
   if (!group.isDemo || group.shared) return;
   const { deviceTag, nickname } = getDevice();
@@ -55,55 +79,81 @@ function playAlone(group, sound) {
   );
 }
 
-async function deliver(group, sound, envelope) {
-  const state = useAppStore.getState();
-  if (state.outgoing?.state === "pending") return;
-  const bing = startBing({
-    groupId: group.id,
-    soundId: sound.id,
-    blocked: selectBlockedUntil(state, group) > 0,
-    now: Date.now(),
-  });
-  setOutgoing(bing);
-  if (bing.state !== "pending") return;
+function report(hold) {
+  const { groupId, state, reason, retryAfterMs } = hold;
+  if (isOpen(hold) || state === "unknown") undecided.set(nonceOf(hold), hold);
+  else undecided.delete(nonceOf(hold));
+  if (retryAfterMs)
+    setEntry("topicBusyUntil", groupId, Date.now() + retryAfterMs);
+  setEntry("holds", groupId, hold);
 
-  let answer = null;
-  try {
-    if (await isSolo(group)) return playAlone(group, sound);
-    answer = await sendBing(group, sound.id, envelope);
-  } catch {
-    // With no answer the bing settles as failed.
-  }
-  const settled = settleBing(bing, answer);
-  if (settled.state === "rateLimited") {
-    setEntry("topicBusyUntil", group.id, Date.now() + settled.retryAfterMs);
-  }
-  setOutgoing(settled);
-  if (settled.state !== "failed") return;
-  // Solo as far as we know, though a friend may have joined while the relay was away.
-  if (!hasOthers(group)) playSound(sound);
-  showProblem("Couldn't send", {
-    detail: answer?.message
-      ? String(answer.message)
-      : "The relay did not answer.",
-    // The same bytes again: if the first try did arrive, nobody hears it twice.
-    action: { label: "Retry", run: () => deliver(group, sound, envelope) },
+  // On its own Board, the banner or the countdown has already said why.
+  const isPlain = reason === "offline" || reason === "countdown";
+  if (isOpen(hold) || state === "sent") return;
+  if (isPlain && !isAwayFromBoard(groupId)) return;
+  const { title, detail } = describeFailure(hold);
+  showProblem(title, {
+    detail,
+    action: { label: "Retry", run: () => retry(hold) },
   });
+}
+
+async function deliver(group, earlier) {
+  const obstacle = obstacleTo(group);
+  // What became of the earlier try is still the thing to say.
+  if (obstacle && undecided.has(nonceOf(earlier))) return report(earlier);
+  const hold = startHold(earlier, Date.now());
+  if (obstacle) return report(refuseHold(hold, obstacle));
+  report(hold);
+
+  const isWanted = () =>
+    isOnTopic(hold, getGroup(group.id)) &&
+    undecided.get(nonceOf(hold))?.giveUpAt === hold.giveUpAt;
+  if (!hold.doubt && (await isSolo(group))) {
+    if (!isWanted()) return;
+    undecided.delete(nonceOf(hold));
+    return playAlone(group, findSound(group, hold.soundId));
+  }
+  await sendHold(group, hold, { isWanted, onChange: report });
+}
+
+function retry(hold) {
+  const group = getGroup(hold.groupId);
+  if (!isOnTopic(hold, group)) {
+    showProblem("Not sent", {
+      detail: `You have since left ${hold.groupTitle}, or it has moved.`,
+    });
+  } else if (!findSound(group, hold.soundId)) {
+    showProblem("Not sent", { detail: `${hold.soundTitle} has been deleted.` });
+  } else {
+    deliver(group, undecided.get(nonceOf(hold)) ?? hold).catch(showError);
+  }
+}
+
+function holdOf(group, sound) {
+  const now = Date.now();
+  const bing = { soundId: sound.id, senderTag: getDevice().deviceTag, now };
+  return (
+    findUndecided(
+      (hold) => hold.groupId === group.id && isRepeatOf(hold, sound.id, now),
+    ) ?? {
+      groupId: group.id,
+      soundId: sound.id,
+      groupTitle: groupTitle(group),
+      soundTitle: soundTitle(sound),
+      envelope: sealBing(group, bing, randomBytes),
+    }
+  );
 }
 
 export async function holdSound(sound) {
   const group = getGroup(sound.groupId);
-  const { deviceTag, hasHeld } = getDevice();
   if (canHold(group.id)) {
     hapticTick();
     hideToast();
   }
-  const { online } = useAppStore.getState();
-  if (isSurelyAlone(group, online)) {
-    playAlone(group, sound);
-  } else if (online) {
-    const bing = { soundId: sound.id, senderTag: deviceTag, now: Date.now() };
-    await deliver(group, sound, sealBing(group, bing, randomBytes));
-  }
-  if (!hasHeld) await updateDevice({ hasHeld: true }).catch(() => {});
+  if (isSurelyAlone(group)) playAlone(group, sound);
+  else await deliver(group, holdOf(group, sound)).catch(showError);
+  if (!getDevice().hasHeld)
+    await updateDevice({ hasHeld: true }).catch(() => {});
 }

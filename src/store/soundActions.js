@@ -10,7 +10,7 @@ import { newUuid } from "../../core/identity";
 import { hashAudio } from "../device/files/audioFiles";
 import { randomBytes } from "../device/system/random";
 import { editBoard } from "../storage/boardChanges";
-import { updateGroup } from "../storage/repository";
+import { updateMutes } from "./groupActions";
 
 /**
  * Takes `{id, label, emoji, colour, clip}`, and gives the ID. With no `id` it
@@ -53,7 +53,7 @@ export const emptyRecentlyDeleted = (groupId) =>
   editBoard(groupId, (group) => ({ ...group, recentlyDeleted: [] }));
 
 export const muteSound = (groupId, soundId, muted) =>
-  updateGroup(groupId, (group) => ({
+  updateMutes(groupId, (group) => ({
     ...group,
     sounds: group.sounds.map((sound) =>
       sound.id === soundId ? { ...sound, muted } : sound,

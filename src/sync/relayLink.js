@@ -8,6 +8,7 @@ import { randomBytes } from "../device/system/random";
 import { getDevice, updateDevice } from "../storage/repository";
 import { createQueue } from "../utils/queue";
 import { handoverArrived, offerArrived, relayStateChanged } from "./events";
+import { keepCards, knownCardsOn } from "./knownCards";
 import { receiveCards, receiveFrames } from "./receiving";
 import {
   compareWithRelay,
@@ -17,6 +18,7 @@ import {
 } from "./registrations";
 import { backoffMs } from "./transport/backoff";
 import { createLocalHub } from "./transport/localTransport";
+import { createRelayClock } from "./transport/relayClock";
 import { createRelayTransport } from "./transport/relayTransport";
 
 async function openTransport(relay) {
@@ -58,6 +60,7 @@ const cursorsOn = (relay) =>
 /** `relay` is null for groups made while no relay is set. */
 export async function createRelayLink(relay) {
   const link = await openTransport(relay);
+  const clock = createRelayClock(link.transport.readTime);
   const inFrameOrder = createQueue();
   const inCallOrder = createQueue();
   let waiters = [];
@@ -103,10 +106,14 @@ export async function createRelayLink(relay) {
 
   const listener = {
     getCursors: () => cursorsOn(relay),
+    getKnownCards: () => knownCardsOn(relay),
     // In turn with the frames, so that "connected" means that they are stored.
     onState: (next) => handle(() => setState(stream ? next : undefined)),
-    onCards: (topicId, cards, ownAt) =>
-      handle(() => receiveCards(relay, topicId, cards, ownAt)),
+    onCards(topicId, cards, ownAt, digest) {
+      handle(() => receiveCards(relay, topicId, cards, ownAt));
+      if (digest === undefined) return;
+      handle(() => keepCards(relay, topicId, { digest, cards, ownAt }));
+    },
     onHandover: (frame) => handle(() => handoverArrived.emit(relay, frame)),
     onBing: (frame, relayNow) =>
       handle(() => receiveFrames(relay, [frame], { relayNow, backlog: false })),
@@ -114,13 +121,16 @@ export async function createRelayLink(relay) {
     onOffer: (frame) => offerArrived.emit(relay, frame),
     onReady({ topics, backlog, relayNow, ...ready }) {
       stunUrl = ready.stunUrl ?? null;
+      clock.onReady({ ...ready, relayNow });
       handle(() => receiveFrames(relay, backlog, { relayNow, backlog: true }));
       handle(() => compareWithRelay(relay, topics.filter(isTopicId)));
     },
   };
 
   return {
-    send: link.transport.send,
+    send: (envelope, sendBy) =>
+      link.transport.send(envelope, sendBy).then(clock.onAnswer),
+    clockOffset: () => clock.offset(state === "connected"),
     listOnline: link.transport.listOnline,
     sendOffer: link.transport.sendOffer,
     syncNow,

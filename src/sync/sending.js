@@ -1,54 +1,80 @@
 /**
  * sending.js
- * Takes a sealed sound to its group's relay.
+ * Takes a hold to its group's relay, by the rule in core/group/hold.js.
  */
 
+import { followHold } from "../../core/group/hold";
 import { activeMembers, withoutRegistration } from "../../core/group/members";
 import { withActivity } from "../../core/group/receive";
+import { laterSend } from "../../core/group/send";
 import { getDevice, getGroup, noteOnTopic } from "../storage/repository";
 import { linkTo } from "./connections";
+import { relayStateChanged } from "./events";
+import { backoffMs } from "./transport/backoff";
+
+// How long a hold on a board with nobody else waits to hear of a newcomer.
+const SOLO_CHECK_MS = 1500;
 
 export const hasOthers = (group) => activeMembers(group).length > 0;
 
-/** A friend may have joined while we were away, so this asks before it answers. */
+/** Waits for `ms`, or until `subscribe(wake)` wakes it. That gives the way to stop. */
+function waitAtMost(ms, subscribe) {
+  return new Promise((resolve) => {
+    const timer = setTimeout(wake, ms);
+    const stop = subscribe(wake);
+    function wake() {
+      clearTimeout(timer);
+      stop?.();
+      resolve();
+    }
+  });
+}
+
+/** A friend may have joined while we were away, so this asks if it can. */
 export async function isSolo(group) {
   if (hasOthers(group)) return false;
   const link = await linkTo(group.relay);
   if (link.isUnreachable()) link.reconnect();
-  if (!(await link.caughtUp())) throw new Error("The relay did not answer.");
-  return !hasOthers(getGroup(group.id));
+  await waitAtMost(SOLO_CHECK_MS, (wake) => void link.caughtUp().then(wake));
+  return !hasOthers(getGroup(group.id) ?? group);
 }
 
-/** A 403 means that the relay has forgotten us, which one registration mends. */
-async function post(group, envelope) {
-  const link = await linkTo(group.relay);
-  const answer = await link.send(envelope);
-  if (answer.status !== 403) return answer;
-  await noteOnTopic(group, withoutRegistration);
-  await link.syncNow();
-  return link.send(envelope);
-}
-
-function recordSent(group, soundId, { nonceB64 }) {
-  const now = Date.now();
+function recordSent(group, { envelope, soundId, sentAt }) {
   const entry = {
-    id: nonceB64,
+    id: envelope.nonceB64,
     soundId,
     senderTag: getDevice().deviceTag,
-    at: now,
+    at: sentAt,
     missed: false,
   };
   return noteOnTopic(group, (stored) => ({
     ...withActivity(stored, entry),
-    lastSentAt: new Date(now).toISOString(),
+    lastSentAt: laterSend(stored.lastSentAt, sentAt, Date.now()),
   }));
 }
 
-/** Gives the relay's answer, and rejects on a network error. */
-export async function sendBing(group, soundId, envelope) {
-  const answer = await post(group, envelope);
-  if (answer.status === 200) {
-    await recordSent(group, soundId, envelope).catch(console.warn);
-  }
-  return answer;
+/** Calls `onChange(hold)` at each step, for as long as `isWanted()`. */
+export async function sendHold(group, hold, { isWanted, onChange }) {
+  const link = await linkTo(group.relay);
+  await followHold(hold, {
+    now: () => Date.now(),
+    isWanted,
+    clockOffset: link.clockOffset,
+    send: link.send,
+    async register() {
+      await noteOnTopic(group, withoutRegistration);
+      await link.syncNow();
+    },
+    pause: (failures) =>
+      waitAtMost(backoffMs(failures), (wake) =>
+        relayStateChanged.listen((relay, state) => {
+          if (relay === group.relay && state === "connected") wake();
+        }),
+      ),
+    async onChange(next) {
+      if (next.state === "sent")
+        await recordSent(group, next).catch(console.warn);
+      onChange(next);
+    },
+  });
 }

@@ -149,6 +149,22 @@ test("sounds sent while the page was closed come once, and wait on the Board", a
   assert.deepEqual(await bodies(app), ["🔔 Dinner"]);
 });
 
+test("replaying the missed sounds takes their notice away", async (t) => {
+  const { app, friend, dinner, hurry } = await listening(t);
+  await app.page.goto("about:blank");
+  for (const sound of [dinner, dinner, hurry]) await friend.send(sound);
+  await app.openGroup("Family");
+  const replay = (label) =>
+    app.page
+      .getByRole("button", { name: `Replay ${label}` })
+      .first()
+      .click();
+  await replay("Hurry");
+  await app.sees("You missed 2 sounds");
+  await replay("Dinner");
+  await app.text("You missed").waitFor({ state: "hidden" });
+});
+
 test("ten sounds queued while a tab slept give one notification, and no stale sound", async (t) => {
   const { app, friend, clock, dinner } = await listening(t);
   const devtools = await app.context.newCDPSession(app.page);

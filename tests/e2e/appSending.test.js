@@ -230,7 +230,7 @@ test("whoever loses a race to send is told so", async (t) => {
   assert.deepEqual(friend.stream.bings, []);
 });
 
-test("a retry after a lost answer sends the same bytes, and is heard once", async (t) => {
+test("after a lost answer the same bytes go again by themselves, and are heard once", async (t) => {
   const { app, friend } = await withFriend(t);
   await app.page.route(
     "**/v1/send",
@@ -239,7 +239,6 @@ test("a retry after a lost answer sends the same bytes, and is heard once", asyn
   );
   await app.stopClock();
   await app.hold("Dinner");
-  await app.press("Retry");
   await app.sees("1 reached now");
   const [first, second] = app.sends().map((one) => one.postData());
   assert.deepEqual([second, friend.stream.bings.length], [first, 1]);

@@ -1,3 +1,4 @@
+import Socket from "ws";
 import { newTopic, newUuid } from "../../core/identity";
 import { heardSeconds } from "./support/hearing";
 import Phone from "./support/Phone";
@@ -68,6 +69,46 @@ testOnce(
 
     expect(phone.shown).toEqual(["🍝 Dinner"]);
     expect(heardSeconds(phone)).toEqual([2]);
+  },
+);
+
+testOnce(
+  "what was sent during a mute stays muted when it arrives after it",
+  async () => {
+    const { app } = phone;
+    // A minute each side, as a device's guess at the relay's clock is rough.
+    async function atOffset(ms, act) {
+      const clock = jest.spyOn(Date, "now").mockReturnValue(Date.now() + ms);
+      await act().finally(() => clock.mockRestore());
+    }
+    await atOffset(-60_000, () => app.muteGroup(groupId, null));
+    phone.changeNetwork({ isConnected: false, type: "none" });
+    await mia.send("Hello");
+    await atOffset(60_000, () => app.unmuteGroup(groupId));
+    phone.changeNetwork({ isConnected: true, type: "wifi" });
+    await until(() => app.getGroup(groupId).cursor);
+    await mia.send("Dinner");
+    await phone.hasShown(1);
+
+    expect(phone.shown).toEqual(["🍝 Dinner"]);
+  },
+);
+
+testOnce(
+  "after a restart the relay need not send the cards again",
+  async () => {
+    await until(() => phone.app.getGroup(groupId).knownCards?.ownAt);
+    const { knownCards } = phone.app.getGroup(groupId);
+    const said = jest.spyOn(Socket.prototype, "send");
+    await phone.open();
+    const [[hello]] = said.mock.calls;
+    said.mockRestore();
+
+    expect(JSON.parse(hello).digests).toEqual({
+      [mia.board.topicId]: knownCards.digest,
+    });
+    await mia.send("Hello");
+    await phone.hasShown(1);
   },
 );
 

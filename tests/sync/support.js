@@ -19,6 +19,7 @@ export function listenTo(t, transport, cursors = {}) {
   const heard = {
     states: [],
     cards: {},
+    known: {},
     readies: [],
     bings: [],
     offers: [],
@@ -26,8 +27,12 @@ export function listenTo(t, transport, cursors = {}) {
   };
   const stream = transport.listen({
     getCursors: () => cursors,
+    getKnownCards: () => heard.known,
     onState: (state) => heard.states.push(state),
-    onCards: (topicId, cards) => (heard.cards[topicId] = cards),
+    onCards(topicId, cards, ownAt, digest) {
+      heard.cards[topicId] = cards;
+      heard.known = { ...heard.known, [topicId]: { digest, cards, ownAt } };
+    },
     onReady: (ready) => heard.readies.push(ready),
     onOffer: (frame) => heard.offers.push(frame),
     onHandover: (frame) => heard.handovers.push(frame),

@@ -9,9 +9,11 @@
 import { useEffect, useRef } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
+import { findSound, isRemoved } from "../../../core/board/board";
 import { describeSound } from "../../../core/group/group";
+import { isOnTopic, isOpen } from "../../../core/group/hold";
 import { activeMembers, memberName } from "../../../core/group/members";
-import { describeReach } from "../../../core/group/send";
+import { describeHold } from "../../../core/group/send";
 import { SEND_INTERVAL_MS } from "../../../core/limits";
 import AppText from "../../components/AppText";
 import layout from "../../constants/layout";
@@ -24,26 +26,29 @@ import CountdownRing from "./CountdownRing";
 const secondsLeft = (until, now) =>
   Math.max(0, Math.ceil((until - now) / 1000));
 
-/** A headline and a line below it. */
-function describe(group, { outgoing, seconds, deviceTag, now }) {
-  const [latest] = group.activity;
-  const isMine = latest?.senderTag === deviceTag;
-  const isCurrent =
-    outgoing &&
-    (!latest || isMine || latest.at < Date.parse(outgoing.createdAt));
-  const refusedAgo = now - Date.parse(outgoing?.createdAt);
-  const state = isCurrent && outgoing.state;
-  const sound = outgoing && describeSound(group, outgoing.soundId);
-  if (state === "pending") return ["Sending…", sound];
-  if (state === "sent") return [`Sent ${sound}`, describeReach(outgoing)];
-  if (state === "failed") return ["Not sent", sound];
+/** Whether a hold is still the thing to tell, given the `latest` in Activity. */
+function isNews(group, hold, { latest, seconds, deviceTag, now }) {
+  if (!isOnTopic(hold, group) || !findSound(group, hold.soundId)) return false;
+  const heldAt = Date.parse(hold.createdAt);
   // Also over a friend's sound that came just ahead of ours.
-  if (
-    outgoing?.state === "rateLimited" &&
-    seconds > 0 &&
-    refusedAgo < SEND_INTERVAL_MS
-  ) {
-    return ["Not sent: wait for the countdown", "One sound every 5 seconds"];
+  if (hold.state === "rateLimited") {
+    return seconds > 0 && now - heldAt < SEND_INTERVAL_MS;
+  }
+  return (
+    isOpen(hold) ||
+    !latest ||
+    latest.senderTag === deviceTag ||
+    latest.at < heldAt
+  );
+}
+
+/** A headline and a line below it. */
+function describe(group, hold, context) {
+  const latest = group.activity.find(
+    ({ soundId }) => !isRemoved(group, soundId),
+  );
+  if (hold && isNews(group, hold, { ...context, latest })) {
+    return describeHold(group, hold);
   }
   if (activeMembers(group).length === 0) {
     return ["Just you so far", "Share this board, then hold to send"];
@@ -51,6 +56,7 @@ function describe(group, { outgoing, seconds, deviceTag, now }) {
   if (group.sounds.length === 0)
     return ["No sounds yet", "Add one, or import the group file"];
   if (!latest) return ["Tap to hear", "Hold to send"];
+  const isMine = latest.senderTag === context.deviceTag;
   const sender = isMine ? "you" : memberName(group, latest.senderTag);
   return [
     describeSound(group, latest.soundId),
@@ -60,23 +66,22 @@ function describe(group, { outgoing, seconds, deviceTag, now }) {
 
 export default function BoardStatus({ group, instruction }) {
   const deviceTag = useAppStore(({ device }) => device.deviceTag);
-  const outgoing = useAppStore(({ outgoing }) =>
-    outgoing?.groupId === group.id ? outgoing : null,
-  );
+  const hold = useAppStore(({ holds }) => holds[group.id]);
   const until = useAppStore((state) => selectBlockedUntil(state, group));
   const now = useNow(
     (now) => until > now && until - (secondsLeft(until, now) - 1) * 1000,
   );
   const seconds = secondsLeft(until, now);
   const [headline, detail] =
-    instruction ?? describe(group, { outgoing, seconds, deviceTag, now });
+    instruction ?? describe(group, hold, { seconds, deviceTag, now });
 
   // On phones a status is not read out by itself, so each result of a hold is spoken.
-  const spoken = useRef(outgoing);
+  const result = hold && `${hold.createdAt} ${hold.state}`;
+  const spoken = useRef(result);
   useEffect(() => {
-    if (spoken.current === outgoing) return;
-    spoken.current = outgoing;
-    if (outgoing?.state === "sent" || outgoing?.state === "rateLimited") {
+    if (spoken.current === result) return;
+    spoken.current = result;
+    if (hold && hold.state !== "pending") {
       AccessibilityInfo.announceForAccessibility(`${headline}. ${detail}`);
     }
   });

@@ -8,6 +8,7 @@
 import History from "lucide-react-native/icons/history";
 import { StyleSheet, View } from "react-native";
 
+import { isRemoved } from "../../../core/board/board";
 import { counted } from "../../../core/text";
 import ActionButton from "../../components/ActionButton";
 import ActivityRow from "../../components/ActivityRow";
@@ -17,7 +18,9 @@ import { clearMissed } from "../../store/groupActions";
 const SHOWN = 2;
 
 export default function MissedSounds({ group, onSeeAll }) {
-  const missed = group.activity.filter((entry) => entry.missed);
+  const missed = group.activity.filter(
+    (entry) => entry.missed && !isRemoved(group, entry.soundId),
+  );
   if (missed.length === 0) return null;
   return (
     <Notice

@@ -31,6 +31,8 @@ export default function ReceivingNotices({ group }) {
   const muted = useGroupMuted(group);
   // A browser that has been told no cannot be asked again by the page.
   const canAsk = !(playsInPage && permission === "denied");
+  // A board that nobody has joined loses nothing while its relay is away.
+  const knowsOfOthers = group.members.length > 0 || group.needsFile;
 
   return (
     <>
@@ -44,7 +46,7 @@ export default function ReceivingNotices({ group }) {
       {group.shared && (
         <>
           {group.relay ? (
-            <RelayDownNotice relay={group.relay} />
+            knowsOfOthers && <RelayDownNotice relay={group.relay} />
           ) : (
             <NoRelayNotice />
           )}

@@ -98,6 +98,7 @@ export function createLocalHub({ now = Date.now } = {}) {
           changeSubscription(topicId, (cards) => cards.delete(self)),
         ),
       send: (envelope) => call(true, () => deliver(self, envelope)),
+      readTime: () => call(true, () => ({ status: 404 })),
       // Nobody on this hub is another device, so there is nobody to tell or swap with.
       putHandover: () => call(true, () => ({ status: 200, at: now() })),
       listOnline: () => call(true, () => ({ status: 200, online: [] })),

@@ -2,10 +2,13 @@
  * relayStream.js
  * Keeps one WebSocket open to a relay. The listener has:
  *  - getCursors(): the last `at` handled, by topic
+ *  - getKnownCards(): the last `{digest, cards, ownAt}`, by topic
  *  - onState("connecting" | "connected" | "unreachable")
- *  - onCards(topicId, cards, ownAt): the others' cards, and the time of our own
+ *  - onCards(topicId, cards, ownAt, digest): all the others' cards, and the time
+ *    of our own, whether the relay sent them or found that we know them
  *  - onHandover(frame)
- *  - onReady({topics, backlog, relayNow, stunUrl}): once a connection, with what was missed
+ *  - onReady({topics, backlog, relayNow, stunUrl, version}): once a connection,
+ *    with what was missed
  *  - onBing(frame, relayNow): a bing sent just now
  *  - onOffer(frame)
  */
@@ -14,7 +17,9 @@ import { HEARTBEAT_MS } from "../../../core/limits.js";
 import { backoffMs } from "./backoff.js";
 
 const TIMING = {
-  readyDeadlineMs: 10000,
+  openDeadlineMs: 10000,
+  // For each frame of a backlog, so that a slow network has no limit on the whole.
+  backlogGapMs: 60000,
   silenceMs: 2 * HEARTBEAT_MS + 5000,
   // A live frame later than this has sat in a sleeping device's socket.
   lateMs: 4000,
@@ -45,6 +50,8 @@ export function openRelayStream({ relay, secret, timing }, listener) {
   let socket = null;
   let timer = null;
   let failures = 0;
+  // It outlives a socket that breaks half-way, and the next one carries on from it.
+  const backlog = [];
 
   function hangUp() {
     clearTimeout(timer);
@@ -60,7 +67,8 @@ export function openRelayStream({ relay, secret, timing }, listener) {
 
   function connect() {
     hangUp();
-    const backlog = [];
+    let knownCards = {};
+    let firstFrameAt = null;
     let readyAt = null;
     let clockOffset = 0;
 
@@ -71,11 +79,36 @@ export function openRelayStream({ relay, secret, timing }, listener) {
       wait(backoffMs(failures++), connect);
     }
 
-    function becomeReady({ now, topics, stun }) {
+    function hello() {
+      knownCards = listener.getKnownCards();
+      const since = { ...listener.getCursors() };
+      for (const { topicId, at } of backlog) since[topicId] = at;
+      const digests = Object.fromEntries(
+        Object.entries(knownCards).map(([id, { digest }]) => [id, digest]),
+      );
+      return JSON.stringify({ type: "hello", secret, since, digests });
+    }
+
+    function receiveCards(frame) {
+      const { topicId } = frame;
+      const { cards, ownAt, digest } = frame.cards
+        ? frame
+        : { ...knownCards[topicId] };
+      if (!Array.isArray(cards)) return;
+      listener.onCards(topicId, cards.filter(Boolean), ownAt, digest);
+    }
+
+    function becomeReady({ now, topics, stun, version }) {
       readyAt = Date.now();
-      clockOffset = now - readyAt;
-      const stunUrl = stunUrlOf(relay, stun);
-      listener.onReady({ topics, backlog, relayNow: now, stunUrl });
+      // The relay read its clock before the backlog, which may have taken long.
+      clockOffset = now - firstFrameAt;
+      listener.onReady({
+        topics,
+        backlog: backlog.splice(0),
+        relayNow: readyAt + clockOffset,
+        stunUrl: stunUrlOf(relay, stun),
+        version,
+      });
       listener.onState("connected");
     }
 
@@ -92,12 +125,8 @@ export function openRelayStream({ relay, secret, timing }, listener) {
       if (isBing(frame)) {
         if (readyAt) receiveLive(frame);
         else backlog.push(frame);
-      } else if (frame?.type === "cards" && Array.isArray(frame.cards)) {
-        listener.onCards(
-          frame.topicId,
-          frame.cards.filter(Boolean),
-          frame.ownAt,
-        );
+      } else if (frame?.type === "cards") {
+        receiveCards(frame);
       } else if (frame?.type === "handover" && Number.isFinite(frame.at)) {
         listener.onHandover(frame);
       } else if (frame?.type === "offer") {
@@ -116,17 +145,19 @@ export function openRelayStream({ relay, secret, timing }, listener) {
     const own = socket;
     own.onopen = () => {
       if (socket !== own) return;
-      const since = listener.getCursors();
-      own.send(JSON.stringify({ type: "hello", secret, since }));
+      own.send(hello());
+      wait(limits.backlogGapMs, lose);
     };
     own.onmessage = ({ data }) => {
+      firstFrameAt ??= Date.now();
       if (socket === own) receive(parseFrame(data));
-      if (socket === own && readyAt) wait(limits.silenceMs, lose);
+      if (socket !== own) return;
+      wait(readyAt ? limits.silenceMs : limits.backlogGapMs, lose);
     };
     own.onclose = own.onerror = () => {
       if (socket === own) lose();
     };
-    wait(limits.readyDeadlineMs, lose);
+    wait(limits.openDeadlineMs, lose);
   }
 
   function reconnect() {

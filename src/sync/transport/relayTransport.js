@@ -5,7 +5,8 @@
  *    its answer is `{now, bings}`: those kept from before the subscription
  *  - putHandover(topicId, subscriptionId, sealed), whose answer is `{at}`
  *  - unregisterTopic(topicId, subscriptionId)
- *  - send({topicId, nonceB64, cipherB64})
+ *  - send({topicId, nonceB64, cipherB64}, sendBy?), with a deadline on the relay's clock
+ *  - readTime(), whose answer is `{now}`, or 404 where there are no deadlines
  *  - listOnline(topicId), whose answer is `{online: [{handle, nonceB64, cipherB64}]}`
  *  - sendOffer({topicId, to, nonceB64, cipherB64}), whose answer is `{delivered}`
  *    These give `{status, ...answer}`, and reject on a network error.
@@ -18,7 +19,7 @@ import { openRelayStream } from "./relayStream.js";
 const REQUEST_DEADLINE_MS = 8000;
 
 export function createRelayTransport({ relay, secret, timing }) {
-  async function request(method, path, body) {
+  async function request(method, path, body, headers) {
     const abort = new AbortController();
     const deadline = setTimeout(() => abort.abort(), REQUEST_DEADLINE_MS);
     try {
@@ -27,6 +28,7 @@ export function createRelayTransport({ relay, secret, timing }) {
         headers: {
           Authorization: `Bearer ${secret}`,
           ...(body && { "Content-Type": "application/json" }),
+          ...headers,
         },
         body: body && JSON.stringify(body),
         credentials: "omit",
@@ -57,8 +59,14 @@ export function createRelayTransport({ relay, secret, timing }) {
       }),
     unregisterTopic: (topicId, subscriptionId) =>
       request("DELETE", subscription(topicId, subscriptionId)),
-    send: ({ topicId, nonceB64, cipherB64 }) =>
-      request("POST", "/send", { topicId, nonceB64, cipherB64 }),
+    send: ({ topicId, nonceB64, cipherB64 }, sendBy) =>
+      request(
+        "POST",
+        "/send",
+        { topicId, nonceB64, cipherB64 },
+        sendBy === undefined ? {} : { "Send-By": String(Math.floor(sendBy)) },
+      ),
+    readTime: () => request("GET", "/time"),
     listOnline: (topicId) => request("GET", `/topics/${topicId}/online`),
     sendOffer: ({ topicId, to, nonceB64, cipherB64 }) =>
       request("POST", "/offers", { topicId, to, nonceB64, cipherB64 }),
