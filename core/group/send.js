@@ -51,9 +51,9 @@ export function describeHold(group, hold) {
   const { state, reason, soundId, soundTitle } = hold;
   if (state === "pending") return ["Sending…", soundTitle];
   if (state === "unsure")
-    return [`Not sure ${soundTitle} went out`, "Checking…"];
+    return ["Not sure it was sent", `Checking on ${soundTitle}…`];
   if (state === "unknown") {
-    return [`Not sure ${soundTitle} went out`, "Friends may have heard it"];
+    return ["Not sure it was sent", `Friends may have heard ${soundTitle}`];
   }
   if (state === "rateLimited")
     return ["Not sent: wait for the countdown", REASONS[reason]];

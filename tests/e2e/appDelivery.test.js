@@ -56,7 +56,7 @@ test("a hold on a paused relay is unsure, then settled, and never heard late", a
 
   relay.signal("SIGSTOP");
   await app.hold("Dinner");
-  await app.sees(`Not sure ${DINNER} went out`);
+  await app.sees("Not sure it was sent");
   relay.signal("SIGCONT");
   await app.sees(`Not sent: ${DINNER}`);
   await app.hold("Dinner");
@@ -71,7 +71,7 @@ test("a send whose answer is lost is Sent once that is known, and a second hold 
     route.fetch().then(() => route.abort()),
   );
   await app.hold("Dinner");
-  await app.sees(`Not sure ${DINNER} went out`);
+  await app.sees("Not sure it was sent");
   await app.hold("Dinner");
   await app.page.unrouteAll({ behavior: "wait" });
   await app.sees(`Sent ${DINNER}`);
