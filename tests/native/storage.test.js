@@ -132,7 +132,7 @@ describe("records of release 0.1.0", () => {
     for (const { id } of app.allGroups()) await app.muteGroup(id, null);
   };
   const allButMutes = ({ app }) =>
-    app.allGroups().map(({ muted, mutedUntil, ...group }) => group);
+    app.allGroups().map(({ muted, muteSpans, mutedUntil, ...group }) => group);
   const sorted = (value) =>
     JSON.parse(
       JSON.stringify(value, (key, one) =>
