@@ -41,7 +41,7 @@ test("a file that can't be used is named with the cause, and the project is unto
     ["half.bingbong", group.subarray(0, group.length / 2), /cut short/],
     [
       "future.bingmix",
-      await zipOf({ "project.json": '{"format":2}' }),
+      await zipOf({ "project.json": '{"format":99}' }),
       /newer version/,
     ],
   ];

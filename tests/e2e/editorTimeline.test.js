@@ -37,8 +37,8 @@ test("each gesture is one step of undo, Escape takes a drag back, and 200 steps 
 
   await editor.keys("Control+d", "Control+c", "Home", "Control+v", "Shift+L");
   assert.deepEqual(await editor.spans(), [
-    [0, 2],
     [0.5, 1.5],
+    [0.5, 2.5],
     [1.5, 2.5],
   ]);
   await editor.keys(...Array(4).fill("Control+z"));

@@ -6,7 +6,8 @@ import { measureLoudness, measureTruePeak } from "../../core/audio/loudness.js";
 import { encodeWav } from "../../core/audio/wav.js";
 import { loadMp3Encoder } from "../../website/sounds/renderPack.node.js";
 import { loadSample } from "../../website/sounds/samples.node.js";
-import { resizeWindow } from "../../website/studio/model/exportWindow.js";
+import { pickPart } from "../../website/studio/model/exportWindow.js";
+import { updateTrack } from "../../website/studio/model/tracks.js";
 import { inspect } from "./ffmpeg.js";
 import {
   assertBelow,
@@ -132,13 +133,13 @@ test("what is previewed is what is exported", async () => {
 test("the shown times are the exported audio, and never more than 10 s", async () => {
   const { project, renderer } = studio([{ sound: hiss(30) }]);
   for (const [edge, seconds] of [
-    [{ end: 500 }, 10],
+    [{ start: 0, end: 500 }, 10],
     [{ start: 3.21, end: 29 }, 10],
-    [{ end: -5 }, 0.05],
+    [{ start: 0, end: -5 }, 0.05],
     [{ start: 28, end: 38 }, 2],
   ]) {
     const { audio, start, end } = await renderer.renderExport(
-      resizeWindow(project, edge),
+      pickPart(project, edge),
     );
     assertNear(end - start, seconds, 1e-9);
     assert.equal(secondsOf(audio), seconds);
@@ -157,13 +158,15 @@ test("a 10 s MP3 stays within 10.05 s, also where its padding is played", async 
   assert.ok(untrimmed.seconds > 10 && untrimmed.seconds <= 10.05);
 });
 
-test("silence stays silent, and an empty window exports nothing", async () => {
+test("silence stays silent, and a muted project exports nothing", async () => {
   const { project, renderer } = studio([{ sound: new Float32Array(RATE) }]);
   const { audio, gainDb } = await renderer.renderExport(project);
   assert.equal(gainDb, 0);
   assert.equal(rms((await inspect((await encodeMp3(audio)).bytes)).samples), 0);
   assert.equal(
-    await renderer.renderExport(resizeWindow(project, { start: 1, end: 5 })),
+    await renderer.renderExport(
+      updateTrack(project, project.tracks[0].id, { muted: true }),
+    ),
     null,
   );
 });

@@ -13,7 +13,7 @@ import {
 } from "../../website/studio/model/clips.js";
 import {
   moveWindow,
-  resizeWindow,
+  pickPart,
 } from "../../website/studio/model/exportWindow.js";
 import {
   addSource,
@@ -92,7 +92,7 @@ test("cuts do not click", async () => {
         { sound: tone(rate), offset: 0.1011, ...settings },
       ]);
       const trimmed = trimClip(project, ids[0], { start: 0.3011, end: 0.7023 });
-      const window = resizeWindow(project, { start: 0.2011, end: 0.8013 });
+      const window = pickPart(project, { start: 0.2011, end: 0.8013 });
       const results = {
         trim: await hear(trimmed),
         cut: await hear(cutRange(project, 0.4011, 0.6034)),
@@ -337,10 +337,14 @@ test("one clip is rendered alone, and a long one by its part in the window", asy
     { sound: hiss(30) },
     { sound: tone(), start: 40 },
   ]);
-  const muted = updateTrack(moveWindow(project, 25), project.tracks[1].id, {
-    muted: true,
-    volume: -20,
-  });
+  const muted = updateTrack(
+    pickPart(project, { start: 25, end: 35 }),
+    project.tracks[1].id,
+    {
+      muted: true,
+      volume: -20,
+    },
+  );
   const [long] = (await renderer.renderClip(muted, ids[0])).channels;
   assert.deepEqual(part(long, 0.01, 4.99), part(hiss(30), 25.01, 29.99));
   const [short] = (await renderer.renderClip(muted, ids[1])).channels;

@@ -28,8 +28,10 @@ import {
 import { envelopeGainAt } from "../../website/studio/model/envelope.js";
 import {
   exportRange,
+  pickPart,
   resizeWindow,
 } from "../../website/studio/model/exportWindow.js";
+import { rampGain } from "../../website/studio/model/fades.js";
 import {
   addedClipIds,
   createProject,
@@ -103,7 +105,12 @@ test("whatever edits make can be exported", async () => {
   );
 });
 
-test("splitting or trimming any clip keeps its audio and envelope in place", () => {
+const volumeAt = (clip, time) =>
+  envelopeGainAt(clip.envelope, time) *
+  rampGain(time, clip.fadeIn) *
+  rampGain(clipDuration(clip) - time, clip.fadeOut);
+
+test("splitting or trimming any clip keeps its audio and volume in place", () => {
   const share = fc.integer({ min: 1, max: 99 }).map((percent) => percent / 100);
   fc.assert(
     fc.property(edits, share, share, (steps, cutAt, lookAt) => {
@@ -137,11 +144,16 @@ test("splitting or trimming any clip keeps its audio and envelope in place", () 
           0,
           1e-6,
         );
-        assertNear(
-          envelopeGainAt(piece.envelope, inPiece),
-          envelopeGainAt(clip.envelope, inClip),
-          1e-5,
-        );
+        // A fade goes along with a trimmed edge. One that is cut becomes straight lines.
+        const faded = clip.fadeIn + clip.fadeOut > 0;
+        if (faded && halves.includes(piece))
+          assertNear(volumeAt(piece, inPiece), volumeAt(clip, inClip), 0.01);
+        else
+          assertNear(
+            envelopeGainAt(piece.envelope, inPiece),
+            envelopeGainAt(clip.envelope, inClip),
+            1e-5,
+          );
       }
     }),
     SEEDED,
@@ -264,10 +276,12 @@ test("the export fits what is heard, tail included", () => {
 });
 
 test("a window's edge stops at 10 s and at the other edge", () => {
-  const project = resizeWindow(createProject(), { start: 20, end: 24 });
+  const project = pickPart(projectWith({ sourceId: "song" }), {
+    start: 20,
+    end: 24,
+  });
   const edges = (edge) => {
-    const { start, length } = resizeWindow(project, edge).window;
-    return [start, start + length];
+    return Object.values(exportRange(resizeWindow(project, edge)));
   };
   assert.deepEqual(
     [{ end: 999 }, { end: 0 }, { start: 0 }, { start: 999 }].map(edges),
@@ -296,9 +310,9 @@ test("edges snap to the nearest target, then to the grid", () => {
     [2.51, 3.45].map((time) => snapped(time, 0.5)),
     [2.6, 3.5],
   );
-  assert.deepEqual(snapMove([7, 8], 1.95, targets, 0.1), {
-    seconds: 2,
-    target: 10,
+  assert.deepEqual(snapMove([7, 9], -3.95, targets, 0.1), {
+    seconds: -4,
+    target: 5,
   });
 });
 

@@ -18,7 +18,6 @@ import {
   createPattern,
   toggleStep,
 } from "../../website/studio/model/pattern.js";
-import { addSource } from "../../website/studio/model/project.js";
 import {
   parseProject,
   serialiseProject,
@@ -55,10 +54,7 @@ test("only the latest take is exported, with any backing", () => {
   function record(project) {
     const name = nextTakeName(project);
     const source = { ...project.sources.voice, id: name, name };
-    return addTake(addSource(project, source), {
-      sourceId: name,
-      start: project.window.start,
-    });
+    return addTake(project, source, { start: 0 });
   }
   const heard = (project) =>
     clipsHeard(project, exportRange(project)).map(({ name }) => name);
@@ -66,7 +62,7 @@ test("only the latest take is exported, with any backing", () => {
   assert.deepEqual(heard(thrice), ["Recording 3"]);
   assert.deepEqual(
     thrice.clips.map(({ start }) => start),
-    [0, 5, 10],
+    [0, 0, 0],
   );
   assert.deepEqual(heard(record(record(projectWith({ sourceId: "song" })))), [
     "Song",

@@ -136,12 +136,12 @@ test("a bad file is refused with its cause", async () => {
   await refuses(bytesOf("text"), /another kind of file/);
   await refuses(FILE.subarray(0, FILE.length - 40), /cut short/);
   for (const [change, words] of [
-    [(stored) => (stored.format = 2), /newer version/],
+    [(stored) => (stored.format = 3), /newer version/],
     [(stored) => delete stored.format, /no format/],
     [(_, zip) => zip.remove("project.json"), /no project\.json/],
     [(_, zip) => zip.remove("audio/voice"), /audio of "Voice 🎤"/],
     [(_, zip) => zip.remove("audio/sound-1.mp3"), /audio of "Sound 1"/],
-    [({ project }) => (project.window.length = 11), /window\.length/],
+    [({ project }) => (project.fades.fadeOut = 11), /fades\.fadeOut/],
     [
       ({ project }) => (project.clips[0].effects.echo.feedback = 200),
       /echo\.feedback/,

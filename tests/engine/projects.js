@@ -12,14 +12,17 @@ import * as clips from "../../website/studio/model/clips.js";
 import { EFFECTS } from "../../website/studio/model/effects.js";
 import * as envelope from "../../website/studio/model/envelope.js";
 import {
+  fadeSound,
   moveWindow,
+  pickPart,
   resizeWindow,
 } from "../../website/studio/model/exportWindow.js";
-import { updatePicked } from "../../website/studio/model/pickedPart.js";
 import {
   addSource,
   createProject,
 } from "../../website/studio/model/project.js";
+import { addTake } from "../../website/studio/model/takes.js";
+import { wayIn } from "../../website/studio/model/takingIn.js";
 import * as tracks from "../../website/studio/model/tracks.js";
 import { VOICES } from "../../website/studio/model/voices.js";
 
@@ -48,6 +51,8 @@ const SOURCES = [
     channelCount: 2,
   },
 ];
+
+const TAKE = { ...SOURCES[1], id: "take", name: "Recording", duration: 3 };
 
 /** A project whose clips play the 4 s source unless they say otherwise. */
 export function projectWith(...settings) {
@@ -92,8 +97,10 @@ const EDITS = {
       id,
       nth([{ fadeIn: x }, { fadeOut: y }, { fadeIn: x, fadeOut: y }], n),
     ),
-  fadePicked: (p, { id, x, y }) =>
-    id ? updatePicked(p, id, { fadeIn: x, fadeOut: y }) : p,
+  fadeSound: (p, { x, y }) => fadeSound(p, { fadeIn: x, fadeOut: y }),
+  lower: (p, { id, n }) =>
+    clips.updateClip(p, id, { lowersOthers: n % 2 === 0 }),
+  record: (p, { x }) => addTake(p, TAKE, { start: x }),
   replace: (p, { id, n }) => clips.replaceClipAudio(p, id, nth(SOURCES, n).id),
   remove: (p, { id }) => clips.deleteClips(p, [id]),
   split: (p, { ids, x }) => arrange.splitClips(p, ids, x),
@@ -101,6 +108,8 @@ const EDITS = {
   paste: (p, { ids, track, x }) =>
     arrange.pasteClips(p, arrange.copyClips(p, ids), x, track),
   cut: (p, { n, x, y }) => arrange.cutRange(p, x, y, { ripple: n % 2 === 0 }),
+  keep: (p, { x, y }) =>
+    arrange.keepRange(p, { start: x, end: x + Math.abs(y) }),
   addPoint: (p, { id, x, y }) =>
     envelope.addEnvelopePoint(p, id, { time: x, gain: y }),
   movePoint: (p, { id, n, x, y }) =>
@@ -122,8 +131,10 @@ const EDITS = {
       solo: n % 5 === 0,
     }),
   moveWindow: (p, { x }) => moveWindow(p, x),
-  resizeWindow: (p, { n, x, y }) =>
-    resizeWindow(p, nth([{ start: x }, { end: y }, { start: x, end: y }], n)),
+  resizeWindow: (p, { n, x }) =>
+    resizeWindow(p, nth([{ start: x }, { end: x }], n)),
+  pick: (p, { x, y }) => pickPart(p, { start: x, end: x + y }),
+  takeIn: (p) => wayIn(p)?.project ?? p,
   name: (p, { n }) => chooseLook(p, { label: "x".repeat(n % 30) }),
   remix: (p, { n }) => remixing(p, entry(n).id),
 };

@@ -6,11 +6,11 @@
 import { describeAudio } from "../../website/studio/engine/audio.js";
 import { createRenderer } from "../../website/studio/engine/renderer.js";
 import { addClip } from "../../website/studio/model/clips.js";
-import { heardRange } from "../../website/studio/model/exportWindow.js";
 import {
   addSource,
   createProject,
 } from "../../website/studio/model/project.js";
+import { heardRange } from "../../website/studio/model/timing.js";
 import { mono } from "./signals.js";
 
 /** Each clip is `{sound, ...settings}`; `sound` is samples or audio. */
@@ -49,6 +49,14 @@ export function studio(clips, options) {
     renderer,
     reads,
     hear,
+    /** The first channel of the finished sound. */
+    exported: async (edited) =>
+      (await renderer.renderExport(edited)).audio.channels[0],
+    /** One more source, not yet in the project. */
+    sourceOf(samples) {
+      const id = `s${sources.push(mono(samples)) - 1}`;
+      return { id, name: "Sound", ...describeAudio(sources.at(-1)) };
+    },
     ids: project.clips.map(({ id }) => id),
   };
 }

@@ -21,7 +21,7 @@ const CAUSES = {
   NotReadableError: "Another program may be using it.",
 };
 
-async function openStream({ autoGainControl, instead }) {
+async function openStream({ instead, ...processing }) {
   if (!navigator.mediaDevices) {
     throw microphoneUnavailable(
       "Browsers record only on HTTPS sites.",
@@ -29,7 +29,7 @@ async function openStream({ autoGainControl, instead }) {
     );
   }
   try {
-    const audio = { ...CONSTRAINTS, autoGainControl };
+    const audio = { ...CONSTRAINTS, ...processing };
     return await navigator.mediaDevices.getUserMedia({ audio });
   } catch ({ name }) {
     throw name === "NotAllowedError"
@@ -42,9 +42,10 @@ async function openStream({ autoGainControl, instead }) {
 }
 
 /**
- * Gives `{level, seconds, stop, finished}`. `finished` gives `{file, seconds}`
+ * Gives `{level, seconds, latency, stop, finished}`. `finished` gives `{file, seconds}`
  * once the take is stopped or the microphone is unplugged, and the microphone is
- * free. Options: `autoGainControl`, and `instead`, the way out that an error offers.
+ * free. Options: `autoGainControl`, `echoCancellation`, and `instead`, the way
+ * out that an error offers.
  */
 export async function startTake(options = {}) {
   const stream = await openStream(options);
@@ -64,6 +65,8 @@ export async function startTake(options = {}) {
 
   return {
     seconds,
+    // Not every browser says how late its microphone is.
+    latency: stream.getTracks()[0].getSettings().latency ?? 0,
     level() {
       analyser.getFloatTimeDomainData(samples);
       return samples.reduce(

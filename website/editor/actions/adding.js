@@ -3,14 +3,23 @@
  * Puts sounds on the timeline: files, recordings, and what the engine has made.
  */
 
+import { cleanStart } from "../../studio/model/button.js";
 import { addClip, replaceClipAudio } from "../../studio/model/clips.js";
-import { resetWindow } from "../../studio/model/exportWindow.js";
+import { MAX_EXPORT } from "../../studio/model/exportWindow.js";
 import { addedClipIds, addSource } from "../../studio/model/project.js";
 import { addTake, nextTakeName } from "../../studio/model/takes.js";
+import { stopAudition } from "../audio/audition.js";
 import { openSource } from "../audio/sources.js";
 import { checkSize, MAX_FILE_BYTES, MIN_RECORDING_SECONDS } from "../limits.js";
 import { storeFile } from "../storage/files.js";
-import { edit, openPanel, select, useEditor } from "../store/editorStore.js";
+import {
+  edit,
+  exportStart,
+  isExported,
+  openPanel,
+  select,
+  useEditor,
+} from "../store/editorStore.js";
 import { notify, runTask } from "../store/notices.js";
 import { fitExport } from "../store/viewStore.js";
 import { newId } from "../utils/random.js";
@@ -39,69 +48,66 @@ export function editAndSelect(label, change) {
   if (added.length > 0) select(added);
 }
 
-/** With no clips left, the export window goes back to where it began. */
+/** With no clips left, nothing that shaped them applies to the next. */
 export const freshIfEmpty = (project) =>
-  project.clips.length > 0 ? project : resetWindow(project);
+  project.clips.length > 0
+    ? project
+    : { ...cleanStart(project), button: project.button };
+
+/** Where a new sound starts: at the playhead if that is in the export, else with the export. */
+export const entryPoint = ({ project, playhead }) =>
+  isExported(project, playhead) ? playhead : exportStart(project);
+
+function addAndShow(source, change) {
+  const { project, panel } = useEditor.getState();
+  if (project.clips.length === 0) useEditor.setState({ playhead: 0 });
+  editAndSelect(`Add ${source.name}`, (before) => change(freshIfEmpty(before)));
+  if (!panel) openPanel("voices");
+  // On a phone this panel hides the tracks.
+  if (panel === "sounds") notify(`Added ${source.name} to the timeline.`);
+}
 
 /**
  * Adds a clip at `place`, a `{start, trackId}`. Without one it goes on a free
- * track, at the playhead if that is in the export window, else at the window's start.
- * `add` is the edit that adds it.
+ * track, early enough to push nothing out of the export.
  */
-export function placeSource(source, place, add = addClip) {
-  const { project, panel } = useEditor.getState();
-  if (project.clips.length === 0) useEditor.setState({ playhead: 0 });
-  const { playhead } = useEditor.getState();
-  const { start: from, length } = freshIfEmpty(project).window;
-  const start = playhead > from && playhead < from + length ? playhead : from;
-  editAndSelect(`Add ${source.name}`, (before) =>
-    add(addSource(freshIfEmpty(before), source), {
+export function placeSource(source, place) {
+  const state = useEditor.getState();
+  const room = Math.max(0, MAX_EXPORT - source.duration);
+  const start = Math.min(entryPoint(state), exportStart(state.project) + room);
+  addAndShow(source, (before) =>
+    addClip(addSource(before, source), {
       sourceId: source.id,
       start,
       ...place,
     }),
   );
-  if (!panel) openPanel("voices");
-  // On a phone this panel hides the tracks.
-  if (panel === "sounds") notify(`Added ${source.name} to the timeline.`);
   if (!place) fitExport();
 }
 
-function placeTake(source) {
-  const before = useEditor.getState().project;
-  placeSource(source, undefined, addTake);
-  const { window, tracks } = useEditor.getState().project;
-  if (before.clips.length === 0) return;
-  if (window.start !== before.window.start) {
-    notify(`The export window is now on ${source.name}.`, {
-      detail: "The earlier take is to its left. Undo takes the new one away.",
-    });
-  } else if (
-    before.tracks.some(({ muted }, at) => muted !== tracks[at].muted)
-  ) {
-    notify("The earlier take's track is now muted.", {
-      detail: "Unmute it to hear both.",
-    });
-  }
-}
-
-export function addRecording({ file, seconds }) {
+/** `settings` are those of the take's clip. */
+export function addRecording({ file, seconds, ...settings }) {
   if (seconds < MIN_RECORDING_SECONDS) {
     return notify("That recording was too short.", {
       detail: "Press Record, make your sound, then press Stop.",
     });
   }
-  const name = nextTakeName(useEditor.getState().project);
   return runTask(
     "Opening the recording",
-    async () => placeTake(await sourceFrom(file, name)),
+    async () => {
+      const name = nextTakeName(useEditor.getState().project);
+      const source = await sourceFrom(file, name);
+      addAndShow(source, (before) => addTake(before, source, settings));
+      fitExport();
+    },
     "The recording could not be opened.",
   );
 }
 
-/** Puts a remix in its clip's place. The export window takes it all in. */
+/** Puts a remix in its clip's place. Resolves to true if it did. */
 export const keepRemix = (clip, makeAudio, label) =>
   runTask(`Keeping ${label}`, async () => {
+    stopAudition();
     const name = `${clip.name.replace(/ \(.*\)$/, "")} (${label.toLowerCase()})`;
     const source = await sourceOfAudio(await makeAudio(), name);
     edit(label, (before) =>
@@ -112,4 +118,5 @@ export const keepRemix = (clip, makeAudio, label) =>
     notify("The remix is now a clip like any other.", {
       detail: "Undo brings the original back.",
     });
+    return true;
   });

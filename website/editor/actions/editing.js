@@ -7,6 +7,7 @@ import {
   copyClips,
   cutRange,
   duplicateClips,
+  keepRange,
   pasteClips,
   splitClips,
 } from "../../studio/model/arrange.js";
@@ -16,18 +17,22 @@ import {
   trimClip,
   updateClip,
 } from "../../studio/model/clips.js";
-import { MAX_EXPORT, resizeWindow } from "../../studio/model/exportWindow.js";
+import {
+  exportRange,
+  MAX_EXPORT,
+  pickPart,
+} from "../../studio/model/exportWindow.js";
+import { overlap } from "../../studio/model/pickedPart.js";
 import { findClip, projectEnd } from "../../studio/model/project.js";
-import { clipDuration, clipEnd } from "../../studio/model/timing.js";
+import { wayIn } from "../../studio/model/takingIn.js";
+import {
+  clipDuration,
+  clipEnd,
+  heardRange,
+} from "../../studio/model/timing.js";
 import { callOnProject } from "../audio/engine.js";
 import { play, playPosition, seek } from "../audio/player.js";
-import {
-  currentClip,
-  edit,
-  select,
-  targetIds,
-  useEditor,
-} from "../store/editorStore.js";
+import { edit, select, targetIds, useEditor } from "../store/editorStore.js";
 import { notify, runTask } from "../store/notices.js";
 import { fitExport, reveal } from "../store/viewStore.js";
 import { editAndSelect } from "./adding.js";
@@ -40,10 +45,9 @@ export const cursor = () => playPosition() ?? state().playhead;
 /** Plays from the clip's start, so that a change to it is heard at once. */
 export function hearClip(id) {
   const { project, range } = state();
-  const clip = findClip(project, id);
-  const { start, length } = project.window;
-  const inWindow = clip.start < start + length && clipEnd(clip) > start;
-  play(range?.start ?? (inWindow ? Math.max(start, clip.start) : clip.start));
+  const heard = heardRange(findClip(project, id));
+  const exported = overlap(heard, exportRange(project) ?? heard);
+  play((range ?? exported ?? heard).start);
 }
 
 const clipsOn = ({ clips }, { trackIds }) =>
@@ -100,25 +104,13 @@ export function remove({ ripple = true } = {}) {
   );
 }
 
-/** The project with nothing left outside `range` on its tracks. */
-function cropped(project, { start, end, trackIds }) {
-  const options = { ripple: false, trackIds };
-  const head = cutRange(
-    project,
-    end,
-    Math.max(end, projectEnd(project)),
-    options,
-  );
-  return cutRange(head, 0, start, options);
-}
-
 export const cropToRange = () =>
-  edit("Keep only range", (project) => cropped(project, state().range));
+  edit("Keep only range", (project) => keepRange(project, state().range));
 
 function copied() {
   const { project, range } = state();
   if (!range) return copyClips(project, targetIds(state()));
-  const part = cropped(project, range);
+  const part = keepRange(project, range);
   return copyClips(part, idsOf(clipsOn(part, range)));
 }
 
@@ -150,12 +142,16 @@ export function duplicate() {
 
 export const selectAll = () => select(idsOf(state().project.clips));
 
-const editEach = (label, change) =>
-  edit(label, (project) =>
-    targetIds(state()).reduce(
-      (next, id) => change(next, findClip(next, id)),
-      project,
-    ),
+/** Applies `change(project, clip)` to each selected clip, as one edit. */
+export const editEach = (label, change, gesture) =>
+  edit(
+    label,
+    (project) =>
+      targetIds(state()).reduce(
+        (next, id) => change(next, findClip(next, id)),
+        project,
+      ),
+    gesture,
   );
 
 export const toggleLoop = () =>
@@ -177,11 +173,18 @@ export const trimToCursor = (edge) =>
 export const trimSilence = () =>
   runTask("Finding the sound", async () => {
     const { project } = state();
-    const clip = currentClip(state());
-    const sound = await callOnProject("findSound", project, clip.id);
-    if (findClip(state().project, clip.id) !== clip) return;
-    if (!sound) return notify("This clip is silent all through.");
-    edit("Trim silence", (before) => trimClip(before, clip.id, sound));
+    const found = [];
+    for (const id of targetIds(state())) {
+      const sound = await callOnProject("findSound", project, id);
+      if (sound) found.push({ id, sound });
+    }
+    const changed = ({ id }) =>
+      findClip(state().project, id) !== findClip(project, id);
+    if (found.some(changed)) return;
+    if (found.length === 0) return notify("This clip is silent all through.");
+    edit("Trim silence", (before) =>
+      found.reduce((next, { id, sound }) => trimClip(next, id, sound), before),
+    );
     if (state().project === project) notify("There is no silence at its ends.");
   });
 
@@ -203,11 +206,17 @@ export function exportFromHere() {
   const start = range?.start ?? cursor();
   const end = range?.end ?? start + MAX_EXPORT;
   useEditor.setState({ range: null });
-  edit("Move export window", (project) =>
-    resizeWindow(project, { start, end }),
-  );
+  edit("Move export window", (project) => pickPart(project, { start, end }));
   goTo(start);
   fitExport();
+}
+
+/** Takes in what the export leaves out, and plays the result. */
+export function takeIn() {
+  const way = wayIn(state().project);
+  edit(way.label, () => way.project);
+  fitExport();
+  play(exportRange(way.project).start);
 }
 
 export function goTo(time) {

@@ -7,7 +7,6 @@ import { addedClipIds, projectEnd } from "../../studio/model/project.js";
 import { clipEnd } from "../../studio/model/timing.js";
 import { useEditor } from "../store/editorStore.js";
 import {
-  fitExport,
   isInView,
   revealStretch,
   scrollBackTo,
@@ -32,14 +31,11 @@ function showChange(before, after) {
   const addedIds = addedClipIds(before, after);
   const changed = after.clips.filter((clip) => !before.clips.includes(clip));
   const added = changed.filter(({ id }) => addedIds.includes(id));
-  const { start, length } = after.window;
   if (added.length > 0) revealStretch(spanOf(added));
   else if (changed.length > 0) revealAny(changed);
   else if (after.clips.length < before.clips.length) {
     scrollBackTo(projectEnd(after));
     revealAny(after.clips);
-  } else if (after.window !== before.window) {
-    if (!isInView({ start, end: start + length })) fitExport();
   }
 }
 

@@ -16,8 +16,11 @@ import {
   takeSpeakers,
 } from "./output.js";
 
-/** `key` names what is playing or about to, for its button to show. */
-export const useAudition = create(() => ({ key: null }));
+/**
+ * `key` names what is playing or about to, for its button to show. A remix has
+ * `keep`, which puts it in its clip's place.
+ */
+export const useAudition = create(() => ({ key: null, keep: null }));
 
 let playing = null;
 let ticket = 0;
@@ -26,7 +29,7 @@ export function stopAudition() {
   ticket += 1;
   playing?.sound.stop();
   playing = null;
-  useAudition.setState({ key: null });
+  useAudition.setState({ key: null, keep: null });
 }
 
 /** How far the audition is through its sound, from 0 to 1, or null. */
@@ -36,12 +39,12 @@ export function auditionProgress() {
 }
 
 /** A loop that replaces one with the same key carries on from the same place. */
-export async function audition(key, makeAudio, { loop = false } = {}) {
+export async function audition(key, makeAudio, { loop = false, keep } = {}) {
   takeSpeakers(stopAudition);
   speakers();
   if (!loop || useAudition.getState().key !== key) stopAudition();
   const mine = ++ticket;
-  useAudition.setState({ key });
+  useAudition.setState({ key, keep });
   try {
     const audio = await makeAudio();
     if (mine !== ticket) return;

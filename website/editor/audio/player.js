@@ -5,9 +5,9 @@
  * An edit takes over in mid-flight, from the same place.
  */
 
-import { exportRange } from "../../studio/model/exportWindow.js";
+import { exportRange, leftOut } from "../../studio/model/exportWindow.js";
 import { projectEnd } from "../../studio/model/project.js";
-import { useEditor } from "../store/editorStore.js";
+import { exportStart, useEditor } from "../store/editorStore.js";
 import { showError } from "../store/notices.js";
 import { callOnProject } from "./engine.js";
 import {
@@ -37,10 +37,9 @@ function boundsAt(time) {
   const within = (start, end) =>
     exported && start >= exported.start && end <= exported.end;
   if (range) return { ...range, finished: within(range.start, range.end) };
-  const { start, length } = project.window;
   const end = projectEnd(project);
-  const inWindow = time >= start - END_SECONDS && time < start + length;
-  return exported && (inWindow || time >= end)
+  const inWindow = time >= exported?.start - END_SECONDS && time < exported.end;
+  return exported && (inWindow || time >= end || leftOut(project) === 0)
     ? { ...exported, finished: true }
     : { start: Math.min(time, end), end, finished: false };
 }
@@ -127,7 +126,7 @@ function fail(error) {
 function refresh() {
   if (!run || starting) return;
   const anchor = run.bounds.finished
-    ? state().project.window.start
+    ? exportStart(state().project)
     : run.anchor;
   begin(playPosition(), anchor, true).catch(fail);
 }
@@ -185,6 +184,8 @@ export function seek(time) {
 }
 
 useEditor.subscribe((now, before) => {
+  // As when another project is opened.
+  if (!now.playing && (run || starting)) return stop();
   const changed =
     !soundsAlike(now.project, before.project) ||
     now.range !== before.range ||

@@ -7,7 +7,7 @@
 import { create } from "zustand";
 
 import { exportRange } from "../../studio/model/exportWindow.js";
-import { useEditor, windowFollowed } from "../store/editorStore.js";
+import { useEditor } from "../store/editorStore.js";
 import { showError } from "../store/notices.js";
 import { fitExport, useView } from "../store/viewStore.js";
 import { filesWorker, warmUp } from "../workers/clients.js";
@@ -24,9 +24,9 @@ let latest = null;
 let working = false;
 
 export const soundsAlike = (a, b) =>
-  a.clips === b.clips && a.tracks === b.tracks && a.window === b.window;
+  a.clips === b.clips && a.tracks === b.tracks && a.fades === b.fades;
 
-/** The finished sound of a project, or null if its window is empty. */
+/** The finished sound of a project, or null if nothing is audible. */
 export function mixOf(project) {
   if (project.clips.length === 0) {
     // Its sources may be closed now, and only a new render opens them again.
@@ -57,16 +57,19 @@ async function catchUp() {
   closeIdleSources(project);
 }
 
-function showExport(project) {
+function showsExport(project) {
   const { start, seconds } = useView.getState();
   const range = exportRange(project);
-  if (range && (range.start < start || range.end > start + seconds))
-    fitExport();
+  return !range || (range.start >= start && range.end <= start + seconds);
 }
 
 export function startPreview() {
   useEditor.subscribe((now, before) => {
-    if (!soundsAlike(now.project, before.project)) catchUp();
-    if (windowFollowed(before.project, now.project)) showExport(now.project);
+    if (soundsAlike(now.project, before.project)) return;
+    catchUp();
+    // Under a drag the view must hold still.
+    const dragging = now.history.gesture?.key === "drag";
+    if (!dragging && showsExport(before.project) && !showsExport(now.project))
+      fitExport();
   });
 }

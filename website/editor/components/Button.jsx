@@ -2,7 +2,8 @@
  * Button.jsx
  * Every plain button. It cannot be without a label.
  * Props: label, icon, look ("primary", "outline", "quiet" or "light"),
- * text ("always", "wide" for wide screens only, or "never"), and any of <button>'s.
+ * text ("always", "wide" for wide screens only, or "never"), note (a
+ * second line), and any of <button>'s.
  */
 
 import classes from "../utils/classes.js";
@@ -13,6 +14,7 @@ export default function Button({
   icon: Icon,
   look = "outline",
   text = "always",
+  note,
   className,
   ...rest
 }) {
@@ -21,10 +23,11 @@ export default function Button({
       type="button"
       className={classes(styles.button, styles[look], styles[text], className)}
       {...(text !== "always" && { "aria-label": label, title: label })}
+      {...(note && { "aria-label": label, "aria-description": note })}
       {...rest}
     >
       {Icon && <Icon size={20} aria-hidden />}
-      {text !== "never" && <span>{label}</span>}
+      {text !== "never" && <span data-note={note}>{label}</span>}
     </button>
   );
 }

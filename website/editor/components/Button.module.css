@@ -14,6 +14,17 @@
   transition: background-color 0.1s;
 }
 
+/* The note describes the button, and is no part of its name. */
+.button [data-note]::after {
+  content: attr(data-note);
+  display: block;
+  margin-top: -3px;
+  font-size: var(--text-small);
+  font-variant-numeric: tabular-nums;
+  font-weight: 400;
+  line-height: 1.1;
+}
+
 .primary {
   background: var(--color-accent);
   color: var(--color-on-accent);

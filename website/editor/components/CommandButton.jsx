@@ -13,6 +13,7 @@ export default function CommandButton({ id, hint, ...rest }) {
   const command = COMMANDS[id];
   const enabled = useEditor((state) => isEnabled(command, state));
   const pressed = useEditor((state) => command.pressed?.(state));
+  const note = useEditor((state) => command.note?.(state));
   const keys = command.keys ? ` (${spellKeys(command.keys[0]).join("+")})` : "";
   return (
     <Button
@@ -21,6 +22,7 @@ export default function CommandButton({ id, hint, ...rest }) {
       look="quiet"
       text="never"
       title={(hint ?? rest.label ?? command.label) + keys}
+      note={note}
       disabled={!enabled}
       aria-pressed={pressed}
       onClick={() => command.run()}

@@ -1,21 +1,22 @@
 /**
  * RecordDialog.jsx
- * Records from the moment it opens, and puts the take on the timeline.
+ * Records from the moment it opens, or over other sounds after a count-in, and
+ * puts the take on the timeline.
  * However it is closed, a take is kept: undo throws it away.
  */
 
 import { Square } from "lucide-react";
 import { useEffect, useRef, useState } from "react";
 
-import { startTake } from "../../../src/device/audio/take.web.js";
 import { MAX_EXPORT } from "../../studio/model/exportWindow.js";
+import { backingFrom } from "../../studio/model/takes.js";
 import { pageColors } from "../../theme/pageColors.js";
-import { addRecording } from "../actions/adding.js";
-import { takeSpeakers } from "../audio/output.js";
+import { addRecording, entryPoint } from "../actions/adding.js";
+import { startRecording } from "../audio/recorder.js";
 import Button from "../components/Button.jsx";
 import Dialog from "../components/Dialog.jsx";
-import { MAX_RECORDING_SECONDS } from "../limits.js";
-import { closeDialog } from "../store/editorStore.js";
+import LowerMusic from "../components/LowerMusic.jsx";
+import { closeDialog, useEditor } from "../store/editorStore.js";
 import { showError } from "../store/notices.js";
 import { drawWave, freshContext } from "../utils/drawing.js";
 import { formatTime } from "../utils/format.js";
@@ -27,29 +28,35 @@ const HEIGHT = 96;
 const BAR_SECONDS = 0.06;
 const BAR_PIXELS = 5;
 
-function useRecording() {
+/** Where the take goes, and what is heard meanwhile. */
+function planTake() {
+  const state = useEditor.getState();
+  const start = entryPoint(state);
+  return { start, backing: backingFrom(state.project, start) };
+}
+
+function useRecording({ start, backing }, lowersOthers) {
+  const lowers = useRef();
+  useEffect(() => void (lowers.current = lowersOthers));
   const [recording, setRecording] = useState(null);
   useEffect(() => {
     let open = true;
-    let limit;
-    takeSpeakers(null);
     warmUp(audioWorker);
     // Until it is on the timeline, the take is only in this page.
     const askFirst = (event) => event.preventDefault();
-    const starting = startTake({
-      autoGainControl: true,
-      instead: "You can still add an audio file.",
-    });
+    const starting = startRecording(backing, start);
     starting
       .then((started) => {
         setRecording(started);
         addEventListener("beforeunload", askFirst);
-        limit = setTimeout(started.stop, MAX_RECORDING_SECONDS * 1000);
         return started.finished;
       })
-      .then(addRecording, showError)
+      .then(
+        (take) =>
+          addRecording({ ...take, start, lowersOthers: lowers.current }),
+        showError,
+      )
       .finally(() => {
-        clearTimeout(limit);
         removeEventListener("beforeunload", askFirst);
         if (open) closeDialog();
       });
@@ -60,17 +67,22 @@ function useRecording() {
         () => {},
       );
     };
-  }, []);
+  }, [start, backing]);
   return recording;
 }
 
 export default function RecordDialog() {
-  const recording = useRecording();
+  const [plan] = useState(planTake);
+  const [lowers, setLowers] = useState(Boolean(plan.backing));
+  const recording = useRecording(plan, lowers);
+  const [count, setCount] = useState(null);
+  const title = count > 0 ? "Get ready" : "Recording";
   const canvas = useRef();
   const clock = useRef();
   const bars = useRef([]);
 
   useEveryFrame(Boolean(recording), () => {
+    if (recording) setCount(recording.count());
     const seconds = recording?.seconds() ?? 0;
     const newest = Math.floor(seconds / BAR_SECONDS);
     bars.current[newest] = Math.max(
@@ -92,8 +104,15 @@ export default function RecordDialog() {
   });
 
   return (
-    <Dialog title={recording ? "Recording" : "Waiting for the microphone"}>
-      <canvas ref={canvas} className={styles.levels} aria-hidden />
+    <Dialog title={recording ? title : "Waiting for the microphone"}>
+      <div className={styles.stage}>
+        <canvas ref={canvas} className={styles.levels} aria-hidden />
+        {plan.backing && (
+          <p role="status" className={styles.count}>
+            {count > 0 && count}
+          </p>
+        )}
+      </div>
       <p
         ref={clock}
         role="timer"
@@ -108,8 +127,11 @@ export default function RecordDialog() {
         data-autofocus
         onClick={closeDialog}
       />
+      {plan.backing && <LowerMusic checked={lowers} onChange={setLowers} />}
       <p className={styles.note}>
-        A button plays up to {MAX_EXPORT} s. You can trim afterwards.
+        {plan.backing
+          ? "Headphones keep the music out of your recording."
+          : `A button plays up to ${MAX_EXPORT} s. You can trim afterwards.`}
       </p>
     </Dialog>
   );

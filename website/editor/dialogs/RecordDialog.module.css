@@ -1,4 +1,20 @@
+.stage {
+  position: relative;
+}
+
+.count:not(:empty) {
+  position: absolute;
+  inset: 0;
+  background: var(--color-background);
+  color: var(--color-accent);
+  font-size: 4rem;
+  font-weight: 700;
+  line-height: 96px;
+  text-align: center;
+}
+
 .levels {
+  display: block;
   width: 100%;
   height: 96px;
 }

@@ -1,31 +1,46 @@
 /**
  * EffectsPanel.jsx
- * Everything about one clip: pitch, speed, volume, effects, fades and looping.
- * None of it changes the clip's audio, so all of it can be taken off again.
- * Props: clip.
+ * Pitch, speed, volume, effects, fades and looping of the selected clips, and the
+ * whole sound's fades. None of it changes audio, so all can be taken off again.
+ * Props: clip (the one whose values are shown).
  */
 
 import { Eraser } from "lucide-react";
 import { useState } from "react";
 
 import { removeEffect, setEffect } from "../../studio/model/clipEffects.js";
-import { CLIP_PARAMS, loopClip } from "../../studio/model/clips.js";
+import { CLIP_PARAMS, loopClip, updateClip } from "../../studio/model/clips.js";
 import { EFFECTS } from "../../studio/model/effects.js";
 import { clearEnvelope } from "../../studio/model/envelope.js";
-import { MAX_EXPORT } from "../../studio/model/exportWindow.js";
+import {
+  exportRange,
+  fadeSound,
+  MAX_EXPORT,
+  SOUND_FADES,
+} from "../../studio/model/exportWindow.js";
 import { slider } from "../../studio/model/params.js";
-import { pickedSettings, updatePicked } from "../../studio/model/pickedPart.js";
-import { clipDuration, passDuration } from "../../studio/model/timing.js";
-import { hearClip } from "../actions/editing.js";
+import { lengthOf } from "../../studio/model/pickedPart.js";
+import {
+  clipDuration,
+  clipEnd,
+  passDuration,
+} from "../../studio/model/timing.js";
+import { editEach, hearClip } from "../actions/editing.js";
+import { play } from "../audio/player.js";
 import Button from "../components/Button.jsx";
 import CommandButton from "../components/CommandButton.jsx";
 import NameField from "../components/NameField.jsx";
 import ParamControls from "../components/ParamControls.jsx";
-import { edit, endGesture, useEditor } from "../store/editorStore.js";
-import styles from "./EffectsPanel.module.css";
+import SwitchRow from "../components/SwitchRow.jsx";
+import {
+  edit,
+  endGesture,
+  exportStart,
+  isExported,
+  targetIds,
+  useEditor,
+} from "../store/editorStore.js";
 import panel from "./panel.module.css";
-
-const FINE = { step: 0.01 };
 
 /** Ends the step of undo and plays the result, unless it is playing already. */
 function commit(clip) {
@@ -40,9 +55,9 @@ function ClipControls({ clip, params, values = clip, owner, change }) {
       params={params}
       values={values}
       onChange={(changes, { id, label }) =>
-        edit(
+        editEach(
           owner ?? label,
-          (project) => change(project, changes),
+          (project, each) => change(project, each, changes),
           `${clip.id} ${owner} ${id}`,
         )
       }
@@ -55,27 +70,20 @@ function Effect({ clip, effect: { id, label, hint, params } }) {
   const values = clip.effects[id];
 
   function toggle() {
-    edit(`${label} ${values ? "off" : "on"}`, (project) =>
-      (values ? removeEffect : setEffect)(project, clip.id, id),
+    editEach(`${label} ${values ? "off" : "on"}`, (project, each) =>
+      (values ? removeEffect : setEffect)(project, each.id, id),
     );
     commit(clip);
   }
 
   return (
     <li>
-      <label className={panel.row}>
-        <span className={panel.rowText}>
-          <strong>{label}</strong> <small>{hint}</small>
-        </span>
-        <input
-          type="checkbox"
-          role="switch"
-          aria-label={label}
-          className={styles.switch}
-          checked={Boolean(values)}
-          onChange={toggle}
-        />
-      </label>
+      <SwitchRow
+        label={label}
+        hint={hint}
+        checked={Boolean(values)}
+        onChange={toggle}
+      />
       {values && (
         <div className={panel.card}>
           <ClipControls
@@ -83,8 +91,8 @@ function Effect({ clip, effect: { id, label, hint, params } }) {
             owner={label}
             params={params}
             values={values}
-            change={(project, changes) =>
-              setEffect(project, clip.id, id, changes)
+            change={(project, each, changes) =>
+              setEffect(project, each.id, id, changes)
             }
           />
         </div>
@@ -108,14 +116,51 @@ function EffectList({ clip }) {
   );
 }
 
+const fadesUpTo = (max) => SOUND_FADES.map((fade) => ({ ...fade, max }));
+
+function WholeSound() {
+  const fades = useEditor(({ project }) => project.fades);
+  const length = useEditor(({ project }) => lengthOf(exportRange(project)));
+
+  function hear() {
+    endGesture();
+    const { project, playing } = useEditor.getState();
+    if (!playing) play(exportStart(project));
+  }
+
+  return (
+    <>
+      <h3>The whole sound</h3>
+      <div className={panel.card}>
+        <ParamControls
+          owner="Whole sound"
+          params={fadesUpTo(length || MAX_EXPORT)}
+          values={fades}
+          onChange={(changes, { id, label }) =>
+            edit(label, (project) => fadeSound(project, changes), id)
+          }
+          onCommit={hear}
+        />
+      </div>
+    </>
+  );
+}
+
+/** True if the export cuts this end off the clip, so that a fade there would not be heard. */
+const useCutOff = (clip, time) =>
+  useEditor(({ project }) => {
+    const { start, end } = exportRange(project) ?? {};
+    return (
+      clip.start < end && clipEnd(clip) > start && !isExported(project, time)
+    );
+  });
+
 export default function EffectsPanel({ clip }) {
-  const window = useEditor(({ project }) => project.window);
-  const update = (project, changes) => updatePicked(project, clip.id, changes);
-  const longestFade = Math.min(MAX_EXPORT, clipDuration(clip));
-  const fades = [
-    slider("fadeIn", "Fade in", [0, 0, longestFade], "s", FINE),
-    slider("fadeOut", "Fade out", [0, 0, longestFade], "s", FINE),
-  ];
+  const count = useEditor((state) => targetIds(state).length);
+  const cutOff = [useCutOff(clip, clip.start), useCutOff(clip, clipEnd(clip))];
+  const fades = fadesUpTo(Math.min(MAX_EXPORT, clipDuration(clip))).filter(
+    (_, end) => !cutOff[end],
+  );
   const pass = passDuration(clip);
   const turns = slider(
     "turns",
@@ -128,22 +173,23 @@ export default function EffectsPanel({ clip }) {
   return (
     <div className={panel.body}>
       <div className={panel.heading}>
-        <h2>{clip.name}</h2>
+        <h2>{count > 1 ? `${count} clips` : clip.name}</h2>
       </div>
       <div className={panel.card}>
         <ClipControls
           clip={clip}
           params={[...CLIP_PARAMS, ...fades]}
-          values={pickedSettings(clip, window)}
-          change={update}
+          change={(project, { id }, changes) =>
+            updateClip(project, id, changes)
+          }
         />
         {clip.loop && (
           <ClipControls
             clip={clip}
             params={[turns]}
             values={{ turns: clip.loop.duration / pass }}
-            change={(project, changes) =>
-              loopClip(project, clip.id, changes.turns * pass)
+            change={(project, each, changes) =>
+              loopClip(project, each.id, changes.turns * passDuration(each))
             }
           />
         )}
@@ -162,19 +208,21 @@ export default function EffectsPanel({ clip }) {
             label="Clear drawn volume"
             icon={Eraser}
             onClick={() =>
-              edit("Clear drawn volume", (project) =>
-                clearEnvelope(project, clip.id),
+              editEach("Clear drawn volume", (project, { id }) =>
+                clearEnvelope(project, id),
               )
             }
           />
         )}
       </div>
+      <WholeSound />
+      <h3>Effects</h3>
       <EffectList key={`effects of ${clip.id}`} clip={clip} />
       <NameField
         key={clip.id}
         label="Clip name"
         value={clip.name}
-        change={(project, name) => update(project, { name })}
+        change={(project, name) => updateClip(project, clip.id, { name })}
       />
     </div>
   );

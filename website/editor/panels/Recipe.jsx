@@ -2,7 +2,7 @@
  * Recipe.jsx
  * A sound made from a few settings, with its waveform: a generator or a remix effect.
  * Props: recipe ({id, label, hint, params}), make(id, values) (memoised),
- * keepLabel, keepIcon, onKeep(makeAudio, label).
+ * keepLabel, keepIcon, onKeep(makeAudio, label), isRemix.
  */
 
 import { useCallback, useRef, useState } from "react";
@@ -17,7 +17,14 @@ import panel from "./panel.module.css";
 import styles from "./Recipe.module.css";
 import useMade from "./useMade.js";
 
-export default function Recipe({ recipe, make, keepLabel, keepIcon, onKeep }) {
+export default function Recipe({
+  recipe,
+  make,
+  keepLabel,
+  keepIcon,
+  onKeep,
+  isRemix,
+}) {
   const { id, label, hint, params } = recipe;
   const [values, setValues] = useState(() => defaultsOf(params));
   // A chip commits in the same event as its change, before the state has it.
@@ -26,6 +33,8 @@ export default function Recipe({ recipe, make, keepLabel, keepIcon, onKeep }) {
     useCallback(() => make(id, values), [make, id, values]),
   );
   const makeAudio = () => make(id, latest.current);
+  const keep = () => onKeep(makeAudio, label);
+  const heard = isRemix ? { keep } : {};
 
   function onChange(changes) {
     latest.current = { ...latest.current, ...changes };
@@ -47,15 +56,20 @@ export default function Recipe({ recipe, make, keepLabel, keepIcon, onKeep }) {
         params={params}
         values={values}
         onChange={onChange}
-        onCommit={() => audition(id, makeAudio)}
+        onCommit={() => audition(id, makeAudio, heard)}
       />
       <div className={panel.buttons}>
-        <AuditionButton id={id} label="Hear it" makeAudio={makeAudio} />
+        <AuditionButton
+          id={id}
+          label="Hear it"
+          makeAudio={makeAudio}
+          {...heard}
+        />
         <Button
           label={keepLabel}
           icon={keepIcon}
           look="primary"
-          onClick={() => onKeep(makeAudio, label)}
+          onClick={keep}
         />
       </div>
     </section>

@@ -7,14 +7,15 @@
 import { LayoutGrid } from "lucide-react";
 
 import { applyVoice, isAdjusted } from "../../studio/model/clipEffects.js";
-import { exportRange } from "../../studio/model/exportWindow.js";
+import { updateClip } from "../../studio/model/clips.js";
 import { VOICES } from "../../studio/model/voices.js";
-import { hearClip } from "../actions/editing.js";
+import { editEach, hearClip } from "../actions/editing.js";
+import { leftOutNote } from "../actions/exporting.js";
 import Button from "../components/Button.jsx";
 import CommandButton from "../components/CommandButton.jsx";
+import LowerMusic from "../components/LowerMusic.jsx";
 import { edit, targetIds, useEditor } from "../store/editorStore.js";
 import { notify } from "../store/notices.js";
-import { fitExport, useView } from "../store/viewStore.js";
 import { nthSwatch, paintedIn } from "../utils/swatches.js";
 import { focusPanel } from "./focusPanel.js";
 import panel from "./panel.module.css";
@@ -22,21 +23,14 @@ import styles from "./VoicesPanel.module.css";
 
 const CHOICES = [{ id: null, label: "Plain", emoji: "🙂" }, ...VOICES];
 
-function exportEndsInView() {
-  const { start, seconds } = useView.getState();
-  return exportRange(useEditor.getState().project)?.end <= start + seconds;
-}
-
 function choose(clip, voice) {
   const ids = targetIds(useEditor.getState());
   const adjusted = useEditor
     .getState()
     .project.clips.some((one) => ids.includes(one.id) && isAdjusted(one));
-  const fitted = exportEndsInView();
   edit(`${voice.label} voice`, (project) =>
     ids.reduce((next, id) => applyVoice(next, id, voice.id), project),
   );
-  if (fitted && !exportEndsInView()) fitExport();
   hearClip(clip.id);
   if (adjusted) {
     notify(
@@ -48,7 +42,18 @@ function choose(clip, voice) {
   }
 }
 
+function lowerOthers(clip, lowersOthers) {
+  editEach("Lower the music", (project, { id }) =>
+    updateClip(project, id, { lowersOthers }),
+  );
+  hearClip(clip.id);
+}
+
 export default function VoicesPanel({ clip }) {
+  const note = useEditor(leftOutNote);
+  const mixed = useEditor(({ project }) =>
+    project.clips.some(({ trackId }) => trackId !== clip.trackId),
+  );
   const plain =
     clip.pitch === 0 &&
     clip.speed === 1 &&
@@ -56,6 +61,12 @@ export default function VoicesPanel({ clip }) {
   return (
     <>
       <div className={panel.body}>
+        {mixed && (
+          <LowerMusic
+            checked={clip.lowersOthers}
+            onChange={(on) => lowerOthers(clip, on)}
+          />
+        )}
         <h2 className={styles.title}>Give “{clip.name}” a voice</h2>
         <div className={styles.voices}>
           {CHOICES.map((voice, index) => (
@@ -82,6 +93,7 @@ export default function VoicesPanel({ clip }) {
           <Button
             label="Make a button"
             icon={LayoutGrid}
+            note={note}
             look="primary"
             onClick={() => focusPanel("board")}
           />

@@ -5,8 +5,12 @@
 
 import { create } from "zustand";
 
+import { exportRange } from "../../studio/model/exportWindow.js";
 import * as history from "../../studio/model/history.js";
 import { createProject, findClip } from "../../studio/model/project.js";
+import { INSTANT } from "../../studio/model/timing.js";
+
+export const exportStart = (project) => exportRange(project)?.start ?? 0;
 
 /** What is selected and open when work on a project begins. */
 export const freshControls = (project) => ({
@@ -14,7 +18,8 @@ export const freshControls = (project) => ({
   trackId: null,
   soundId: null,
   range: null,
-  playhead: project.window.start,
+  playhead: exportStart(project),
+  playing: false,
   looping: false,
   tool: "move",
   panel: project.clips.length > 0 ? "voices" : null,
@@ -46,14 +51,21 @@ export const useEditor = create(() => ({
   // The app's groups in this browser, once they have been read.
   groups: null,
   loaded: false,
-  playing: false,
   snapping: true,
   dialog: null,
 }));
 
-/** True if an edit to clips, or its undoing, took the export window elsewhere. */
-export const windowFollowed = (before, after) =>
-  before.clips !== after.clips && before.window.start !== after.window.start;
+export function isExported(project, time) {
+  const range = exportRange(project);
+  return time > range?.start - INSTANT && time < range?.end + INSTANT;
+}
+
+/** True if an edit, or its undoing, took the export away from the playhead. */
+const leftBehind = ({ project: before, playhead }, project) =>
+  exportRange(project) &&
+  exportStart(project) !== exportStart(before) &&
+  isExported(before, playhead) &&
+  !isExported(project, playhead);
 
 function changeHistory(change) {
   const before = useEditor.getState();
@@ -62,8 +74,8 @@ function changeHistory(change) {
   const project = next.present;
   const kept = before.selection.filter((id) => findClip(project, id));
   useEditor.setState({
-    ...(windowFollowed(before.project, project) && {
-      playhead: project.window.start,
+    ...(leftBehind(before, project) && {
+      playhead: exportStart(project),
       range: null,
     }),
     history: next,

@@ -6,7 +6,7 @@
 import { create } from "zustand";
 
 import { clamp } from "../../../core/clamp.js";
-import { exportRange } from "../../studio/model/exportWindow.js";
+import { exportRange, MAX_EXPORT } from "../../studio/model/exportWindow.js";
 import { projectEnd } from "../../studio/model/project.js";
 import { useEditor } from "./editorStore.js";
 
@@ -26,10 +26,10 @@ export const useView = create(() => ({
 
 export const pixelsPerSecond = ({ width, seconds }) => width / seconds;
 
-/** How far the timeline reaches: a little past the last clip and the window. */
+/** How far the timeline reaches: a little past the last clip, and its echo. */
 export function timelineEnd(project) {
-  const { start, length } = project.window;
-  const end = Math.max(projectEnd(project), start + length);
+  const exported = exportRange(project)?.end ?? 0;
+  const end = Math.max(MAX_EXPORT, projectEnd(project), exported);
   return end + Math.max(2, end * LEAD);
 }
 
@@ -55,8 +55,7 @@ export function fitTo({ start, end }, atLeast = MIN_FITTED_SECONDS) {
 
 export function fitExport() {
   const { project } = useEditor.getState();
-  const { start, length } = project.window;
-  fitTo(exportRange(project) ?? { start, end: start + length });
+  fitTo(exportRange(project) ?? { start: 0, end: MAX_EXPORT });
 }
 
 /** Scrolls only if `time` is out of view. */

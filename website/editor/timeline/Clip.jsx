@@ -1,8 +1,8 @@
 /**
  * Clip.jsx
  * One clip on the timeline, with its trim and fade handles.
- * Props: clip, row, trackName, heard, selected, tool, view, and fadeIn and
- * fadeOut as they are heard.
+ * Props: clip, row, trackName, heard, selected, tool, view, and its fades as
+ * `clipFades` gives them.
  */
 
 import { memo, useDeferredValue, useEffect, useRef } from "react";
@@ -64,6 +64,8 @@ function Clip({
   view,
   fadeIn,
   fadeOut,
+  before,
+  after,
 }) {
   const element = useRef();
   const face = useRef();
@@ -149,6 +151,8 @@ function Clip({
             clip={clip}
             fadeIn={fadeIn}
             fadeOut={fadeOut}
+            before={before}
+            after={after}
             from={box.skipped}
             width={box.width}
             scale={pixelsPerSecond(view)}
@@ -173,13 +177,13 @@ function Clip({
           <i
             className={styles.fadeIn}
             title="Fade in"
-            style={at(start + fadeIn)}
+            style={at(Math.min(end, start + fadeIn))}
             onPointerDown={(press) => pressFade(press, clip, "fadeIn", fadeIn)}
           />
           <i
             className={styles.fadeOut}
             title="Fade out"
-            style={at(end - fadeOut)}
+            style={at(Math.max(start, end - fadeOut))}
             onPointerDown={(press) =>
               pressFade(press, clip, "fadeOut", fadeOut)
             }

@@ -3,7 +3,7 @@
  * The visible part of a clip's waveform, shaped by its volume, fades and envelope.
  * It is SVG because a canvas for each clip would be a layer for each, and
  * dozens of layers slow every frame.
- * Props: clip, fadeIn, fadeOut, from (seconds into the clip), width, scale
+ * Props: clip, its `clipFades`, from (seconds into the clip), width, scale
  * (pixels a second), ink, showsEnvelope, className.
  */
 
@@ -14,7 +14,7 @@ import {
   envelopeGainAt,
   MAX_ENVELOPE_GAIN,
 } from "../../studio/model/envelope.js";
-import { fadeGain } from "../../studio/model/fades.js";
+import { rampGain } from "../../studio/model/fades.js";
 import {
   clipDuration,
   passDuration,
@@ -67,6 +67,8 @@ export default function ClipWave({
   clip,
   fadeIn,
   fadeOut,
+  before,
+  after,
   from,
   width,
   scale,
@@ -83,10 +85,9 @@ export default function ClipWave({
   const duration = clipDuration(clip);
   const timeOf = (x) => from + x / scale;
   const xAt = (time) => clamp((time - from) * scale, 0, width);
-  const ramp = (seconds, length) =>
-    length > 0 ? fadeGain(clamp(seconds / length, 0, 1)) : 1;
-  const rising = (x) => ramp(timeOf(x), fadeIn);
-  const falling = (x) => ramp(duration - timeOf(x), fadeOut);
+  const inside = (seconds) => Math.max(0, seconds);
+  const rising = (x) => rampGain(inside(timeOf(x)), fadeIn, before);
+  const falling = (x) => rampGain(inside(duration - timeOf(x)), fadeOut, after);
   const enveloped = (x) => envelopeGainAt(clip.envelope, timeOf(x));
   const volume = 10 ** (clip.gain / 20);
   const step = (clip.speed / scale) * (clip.reverse ? -1 : 1);

@@ -7,14 +7,16 @@
 import { useRef } from "react";
 
 import {
-  addEnvelopePoint,
+  drawEnvelopePoint,
   envelopeGainAt,
   MAX_ENVELOPE_GAIN,
   moveEnvelopePoint,
   removeEnvelopePoint,
 } from "../../studio/model/envelope.js";
+import { exportRange } from "../../studio/model/exportWindow.js";
 import { clipDuration } from "../../studio/model/timing.js";
-import { edit, select } from "../store/editorStore.js";
+import { edit, isExported, select } from "../store/editorStore.js";
+import { useView } from "../store/viewStore.js";
 import { formatTime } from "../utils/format.js";
 import arrowKeys from "./arrowKeys.js";
 import { startDrag } from "./drag.js";
@@ -25,13 +27,16 @@ import { dragEdit } from "./gestures.js";
 const LABEL = "Draw volume";
 const GAIN_STEP = 0.1;
 
-/** The first point brings one at each end, so that it bends the line and doesn't lift it. */
+/** A point bends the line within the export, or outside it, within what is in view. */
 function withPoint(project, clip, point) {
-  const ends = clip.envelope.length > 0 ? [] : [0, clipDuration(clip)];
-  return [...ends.map((time) => ({ time, gain: 1 })), point].reduce(
-    (next, added) => addEnvelopePoint(next, clip.id, added),
-    project,
-  );
+  const view = useView.getState();
+  const { start, end } = isExported(project, clip.start + point.time)
+    ? exportRange(project)
+    : { start: view.start, end: view.start + view.seconds };
+  return drawEnvelopePoint(project, clip.id, point, {
+    from: Math.max(0, start - clip.start),
+    to: Math.min(clipDuration(clip), end - clip.start),
+  });
 }
 
 function pointAt({ clientX, clientY }, clip, area) {

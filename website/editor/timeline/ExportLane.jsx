@@ -8,6 +8,7 @@ import { Download } from "lucide-react";
 import { useLayoutEffect, useRef } from "react";
 
 import { exportRange, resizeWindow } from "../../studio/model/exportWindow.js";
+import { lengthOf } from "../../studio/model/pickedPart.js";
 import { extremesBetween } from "../audio/peaks.js";
 import { usePreview } from "../audio/preview.js";
 import { edit, useEditor } from "../store/editorStore.js";
@@ -79,19 +80,15 @@ export default function ExportLane() {
   const project = useEditor((state) => state.project);
   const busy = usePreview((state) => state.busy);
   const view = useView();
-  const window = {
-    ...project.window,
-    end: project.window.start + project.window.length,
-  };
   const exported = exportRange(project);
-  const { start, end } = exported ?? window;
+  const { start, end } = exported ?? {};
 
   return (
     <>
       <p className={styles.label}>
         <Download size={16} aria-hidden />
         <strong>Export</strong>
-        <span>{formatLength(exported ? end - start : 0)}</span>
+        <span>{formatLength(lengthOf(exported))}</span>
       </p>
       <div
         role="group"
@@ -100,17 +97,23 @@ export default function ExportLane() {
         className={styles.lane}
         onPointerDown={pan}
       >
-        <div
-          className={styles.window}
-          style={boxOf(view, window.start, window.end).style}
-          onPointerDown={pressWindow}
-        />
         {exported && (
-          <div className={styles.sound} style={boxOf(view, start, end).style} />
+          <>
+            <div
+              className={styles.sound}
+              style={boxOf(view, start, end).style}
+              onPointerDown={pressWindow}
+            />
+            <MixWave view={view} />
+            <Handle edge="start" time={start} max={end} view={view} />
+            <Handle
+              edge="end"
+              time={end}
+              max={timelineEnd(project)}
+              view={view}
+            />
+          </>
         )}
-        <MixWave view={view} />
-        <Handle edge="start" time={start} max={end} view={view} />
-        <Handle edge="end" time={end} max={timelineEnd(project)} view={view} />
       </div>
     </>
   );

@@ -25,23 +25,13 @@
   touch-action: none;
 }
 
-.window,
 .sound {
   position: absolute;
   inset: 2px auto 2px var(--left);
   width: var(--width);
   border-radius: 6px;
-}
-
-.window {
-  border: 1px dashed var(--color-accent-soft);
-  background: var(--color-accent-tint);
-  cursor: grab;
-}
-
-.sound {
   background: var(--color-accent);
-  pointer-events: none;
+  cursor: grab;
 }
 
 .wave {

@@ -6,6 +6,7 @@
 
 import { useRef } from "react";
 
+import { exportRange } from "../../studio/model/exportWindow.js";
 import { cursor } from "../actions/editing.js";
 import { useEditor } from "../store/editorStore.js";
 import { reveal, useView } from "../store/viewStore.js";
@@ -35,16 +36,14 @@ function Playhead({ view }) {
 
 export default function Marks() {
   const view = useView();
-  const { start, length } = useEditor(({ project }) => project.window);
+  const { start = 0, end = 0 } =
+    useEditor(({ project }) => exportRange(project)) ?? {};
   const range = useEditor((state) => state.range);
   const guide = useSnapGuide((state) => state.time);
   return (
     <div className={styles.marks}>
       <i className={styles.veil} style={boxOf(view, -Infinity, start).style} />
-      <i
-        className={styles.veil}
-        style={boxOf(view, start + length, Infinity).style}
-      />
+      <i className={styles.veil} style={boxOf(view, end, Infinity).style} />
       {range && (
         <i
           className={styles.range}

@@ -1,18 +1,23 @@
 /**
  * Overview.jsx
  * The whole project at a glance, with the export window on it. In a long song,
- * dragging here picks the part; where everything fits the window, it scrolls.
+ * dragging here picks the part; where nothing is left out, it scrolls.
  */
 
 import { useEffect, useRef } from "react";
 
-import { clamp } from "../../../core/clamp.js";
-import { MAX_EXPORT, moveWindow } from "../../studio/model/exportWindow.js";
+import {
+  exportRange,
+  leftOut,
+  MAX_EXPORT,
+  moveWindow,
+} from "../../studio/model/exportWindow.js";
+import { lengthOf } from "../../studio/model/pickedPart.js";
 import { projectEnd } from "../../studio/model/project.js";
 import { clipEnd, sourceTimeAt } from "../../studio/model/timing.js";
 import { extremesBetween } from "../audio/peaks.js";
 import { useWaveforms } from "../audio/sources.js";
-import { edit, useEditor } from "../store/editorStore.js";
+import { edit, exportStart, useEditor } from "../store/editorStore.js";
 import {
   fitExport,
   showStretch,
@@ -25,7 +30,7 @@ import usePageColors from "../utils/usePageColors.js";
 import useWidth from "../utils/useWidth.js";
 import arrowKeys from "./arrowKeys.js";
 import { startDrag } from "./drag.js";
-import { followWindow } from "./gestures.js";
+import { dragEdit, followWindow } from "./gestures.js";
 import styles from "./Overview.module.css";
 
 const HEIGHT = 36;
@@ -58,31 +63,32 @@ function draw(canvas, width, seconds, clips, waveforms, ink) {
   ]);
 }
 
-function placeWindow(start) {
-  const latest = ({ window, ...project }) =>
-    Math.max(0, projectEnd(project) - window.length);
-  edit(
-    "Move export window",
-    (project) => moveWindow(project, clamp(start, 0, latest(project))),
-    "window",
-  );
-  fitExport();
+const LABEL = "Move export window";
+
+function windowOf(project) {
+  return {
+    start: exportStart(project),
+    length: lengthOf(exportRange(project)),
+  };
 }
 
 function onPress(press, seconds) {
   const { project } = useEditor.getState();
-  const { start, length } = project.window;
+  const { start, length } = windowOf(project);
   const { left, width } = press.currentTarget.getBoundingClientRect();
   const timeOf = ({ clientX }) => ((clientX - left) / width) * seconds;
   const reach = (GRAB_PIXELS / width) * seconds;
   const into = timeOf(press) - start;
   const grip = into > -reach && into < length + reach ? into : length / 2;
-  const picks = start > 0 || projectEnd(project) > length;
+  const picks = leftOut(project) > 0;
+  const apply = dragEdit(LABEL);
   const done = () => picks && followWindow();
 
   function follow(event) {
-    if (picks) placeWindow(timeOf(event) - grip);
-    else showStretch(timeOf(event) - useView.getState().seconds / 2);
+    const time = timeOf(event);
+    if (!picks) return showStretch(time - useView.getState().seconds / 2);
+    apply((before) => moveWindow(before, time - grip));
+    fitExport();
   }
 
   startDrag(press, {
@@ -107,7 +113,8 @@ export default function Overview() {
   const project = useEditor((state) => state.project);
   const waveforms = useWaveforms();
   const view = useView();
-  const { clips, window } = project;
+  const { clips } = project;
+  const window = windowOf(project);
   const end = projectEnd(project);
   const seconds = Math.max(MAX_EXPORT, timelineEnd(project));
   const progress = Math.min(
@@ -130,7 +137,8 @@ export default function Overview() {
   }, [width, seconds, clips, waveforms, ink]);
 
   function moveTo(start) {
-    placeWindow(start);
+    edit(LABEL, (before) => moveWindow(before, start), "window");
+    fitExport();
     followWindow();
   }
 

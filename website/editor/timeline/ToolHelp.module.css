@@ -8,6 +8,10 @@
   font-size: var(--text-caption);
 }
 
+.rest {
+  display: var(--timeline-parts, block);
+}
+
 .hint {
   padding: 5px var(--gap);
 }

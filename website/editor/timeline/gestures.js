@@ -5,10 +5,14 @@
  */
 
 import { moveClips, trimClip, updateClip } from "../../studio/model/clips.js";
-import { moveWindow, resizeWindow } from "../../studio/model/exportWindow.js";
+import {
+  exportRange,
+  moveWindow,
+  resizeWindow,
+} from "../../studio/model/exportWindow.js";
 import { clipDuration, clipEnd } from "../../studio/model/timing.js";
 import { play, seek } from "../audio/player.js";
-import { edit, select, useEditor } from "../store/editorStore.js";
+import { edit, exportStart, select, useEditor } from "../store/editorStore.js";
 import { pixelsPerSecond, showStretch, useView } from "../store/viewStore.js";
 import { snapper, startDrag } from "./drag.js";
 import { rowAt, timeAt } from "./geometry.js";
@@ -152,19 +156,19 @@ export function pressFade(press, clip, fade, shown) {
 /** Takes the playhead to the export window, and plays on from there if it was playing. */
 export function followWindow() {
   const { project, playing } = state();
-  useEditor.setState({ playhead: project.window.start, range: null });
+  useEditor.setState({ playhead: exportStart(project), range: null });
   if (playing) play();
 }
 
 export function pressWindow(press) {
-  const { start, length } = state().project.window;
+  const { start, end } = exportRange(state().project);
   const snap = snapper({ window: false });
   const apply = dragEdit("Move export window");
   startDrag(press, {
     onTap: (event) => seek(timeAt(event.clientX)),
     onEnd: followWindow,
     onMove({ seconds, event }) {
-      const by = snap([start, start + length], seconds, event);
+      const by = snap([start, end], seconds, event);
       apply((before) => moveWindow(before, start + by));
     },
   });

@@ -12,7 +12,7 @@ import {
   sliceEvenly,
 } from "../../studio/engine/remix/slices.js";
 import { surprise } from "../../studio/engine/remix/surprise.js";
-import { transform } from "../../studio/engine/remix/transform.js";
+import { transformClip } from "../../studio/engine/remix/transform.js";
 import { createRenderer } from "../../studio/engine/renderer.js";
 import { peaksOf } from "../audio/peaks.js";
 import { readSource } from "./sourceShelf.js";
@@ -52,9 +52,7 @@ export default {
     return renderPattern(audio, slices, pattern);
   },
 
-  async transform(project, clipId, id, values) {
-    return transform(await renderer.renderClip(project, clipId), id, values);
-  },
+  transform: (...args) => transformClip(renderer, ...args),
 
   async surprise(project, clipId, seed) {
     return surprise(await renderer.renderClip(project, clipId), seed);

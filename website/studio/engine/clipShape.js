@@ -5,7 +5,7 @@
  */
 
 import { envelopeGainAt } from "../model/envelope.js";
-import { clipFades, fadeGain } from "../model/fades.js";
+import { clipFades, rampGain } from "../model/fades.js";
 import { SAMPLE_RATE, toFrames } from "../model/frames.js";
 import {
   clipDuration,
@@ -68,13 +68,13 @@ export function describeShape(project, clip) {
   };
 }
 
-function gainAt({ fadeIn, fadeOut, envelope, frames }, frame) {
+function gainAt({ fadeIn, fadeOut, before, after, envelope, frames }, frame) {
   const time = frame / SAMPLE_RATE;
   const left = Math.max(0, frames - frame) / SAMPLE_RATE;
   return (
     envelopeGainAt(envelope, time) *
-    (time < fadeIn ? fadeGain(time / fadeIn) : 1) *
-    (left < fadeOut ? fadeGain(left / fadeOut) : 1)
+    rampGain(time, fadeIn, before) *
+    rampGain(left, fadeOut, after)
   );
 }
 

@@ -10,15 +10,15 @@
 import { levelling } from "../../../core/audio/loudness.js";
 import { clamp } from "../../../core/clamp.js";
 import { MEGABYTE } from "../../../core/limits.js";
-import {
-  clipsHeard,
-  exportRange,
-  heardRange,
-  MAX_EXPORT,
-} from "../model/exportWindow.js";
+import { clipsHeard, exportRange, remixRange } from "../model/exportWindow.js";
 import { SAMPLE_RATE, toFrames } from "../model/frames.js";
-import { findClip } from "../model/project.js";
-import { clipDuration, clipEnd, clipTail, INSTANT } from "../model/timing.js";
+import { findClip, NO_FADES } from "../model/project.js";
+import {
+  clipDuration,
+  clipTail,
+  heardRange,
+  INSTANT,
+} from "../model/timing.js";
 import {
   amplify,
   audioOf,
@@ -32,6 +32,7 @@ import {
 } from "./audio.js";
 import { createCache } from "./cache.js";
 import { describeShape, withShape } from "./clipShape.js";
+import { lowerUnder } from "./ducking.js";
 import { sortEffects, withEffects } from "./effects/index.js";
 import { findSounding } from "./findSounding.js";
 import { playClip } from "./playClip.js";
@@ -98,7 +99,7 @@ export function createRenderer({ readSource, cacheBytes = CACHE_BYTES }) {
     });
   }
 
-  async function mix(project, clips, { start, end }) {
+  async function sum(project, clips, { start, end }) {
     const first = toFrames(start);
     const frames = Math.max(0, toFrames(end - start));
     const volumes = new Map(
@@ -120,17 +121,35 @@ export function createRenderer({ readSource, cacheBytes = CACHE_BYTES }) {
         toGain(clip.gain + volumes.get(clip.trackId)),
       );
     }
-    return audioOf(output);
+    return output;
   }
 
-  /** A mix that stands alone: where the range cuts into a clip, it is eased or faded. */
-  async function excerpt(project, clips, range, { fadeIn, fadeOut } = {}) {
+  async function mix(project, clips, range) {
+    const [voices, others] = [true, false].map((lowers) =>
+      clips.filter((clip) => clip.lowersOthers === lowers),
+    );
+    if (voices.length === 0 || others.length === 0)
+      return audioOf(await sum(project, clips, range));
+    const voice = await sum(project, voices, range);
+    const music = lowerUnder(await sum(project, others, range), voice);
+    const [wider, other] = [music, voice].sort((a, b) => b.length - a.length);
+    return audioOf(mixInto(wider, other, 0));
+  }
+
+  /** A mix that stands alone: faded, and eased where the range cuts into a clip. */
+  async function excerpt(
+    project,
+    clips,
+    range,
+    { fadeIn, fadeOut } = NO_FADES,
+  ) {
     const audio = await mix(project, clips, range);
     const heard = clips.map(heardRange);
-    const ease = (cuts, fade = 0) =>
-      heard.some(cuts)
-        ? Math.max(DECLICK_FRAMES, Math.min(toFrames(fade), framesOf(audio)))
-        : 0;
+    const ease = (cuts, fade) =>
+      Math.max(
+        heard.some(cuts) ? DECLICK_FRAMES : 0,
+        Math.min(toFrames(fade), framesOf(audio)),
+      );
     softenEdges(
       audio.channels,
       ease(({ start }) => start < range.start - INSTANT, fadeIn),
@@ -143,38 +162,31 @@ export function createRenderer({ readSource, cacheBytes = CACHE_BYTES }) {
     /** The raw mix between two times. It may pass full scale. */
     render: (project, range) => mix(project, clipsHeard(project, range), range),
 
-    /** The finished, levelled sound, or null when the window is empty. */
+    /** The finished, levelled sound, or null when nothing is audible. */
     async renderExport(project) {
       const range = exportRange(project);
       if (!range) return null;
       const clips = clipsHeard(project, range);
-      const audio = await excerpt(project, clips, range, project.window);
+      const audio = await excerpt(project, clips, range, project.fades);
       const mixPeak = peakOf(audio);
       const levels = levelling(audio);
       amplify(audio.channels, toGain(levels.gainDb));
       return { audio, ...range, ...levels, mixPeak };
     },
 
-    /** One clip as if alone at full track volume, and at most 10 s of it. */
-    renderClip(project, id) {
+    /** What is remixed of a clip, as if it were alone at full track volume. */
+    renderClip(
+      project,
+      id,
+      range = remixRange(project, findClip(project, id)),
+    ) {
       const clip = findClip(project, id);
-      const { window } = project;
-      const long = clipDuration(clip) > MAX_EXPORT;
-      const inWindow =
-        long &&
-        window.start < clipEnd(clip) &&
-        window.start + window.length > clip.start;
-      const start = inWindow ? Math.max(clip.start, window.start) : clip.start;
-      const limit = inWindow
-        ? window.start + window.length
-        : start + MAX_EXPORT;
       const alone = {
         ...project,
         clips: [clip],
         tracks: [{ id: clip.trackId, volume: 0 }],
       };
-      const end = Math.min(limit, heardRange(clip).end);
-      return excerpt(alone, [clip], { start, end }, inWindow ? window : {});
+      return excerpt(alone, [clip], range);
     },
 
     /** The times between which a clip is not silent, or null. */

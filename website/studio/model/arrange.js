@@ -5,18 +5,45 @@
  */
 
 import { patchClip } from "./changes.js";
-import { deleteClips, insertClips, insertInFreeRoom } from "./clips.js";
+import { deleteClips, insertClips, insertNew } from "./clips.js";
+import { withFadeDrawn } from "./fades.js";
 import { SAMPLE_RATE, toFrames } from "./frames.js";
-import { addSource } from "./project.js";
+import {
+  lengthOf,
+  overlap,
+  pickedRange,
+  pickIn,
+  SLIVER,
+} from "./pickedPart.js";
+import { addSource, projectEnd } from "./project.js";
 import { partOf } from "./reshape.js";
 import { clipDuration, clipEnd, INSTANT, MIN_CLIP } from "./timing.js";
 import { trackIndex } from "./tracks.js";
 
 const chosen = (project, ids) =>
   project.clips.filter((clip) => ids.includes(clip.id));
-const before = (clip, time) => partOf({ ...clip, fadeOut: 0 }, 0, time);
+
+/** A piece that sounds as it did in the clip, with what was picked of it. */
+function pieceOf(clip, from, to) {
+  const piece = partOf(clip, from, to);
+  const picked = pickedRange(clip);
+  const body = { start: piece.start, end: clipEnd(piece) };
+  const last = to >= clipDuration(clip);
+  if (!picked || !(last || lengthOf(overlap(body, picked)) > SLIVER))
+    return { ...piece, picked: null };
+  const toTheEnd = clip.picked.to === undefined;
+  const range = toTheEnd ? { ...picked, end: Infinity } : picked;
+  return { ...piece, picked: pickIn(piece, range) };
+}
+
+const before = (clip, time) =>
+  pieceOf({ ...withFadeDrawn(clip, time), fadeOut: 0 }, 0, time);
 const after = (clip, time) =>
-  partOf({ ...clip, fadeIn: 0 }, time, clipDuration(clip));
+  pieceOf(
+    { ...withFadeDrawn(clip, time), fadeIn: 0 },
+    time,
+    clipDuration(clip),
+  );
 
 /** Keeps the first piece under the clip's ID and adds the rest. */
 function replaceClip(project, id, [first, ...rest]) {
@@ -81,10 +108,10 @@ export function pasteClips(project, { topRow, items }, time, trackId) {
   const withSources = items
     .map((item) => item.source)
     .reduce(addSource, project);
-  const clear = pasted.filter((clip) => !hides(clip));
-  return pasted
-    .filter(hides)
-    .reduce(insertInFreeRoom, insertClips(withSources, clear));
+  return insertNew(
+    withSources,
+    pasted.map((clip) => (hides(clip) ? { ...clip, trackId: null } : clip)),
+  );
 }
 
 /** Puts copies straight after the clips. */
@@ -119,4 +146,11 @@ export function cutRange(
   return project.clips
     .filter((clip) => !trackIds || trackIds.includes(clip.trackId))
     .reduce((cut, clip) => replaceClip(cut, clip.id, remains(clip)), project);
+}
+
+/** The project with nothing left outside a range on its tracks. */
+export function keepRange(project, { start, end, trackIds }) {
+  const options = { ripple: false, trackIds };
+  const last = Math.max(end, projectEnd(project));
+  return cutRange(cutRange(project, end, last, options), 0, start, options);
 }

@@ -33,3 +33,10 @@ export function dropItems(owner, key, test) {
 export function patchClip(project, id, change) {
   return patchItem(project, "clips", id, change);
 }
+
+/** The project with every clip patched by `change(clip)`. */
+export function patchClips(project, change) {
+  const clips = project.clips.map((clip) => patch(clip, change(clip)));
+  const changed = clips.some((clip, at) => clip !== project.clips[at]);
+  return changed ? { ...project, clips } : project;
+}

@@ -8,19 +8,20 @@ import { UserError } from "../../../core/errors.js";
 import { dropItems, patchClip } from "./changes.js";
 import { clampEffects } from "./effects.js";
 import { cropEnvelope } from "./envelope.js";
-import { MAX_EXPORT, resetWindow } from "./exportWindow.js";
+import { hasPicked, pickAll, remixRange } from "./exportWindow.js";
 import { clampParam, clampParams, slider } from "./params.js";
+import { reversedPick, WHOLE } from "./pickedPart.js";
+import { findClip } from "./project.js";
 import { atSpeed, fitFades, partOf } from "./reshape.js";
 import { refillClip, retimeClip } from "./retime.js";
 import {
   clipDuration,
-  clipEnd,
   INSTANT,
   MAX_TIME,
   MIN_CLIP,
   passDuration,
 } from "./timing.js";
-import { findRoom, trackIndex } from "./tracks.js";
+import { findRoom, makeHeard, takesNewClips, trackIndex } from "./tracks.js";
 
 export const MAX_CLIPS = 1000;
 
@@ -66,7 +67,32 @@ export function insertClips(project, clips) {
   };
 }
 
-export function addClip(project, { sourceId, trackId, ...settings }) {
+/** With nothing picked everything is exported, which a new pick must not end. */
+const readyForNew = (project) =>
+  hasPicked(project) ? project : pickAll(project);
+
+/**
+ * Adds clips as the newest sound, and sees that it is heard. One without a
+ * track that it can be heard on goes where it covers no other.
+ */
+export function insertNew(project, clips) {
+  if (clips.length === 0) return project;
+  const fresh = { picked: WHOLE, added: project.nextId };
+  const insert = (before, clip) =>
+    makeHeard(insertClips(before, [{ ...clip, ...fresh }]), clip.trackId);
+  const placed = ({ trackId }) => takesNewClips(project, trackId);
+  return clips
+    .filter((clip) => !placed(clip))
+    .reduce(
+      (before, clip) => {
+        const { project: roomy, ...place } = findRoom(before, clip);
+        return insert(roomy, { ...clip, ...place });
+      },
+      clips.filter(placed).reduce(insert, readyForNew(project)),
+    );
+}
+
+export function addClip(project, { sourceId, ...settings }) {
   const source = project.sources[sourceId];
   if (!source) return project;
   const given = Object.entries(settings).filter(
@@ -74,6 +100,7 @@ export function addClip(project, { sourceId, trackId, ...settings }) {
   );
   const wanted = {
     start: 0,
+    lowersOthers: false,
     ...untouched(source),
     ...Object.fromEntries(given),
   };
@@ -87,15 +114,7 @@ export function addClip(project, { sourceId, trackId, ...settings }) {
     offset,
     length: clamp(wanted.length, shortest, source.duration - offset),
   });
-  return trackIndex(project, trackId) >= 0
-    ? insertClips(project, [{ ...clip, trackId }])
-    : insertInFreeRoom(project, clip);
-}
-
-/** Adds a clip where it covers no other. */
-export function insertInFreeRoom(project, clip) {
-  const { project: roomy, ...place } = findRoom(project, clip);
-  return insertClips(roomy, [{ ...clip, ...place }]);
+  return insertNew(project, [clip]);
 }
 
 /** Moves clips as one: they all stop when any of them meets an edge. */
@@ -169,7 +188,9 @@ export function loopClip(project, id, duration) {
 }
 
 export function updateClip(project, id, { reverse, ...changes }) {
-  const turned = retimeClip(project, id, () => ({ reverse }));
+  const turned = retimeClip(project, id, (clip) =>
+    reverse === !clip.reverse ? { reverse, picked: reversedPick(clip) } : {},
+  );
   return retimeClip(turned, id, (old) => {
     const { pitch, speed, gain } = clampParams(CLIP_PARAMS, changes, old);
     const clip = atSpeed(old, speed);
@@ -187,30 +208,23 @@ export function updateClip(project, id, { reverse, ...changes }) {
       changes.fadeOut === undefined ? clip.fadeOut : 0,
     );
     const fadeOut = fade("fadeOut", fadeIn);
-    return { ...clip, name: changes.name, pitch, gain, fadeIn, fadeOut };
+    const { name, lowersOthers } = changes;
+    return { ...clip, name, lowersOthers, pitch, gain, fadeIn, fadeOut };
   });
 }
 
-/**
- * Lets a remix take the place of the clip that it was made from. Of a long
- * clip, that is the part in the export window.
- */
+/** Lets a remix take a clip's place, from where the remixed part began. */
 export function replaceClipAudio(project, id, sourceId) {
-  const source = project.sources[sourceId];
-  if (!source) return project;
-  const { start } = project.window;
-  return refillClip(project, id, (clip) => {
-    const long = clipDuration(clip) > MAX_EXPORT && start < clipEnd(clip);
-    return {
-      ...untouched(source),
-      start: long ? Math.max(start, clip.start) : clip.start,
-    };
-  });
-}
-
-/** Makes room for the next sound. */
-export function clearClips(project) {
-  return resetWindow(dropItems(project, "clips", () => true));
+  const [source, clip] = [project.sources[sourceId], findClip(project, id)];
+  if (!source || !clip) return project;
+  const { nextId } = project;
+  const ready = makeHeard(readyForNew(project), clip.trackId);
+  return refillClip({ ...ready, nextId: nextId + 1 }, id, () => ({
+    ...untouched(source),
+    start: Math.min(MAX_TIME, remixRange(project, clip).start),
+    picked: WHOLE,
+    added: nextId,
+  }));
 }
 
 export function deleteClips(project, ids) {

@@ -6,7 +6,7 @@
 
 import { clamp } from "../../../core/clamp.js";
 import { patchClip } from "./changes.js";
-import { clipDuration } from "./timing.js";
+import { clipDuration, INSTANT } from "./timing.js";
 
 export const MAX_ENVELOPE_GAIN = 2;
 
@@ -42,6 +42,21 @@ export function addEnvelopePoint(project, id, point) {
       (a, b) => a.time - b.time,
     ),
   }));
+}
+
+/**
+ * Adds a point that bends the line only within `part`, a `{from, to}` in the
+ * clip: on a side with no point, that end is pinned where it is.
+ */
+export function drawEnvelopePoint(project, id, point, { from, to }) {
+  const { envelope } = project.clips.find((clip) => clip.id === id);
+  const pins = [from, to].filter((end) =>
+    envelope.every(({ time }) => (time - end) * (time - point.time) > INSTANT),
+  );
+  return [
+    ...pins.map((time) => ({ time, gain: envelopeGainAt(envelope, time) })),
+    point,
+  ].reduce((next, added) => addEnvelopePoint(next, id, added), project);
 }
 
 /** A point stays between its neighbours, so its index holds during a drag. */

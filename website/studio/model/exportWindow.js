@@ -1,102 +1,164 @@
 /**
  * exportWindow.js
- * The stretch of the timeline, at most 10 s, that becomes the sound. It may
- * have a `fadeIn` and a `fadeOut`, heard where it cuts into a clip.
+ * What becomes the sound: everything audible that is picked, which at first is
+ * everything. The window is never stored, so it cannot be left behind by an edit.
  */
 
 import { clamp } from "../../../core/clamp.js";
 import { MAX_SOUND_MS } from "../../../core/limits.js";
-import { patch } from "./changes.js";
-import { clampParam } from "./params.js";
-import { clipEnd, clipTail, MAX_TIME } from "./timing.js";
-import { audibleTracks } from "./tracks.js";
+import { patch, patchClips } from "./changes.js";
+import { clampParams, slider } from "./params.js";
+import {
+  lengthOf,
+  overlap,
+  pickedRange,
+  pickIn,
+  SLIVER,
+  spanOf,
+  WHOLE,
+} from "./pickedPart.js";
+import { clipEnd, heardRange, INSTANT } from "./timing.js";
+import { audibleClips } from "./tracks.js";
 
 export const MAX_EXPORT = MAX_SOUND_MS / 1000;
 export const MIN_WINDOW = 0.05;
-// A clip that only grazes the window's edge is not in it.
-const SLIVER = 0.001;
 
-const FADE = { min: 0, max: MAX_EXPORT };
+export const SOUND_FADES = [
+  slider("fadeIn", "Fade in", [0, 0, MAX_EXPORT], "s", { step: 0.01 }),
+  slider("fadeOut", "Fade out", [0, 0, MAX_EXPORT], "s", { step: 0.01 }),
+];
 
-function setWindow(project, start, length, more) {
-  const { spill, ...kept } = project.window;
-  const window = {
-    ...kept,
-    start: clamp(start, 0, MAX_TIME),
-    length: clamp(length, MIN_WINDOW, MAX_EXPORT),
-    ...more,
-  };
-  return patch(project, { window });
-}
-
-/**
- * Puts the window on material of any length. What does not fit is noted as
- * `spill`, so that a slow voice followed by a faster one loses none of it.
- */
-export function stretchWindow(project, start, length) {
-  const spill = Math.min(MAX_TIME, length - MAX_EXPORT);
-  return setWindow(project, start, length, spill > SLIVER && { spill });
-}
-
-/** A window of full length, without fades. */
-export function resetWindow(project, start = 0) {
-  const window = { start: clamp(start, 0, MAX_TIME), length: MAX_EXPORT };
-  return patch(project, { window });
-}
-
-export function fadeWindow(project, { fadeIn, fadeOut }) {
-  const allowed = (value) => value && clampParam(FADE, value, 0);
-  const fades = { fadeIn: allowed(fadeIn), fadeOut: allowed(fadeOut) };
-  return patch(project, { window: patch(project.window, fades) });
-}
-
-export function moveWindow(project, start) {
-  return setWindow(project, start, project.window.length);
-}
-
-/** Moves one edge as far as it may go, or both edges to a range. */
-export function resizeWindow(project, { start, end }) {
-  const { window } = project;
-  if (end !== undefined) {
-    const from = Math.max(0, start ?? window.start);
-    return setWindow(project, from, end - from);
-  }
-  const fixed = window.start + window.length;
-  const from = clamp(
-    start,
-    Math.max(0, fixed - MAX_EXPORT),
-    fixed - MIN_WINDOW,
-  );
-  return from === window.start
-    ? project
-    : setWindow(project, from, fixed - from);
-}
-
-/** When a clip is heard, with its echo and reverb. */
-export function heardRange(clip) {
-  return { start: clip.start, end: clipEnd(clip) + clipTail(clip) };
-}
+const ranges = new WeakMap();
 
 /** The clips on audible tracks that are heard between two times. */
 export function clipsHeard(project, { start, end }) {
-  const audible = new Set(audibleTracks(project).map((track) => track.id));
-  return project.clips.filter(
-    (clip) =>
-      audible.has(clip.trackId) &&
-      clip.start < end &&
-      heardRange(clip).end > start,
+  return audibleClips(project).filter(
+    (clip) => clip.start < end && heardRange(clip).end > start,
   );
 }
 
-/** The window less the empty time at its ends, or null if all is empty. */
+export const hasPicked = (project) => audibleClips(project).some(pickedRange);
+
+/** Where each added sound's picked part is, with its echo and without, the newest first. */
+function pickedSounds(project) {
+  const rangeOf = hasPicked(project) ? pickedRange : heardRange;
+  const sounds = new Map();
+  for (const clip of audibleClips(project)) {
+    const heard = rangeOf(clip);
+    if (!heard) continue;
+    const end = clamp(clipEnd(clip), heard.start, heard.end);
+    const found = sounds.get(clip.added) ?? { heard, dry: { ...heard, end } };
+    sounds.set(clip.added, {
+      heard: spanOf([found.heard, heard]),
+      dry: spanOf([found.dry, { ...heard, end }]),
+    });
+  }
+  return [...sounds].sort(([a], [b]) => b - a).map(([, sound]) => sound);
+}
+
+/** The first 10 s of `span` that hold the most of each of `wanted` in turn. */
+function bestWindow(span, wanted) {
+  let [first, last] = [span.start, span.end - MAX_EXPORT];
+  for (const range of wanted) {
+    const reach = { start: first, end: last + MAX_EXPORT };
+    if (lengthOf(overlap(range, reach)) < INSTANT) continue;
+    [first, last] = [range.start, range.end - MAX_EXPORT]
+      .sort((a, b) => a - b)
+      .map((start) => clamp(start, first, last));
+  }
+  return { start: first, end: first + MAX_EXPORT };
+}
+
+function findExport(project) {
+  const sounds = pickedSounds(project);
+  const heard = sounds.map((sound) => sound.heard);
+  const span = spanOf(heard);
+  if (lengthOf(span) <= MAX_EXPORT) return span;
+  const window = bestWindow(span, [...sounds.map(({ dry }) => dry), ...heard]);
+  const parts = audibleClips(project).map((clip) =>
+    overlap(heardRange(clip), window),
+  );
+  return spanOf(parts.filter((part) => lengthOf(part) > INSTANT));
+}
+
+/**
+ * The `{start, end}` that is exported, or null if nothing is audible. Where
+ * more than 10 s is picked, the newest sounds come first.
+ */
 export function exportRange(project) {
-  const { start, length } = project.window;
-  const end = start + length;
-  const inside = { start: start + SLIVER, end: end - SLIVER };
-  const ranges = clipsHeard(project, inside).map(heardRange);
-  if (ranges.length === 0) return null;
-  return {
-    start: Math.max(start, Math.min(...ranges.map((range) => range.start))),
-    end: Math.min(end, Math.max(...ranges.map((range) => range.end))),
-  };
+  if (!ranges.has(project)) ranges.set(project, findExport(project));
+  return ranges.get(project);
+}
+
+/** The stretches in which something is audible, in order. */
+export function audibleStretches(project) {
+  const stretches = [];
+  const heard = audibleClips(project).map(heardRange);
+  for (const range of heard.sort((a, b) => a.start - b.start)) {
+    const last = stretches.at(-1);
+    if (range.start <= last?.end) last.end = Math.max(last.end, range.end);
+    else stretches.push(range);
+  }
+  return stretches;
+}
+
+/** How many audible seconds are not exported. */
+export function leftOut(project) {
+  const range = exportRange(project);
+  const seconds = audibleStretches(project).reduce(
+    (total, stretch) =>
+      total + lengthOf(stretch) - lengthOf(overlap(stretch, range)),
+    0,
+  );
+  return seconds > 5 * SLIVER ? seconds : 0;
+}
+
+export const pickAll = (project) =>
+  patchClips(project, () => ({ picked: WHOLE }));
+
+/** Picks the first 10 s of a range, unless nothing is audible there. */
+export function pickPart(project, { start, end }) {
+  const length = clamp(end - start, MIN_WINDOW, MAX_EXPORT);
+  const range = { start, end: start + length };
+  const picked = patchClips(project, (clip) => ({
+    picked: pickIn(clip, range),
+  }));
+  return hasPicked(picked) ? picked : project;
+}
+
+/** Picks as long a part from `start`, or from as near as the audible work reaches. */
+export function moveWindow(project, start) {
+  const work = spanOf(audibleStretches(project));
+  if (!work) return project;
+  const length = lengthOf(exportRange(project));
+  const from = clamp(start, work.start, work.end - length);
+  return pickPart(project, { start: from, end: from + length });
+}
+
+/** Moves the export's `start` or `end` as far as it may go. */
+export function resizeWindow(project, { start, end }) {
+  const range = exportRange(project);
+  if (!range) return project;
+  return pickPart(project, {
+    start:
+      start === undefined
+        ? range.start
+        : clamp(start, range.end - MAX_EXPORT, range.end - MIN_WINDOW),
+    end: end ?? range.end,
+  });
+}
+
+/** Fades the whole sound, at whatever its ends are. */
+export function fadeSound(project, fades) {
+  return patch(project, {
+    fades: clampParams(SOUND_FADES, fades, project.fades),
+  });
+}
+
+/** What a remix is made from: the clip's picked part, and at most 10 s of it. */
+export function remixRange(project, clip) {
+  const range = pickedRange(clip) ?? heardRange(clip);
+  if (lengthOf(range) <= MAX_EXPORT) return range;
+  const first = { start: range.start, end: range.start + MAX_EXPORT };
+  return overlap(range, exportRange(project) ?? first) ?? first;
 }

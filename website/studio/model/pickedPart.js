@@ -1,35 +1,68 @@
 /**
  * pickedPart.js
- * A clip's settings as they apply to the part that is exported. Where the
- * export window cuts the clip, the fade that is heard is the window's.
+ * Each clip carries the part of it that is `picked` for the export: `{from, to}`
+ * in seconds into the clip, or null for none. An end that is left open is the
+ * clip's own, with its echo, so a new clip has `{}`. Riding on the clip, a pick
+ * stays on its material wherever that goes.
  */
 
-import { updateClip } from "./clips.js";
-import { fadeWindow } from "./exportWindow.js";
-import { findClip } from "./project.js";
-import { clipEnd, INSTANT } from "./timing.js";
+import { clipDuration, heardRange, INSTANT } from "./timing.js";
 
-/** The names of the fades at whose end of the clip the window cuts it. */
-function cutFades(clip, { start, length }) {
-  const cuts = (time) =>
-    clip.start + INSTANT < time && time < clipEnd(clip) - INSTANT;
-  return [cuts(start) && "fadeIn", cuts(start + length) && "fadeOut"].filter(
-    Boolean,
+export const WHOLE = {};
+// A range that only grazes a clip does not hold it.
+export const SLIVER = 0.001;
+
+const pickOf = (from, to) => ({
+  ...(from !== undefined && { from }),
+  ...(to !== undefined && { to }),
+});
+
+export const lengthOf = (range) => (range ? range.end - range.start : 0);
+
+/** What two ranges share, or null. */
+export function overlap(a, b) {
+  const [start, end] = [Math.max(a.start, b.start), Math.min(a.end, b.end)];
+  return end > start ? { start, end } : null;
+}
+
+/** From the first start to the last end, or null for no ranges. */
+export function spanOf(ranges) {
+  if (ranges.length === 0) return null;
+  return {
+    start: Math.min(...ranges.map(({ start }) => start)),
+    end: Math.max(...ranges.map(({ end }) => end)),
+  };
+}
+
+/** Where the clip's picked part is on the timeline, or null. */
+export function pickedRange(clip) {
+  if (!clip.picked) return null;
+  const { from = -Infinity, to = Infinity } = clip.picked;
+  const range = { start: clip.start + from, end: clip.start + to };
+  return overlap(heardRange(clip), range);
+}
+
+/** The pick that holds what the clip plays in `range`. */
+export function pickIn(clip, range) {
+  const heard = heardRange(clip);
+  const least = Math.min(SLIVER, lengthOf(heard) / 2);
+  if (lengthOf(overlap(heard, range)) < least) return null;
+  return pickOf(
+    range.start > heard.start + INSTANT ? range.start - clip.start : undefined,
+    range.end < heard.end - INSTANT ? range.end - clip.start : undefined,
   );
 }
 
-/** The clip, with the fades that its exported part has. */
-export function pickedSettings(clip, window) {
-  const fades = cutFades(clip, window).map((name) => [name, window[name] ?? 0]);
-  return { ...clip, ...Object.fromEntries(fades) };
+/** The same pick, once `move` has been applied to every time in its clip. */
+export function movedPick(picked, move) {
+  const moved = (time) => (time === undefined ? time : move(time));
+  return picked && pickOf(moved(picked.from), moved(picked.to));
 }
 
-/** As `updateClip`, but fades go to the exported part. */
-export function updatePicked(project, id, changes) {
-  const [own, fades] = [{ ...changes }, {}];
-  for (const name of cutFades(findClip(project, id), project.window)) {
-    fades[name] = own[name];
-    delete own[name];
-  }
-  return updateClip(fadeWindow(project, fades), id, own);
+/** The same pick, once the clip is turned round. A loop's stays where it is. */
+export function reversedPick(clip) {
+  if (!clip.picked || clip.loop) return clip.picked;
+  const duration = clipDuration(clip);
+  const { from, to } = movedPick(clip.picked, (time) => duration - time);
+  return pickOf(to, from);
 }

@@ -5,12 +5,13 @@
  */
 
 import { patch } from "./changes.js";
-import { MAX_EXPORT } from "./exportWindow.js";
 import { audioNames } from "./listedBoard.js";
 import { clipEnd } from "./timing.js";
 import { addTrack } from "./tracks.js";
 
 const FIRST_TRACKS = 8;
+
+export const NO_FADES = { fadeIn: 0, fadeOut: 0 };
 
 export function createProject() {
   let project = {
@@ -19,7 +20,7 @@ export function createProject() {
     sources: {},
     tracks: [],
     clips: [],
-    window: { start: 0, length: MAX_EXPORT },
+    fades: NO_FADES,
   };
   while (project.tracks.length < FIRST_TRACKS) project = addTrack(project);
   return project;
@@ -30,8 +31,15 @@ export function renameProject(project, name) {
 }
 
 export function addSource(project, source) {
-  const { id, name, duration, sampleRate, channelCount } = source;
-  const entry = { id, name, duration, sampleRate, channelCount };
+  const {
+    id,
+    name,
+    duration,
+    sampleRate,
+    channelCount,
+    recorded = false,
+  } = source;
+  const entry = { id, name, duration, sampleRate, channelCount, recorded };
   return patch(project, { sources: { ...project.sources, [id]: entry } });
 }
 

@@ -9,15 +9,17 @@ import * as v from "valibot";
 import { UserError } from "../../../core/errors.js";
 import { isUuid } from "../../../core/identity.js";
 import { MAX_STORED_SOUNDS } from "../../../core/limits.js";
+import { migrate, versionOf } from "../../../core/migrations.js";
 import { CLIP_PARAMS, MAX_CLIPS } from "./clips.js";
 import { EFFECTS } from "./effects.js";
 import { MAX_ENVELOPE_GAIN } from "./envelope.js";
-import { MAX_EXPORT, MIN_WINDOW } from "./exportWindow.js";
+import { MAX_EXPORT, MIN_WINDOW, SOUND_FADES } from "./exportWindow.js";
 import { SEQUENCER_PARAMS, STEPS } from "./pattern.js";
+import { MIGRATIONS } from "./projectMigrations.js";
 import { INSTANT, MAX_TIME } from "./timing.js";
 import { MAX_TRACKS, TRACK_VOLUME } from "./tracks.js";
 
-export const PROJECT_FORMAT = 1;
+export const PROJECT_FORMAT = versionOf(MIGRATIONS);
 
 const between = (min, max) =>
   v.pipe(v.number(), v.minValue(min), v.maxValue(max));
@@ -128,7 +130,7 @@ const beat = v.object({
   }),
 });
 
-const schema = v.object({
+const firstFormat = v.object({
   name: v.string(),
   nextId: whole(1, 2 ** 48),
   sources: v.record(v.string(), source),
@@ -144,6 +146,29 @@ const schema = v.object({
   beat: v.optional(beat),
   button: v.optional(button),
 });
+
+const pickEdge = v.optional(v.pipe(v.number(), v.finite()));
+const extended = (base, more) => v.object({ ...base.entries, ...more });
+
+const secondFormat = extended(v.omit(firstFormat, ["window"]), {
+  sources: v.record(v.string(), extended(source, { recorded: v.boolean() })),
+  clips: listOf(
+    extended(clip, {
+      picked: v.nullable(v.object({ from: pickEdge, to: pickEdge })),
+      // The order in which sounds came in. The pieces of one share it.
+      added: whole(0, 2 ** 48),
+      lowersOthers: v.boolean(),
+    }),
+    0,
+    MAX_CLIPS,
+  ),
+  fades: v.object(fieldsFor(SOUND_FADES)),
+});
+
+const SCHEMAS = new Map([
+  [1, firstFormat],
+  [2, secondFormat],
+]);
 
 /** What is wrong between the parts of a project, if anything. */
 function linkProblem({ nextId, sources, tracks, clips }) {
@@ -195,10 +220,10 @@ export function parseProject(stored) {
       "Reload the page to update it.",
     );
   }
-  if (stored?.format !== PROJECT_FORMAT)
-    throw notAProject("It has no format number.");
+  const schema = SCHEMAS.get(stored?.format);
+  if (!schema) throw notAProject("It has no format number.");
   const output = check(schema, stored.project);
   const problem = linkProblem(output);
   if (problem) throw notAProject(problem);
-  return output;
+  return migrate(MIGRATIONS, stored.format, output);
 }

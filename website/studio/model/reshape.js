@@ -1,10 +1,11 @@
 /**
  * reshape.js
- * Changes to one clip's extent that keep its fades and envelope in step.
+ * Changes to one clip's extent that keep its fades, envelope and pick in step.
  */
 
 import { clamp } from "../../../core/clamp.js";
 import { cropEnvelope } from "./envelope.js";
+import { movedPick } from "./pickedPart.js";
 import { clipDuration, MAX_TIME, passDuration } from "./timing.js";
 
 /** Shortens the fades until both fit in the clip. */
@@ -27,6 +28,7 @@ export function partOf(clip, from, to) {
     ...clip,
     start: clamp(clip.start + from, 0, MAX_TIME),
     envelope: cropEnvelope(clip.envelope, from, to),
+    picked: movedPick(clip.picked, (time) => time - from),
   };
   if (clip.loop) {
     const pass = passDuration(clip);
@@ -43,7 +45,7 @@ export function partOf(clip, from, to) {
   });
 }
 
-/** At another speed, fades, envelope and loop stay on the same audio. */
+/** At another speed, fades, envelope, loop and pick stay on the same audio. */
 export function atSpeed(clip, speed) {
   if (speed === clip.speed) return clip;
   const scale = clip.speed / speed;
@@ -56,6 +58,7 @@ export function atSpeed(clip, speed) {
       time: time * scale,
       gain,
     })),
+    picked: movedPick(clip.picked, (time) => time * scale),
     loop: clip.loop && {
       skip: clip.loop.skip * scale,
       duration: clip.loop.duration * scale,

@@ -3,17 +3,18 @@
  * Pulls dragged edges onto nearby edges, the playhead or a grid.
  */
 
+import { exportRange } from "./exportWindow.js";
 import { clipEnd } from "./timing.js";
 
 export function snapTargets(
   project,
   { exceptClipIds = [], playhead, window = true } = {},
 ) {
-  const { start, length } = project.window;
+  const exported = window && exportRange(project);
   return [
     0,
     ...(playhead === undefined ? [] : [playhead]),
-    ...(window ? [start, start + length] : []),
+    ...(exported ? [exported.start, exported.end] : []),
     ...project.clips
       .filter((clip) => !exceptClipIds.includes(clip.id))
       .flatMap((clip) => [clip.start, clipEnd(clip)]),

@@ -1,44 +1,51 @@
 /**
  * takes.js
- * Recordings. A new take never sounds together with the one before it.
+ * Recordings. A new take goes where it was performed, and mutes the takes that
+ * it would sound together with.
  */
 
 import { addClip } from "./clips.js";
-import { clipsHeard, heardRange, resetWindow } from "./exportWindow.js";
+import { clipsHeard, exportRange } from "./exportWindow.js";
+import { lengthOf, overlap, SLIVER } from "./pickedPart.js";
+import { addSource } from "./project.js";
+import { clipEnd } from "./timing.js";
 import { updateTrack } from "./tracks.js";
 
-const TAKE = "Recording";
-const GAP = 1;
-
-const isTake = ({ name }) => name.startsWith(TAKE);
+const isTake = ({ sources }, clip) => sources[clip.sourceId].recorded;
+const bodyOf = (clip) => ({ start: clip.start, end: clipEnd(clip) });
 
 export function nextTakeName({ sources }) {
-  const count = Object.values(sources).filter(isTake).length;
-  return count > 0 ? `${TAKE} ${count + 1}` : TAKE;
+  const taken = new Set(Object.values(sources).map(({ name }) => name));
+  const nameOf = (number) => (number > 1 ? `Recording ${number}` : "Recording");
+  let number = 1;
+  while (taken.has(nameOf(number))) number += 1;
+  return nameOf(number);
 }
 
-/**
- * Adds a take at `start`. If an earlier one is heard there, the new one goes
- * after everything, with the export window. Over other sounds it stays where
- * it is, and the earlier take's track is muted.
- */
-export function addTake(project, { sourceId, start }) {
-  const end = start + project.sources[sourceId].duration;
-  const recorded = (clip) => isTake(project.sources[clip.sourceId]);
-  const earlier = clipsHeard(project, { start, end }).filter(recorded);
-  const { window } = project;
-  const exported = { start: window.start, end: window.start + window.length };
-  if (earlier.length > 0 && clipsHeard(project, exported).every(recorded)) {
-    const last = Math.max(...project.clips.map((clip) => heardRange(clip).end));
-    const after = Math.ceil(last) + GAP;
-    return addClip(resetWindow(project, after), { sourceId, start: after });
-  }
+/** What is heard while a take is recorded from `start`, as a project. Null if nothing is. */
+export function backingFrom(project, start) {
+  const clips = project.clips.filter((clip) => !isTake(project, clip));
+  const backing = { ...project, clips };
+  const { end = start } = exportRange(project) ?? {};
+  return clipsHeard(backing, { start, end }).length > 0 ? backing : null;
+}
+
+/** `settings` are the clip's: its `start`, and the `offset` that skips a count-in. */
+export function addTake(project, source, settings) {
+  const added = addClip(addSource(project, { ...source, recorded: true }), {
+    sourceId: source.id,
+    ...settings,
+  });
+  const take = added.clips.at(-1);
   const onlyTakes = ({ trackId }) =>
-    project.clips.every((clip) => clip.trackId !== trackId || recorded(clip));
-  return earlier
+    added.clips.every(
+      (clip) => clip.trackId !== trackId || isTake(added, clip),
+    );
+  return project.clips
+    .filter((clip) => lengthOf(overlap(bodyOf(clip), bodyOf(take))) > SLIVER)
     .filter(onlyTakes)
     .reduce(
       (next, { trackId }) => updateTrack(next, trackId, { muted: true }),
-      addClip(project, { sourceId, start }),
+      added,
     );
 }

@@ -32,6 +32,11 @@ export function clipTail(clip) {
   }, 0);
 }
 
+/** When a clip is heard, with its echo and reverb. */
+export function heardRange(clip) {
+  return { start: clip.start, end: clipEnd(clip) + clipTail(clip) };
+}
+
 /** The moment of the source that plays `time` seconds into the clip. */
 export function sourceTimeAt(clip, time) {
   const inPass = clip.loop

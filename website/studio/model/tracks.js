@@ -55,20 +55,45 @@ export function audibleTracks({ tracks }) {
   return tracks.filter((track) => !track.muted && (track.solo || !soloing));
 }
 
+export function audibleClips(project) {
+  const audible = new Set(audibleTracks(project).map(({ id }) => id));
+  return project.clips.filter(({ trackId }) => audible.has(trackId));
+}
+
+/** Unmutes a track, and lets it join those that are soloed. */
+export function makeHeard(project, id) {
+  const solo = project.tracks.some((track) => track.solo);
+  return updateTrack(project, id, { muted: false, solo });
+}
+
+/** True if the track can be heard without bringing back clips that were silenced. */
+export function takesNewClips(project, id) {
+  return (
+    audibleTracks(project).some((track) => track.id === id) ||
+    (trackIndex(project, id) >= 0 &&
+      project.clips.every(({ trackId }) => trackId !== id))
+  );
+}
+
 /**
- * Where a new clip goes: an empty track, else one with room, else a new one,
- * else the end of the last. Gives `{project, trackId, start}`.
+ * Where a new clip goes: an empty track, else an audible one with room, else a
+ * new one, else the end of the last. Gives `{project, trackId, start}`.
  */
 export function findRoom(project, clip) {
   const { tracks, clips } = project;
   const { start } = clip;
-  const without = (blocking) =>
-    tracks.find(({ id }) => !blocking.some(({ trackId }) => trackId === id));
+  const without = (blocking) => (track) =>
+    !blocking.some(({ trackId }) => trackId === track.id);
+  const empty = tracks.find(without(clips));
+  if (empty) {
+    const reset = updateTrack(project, empty.id, { volume: 0 });
+    return { project: reset, trackId: empty.id, start };
+  }
   const inTheWay = clips.filter(
     (other) =>
       other.start < clipEnd(clip) - INSTANT && clipEnd(other) > start + INSTANT,
   );
-  const free = without(clips) ?? without(inTheWay);
+  const free = audibleTracks(project).find(without(inTheWay));
   if (free) return { project, trackId: free.id, start };
   const grown = addTrack(project);
   const trackId = grown.tracks.at(-1).id;

@@ -15,7 +15,7 @@ import {
 
 import { projectEnd } from "../../../studio/model/project.js";
 import { togglePlay } from "../../audio/player.js";
-import { useEditor } from "../../store/editorStore.js";
+import { exportStart, useEditor } from "../../store/editorStore.js";
 import {
   fitExport,
   fitTo,
@@ -52,7 +52,7 @@ export default {
     label: "Back to start",
     icon: SkipBack,
     keys: ["Home"],
-    run: () => editing.goTo(state().project.window.start),
+    run: () => editing.goTo(exportStart(state().project)),
   },
   toEnd: {
     label: "Go to the end",

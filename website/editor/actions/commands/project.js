@@ -20,7 +20,12 @@ import {
 import { redoLabel, undoLabel } from "../../../studio/model/history.js";
 import { startDraft } from "../../storage/autosave.js";
 import { hasWork, openDialog, redo, undo } from "../../store/editorStore.js";
-import { exportMp3, exportWav, saveProjectFile } from "../exporting.js";
+import {
+  exportMp3,
+  exportWav,
+  leftOutNote,
+  saveProjectFile,
+} from "../exporting.js";
 import { keepingInView } from "../keepingInView.js";
 import { pickArchive, pickAudio } from "../opening.js";
 import { hasClips } from "./conditions.js";
@@ -35,6 +40,7 @@ export default {
     icon: Download,
     keys: ["Mod+E"],
     when: hasClips,
+    note: leftOutNote,
     run: exportMp3,
   },
   exportWav: {

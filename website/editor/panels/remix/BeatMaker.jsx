@@ -1,7 +1,7 @@
 /**
  * BeatMaker.jsx
  * Slices the clip onto pads, and sequences them.
- * Props: remix(method, ...args), onKeep(makeAudio, label).
+ * Props: remix(method, ...args), onKeep(makeAudio, label), both memoised.
  */
 
 import { Check, Dices, Eraser } from "lucide-react";
@@ -87,10 +87,14 @@ export default function BeatMaker({ remix, onKeep }) {
     () => remix("sequence", slicing, patternNow()),
     [remix, slicing, patternNow],
   );
+  const keep = useCallback(
+    () => onKeep(makeAudio, "Beat"),
+    [onKeep, makeAudio],
+  );
   useEffect(() => {
     if (useAudition.getState().key === BEAT)
-      audition(BEAT, makeAudio, { loop: true });
-  }, [makeAudio]);
+      audition(BEAT, makeAudio, { loop: true, keep });
+  }, [makeAudio, keep]);
 
   const pattern = patternNow();
   const bars = SEQUENCER_PARAMS.find(({ id }) => id === "bars");
@@ -171,13 +175,14 @@ export default function BeatMaker({ remix, onKeep }) {
             label="Hear the beat"
             loop
             makeAudio={makeAudio}
+            keep={keep}
           />
           <Button
             label="Keep"
             icon={Check}
             look="primary"
             disabled={empty}
-            onClick={() => onKeep(makeAudio, "Beat")}
+            onClick={keep}
           />
         </div>
       </div>

@@ -6,7 +6,10 @@
 
 import { Check } from "lucide-react";
 import { useCallback, useEffect, useState } from "react";
+import { useShallow } from "zustand/react/shallow";
 
+import { remixRange } from "../../../studio/model/exportWindow.js";
+import { pickIn } from "../../../studio/model/pickedPart.js";
 import { TRANSFORMS } from "../../../studio/model/transforms.js";
 import { keepRemix } from "../../actions/adding.js";
 import { stopAudition } from "../../audio/audition.js";
@@ -26,23 +29,26 @@ const MODES = [
 
 export default function RemixPanel({ clip }) {
   const [mode, setMode] = useState("beat");
-  const window = useEditor(({ project }) => project.window);
-  // Only the clip and the window decide what is remixed.
+  const range = useEditor(
+    useShallow(({ project }) => remixRange(project, clip)),
+  );
+  // Only the clip and its range decide what is remixed.
   const remix = useCallback(
-    (method, ...args) =>
-      callOnProject(
-        method,
-        { ...useEditor.getState().project, clips: [clip], window },
-        clip.id,
-        ...args,
-      ),
-    [clip, window],
+    (method, ...args) => {
+      const clips = [{ ...clip, picked: pickIn(clip, range) }];
+      const project = { ...useEditor.getState().project, clips };
+      return callOnProject(method, project, clip.id, ...args);
+    },
+    [clip, range],
   );
   const transform = useCallback(
     (id, values) => remix("transform", id, values),
     [remix],
   );
-  const keep = (makeAudio, label) => keepRemix(clip, makeAudio, label);
+  const keep = useCallback(
+    (makeAudio, label) => keepRemix(clip, makeAudio, label),
+    [clip],
+  );
   const recipe = TRANSFORMS.find(({ id }) => id === mode);
   useEffect(() => stopAudition, [mode, clip]);
 
@@ -63,6 +69,7 @@ export default function RemixPanel({ clip }) {
           keepLabel="Keep"
           keepIcon={Check}
           onKeep={keep}
+          isRemix
         />
       )}
       {mode === "surprise" && <Surprises remix={remix} onKeep={keep} />}

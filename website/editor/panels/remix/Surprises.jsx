@@ -22,6 +22,7 @@ function Surprise({ seed, remix, onKeep }) {
   );
   const label = made?.label ?? "Mixing…";
   const makeAudio = () => made.audio;
+  const keep = () => onKeep(makeAudio, label);
   return (
     <li className={styles.surprise}>
       <AuditionButton
@@ -30,6 +31,7 @@ function Surprise({ seed, remix, onKeep }) {
         text="never"
         disabled={!made}
         makeAudio={makeAudio}
+        keep={keep}
       />
       <div>
         <strong>{label}</strong> <small>no. {seed}</small>
@@ -41,7 +43,7 @@ function Surprise({ seed, remix, onKeep }) {
         label="Keep"
         aria-label={`Keep ${label}`}
         disabled={!made}
-        onClick={() => onKeep(makeAudio, label)}
+        onClick={keep}
       />
     </li>
   );
