@@ -9,6 +9,7 @@ import { MAX_SOUND_MS } from "../../../core/limits.js";
 import { patch, patchClips } from "./changes.js";
 import { clampParams, slider } from "./params.js";
 import {
+  joined,
   lengthOf,
   overlap,
   pickedRange,
@@ -39,19 +40,17 @@ export function clipsHeard(project, { start, end }) {
 
 export const hasPicked = (project) => audibleClips(project).some(pickedRange);
 
-/** Where each added sound's picked part is, with its echo and without, the newest first. */
+/** For each added sound, the newest first: its picked pieces, with their echo and `dry`. */
 function pickedSounds(project) {
   const rangeOf = hasPicked(project) ? pickedRange : heardRange;
   const sounds = new Map();
   for (const clip of audibleClips(project)) {
-    const heard = rangeOf(clip);
-    if (!heard) continue;
-    const end = clamp(clipEnd(clip), heard.start, heard.end);
-    const found = sounds.get(clip.added) ?? { heard, dry: { ...heard, end } };
-    sounds.set(clip.added, {
-      heard: spanOf([found.heard, heard]),
-      dry: spanOf([found.dry, { ...heard, end }]),
-    });
+    const range = rangeOf(clip);
+    if (!range) continue;
+    if (!sounds.has(clip.added)) sounds.set(clip.added, { heard: [], dry: [] });
+    const { heard, dry } = sounds.get(clip.added);
+    heard.push(range);
+    dry.push({ ...range, end: clamp(clipEnd(clip), range.start, range.end) });
   }
   return [...sounds].sort(([a], [b]) => b - a).map(([, sound]) => sound);
 }
@@ -71,10 +70,15 @@ function bestWindow(span, wanted) {
 
 function findExport(project) {
   const sounds = pickedSounds(project);
-  const heard = sounds.map((sound) => sound.heard);
+  const heard = sounds.map((sound) => spanOf(sound.heard));
   const span = spanOf(heard);
   if (lengthOf(span) <= MAX_EXPORT) return span;
-  const window = bestWindow(span, [...sounds.map(({ dry }) => dry), ...heard]);
+  // A sound in pieces far apart is held by its first, and not by a gap.
+  const dry = sounds.flatMap((sound) => [
+    spanOf(sound.dry),
+    joined(sound.dry)[0],
+  ]);
+  const window = bestWindow(span, [...dry, ...heard]);
   const parts = audibleClips(project).map((clip) =>
     overlap(heardRange(clip), window),
   );
@@ -91,16 +95,8 @@ export function exportRange(project) {
 }
 
 /** The stretches in which something is audible, in order. */
-export function audibleStretches(project) {
-  const stretches = [];
-  const heard = audibleClips(project).map(heardRange);
-  for (const range of heard.sort((a, b) => a.start - b.start)) {
-    const last = stretches.at(-1);
-    if (range.start <= last?.end) last.end = Math.max(last.end, range.end);
-    else stretches.push(range);
-  }
-  return stretches;
-}
+export const audibleStretches = (project) =>
+  joined(audibleClips(project).map(heardRange));
 
 /** How many audible seconds are not exported. */
 export function leftOut(project) {

@@ -34,6 +34,17 @@ export function spanOf(ranges) {
   };
 }
 
+/** The unbroken stretches that ranges make, in order. */
+export function joined(ranges) {
+  const stretches = [];
+  for (const { start, end } of ranges.toSorted((a, b) => a.start - b.start)) {
+    const last = stretches.at(-1);
+    if (start < last?.end + INSTANT) last.end = Math.max(last.end, end);
+    else stretches.push({ start, end });
+  }
+  return stretches;
+}
+
 /** Where the clip's picked part is on the timeline, or null. */
 export function pickedRange(clip) {
   if (!clip.picked) return null;
