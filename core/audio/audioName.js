@@ -12,3 +12,5 @@ const hashInJavaScript = (bytes) => hex.encode(sha256(bytes));
 export async function audioName(bytes, format, hashAudio = hashInJavaScript) {
   return `${await hashAudio(bytes)}.${format}`;
 }
+
+export const isAudioName = (name) => /^[0-9a-f]{64}\.(mp3|m4a)$/.test(name);

@@ -59,47 +59,41 @@ async function findManifest(entries) {
     const limit = `${MAX_MANIFEST_BYTES / MEGABYTE} MB`;
     throw tooLarge("This group's list of sounds", limit);
   }
+  return { bytes, folder: path.slice(0, -MANIFEST.length) };
+}
+
+function parseJson(bytes) {
   try {
-    const text = new TextDecoder("utf-8", { fatal: true }).decode(bytes);
-    return {
-      manifest: JSON.parse(text),
-      folder: path.slice(0, -MANIFEST.length),
-    };
+    return JSON.parse(new TextDecoder("utf-8", { fatal: true }).decode(bytes));
   } catch {
     throw invalidFile(`Its ${MANIFEST} is damaged, or is not UTF-8 JSON.`);
   }
 }
 
-/** Reads sounds' audio into `audio`, each entry once and within one budget. */
-function createAudioReader(audio, hashAudio) {
-  const seen = new Map();
-  let inflated = 0;
+export const parseManifest = (bytes) => readManifest(parseJson(bytes));
 
-  async function read(entry, label) {
-    const bytes = await inflate(entry, MAX_SOUND_BYTES);
+/**
+ * Gives `read(bytes, label)`, which checks one sound's audio, puts it in `audio`
+ * and gives `{audio, durationMs}`. All that it reads shares one budget.
+ */
+export function createAudioReader(audio, hashAudio) {
+  let size = 0;
+  return async (bytes, label) => {
+    const what = `The sound "${label}"`;
     if (bytes === TOO_LARGE) {
-      throw tooLarge(
-        `The sound "${label}"`,
-        `${MAX_SOUND_BYTES / MEGABYTE} MB`,
-      );
+      throw tooLarge(what, `${MAX_SOUND_BYTES / MEGABYTE} MB`);
     }
-    inflated += bytes?.length ?? MAX_SOUND_BYTES;
-    if (inflated > MAX_GROUP_FILE_BYTES) throw fileTooLarge();
+    size += bytes?.length ?? MAX_SOUND_BYTES;
+    if (size > MAX_GROUP_FILE_BYTES) throw fileTooLarge();
     const probe = bytes && probeAudio(bytes);
     if (!probe) return { audio: null };
     if (probe.durationMs > MAX_DECODED_SOUND_MS) {
-      throw tooLarge(`The sound "${label}"`, `${MAX_SOUND_MS / 1000} s`);
+      throw tooLarge(what, `${MAX_SOUND_MS / 1000} s`);
     }
     const name = await audioName(bytes, probe.format, hashAudio);
     audio.set(name, bytes);
     const durationMs = Math.min(MAX_SOUND_MS, Math.round(probe.durationMs));
     return { audio: name, durationMs };
-  }
-
-  return async (entry, label) => {
-    if (!entry) return { audio: null };
-    if (!seen.has(entry)) seen.set(entry, await read(entry, label));
-    return seen.get(entry);
   };
 }
 
@@ -112,19 +106,24 @@ export async function readGroupFile(bytes, { hashAudio } = {}) {
   const entries = await openArchive(bytes).catch(() => {
     throw invalidFile("It is another kind of file, or was cut short.");
   });
-  const { manifest, folder } = await findManifest(entries);
-  const board = readManifest(manifest);
+  const { bytes: manifest, folder } = await findManifest(entries);
+  const board = parseManifest(manifest);
   const audio = new Map();
-  const readAudio = createAudioReader(audio, hashAudio);
+  const read = createAudioReader(audio, hashAudio);
+  const found = new Map([[undefined, { audio: null }]]);
   const sounds = [];
   for (const { file, ...sound } of board.sounds) {
     const entry = entries.get(folder + entryKey(file));
-    sounds.push({ ...sound, ...(await readAudio(entry, sound.label)) });
+    if (!found.has(entry)) {
+      const content = await inflate(entry, MAX_SOUND_BYTES);
+      found.set(entry, await read(content, sound.label));
+    }
+    sounds.push({ ...sound, ...found.get(entry) });
   }
   return { board: { ...board, sounds }, audio };
 }
 
-const manifestBytes = (board) =>
+export const manifestBytes = (board) =>
   new TextEncoder().encode(JSON.stringify(writeManifest(board)));
 
 /** The file's bytes. A sound with nothing in `audio` is written as damaged. */

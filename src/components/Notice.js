@@ -5,7 +5,7 @@
  *  - title, detail
  *  - tone: "news", "warning" or "problem"
  *  - icon: a lucide component, in place of the tone's own
- *  - action: {label, onPress}
+ *  - action, otherAction: {label, onPress}
  *  - children: shown below the text
  */
 
@@ -31,6 +31,7 @@ export default function Notice({
   tone = "news",
   icon,
   action,
+  otherAction,
   children,
 }) {
   const colors = useColors();
@@ -56,6 +57,7 @@ export default function Notice({
             )}
           </View>
         </View>
+        {otherAction && <ActionButton kind="plain" {...otherAction} />}
         {action && <ActionButton kind="plain" {...action} />}
       </View>
       {children}

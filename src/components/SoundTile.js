@@ -4,6 +4,7 @@
  * Props:
  *  - label, emoji, colour
  *  - muted, damaged, playing
+ *  - news: a few words along the top
  *  - children: drawn behind the emoji and label
  */
 
@@ -24,6 +25,7 @@ export default function SoundTile({
   muted,
   damaged,
   playing,
+  news,
   style,
   children,
 }) {
@@ -42,6 +44,19 @@ export default function SoundTile({
       <AppText variant="strong" centred style={[styles.label, { color }]}>
         {label}
       </AppText>
+      {news && !playing && (
+        <View style={[styles.news, { backgroundColor: color }]}>
+          <AppText
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            variant="strong"
+            centred
+            style={[styles.newsText, { color: backgroundColor }]}
+          >
+            {news}
+          </AppText>
+        </View>
+      )}
       {(damaged || muted || playing) && (
         <View style={styles.marks}>
           {damaged && <TriangleAlert aria-hidden size={18} color={color} />}
@@ -68,5 +83,14 @@ const styles = StyleSheet.create({
   emoji: { fontSize: 40 },
   faded: { opacity: 0.4 },
   label: { alignSelf: "stretch" },
+  news: {
+    position: "absolute",
+    top: 0,
+    left: 0,
+    right: 0,
+    paddingHorizontal: 8,
+    paddingVertical: 1,
+  },
+  newsText: { fontSize: 12 },
   marks: { position: "absolute", top: 8, left: 8, gap: 4 },
 });

@@ -17,6 +17,7 @@ export const useAppStore = create(() => ({
   online: true,
   relayStates: {},
   registrationProblems: {},
+  swaps: {},
 
   // Sending and playing
   holds: {},

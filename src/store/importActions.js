@@ -27,7 +27,10 @@ const sourceOf = (board) => (isPack(board) ? "pack" : "imported");
 export const importAsCopy = (contents) =>
   addPrivateGroup(contents, { source: sourceOf(contents.board) });
 
-export async function joinAsNewGroup(contents, { isLink = false } = {}) {
+export async function joinAsNewGroup(
+  contents,
+  { isLink = false, swapDirectly = null } = {},
+) {
   const { board, audio } = contents;
   if (isPack(board)) return importAsCopy(contents);
   // Another tab may have joined since the Import screen was drawn.
@@ -37,7 +40,7 @@ export async function joinAsNewGroup(contents, { isLink = false } = {}) {
   const relay = board.relay ?? defaultRelay();
   const groupId = await addGroup(
     { board: { ...board, relay }, audio },
-    { finish: (group) => joined(group, board, isLink) },
+    { finish: (group) => joined({ ...group, swapDirectly }, board, isLink) },
   );
   prepareToReceive();
   return groupId;

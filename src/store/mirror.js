@@ -10,6 +10,7 @@ import {
   registrationAnswered,
   relayStateChanged,
   soundArrived,
+  swapChanged,
   topicBusy,
 } from "../sync/events";
 import { setEntry, useAppStore } from "./appStore";
@@ -28,6 +29,7 @@ export function startMirroring() {
     relayStateChanged.listen(entryOf("relayStates")),
     registrationAnswered.listen(entryOf("registrationProblems")),
     topicBusy.listen(entryOf("topicBusyUntil")),
+    swapChanged.listen(entryOf("swaps")),
     soundArrived.listen(presentArrival),
   ];
   return () => stops.forEach((stop) => stop());

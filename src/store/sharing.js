@@ -12,7 +12,7 @@ import { shareFile } from "../device/files/files";
 import { readGroupAudio } from "../storage/boardChanges";
 import { getDevice, getGroup, updateDevice } from "../storage/repository";
 import { boardToShare } from "../sync/sharedFile";
-import { showError } from "../utils/toasts";
+import { showError, showNews } from "../utils/toasts";
 import { askForPermission } from "./deviceSync";
 import { patchGroup } from "./groupActions";
 
@@ -30,10 +30,17 @@ export const setNickname = (nickname) =>
     nicknameAsked: true,
   }));
 
-/** From now on the group is listened to. */
+export const setSwapping = (groupId, swapDirectly) =>
+  patchGroup(groupId, { swapDirectly });
+
+/** From now on the group is listened to. The screen that calls this shows the swap's switch. */
 export async function markShared(groupId) {
-  if (getGroup(groupId).shared) return;
-  await patchGroup(groupId, { shared: true });
+  const { shared, swapDirectly } = getGroup(groupId);
+  if (shared) return;
+  await patchGroup(groupId, {
+    shared: true,
+    swapDirectly: swapDirectly ?? true,
+  });
   prepareToReceive();
 }
 
@@ -47,5 +54,11 @@ export async function prepareParts(groupId) {
 export async function sharePart(contents) {
   const bytes = await writeGroupFile(contents);
   // Not awaited: on iOS the share sheet may never say that it has closed.
-  shareFile(groupFileName(contents.board), bytes).catch(showError);
+  const name = groupFileName(contents.board);
+  shareFile(name, bytes).then((outcome) => {
+    if (outcome !== "downloaded") return;
+    showNews(`Downloaded ${name}`, {
+      detail: "Attach it to a message. Friends open it with Import file.",
+    });
+  }, showError);
 }

@@ -59,3 +59,8 @@ export const muteSound = (groupId, soundId, muted) =>
       sound.id === soundId ? { ...sound, muted } : sound,
     ),
   }));
+
+export const clearNewSounds = (groupId) =>
+  updateGroup(groupId, (group) =>
+    group.newSounds.length > 0 ? { ...group, newSounds: [] } : group,
+  );

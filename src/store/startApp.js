@@ -6,6 +6,7 @@
 import { sweepAudio } from "../storage/boardChanges";
 import { loadStored } from "../storage/repository";
 import { startConnections } from "../sync/connections";
+import { startSwapping } from "../sync/swap/rounds";
 import { useAppStore } from "./appStore";
 import { startDeviceSync } from "./deviceSync";
 import { startMirroring } from "./mirror";
@@ -23,6 +24,7 @@ async function start() {
     return;
   }
   useAppStore.setState({ loaded: true, loadError: null });
+  startSwapping();
   startConnections();
   startDeviceSync();
 }

@@ -25,3 +25,12 @@ export const offerArrived = createSignal();
 
 /** `(relay, {topicId, nonceB64, cipherB64, at})`. It repeats at each connection, and later frames wait for it. */
 export const handoverArrived = createSignal();
+
+/**
+ * `(groupId, {hindered, progress})`, or undefined once the group stops swapping.
+ * `hindered` has "away" or "blocked" by device tag; `progress` is `{done, total}` or null.
+ */
+export const swapChanged = createSignal();
+
+/** `(group, senderTag)`: that member has a sound that is needed now. */
+export const swapWanted = createSignal();

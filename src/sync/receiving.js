@@ -9,6 +9,7 @@ import { planNotifications, receiveBings } from "../../core/group/receive";
 import { SEND_INTERVAL_MS } from "../../core/limits";
 import { getDevice, groupOnTopic, noteOnTopic } from "../storage/repository";
 import { soundArrived, topicBusy } from "./events";
+import { awaitSound, isFetchable } from "./swap/awaitSound";
 
 // Backlogs from several relays arrive together, and share one sound.
 const BACKLOG_SOUND_GAP_MS = 3000;
@@ -42,6 +43,19 @@ function startCountdown(group, frames, { now, relayNow }) {
   topicBusy.emit(group.id, now + SEND_INTERVAL_MS - age);
 }
 
+function announce(results, { now, backlog, quiet }) {
+  const crowded =
+    backlog && Math.abs(now - lastBacklogSoundAt) < BACKLOG_SOUND_GAP_MS;
+  const notifications = planNotifications(results, {
+    now,
+    mayPlay: !quiet && !crowded,
+  });
+  if (backlog && notifications.some(({ silent }) => !silent)) {
+    lastBacklogSoundAt = now;
+  }
+  return Promise.all(notifications.map((one) => soundArrived.emit(one)));
+}
+
 /** Takes one live frame, or a whole backlog. */
 export async function receiveFrames(relay, frames, { relayNow, backlog }) {
   const now = Date.now();
@@ -58,15 +72,14 @@ export async function receiveFrames(relay, frames, { relayNow, backlog }) {
   for (const [group, own] of byGroup) {
     results.push(await record(group, own, context));
   }
-  const crowded =
-    backlog && Math.abs(now - lastBacklogSoundAt) < BACKLOG_SOUND_GAP_MS;
-  const notifications = planNotifications(results, {
-    now,
-    mayPlay: !quiet && !crowded,
-  });
-  if (backlog && notifications.some(({ silent }) => !silent)) {
-    lastBacklogSoundAt = now;
+  const [{ group, arrivals: [arrival] = [] } = {}] = results;
+  if (!backlog && arrival && isFetchable(group, arrival.soundId)) {
+    // Not awaited: other groups' sounds need not wait for it.
+    awaitSound(group, arrival).then((fuller) =>
+      announce([{ group: fuller, arrivals: [arrival] }], context),
+    );
+  } else {
+    await announce(results, context);
   }
-  await Promise.all(notifications.map((one) => soundArrived.emit(one)));
   for (const [group, own] of byGroup) startCountdown(group, own, context);
 }

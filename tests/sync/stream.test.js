@@ -91,8 +91,8 @@ test("behind a proxy that strips Upgrade, it says so and backs off", async (t) =
 
 test("the wait doubles up to 20 s, with jitter", () => {
   const range = (failures) => [
-    backoffMs(failures, () => 0),
-    backoffMs(failures, () => 1),
+    backoffMs(failures, { random: () => 0 }),
+    backoffMs(failures, { random: () => 1 }),
   ];
   assert.deepEqual([0, 1, 2000].map(range), [
     [250, 500],

@@ -67,12 +67,22 @@ export async function readFile(uri, { maxBytes }) {
   }
 }
 
-export async function shareFile(name, bytes) {
-  const href = URL.createObjectURL(
-    new Blob([bytes], { type: "application/octet-stream" }),
+/** False if there is no share sheet for it. Chrome says that it can, and then refuses. */
+const offerToSheet = async (file) =>
+  navigator.canShare?.({ files: [file] }) &&
+  navigator.share({ files: [file] }).then(
+    () => true,
+    (error) => error.name === "AbortError",
   );
+
+/** Gives "downloaded" where that had to do in place of the share sheet. */
+export async function shareFile(name, bytes) {
+  const file = new File([bytes], name, { type: "application/octet-stream" });
+  if (await offerToSheet(file)) return undefined;
+  const href = URL.createObjectURL(file);
   Object.assign(document.createElement("a"), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_MS);
+  return "downloaded";
 }
 
 let dropListeners = [];

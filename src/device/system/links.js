@@ -4,6 +4,7 @@
  */
 
 import * as Linking from "expo-linking";
+import { Share } from "react-native";
 
 import { normaliseRelay } from "../../../core/wire/relayAddress";
 
@@ -12,6 +13,10 @@ export const builtInRelay = normaliseRelay(process.env.EXPO_PUBLIC_RELAY_URL);
 /** Where a group's join page is. A relay serves the website too, unless told apart. */
 export const siteFor = (relay) =>
   normaliseRelay(process.env.EXPO_PUBLIC_SITE_URL) ?? relay;
+
+export const canShareLinks = true;
+
+export const shareLink = (link) => Share.share({ message: link });
 
 /** Calls `onJoinLink(url)` or `onFile(uri)`, for a cold start too. */
 export function watchLinks({ onJoinLink, onFile }) {

@@ -13,6 +13,14 @@ export const builtInRelay = normaliseRelay(site);
 
 export const siteFor = () => site;
 
+export const canShareLinks = "share" in navigator;
+
+export const shareLink = (url) =>
+  navigator.share({ url }).catch((error) => {
+    // The user closed the sheet.
+    if (error.name !== "AbortError") throw error;
+  });
+
 /** A fragment may hold a key, so it is taken out of the address bar. */
 function takeFragment() {
   const fragment = location.hash.slice(1);

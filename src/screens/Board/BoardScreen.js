@@ -26,12 +26,13 @@ import { useGroup } from "../../store/appStore";
 import { showProblem } from "../../utils/toasts";
 import ArrangeGrid from "./ArrangeGrid";
 import BoardDock from "./BoardDock";
-import FileNotices from "./FileNotices";
+import { useSteady } from "./fingers";
 import MissedSounds from "./MissedSounds";
 import PlayHereSection from "./PlayHereSection";
 import ReceivingNotices from "./ReceivingNotices";
 import SoundGrid from "./SoundGrid";
 import useBoardPresence from "./useBoardPresence";
+import useFileNotice from "./useFileNotice";
 
 const editInstruction = (lifted) =>
   lifted
@@ -40,7 +41,7 @@ const editInstruction = (lifted) =>
 
 export default function BoardScreen({ navigation, route }) {
   const { groupId } = route.params;
-  const group = useGroup(groupId);
+  const group = useSteady(useGroup(groupId));
   // Both as on opening, so that nothing moves under a finger.
   const [isNewcomer] = useState(() => !getDevice().hasHeld);
   const [playHereSettled] = useState(group.playHere);
@@ -51,6 +52,7 @@ export default function BoardScreen({ navigation, route }) {
   const title = groupTitle(group);
   const open = (screen, params) =>
     navigation.navigate(screen, { groupId, ...params });
+  const fileNotice = useFileNotice(group, () => open("Share group"));
   useBoardPresence(group);
 
   useLayoutEffect(() => {
@@ -88,7 +90,7 @@ export default function BoardScreen({ navigation, route }) {
       <ScrollView contentContainerStyle={styles.content}>
         <ReceivingNotices group={group} />
         {!playHereSettled && <PlayHereSection group={group} />}
-        <FileNotices group={group} onShare={() => open("Share group")} />
+        {fileNotice && <Notice {...fileNotice} />}
         <MissedSounds group={group} onSeeAll={() => open("Activity")} />
         {isNewcomer && sounds.length > 0 && (
           <Notice icon={Pointer} title="Tap to hear. Hold to send." />
@@ -131,7 +133,7 @@ export default function BoardScreen({ navigation, route }) {
             onEdit={({ id }) => open("Sound editor", { soundId: id })}
           />
         ) : (
-          <SoundGrid sounds={sounds} />
+          <SoundGrid group={group} sounds={sounds} />
         )}
         {playHereSettled && <PlayHereSection group={group} />}
       </ScrollView>

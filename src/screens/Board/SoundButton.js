@@ -4,11 +4,12 @@
  * they get Shift+Enter, a Send action, and a Send button after the focused one.
  * Props:
  *  - sound
+ *  - news: a few words for a button that has just come
  *  - offersSend, onOfferSend(soundId): for that Send button
  */
 
 import Send from "lucide-react-native/icons/send";
-import { memo, useMemo } from "react";
+import { memo, useEffect, useMemo, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
@@ -28,6 +29,7 @@ import { useAppStore } from "../../store/appStore";
 import { canHold, holdSound } from "../../store/holding";
 import { playSound } from "../../store/playback";
 import { themedStyles } from "../../utils/theme";
+import { putFingerDown } from "./fingers";
 
 // A finger that travels further than this is scrolling.
 const SLOP = 10;
@@ -39,7 +41,7 @@ const FILLING = {
 };
 const ACTIONS = [{ name: "activate" }, { name: "send", label: "Send" }];
 
-function SoundButton({ sound, offersSend, onOfferSend }) {
+function SoundButton({ sound, news, offersSend, onOfferSend }) {
   const styles = useStyles();
   const { id, groupId, filePath, label, emoji, colour, muted } = sound;
   const playing = useAppStore(
@@ -51,6 +53,9 @@ function SoundButton({ sound, offersSend, onOfferSend }) {
   const fill = useSharedValue(0);
   const pressed = useSharedValue(false);
 
+  const lift = useRef(null);
+  useEffect(() => () => lift.current?.(), []);
+
   const gesture = useMemo(() => {
     const hold = Gesture.LongPress()
       .withTestId(`hold-${sound.id}`)
@@ -58,11 +63,14 @@ function SoundButton({ sound, offersSend, onOfferSend }) {
       .minDuration(HOLD_MS)
       .maxDistance(SLOP)
       .onBegin(() => {
+        lift.current?.();
+        lift.current = putFingerDown();
         pressed.set(true);
         if (canHold(sound.groupId)) fill.set(withTiming(1, FILLING));
       })
       .onStart(() => holdSound(sound))
       .onFinalize(() => {
+        lift.current?.();
         pressed.set(false);
         fill.set(withTiming(0, { duration: 120 }));
       });
@@ -100,6 +108,7 @@ function SoundButton({ sound, offersSend, onOfferSend }) {
         aria-label={[label, muted && "muted", damaged && "can't be played"]
           .filter(Boolean)
           .join(", ")}
+        accessibilityHint={news ?? undefined}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === "send"
@@ -121,7 +130,9 @@ function SoundButton({ sound, offersSend, onOfferSend }) {
         <GestureDetector gesture={gesture} touchAction="manipulation">
           <View collapsable={false} style={styles.grow}>
             <Animated.View style={[styles.grow, pressStyle]}>
-              <SoundTile {...{ label, emoji, colour, muted, damaged, playing }}>
+              <SoundTile
+                {...{ label, emoji, colour, muted, damaged, playing, news }}
+              >
                 <Animated.View
                   style={[
                     styles.fill,

@@ -2,18 +2,28 @@
  * SoundGrid.js
  * The Board's sound buttons.
  * Props:
- *  - sounds
+ *  - group, sounds
  */
 
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { SimpleGrid } from "react-native-super-grid";
 
+import { findMember, memberName } from "../../../core/group/members";
 import layout from "../../constants/layout";
 import SoundButton from "./SoundButton";
 import useTileWidth from "./useTileWidth";
 
-export default function SoundGrid({ sounds }) {
+/** What a button says while it is new: who added it, if that is known. */
+function newsOf(group, { id, stamps }) {
+  if (!group.newSounds.includes(id)) return null;
+  const author = stamps.added[1];
+  return findMember(group, author)
+    ? `New from ${memberName(group, author)}`
+    : "New";
+}
+
+export default function SoundGrid({ group, sounds }) {
   const [offeredId, setOfferedId] = useState(null);
   return (
     <SimpleGrid
@@ -26,6 +36,7 @@ export default function SoundGrid({ sounds }) {
       renderItem={({ item }) => (
         <SoundButton
           sound={item}
+          news={newsOf(group, item)}
           offersSend={item.id === offeredId}
           onOfferSend={setOfferedId}
         />

@@ -13,6 +13,7 @@ import { preloadAudio } from "../../device/audio/player";
 import { dismissNotifications } from "../../device/notifications/notifications";
 import { patchGroup } from "../../store/groupActions";
 import { releaseSounds } from "../../store/playback";
+import { clearNewSounds } from "../../store/soundActions";
 
 function onAppStateChange(listener) {
   const subscription = AppState.addEventListener("change", listener);
@@ -35,6 +36,11 @@ export default function useBoardPresence(group) {
   }, [focused, paths]);
 
   useEffect(() => releaseSounds, []);
+
+  // New buttons stay marked until the Board that showed them is out of sight.
+  useEffect(() => {
+    if (seen) return () => void clearNewSounds(id).catch(console.warn);
+  }, [seen, id]);
 
   // Only on arriving: dismissing one that has just been raised would cut off its sound.
   useEffect(() => {

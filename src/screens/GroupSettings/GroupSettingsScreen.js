@@ -15,6 +15,7 @@ import EmojiBadge from "../../components/EmojiBadge";
 import Page from "../../components/Page";
 import Row from "../../components/Row";
 import Section from "../../components/Section";
+import SwapSwitch from "../../components/SwapSwitch";
 import SwitchRow from "../../components/SwitchRow";
 import { useGroup } from "../../store/appStore";
 import {
@@ -22,6 +23,7 @@ import {
   deleteGroup,
   leaveGroup,
 } from "../../store/groupActions";
+import { setSwapping } from "../../store/sharing";
 import { muteSound } from "../../store/soundActions";
 import { showBoard, showGroups } from "../../utils/navigation";
 import MembersSection from "./MembersSection";
@@ -77,6 +79,14 @@ export default function GroupSettingsScreen({ navigation, route }) {
         />
       </Section>
       <MuteSection group={group} />
+      {group.shared && (
+        <Section>
+          <SwapSwitch
+            value={group.swapDirectly}
+            onChange={(value) => setSwapping(groupId, value)}
+          />
+        </Section>
+      )}
       <MembersSection group={group} />
       {group.sounds.length > 0 && (
         <Section

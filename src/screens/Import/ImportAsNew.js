@@ -9,11 +9,14 @@
 import Server from "lucide-react-native/icons/server";
 import { useState } from "react";
 
+import { isPack } from "../../../core/file/groupFile";
 import { relayHost } from "../../../core/wire/relayAddress";
 import ActionButton from "../../components/ActionButton";
 import NicknamePrompt from "../../components/NicknamePrompt";
 import Notice from "../../components/Notice";
 import Page from "../../components/Page";
+import Section from "../../components/Section";
+import SwapSwitch from "../../components/SwapSwitch";
 import { useAppStore } from "../../store/appStore";
 import { defaultRelay } from "../../store/groupActions";
 import { joinAsNewGroup } from "../../store/importActions";
@@ -25,6 +28,7 @@ export default function ImportAsNew({ contents, isLink, onDone }) {
   const { board } = contents;
   const hasGroups = useAppStore(({ groups }) => Object.keys(groups).length > 0);
   const [merging, setMerging] = useState(false);
+  const [swapDirectly, setSwapDirectly] = useState(true);
   if (merging) {
     return (
       <ImportIntoGroup
@@ -40,7 +44,9 @@ export default function ImportAsNew({ contents, isLink, onDone }) {
         <>
           <ActionButton
             label="Join as new group"
-            onPress={() => joinAsNewGroup(contents, { isLink }).then(onDone)}
+            onPress={() =>
+              joinAsNewGroup(contents, { isLink, swapDirectly }).then(onDone)
+            }
           />
           {hasGroups && board.sounds.length > 0 && (
             <ActionButton
@@ -61,7 +67,12 @@ export default function ImportAsNew({ contents, isLink, onDone }) {
           detail="Joining connects this device to it. It sees your network address, but not what is sent."
         />
       )}
-      {isLink && (
+      {!isPack(board) && (
+        <Section>
+          <SwapSwitch value={swapDirectly} onChange={setSwapDirectly} />
+        </Section>
+      )}
+      {isLink && !swapDirectly && (
         <Notice
           title="A link carries no sounds"
           detail="After you join, a member sends you the group file."

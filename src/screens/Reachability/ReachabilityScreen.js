@@ -21,6 +21,7 @@ import { REACH } from "../../device/notifications/reachability";
 import { allGroups } from "../../storage/repository";
 import { askForPermission } from "../../store/deviceSync";
 import { showNews, showProblem } from "../../utils/toasts";
+import DirectSwapSection from "./DirectSwapSection";
 import useReachability from "./useReachability";
 
 /** Goes the way that a friend's sound goes, with a real sound if there is one. */
@@ -91,6 +92,7 @@ export default function ReachabilityScreen() {
         </Section>
       )}
       <RelayStates />
+      {listening && <DirectSwapSection />}
       <Section title={REACH.title} note={REACH.detail} />
     </Page>
   );

@@ -7,6 +7,7 @@ import { setStringAsync } from "expo-clipboard";
 import Link from "lucide-react-native/icons/link";
 import Share2 from "lucide-react-native/icons/share-2";
 import { useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { MAX_SHARED_FILE_BYTES, MEGABYTE } from "../../../core/limits";
 import { counted } from "../../../core/text";
@@ -19,9 +20,16 @@ import Notice from "../../components/Notice";
 import Page from "../../components/Page";
 import Row from "../../components/Row";
 import Section from "../../components/Section";
-import { siteFor } from "../../device/system/links";
+import SwapSwitch from "../../components/SwapSwitch";
+import layout from "../../constants/layout";
+import { canShareLinks, shareLink, siteFor } from "../../device/system/links";
 import { useGroup } from "../../store/appStore";
-import { markShared, prepareParts, sharePart } from "../../store/sharing";
+import {
+  markShared,
+  prepareParts,
+  setSwapping,
+  sharePart,
+} from "../../store/sharing";
 import { showError, showNews, showProblem } from "../../utils/toasts";
 import QrCode from "./QrCode";
 
@@ -61,9 +69,17 @@ export default function ShareGroupScreen({ route }) {
           detail="Other devices cannot reach its relay. For them, open the app at an address that they can reach, and make a private copy there."
         />
       )}
+      {link && (
+        <Section>
+          <SwapSwitch
+            value={group.swapDirectly}
+            onChange={(value) => setSwapping(groupId, value)}
+          />
+        </Section>
+      )}
       <Section
         title="Send the group file"
-        note="It holds the sounds and the key: whoever has it can join. Send it again whenever the sounds change."
+        note={`It holds the sounds and the key: whoever has it can join.${group.swapDirectly ? "" : " Send it again whenever the sounds change."}`}
       />
       <ActionButton label="Share file" icon={Share2} onPress={shareWhole} />
       {parts && (
@@ -90,15 +106,27 @@ export default function ShareGroupScreen({ route }) {
         <>
           <Section
             title="Or invite with a link"
-            note="Friends scan or open it to join at once, and get the sounds when you send the file."
+            note={`Friends scan or open it to join at once, and get the sounds ${group.swapDirectly ? "while you or another member is online" : "when you send the file"}.`}
           />
           <QrCode text={link} label="QR code of the join link" />
-          <ActionButton
-            kind="secondary"
-            label="Copy link"
-            icon={Link}
-            onPress={copyLink}
-          />
+          <View style={styles.ways}>
+            {canShareLinks && (
+              <ActionButton
+                kind="secondary"
+                label="Share link"
+                icon={Share2}
+                onPress={() => shareLink(link)}
+                style={styles.way}
+              />
+            )}
+            <ActionButton
+              kind="secondary"
+              label="Copy link"
+              icon={Link}
+              onPress={copyLink}
+              style={styles.way}
+            />
+          </View>
           <AppText selectable variant="caption" tone="muted">
             {link}
           </AppText>
@@ -107,3 +135,8 @@ export default function ShareGroupScreen({ route }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  ways: { flexDirection: "row", flexWrap: "wrap", gap: layout.gap },
+  way: { flexGrow: 1 },
+});
