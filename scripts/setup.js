@@ -12,6 +12,9 @@ const ask = (command, ...args) =>
   spawnSync(command, args, { encoding: "utf8" });
 const runs = (...command) => ask(...command).status === 0;
 
+// One test builds home routers out of network namespaces, which takes root.
+const makesRouters = process.platform === "linux" && process.getuid() === 0;
+
 const NEEDS = [
   {
     name: "Chromium",
@@ -30,6 +33,16 @@ const NEEDS = [
     isThere: () => runs("ffmpeg", "-version"),
     apt: "ffmpeg",
     brew: "ffmpeg",
+  },
+  {
+    name: "iproute2",
+    isThere: () => !makesRouters || runs("ip", "-V"),
+    apt: "iproute2",
+  },
+  {
+    name: "nftables",
+    isThere: () => !makesRouters || runs("nft", "-v"),
+    apt: "nftables",
   },
   {
     name: "an emoji font",

@@ -18,9 +18,6 @@ import {
 } from "../support/boards.js";
 
 const suite = appSuite();
-const hasSounds = (app, names) =>
-  until(async () => (await app.soundNames()).join() === names.join());
-
 test("acceptance 1: a fresh install has no groups, and three ways to add one", async (t) => {
   const app = await suite.device(t);
   await app.sees("No groups yet");
@@ -95,7 +92,7 @@ for (const touch of [false, true]) {
     await app.tap("Put it at place 1, now B");
     await app.button("Edit D").waitFor();
     await app.press("Done");
-    await hasSounds(app, ["D", "B", "C", "E", "A"]);
+    await app.hasSounds(["D", "B", "C", "E", "A"]);
     assert.deepEqual(await app.played(), []);
   });
 }
@@ -128,6 +125,7 @@ test("the QR code in a screenshot joins the group, and the file follows", async 
 
   await b.page.goto(link);
   await b.page.getByRole("link", { name: /browser/i }).click();
+  await b.toggleSwapping();
   await b.press("Join as new group");
   await b.sees("Ask a member for the group file");
   assert(!b.page.url().includes("#"));
@@ -138,7 +136,7 @@ test("the QR code in a screenshot joins the group, and the file follows", async 
   await b.pickFile(file);
   await b.sees("Adds 6 sounds");
   await b.press("Merge into existing group");
-  await hasSounds(b, sounds);
+  await b.hasSounds(sounds);
   await a.text("of your sounds").waitFor({ state: "hidden" });
   await b.press("Group settings");
   await b.page.getByRole("button", { name: /^Ana/ }).waitFor();
@@ -180,7 +178,7 @@ test("a join link opened in a tab with unsaved work asks only after joining", as
 test("an edit tells both sides that their boards differ, until the file is merged", async (t) => {
   const [a, b] = [await suite.device(t), await suite.device(t)];
   const file = await makeFile(["A", "B"]);
-  for (const app of [a, b]) await app.join(file);
+  for (const app of [a, b]) await app.join(file, { byFileOnly: true });
   await a.press("Edit");
   await a.press("Move B");
   await a.press("Put it at place 1, now A");
@@ -190,7 +188,7 @@ test("an edit tells both sides that their boards differ, until the file is merge
   await b.pickFile(await a.shareFile());
   await b.sees("Its sounds will change order.");
   await b.press("Merge into existing group");
-  await hasSounds(b, ["B", "A"]);
+  await b.hasSounds(["B", "A"]);
   for (const app of [a, b])
     await app.text("changes").waitFor({ state: "hidden" });
 });
@@ -235,5 +233,5 @@ test("over 15 MB, sharing gives an error and parts that import in any order", as
   await b.pickFile(await a.download("Share part 1 of 2"));
   await b.sees("Part 1 of 2");
   await b.press("Merge into existing group");
-  await hasSounds(b, labels);
+  await b.hasSounds(labels);
 });

@@ -13,7 +13,7 @@ const family = () =>
 
 async function member(t, contents) {
   const app = await suite.device(t);
-  await app.join(await writeGroupFile(contents));
+  await app.join(await writeGroupFile(contents), { byFileOnly: true });
   return app;
 }
 

@@ -127,12 +127,36 @@ export class AppTab {
     await (await choosing).setFiles(file);
   }
 
-  /** From Groups, to the new group's Board. */
-  async join(bytes) {
+  /** From Groups, to the new group's Board. With `byFileOnly`, nothing is swapped directly. */
+  async join(bytes, { byFileOnly = false } = {}) {
     await this.pickFile(bytes);
+    if (byFileOnly) await this.toggleSwapping();
     await this.press("Join as new group");
     await this.onBoard();
   }
+
+  /** From a Board and back to it. */
+  async joinLink() {
+    await this.press("Share");
+    const link = await this.text(/\/join#/).innerText();
+    await this.back();
+    await this.onBoard();
+    return link;
+  }
+
+  async joinByLink(link) {
+    await this.page.goto(`${this.url}/app/${new URL(link).hash}`);
+    await this.press("Join as new group");
+    await this.onBoard();
+  }
+
+  toggleSwapping = () => this.role("switch", "Swap sounds directly").click();
+
+  hasSounds = (names) =>
+    until(
+      async () => (await this.soundNames()).join() === names.join(),
+      `the sounds ${names}`,
+    );
 
   async download(name) {
     const downloading = this.page.waitForEvent("download");

@@ -39,7 +39,6 @@ export function launchBrowser(extraArguments = [], options) {
     args: [
       "--disable-quic",
       // WebRTC then offers only the address that our STUN tells it: loopback.
-      "--force-webrtc-ip-handling-policy=default_public_interface_only",
       "--webrtc-ip-handling-policy=default_public_interface_only",
       "--use-fake-device-for-media-stream",
       ...extraArguments,

@@ -14,10 +14,18 @@ const COMMAND = fileURLToPath(
   new URL("../../bin/group-soundboard.js", import.meta.url),
 );
 
-/** Gives `{url, port, output, stop}`. Starting again with the same PORT is a wiped relay. */
-export async function startSite({ env = {}, command = COMMAND } = {}) {
+/**
+ * Gives `{url, port, output, stop}`. Starting again with the same PORT is a wiped relay.
+ * `under` is a command to run it with.
+ */
+export async function startSite({
+  env = {},
+  command = COMMAND,
+  under = [],
+} = {}) {
   const dataDir = mkdtempSync(join(tmpdir(), "soundboard-"));
-  const server = spawn(process.execPath, [command], {
+  const [program, ...args] = [...under, process.execPath, command];
+  const server = spawn(program, args, {
     env: { ...process.env, PORT: "0", DATA_DIR: dataDir, ...env },
     stdio: ["ignore", "pipe", "pipe"],
   });

@@ -23,6 +23,10 @@ const FINDINGS = {
     "It works from this network",
     "A friend's network can still be in the way.",
   ],
+  found: [
+    "It should work from this network",
+    "This browser hides what is needed to be sure.",
+  ],
   strict: [
     "It is unlikely to work from this network",
     `The router changes ports, as many mobile networks do. Try Wi-Fi. ${USE_THE_FILE}`,

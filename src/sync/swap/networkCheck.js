@@ -14,7 +14,8 @@ const portsOf = (sdp, type) =>
 
 /**
  * Gives "open"; "strict" for a router that changes ports, as those do that let
- * nobody in; "local" if no outside address was learnt; or "unable" with no WebRTC.
+ * nobody in; "found" if the browser hides which of the two it is;
+ * "local" if no outside address was learnt; or "unable" with no WebRTC.
  */
 export async function checkNetwork(relay) {
   const attempt = startAttempt();
@@ -23,9 +24,8 @@ export async function checkNetwork(relay) {
     const sdp = await (await createConnection(stunUrl, attempt)).offer();
     const [inside, outside] = [portsOf(sdp, "host"), portsOf(sdp, "srflx")];
     if (outside.length === 0) return "local";
-    const keepsPorts =
-      inside.length === 0 || outside.some((port) => inside.includes(port));
-    return keepsPorts ? "open" : "strict";
+    if (inside.length === 0) return "found";
+    return outside.some((port) => inside.includes(port)) ? "open" : "strict";
   } catch {
     return "unable";
   } finally {

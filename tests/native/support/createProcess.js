@@ -21,7 +21,9 @@ export default function createProcess({
   const timers = new Map();
   const overdue = new Set();
   const sockets = new Set();
+  const delays = new WeakMap();
   let pendingTasks = 0;
+  let heldFromMs = Infinity;
 
   const mayRunTimers = () => process.appState === "active" || pendingTasks > 0;
 
@@ -65,6 +67,18 @@ export default function createProcess({
       }
     },
 
+    /** Timers of `ms` or more no longer run out by themselves. */
+    holdTimers: (ms) => (heldFromMs = ms),
+
+    /** Runs out the timers that were set for just `ms`. */
+    expire(ms) {
+      for (const timer of [...timers.keys()]) {
+        if (delays.get(timer) !== ms) continue;
+        clearTimeout(timer);
+        fire(timer);
+      }
+    },
+
     /** As on leaving Wi-Fi: the sockets are dead, and the app is not told. */
     loseSockets() {
       for (const socket of sockets) {
@@ -85,7 +99,8 @@ export default function createProcess({
     globals: {
       setTimeout(callback, ms) {
         if (!process.alive) return undefined;
-        const timer = setTimeout(() => fire(timer), ms);
+        const timer = setTimeout(() => ms >= heldFromMs || fire(timer), ms);
+        delays.set(timer, ms);
         timers.set(timer, callback);
         return timer;
       },

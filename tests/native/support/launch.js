@@ -70,6 +70,7 @@ export default function launch(parts, process, { screen }) {
         require("../../../src/sync/connections"),
         require("../../../src/store/deviceSync"),
         require("../../../src/store/groupActions"),
+        require("../../../src/store/holding"),
         require("../../../src/store/importActions"),
         require("../../../src/storage/repository"),
         require("../../../src/store/sharing"),
