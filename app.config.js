@@ -24,7 +24,7 @@ module.exports = {
     supportsTablet: true,
     infoPlist: {
       NSLocalNetworkUsageDescription:
-        "Only to reach your group’s relay, if it runs on this network.",
+        "To swap sounds with friends on this network, and to reach your group’s relay if it runs here.",
     },
   },
   android: {
@@ -62,7 +62,7 @@ module.exports = {
         enableBackgroundPlayback: false,
         enableBackgroundRecording: false,
         microphonePermission:
-          "To record sounds for your buttons. They leave this phone only in group files that you share.",
+          "To record sounds for your buttons. They go only to the members of your groups.",
       },
     ],
     [

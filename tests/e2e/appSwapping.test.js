@@ -98,7 +98,7 @@ test("a sound passes from A to C through B while A is away", async (t) => {
   await goAway(a);
   await c.openGroup("Family");
   await c.hasSounds([...BASE, "From A"]);
-  await c.tap("From A");
+  await c.page.getByRole("button", { name: /^From A, New/ }).click();
   await c.hasPlayed(1);
 });
 

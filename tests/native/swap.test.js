@@ -2,7 +2,7 @@ import { cleanup } from "node-datachannel";
 
 import { renameBoard } from "../../core/board/board";
 import { readGroupFile } from "../../core/file/groupFile";
-import { newDeviceTag, newRelayIdentity, newUuid } from "../../core/identity";
+import { newDeviceTag, newUuid } from "../../core/identity";
 import { memberCard, sealCard } from "../../core/wire/messages";
 import { openOffer, sealOffer } from "../../core/wire/offers";
 import { CHUNK_BYTES, CHUNKS_AHEAD, STALL_MS } from "../../src/sync/swap/pipe";
@@ -40,7 +40,7 @@ async function member(swapDirectly = true) {
 
 /** A member with no app, online, whose card says that its board is another. */
 async function stranger() {
-  const device = new Device(relay.url, newRelayIdentity(random).secret);
+  const device = new Device(relay.url);
   const tag = newDeviceTag(random);
   const by = { author: tag, now: Date.now() };
   const board = renameBoard(mia.board, { name: "Other" }, by);

@@ -178,12 +178,14 @@ export class AppTab {
     await this.role("switch", "Keep the screen awake").waitFor();
   }
 
-  /** The names of the Board's sound buttons, in order. */
+  /** The names of the Board's sound buttons, in order, whether or not they are new. */
   soundNames = () =>
     this.page
       .getByTestId("sound")
       .filter({ visible: true })
-      .evaluateAll((all) => all.map((one) => one.ariaLabel));
+      .evaluateAll((all) =>
+        all.map((one) => one.ariaLabel.replace(/, New( from [^,]+)?/, "")),
+      );
 
   /** Puts a finger or the mouse down on a control. Gives `{move(dx, dy), lift()}`. */
   async touchDown(name) {

@@ -105,10 +105,14 @@ function SoundButton({ sound, news, offersSend, onOfferSend }) {
         focusable
         role="button"
         testID="sound"
-        aria-label={[label, muted && "muted", damaged && "can't be played"]
+        aria-label={[
+          label,
+          news,
+          muted && "muted",
+          damaged && "can't be played",
+        ]
           .filter(Boolean)
           .join(", ")}
-        accessibilityHint={news ?? undefined}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === "send"
