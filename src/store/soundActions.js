@@ -10,6 +10,7 @@ import { newUuid } from "../../core/identity";
 import { hashAudio } from "../device/files/audioFiles";
 import { randomBytes } from "../device/system/random";
 import { editBoard } from "../storage/boardChanges";
+import { updateGroup } from "../storage/repository";
 import { updateMutes } from "./groupActions";
 
 /**
