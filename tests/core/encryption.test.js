@@ -16,6 +16,7 @@ import {
   sealBing,
   sealCard,
 } from "../../core/wire/messages.js";
+import { openOffer, sealOffer } from "../../core/wire/offers.js";
 import { makeContents, randomBytes } from "../support/boards.js";
 
 const group = { ...newTopic(randomBytes), revision: 7 };
@@ -103,4 +104,24 @@ test("a subscription ID is the start of its secret's SHA-256", () => {
     createHash("sha256").update(secret).digest("hex").slice(0, 32),
   );
   assert(isUuid(newUuid(randomBytes)));
+});
+
+test("an offer opens only for its addressee, and keeps its outside address however many a phone has", () => {
+  const [from, to] = ["a".repeat(16), "b".repeat(16)];
+  const line = (n, protocol, type) =>
+    `a=candidate:${n} 1 ${protocol} 2122260223 2001:db8::${n} 50000 typ ${type} generation 0\r\n`;
+  const outside = line(99, "udp", "srflx");
+  const locals = Array.from({ length: 80 }, (_, n) =>
+    line(n, n % 2 ? "tcp" : "udp", "host"),
+  );
+  const sdp = `v=0\r\n${locals.join("")}${outside}a=fingerprint:sha-256 AB\r\n`;
+  const message = { step: "offer", from, to, id: randomUUID(), sdp };
+  const sealed = sealOffer(message, group.keyB64, randomBytes);
+  assert.equal(Buffer.from(sealed.cipherB64, "base64").length, 3088);
+  const opened = openOffer(sealed, group.keyB64, to);
+  assert(opened.sdp.endsWith(`${outside}a=fingerprint:sha-256 AB\r\n`));
+  assert.match(opened.sdp, / udp .* typ host/);
+  assert.doesNotMatch(opened.sdp, / tcp /);
+  assert.equal(openOffer(sealed, group.keyB64, from), null);
+  assert.equal(openOffer(sealed, newTopic(randomBytes).keyB64, to), null);
 });
