@@ -22,7 +22,11 @@ import {
   parseProject,
   serialiseProject,
 } from "../../website/studio/model/projectSchema.js";
-import { addTake, nextTakeName } from "../../website/studio/model/takes.js";
+import {
+  addTake,
+  nextTakeName,
+  voicesOf,
+} from "../../website/studio/model/takes.js";
 import { MAX_TRACKS, trackIndex } from "../../website/studio/model/tracks.js";
 import { projectWith } from "./projects.js";
 import { assertBelow, difference, hiss, RATE, sine } from "./signals.js";
@@ -48,6 +52,17 @@ test("a paste hides nothing, and may still crossfade", () => {
   const copied = copyClips(project, [project.clips[0].id]);
   assert.deepEqual(placeOfLast(pasteClips(project, copied, 1)), [1, 1]);
   assert.deepEqual(placeOfLast(pasteClips(project, copied, 4)), [0, 4]);
+});
+
+test("music is lowered under the take, also when the music came last and is selected", () => {
+  const files = projectWith({ sourceId: "song" });
+  const take = { ...files.sources.voice, id: "take", name: "Take" };
+  const mixed = addClip(addTake(projectWith(), take, { start: 0 }), {
+    sourceId: "song",
+  });
+  const under = (project) =>
+    voicesOf(project, [project.clips.at(-1).id]).map(({ name }) => name);
+  assert.deepEqual([mixed, files].map(under), [["Take"], ["Song"]]);
 });
 
 test("only the latest take is exported, with any backing", () => {

@@ -218,3 +218,32 @@ test("a picked part stays on its material through every edit", () => {
     1500,
   );
 });
+
+test("a project of the first format exports what its stored window held", () => {
+  const seconds = (min, max) =>
+    fc.noBias(fc.integer({ min, max })).map((n) => n / 10 + 0.0137);
+  const windows = fc.record({ start: seconds(0, 80), length: seconds(1, 99) });
+  holds(
+    fc.property(edits, windows, (steps, window) => {
+      const project = runEdits(steps).at(-1);
+      const [from, to] = [window.start, window.start + window.length];
+      const heard = audibleWork(project).heard.filter(
+        ({ start, end }) => start < to - 0.001 && end > from + 0.001,
+      );
+      fc.pre(heard.length > 0);
+      const { start, end } = exportRange(
+        parseProject({ format: 1, project: { ...project, window } }),
+      );
+      assertNear(
+        start,
+        Math.max(from, Math.min(...heard.map((one) => one.start))),
+        1e-6,
+      );
+      assertNear(
+        end,
+        Math.min(to, Math.max(...heard.map((one) => one.end))),
+        1e-6,
+      );
+    }),
+  );
+});

@@ -7,18 +7,17 @@
 import { LayoutGrid } from "lucide-react";
 
 import { applyVoice, isAdjusted } from "../../studio/model/clipEffects.js";
-import { updateClip } from "../../studio/model/clips.js";
 import { VOICES } from "../../studio/model/voices.js";
-import { editEach, hearClip } from "../actions/editing.js";
+import { hearClip } from "../actions/editing.js";
 import { leftOutNote } from "../actions/exporting.js";
 import Button from "../components/Button.jsx";
 import CommandButton from "../components/CommandButton.jsx";
-import LowerMusic from "../components/LowerMusic.jsx";
 import { edit, targetIds, useEditor } from "../store/editorStore.js";
 import { notify } from "../store/notices.js";
 import { nthSwatch, paintedIn } from "../utils/swatches.js";
 import { focusPanel } from "./focusPanel.js";
 import panel from "./panel.module.css";
+import VoiceOverMusic from "./VoiceOverMusic.jsx";
 import styles from "./VoicesPanel.module.css";
 
 const CHOICES = [{ id: null, label: "Plain", emoji: "🙂" }, ...VOICES];
@@ -42,18 +41,8 @@ function choose(clip, voice) {
   }
 }
 
-function lowerOthers(clip, lowersOthers) {
-  editEach("Lower the music", (project, { id }) =>
-    updateClip(project, id, { lowersOthers }),
-  );
-  hearClip(clip.id);
-}
-
 export default function VoicesPanel({ clip }) {
   const note = useEditor(leftOutNote);
-  const mixed = useEditor(({ project }) =>
-    project.clips.some(({ trackId }) => trackId !== clip.trackId),
-  );
   const plain =
     clip.pitch === 0 &&
     clip.speed === 1 &&
@@ -61,12 +50,7 @@ export default function VoicesPanel({ clip }) {
   return (
     <>
       <div className={panel.body}>
-        {mixed && (
-          <LowerMusic
-            checked={clip.lowersOthers}
-            onChange={(on) => lowerOthers(clip, on)}
-          />
-        )}
+        <VoiceOverMusic />
         <h2 className={styles.title}>Give “{clip.name}” a voice</h2>
         <div className={styles.voices}>
           {CHOICES.map((voice, index) => (

@@ -9,7 +9,7 @@ import { clipsHeard, exportRange } from "./exportWindow.js";
 import { lengthOf, overlap, SLIVER } from "./pickedPart.js";
 import { addSource } from "./project.js";
 import { clipEnd } from "./timing.js";
-import { updateTrack } from "./tracks.js";
+import { audibleClips, updateTrack } from "./tracks.js";
 
 const isTake = ({ sources }, clip) => sources[clip.sourceId].recorded;
 const bodyOf = (clip) => ({ start: clip.start, end: clipEnd(clip) });
@@ -20,6 +20,17 @@ export function nextTakeName({ sources }) {
   let number = 1;
   while (taken.has(nameOf(number))) number += 1;
   return nameOf(number);
+}
+
+/** The audible clips that music can be lowered under: the takes, or with none, those chosen. */
+export function voicesOf(project, chosenIds) {
+  const clips = audibleClips(project);
+  const voices = clips.filter(
+    (clip) => clip.lowersOthers || isTake(project, clip),
+  );
+  return voices.length > 0
+    ? voices
+    : clips.filter(({ id }) => chosenIds.includes(id));
 }
 
 /** What is heard while a take is recorded from `start`, as a project. Null if nothing is. */
