@@ -5,12 +5,16 @@
  */
 
 import { existsSync, readFileSync } from "node:fs";
-import { join } from "node:path";
+import { networkInterfaces } from "node:os";
+import { join, resolve } from "node:path";
 import { ROOT, distDir } from "../server/paths.js";
 
-const HELP = `Usage: group-soundboard [--help] [--version]
+const HELP = `Usage: group-soundboard [backup FILE | restore FILE | --help | --version]
 
 Serves the website, the sound editor, the web app and the relay on one port.
+
+  backup FILE   Copies the relay's database to a new file, also while it runs
+  restore FILE  Checks a backup and puts it in place, with the relay stopped
 
 Settings are environment variables:
   PORT         The port to listen on (8080; 0 takes any free one)
@@ -36,12 +40,38 @@ async function start() {
   }
   const { serve } = await import("../relay/serve.js");
   const { default: staticSite } = await import("../server/staticSite.js");
-  await serve(process.env, (app) => app.register(staticSite, { root }));
+  const relay = await serve(process.env, (app) =>
+    app.register(staticSite, { root }),
+  );
+  const { describeTrial } = await import("../server/tryIt.js");
+  const trial = await describeTrial(
+    relay.server.address(),
+    networkInterfaces(),
+  );
+  if (trial) console.log(trial);
 }
 
-const [option] = process.argv.slice(2);
+async function copyDatabase(action, files) {
+  if (files.length !== 1) fail(`Usage: group-soundboard ${action} FILE`, 2);
+  const { readSettings } = await import("../relay/settings.js");
+  const { backUp, restore } = await import("../relay/stores/sqlite/backups.js");
+  try {
+    const settings = readSettings(process.env);
+    if (settings.redisUrl) {
+      throw new Error("The data is in Redis, so use Redis's own tools.");
+    }
+    const copy = action === "backup" ? backUp : restore;
+    console.log(copy(settings, resolve(files[0])));
+  } catch (error) {
+    fail(error.message, 1);
+  }
+}
+
+const [option, ...files] = process.argv.slice(2);
 if (option === undefined) {
   await start();
+} else if (option === "backup" || option === "restore") {
+  await copyDatabase(option, files);
 } else if (option === "--help" || option === "-h") {
   console.log(HELP);
 } else if (option === "--version" || option === "-v") {

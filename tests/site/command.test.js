@@ -1,36 +1,12 @@
 import assert from "node:assert/strict";
-import { spawnSync } from "node:child_process";
 import { once } from "node:events";
-import { readFileSync, readdirSync } from "node:fs";
+import { readFileSync } from "node:fs";
 import { createServer } from "node:net";
 import { join } from "node:path";
 import { test } from "node:test";
 import { ROOT } from "../../server/paths.js";
-import { scratchFolder } from "./scratch.js";
-
-const dist = scratchFolder({ "index.html": "home" });
-
-function command(args, env) {
-  const cwd = scratchFolder();
-  const result = spawnSync(
-    process.execPath,
-    [join(ROOT, "bin/group-soundboard.js"), ...args],
-    {
-      cwd,
-      env: { PORT: "0", DIST_DIR: dist, ...env },
-      encoding: "utf8",
-      timeout: 60_000,
-    },
-  );
-  return { ...result, created: readdirSync(cwd) };
-}
-
-function assertOneLine({ status, stdout, stderr }, ...causes) {
-  assert.ok(status > 0, `It ended with ${status}`);
-  assert.equal(stdout, "");
-  assert.match(stderr, /^.+\n$/);
-  for (const cause of causes) assert.ok(stderr.includes(cause), stderr);
-}
+import { describeTrial } from "../../server/tryIt.js";
+import { assertOneLine, command, dist } from "./command.js";
 
 test("--version prints the package's version", () => {
   const { version } = JSON.parse(readFileSync(join(ROOT, "package.json")));
@@ -67,4 +43,26 @@ test("a data folder that cannot be written gives one clear line", () => {
 test("a missing build gives one clear line", () => {
   const DIST_DIR = join(dist, "nothing");
   assertOneLine(command([], { DIST_DIR }), DIST_DIR, "npm run build");
+});
+
+test("an address that others can reach is offered for a phone, and loopback is not", async () => {
+  const interfaces = {
+    lo: [{ family: "IPv4", address: "127.0.0.1" }],
+    wifi: [
+      { family: "IPv6", address: "fe80::1" },
+      { family: "IPv4", address: "192.0.2.7" },
+    ],
+  };
+  const links = async (address) =>
+    (await describeTrial({ address, port: 8080 }, interfaces)).match(
+      /http\S+/g,
+    );
+  assert.deepEqual(await links("0.0.0.0"), ["http://192.0.2.7:8080/app/"]);
+  assert.deepEqual(await links("2001:db8::1"), [
+    "http://[2001:db8::1]:8080/app/",
+  ]);
+  assert.deepEqual(
+    [await links("127.0.0.1"), await links("::1")],
+    [null, null],
+  );
 });

@@ -75,13 +75,21 @@ const CACHE_KB = 2048;
 // pages the main thread copies the remainder, so that the log can start over.
 const MAX_LOG_PAGES = 16_384;
 
-function migrate(db) {
+export const databaseFile = (dataDir) => join(dataDir, "relay.sqlite");
+
+/** Throws if the schema is one that this relay does not know. */
+export function schemaOf(db) {
   const version = db.pragma("user_version", { simple: true });
   if (version > MIGRATIONS.length) {
     throw new Error(
       `It was written by a newer relay (schema ${version}; this one knows ${MIGRATIONS.length}).`,
     );
   }
+  return version;
+}
+
+function migrate(db) {
+  const version = schemaOf(db);
   if (version < MIGRATIONS.length) {
     db.transaction(() => {
       for (const step of MIGRATIONS.slice(version)) db.exec(step);
@@ -91,7 +99,7 @@ function migrate(db) {
 }
 
 /** Holds a file lock that the system releases however this process ends. */
-function lockFolder(dataDir) {
+export function lockFolder(dataDir) {
   // The wait covers a relay that is still shutting down.
   const lock = new Database(join(dataDir, "relay.lock"), { timeout: 2000 });
   try {
@@ -123,7 +131,7 @@ function startCheckpoints(file, log) {
 
 /** Gives `{db, close}`, or throws an error that says what is wrong with the folder. */
 export function openDatabase({ dataDir, maxDataBytes }, log) {
-  const file = join(dataDir, "relay.sqlite");
+  const file = databaseFile(dataDir);
   let lock;
   let db;
   try {
