@@ -23,6 +23,7 @@ import BoardScreen from "./src/screens/Board/BoardScreen";
 import GroupsScreen from "./src/screens/Groups/GroupsScreen";
 import GroupSettingsScreen from "./src/screens/GroupSettings/GroupSettingsScreen";
 import ImportScreen from "./src/screens/Import/ImportScreen";
+import MoveGroupScreen from "./src/screens/MoveGroup/MoveGroupScreen";
 import NewGroupScreen from "./src/screens/NewGroup/NewGroupScreen";
 import ReachabilityScreen from "./src/screens/Reachability/ReachabilityScreen";
 import RecentlyDeletedScreen from "./src/screens/RecentlyDeleted/RecentlyDeletedScreen";
@@ -88,6 +89,7 @@ function Screens() {
           name="Recently deleted"
           component={RecentlyDeletedScreen}
         />
+        <Stack.Screen name="Move group" component={MoveGroupScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Can I be reached?" component={ReachabilityScreen} />

@@ -5,7 +5,7 @@
  */
 
 import { sha256 } from "@noble/hashes/sha2.js";
-import { base64, hex } from "@scure/base";
+import { base64, base64urlnopad, hex } from "@scure/base";
 
 import { KEY_BYTES } from "./limits.js";
 
@@ -35,6 +35,10 @@ export const newTopic = (randomBytes) => ({
 });
 
 export const newDeviceTag = (randomBytes) => hex.encode(randomBytes(8));
+
+/** What a device derives its key pairs from. */
+export const newKeySeed = (randomBytes) =>
+  base64urlnopad.encode(randomBytes(KEY_BYTES));
 
 /** The first 32 hex digits of a text's SHA-256. */
 export const fingerprint = (text) =>

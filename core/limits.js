@@ -49,6 +49,18 @@ export const SEND_PATIENCE_MS = 8 * SECOND;
 export const FRESH_BING_MS = 10 * MINUTE;
 export const ACTIVITY_LENGTH = 100;
 
+// Members
+// How long one is still counted after the relay has lost its card.
+export const LOST_MEMBER_PATIENCE_MS = 14 * DAY;
+// Present and past, in one group.
+export const MAX_KNOWN_DEVICES = 512;
+
+// Backups
+export const BACKUP_FORMAT = 1;
+// Android reads another app's file at 32-bit positions.
+export const MAX_BACKUP_BYTES = 2 ** 31 - 1;
+export const MAX_BACKUP_JSON_BYTES = 16 * MEGABYTE;
+
 // Encryption: one plaintext size for each kind, so that length tells the relay nothing.
 export const KEY_BYTES = 32;
 export const NONCE_BYTES = 12;

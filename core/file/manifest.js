@@ -6,6 +6,7 @@
 import { PACK_IDENTITY, visibleSounds, waitingSounds } from "../board/board.js";
 import { normaliseColour } from "../board/colours.js";
 import { UserError } from "../errors.js";
+import { readOrigin } from "../group/channel.js";
 import {
   isDeviceTag,
   isKey,
@@ -80,7 +81,7 @@ const readMembers = (members) =>
       ...(isRevision(named) && { named }),
     }));
 
-function readIdentity({ topicId, keyB64, relay, members }) {
+function readIdentity({ topicId, keyB64, relay, members, origin, moves }) {
   demand(isTopicId(topicId), "Its topic ID is not 32 hex digits.");
   demand(isKey(keyB64), "Its key is not 32 bytes of base64.");
   if (topicId === PACK_IDENTITY.topicId || keyB64 === PACK_IDENTITY.keyB64) {
@@ -92,6 +93,7 @@ function readIdentity({ topicId, keyB64, relay, members }) {
     keyB64,
     relay: normaliseRelay(relay),
     members: readMembers(members),
+    ...readOrigin(origin, moves),
   };
 }
 
@@ -156,8 +158,10 @@ export function writeManifest(board) {
     removed: unlessEmpty(Object.keys(board.removed)),
     removedAt: unlessEmpty(Object.values(board.removed)),
     relay: board.relay ?? undefined,
+    ...readOrigin(board.origin, board.moves),
     members: unlessEmpty(
       (board.members ?? [])
+        .filter(({ inGroup = true, hidden }) => inGroup && !hidden)
         .slice(0, MAX_SUBSCRIPTIONS_PER_TOPIC)
         .map(({ deviceTag, nickname, named }) => ({
           deviceTag,

@@ -4,19 +4,55 @@
  */
 
 import { findSound, isRemoved, soundContent } from "../board/board.js";
+import { unlisted } from "./members.js";
 
-/** All that belongs to one topic, and so starts again under a new one. */
+/** All that belongs to one subscription, before the relay has heard of it. */
+export const noSubscription = {
+  // What the relay has accepted: null, or the card's text ("" for none).
+  registration: null,
+  // When the relay got our card, as of its last list: 0 for no card or no word.
+  ownCardAt: null,
+  knownCards: null,
+  cursor: null,
+};
+
+/** All that belongs to one company of members, and so starts again on leaving it. */
 export const freshTopicState = () => ({
   shared: false,
   needsFile: false,
-  members: [],
-  // What the relay has accepted: null, or the card's text ("" for none).
-  registration: null,
-  knownCards: null,
-  cursor: null,
+  // See channel.js.
+  origin: null,
+  moves: 0,
+  ...noSubscription,
+  // Whether to ask for the bings from before our subscription.
+  catchUp: false,
   handledNonces: [],
-  activity: [],
   unread: false,
+  // See roster.js.
+  knowsMembers: true,
+  lastNewcomerAt: 0,
+  // See moves.js.
+  offers: [],
+  lastMove: null,
+  // See succession.js.
+  self: null,
+  predecessor: null,
+  retired: false,
+});
+
+/** A board of one's own under `channel`. Activity stays, with the names in it. */
+export const leaveMembers = (group, channel) => ({
+  ...group,
+  ...freshTopicState(),
+  ...channel,
+  playHere: false,
+  events: group.events.map((event) => ({ ...event, seen: true })),
+  members: group.members.map((member) => ({
+    ...unlisted(member),
+    // A device has another key pair in another group.
+    publicKey: null,
+    replacedSeat: null,
+  })),
 });
 
 /** Where a sound's audio is stored, or null if it has none. */
@@ -57,6 +93,14 @@ export function createGroup(board, { id, now, isDemo = false }) {
   return {
     ...content,
     ...freshTopicState(),
+    origin: content.origin ?? null,
+    moves: content.moves ?? 0,
+    members: [],
+    ownTag: null,
+    handovers: [],
+    activity: [],
+    events: [],
+    namesake: 1,
     id,
     isDemo,
     recentlyDeleted: [],
@@ -85,7 +129,11 @@ export const sharedRelays = (groups) => [
   ),
 ];
 
-export const groupTitle = ({ emoji, name }) => `${emoji} ${name}`;
+/** Numbered, if an older group on this device looks the same. */
+export const groupName = ({ name, namesake }) =>
+  namesake > 1 ? `${name} (${namesake})` : name;
+
+export const groupTitle = (group) => `${group.emoji} ${groupName(group)}`;
 
 export const soundTitle = ({ emoji, label }) => `${emoji} ${label}`;
 

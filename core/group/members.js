@@ -1,14 +1,11 @@
 /**
  * members.js
- * The other devices of a group, as learnt from cards, bings and files.
- *
- * `status` is "active", "left" (its card went) or "removed" (hidden here).
- * `onRelay` says that its card was seen during our present subscription, and
- * `heardFrom` that we know it from more than a file.
+ * The other devices that a group knows, present or past, and what to call them.
+ * roster.js decides who is `inGroup`. `hidden` is the user's "Remove device".
  */
 
+import { MAX_KNOWN_DEVICES } from "../limits.js";
 import { counted } from "../text.js";
-import { openCard } from "../wire/messages.js";
 
 // Fixed for good: every device must pick the same animal for a tag.
 const ANIMALS = (
@@ -18,23 +15,87 @@ const ANIMALS = (
   "🦜 Parrot,🦦 Otter,🦥 Sloth,🦩 Flamingo,🐞 Ladybird,🦘 Kangaroo,🐹 Hamster,🦌 Deer"
 ).split(",");
 
+const TRAITS = (
+  "Brave,Calm,Clever,Cosy,Daring,Eager,Fancy,Gentle,Happy,Jolly,Keen,Kind,Lively,Lucky,Merry,Mighty," +
+  "Nimble,Noble,Perky,Proud,Quick,Quiet,Shy,Sleepy,Snappy,Sunny,Swift,Tidy,Tiny,Wild,Wise,Witty"
+).split(",");
+
+const byteOf = (deviceTag, index) =>
+  parseInt(deviceTag.slice(2 * index, 2 * index + 2), 16);
+
 export const animalName = (deviceTag) =>
-  ANIMALS[parseInt(deviceTag.slice(0, 2), 16) % ANIMALS.length];
+  ANIMALS[byteOf(deviceTag, 0) % ANIMALS.length];
 
 export const findMember = (group, tag) =>
   group.members.find(({ deviceTag }) => deviceTag === tag);
 
+/** A device's names, from the plainest to one that no other device can have. */
+function namesOf({ deviceTag, localName, nickname }) {
+  const given = localName ?? nickname;
+  const animal = animalName(deviceTag);
+  const trait = TRAITS[byteOf(deviceTag, 1) % TRAITS.length];
+  const closer = animal.replace(" ", ` ${trait} `);
+  const animals = [
+    closer,
+    `${closer} ${deviceTag.slice(4, 7)}`,
+    `${closer} ${deviceTag}`,
+  ];
+  return given
+    ? [given, ...animals.map((one) => `${given} (${one})`)]
+    : [animal, ...animals];
+}
+
+/** The plainest name that no other member has, this device included. */
 export function memberName(group, deviceTag) {
-  const member = findMember(group, deviceTag);
-  return member?.localName ?? member?.nickname ?? animalName(deviceTag);
+  const others = [
+    ...group.members.filter(({ inGroup }) => inGroup),
+    ...(group.ownTag ? [{ deviceTag: group.ownTag }] : []),
+  ].filter((other) => other.deviceTag !== deviceTag);
+  const names = namesOf(findMember(group, deviceTag) ?? { deviceTag });
+  const taken = new Set(others.flatMap(namesOf));
+  return names.find((name) => !taken.has(name)) ?? names[names.length - 1];
+}
+
+/** "Ana", "Ana and Bo", or "Ana, Bo and 2 others". */
+export function listNames(group, tags) {
+  const shown = tags.length > 3 ? 2 : 3;
+  const names = tags.slice(0, shown).map((tag) => memberName(group, tag));
+  if (tags.length > shown) names.push(counted(tags.length - shown, "other"));
+  const last = names.pop();
+  return names.length > 0 ? `${names.join(", ")} and ${last}` : last;
 }
 
 export const activeMembers = (group) =>
-  group.members.filter(({ status }) => status === "active");
+  group.members.filter(({ inGroup, hidden }) => inGroup && !hidden);
+
+export const hiddenMembers = (group) =>
+  group.members.filter(({ inGroup, hidden }) => inGroup && hidden);
+
+/** Counted, though the relay does not list them: they get sounds when they return. */
+export const awaitedMembers = (group) =>
+  group.members.filter(({ inGroup, awaitedUntil }) => inGroup && awaitedUntil);
+
+/** Whether a hold has anyone to go to. A removed device can still listen. */
+export const hasListeners = (group) =>
+  group.members.some(({ inGroup }) => inGroup);
 
 /** Counts this device too, as people would. */
 export const describeMembership = (group) =>
   counted(activeMembers(group).length + 1, "member");
+
+export const unlisted = (member) => ({
+  ...member,
+  inGroup: false,
+  awaitedUntil: 0,
+  card: null,
+});
+
+/** Forgets the first-met device that has gone, when too many are known. */
+function withRoom(members) {
+  if (members.length < MAX_KNOWN_DEVICES) return members;
+  const forgotten = members.find(({ inGroup }) => !inGroup);
+  return members.filter((member) => member !== forgotten);
+}
 
 /** Changes a member, adding it first if it is new. */
 export function withMember(group, deviceTag, changes, now) {
@@ -46,72 +107,43 @@ export function withMember(group, deviceTag, changes, now) {
     named: 0,
     localName: null,
     muted: false,
-    status: "active",
+    hidden: false,
+    inGroup: false,
+    awaitedUntil: 0,
     card: null,
-    onRelay: false,
-    heardFrom: false,
+    publicKey: null,
+    replacedSeat: null,
     lastSeenAt: known?.lastSeenAt ?? new Date(now).toISOString(),
     ...known,
     ...changes,
   };
   const members = known
     ? group.members.map((other) => (other === known ? member : other))
-    : [...group.members, member];
+    : [...withRoom(group.members), member];
   return { ...group, members };
 }
 
-/** Applies the relay's full list of the other subscribers' cards. */
-export function applyCards(group, sealedCards, { deviceTag: ownTag, now }) {
-  const present = new Set();
-  let next = group;
-  for (const sealed of sealedCards) {
-    const opened = openCard(sealed, group.keyB64);
-    if (!opened || opened.deviceTag === ownTag) continue;
-    const { deviceTag, ...card } = opened;
-    const known = findMember(next, deviceTag);
-    const isNews = known?.card?.nonceB64 !== sealed.nonceB64;
-    const changes = {
-      card: { ...card, nonceB64: sealed.nonceB64 },
-      onRelay: true,
-      heardFrom: true,
-      status: known?.status === "removed" && !isNews ? "removed" : "active",
-      ...(isNews && { lastSeenAt: new Date(now).toISOString() }),
-    };
-    next = withMember(next, deviceTag, changes, now);
-    present.add(deviceTag);
-  }
-  const members = next.members.map((member) =>
-    member.onRelay && !present.has(member.deviceTag)
-      ? { ...member, status: "left", onRelay: false, card: null }
-      : member,
-  );
-  return { ...next, members };
-}
-
-/** The relay forgot us, so a card that is missing next proves nothing. */
-export const withoutRegistration = (group) => ({
-  ...group,
-  registration: null,
-  members: group.members.map((member) => ({ ...member, onRelay: false })),
-});
-
 /**
- * Learns devices and nicknames from a file. The higher `named` is the fresher
- * nickname. Where they are level, the first member listed wrote the file, so
- * only its nickname is sure to be fresher than one that we have.
+ * Learns nicknames from a file. The higher `named` is the fresher nickname.
+ * Where they are level, the first member listed wrote the file, so only its
+ * nickname is sure to be fresher than one that we have. The file's devices are
+ * counted only until the relay has said who is there.
  */
 export function applyFileMembers(group, members, { deviceTag: ownTag, now }) {
-  return members.reduce((next, { deviceTag, nickname, named = 0 }, index) => {
-    if (deviceTag === ownTag) return next;
-    const known = findMember(next, deviceTag);
-    const lead = named - (known?.named ?? 0);
-    const isFresher =
-      lead > 0 || (lead === 0 && nickname && (index === 0 || !known?.nickname));
-    return withMember(
-      next,
-      deviceTag,
-      isFresher ? { nickname, named } : {},
-      now,
-    );
-  }, group);
+  return members.reduce(
+    (next, { deviceTag, nickname, named = 0 }, index) => {
+      if (deviceTag === ownTag) return next;
+      const known = findMember(next, deviceTag);
+      const lead = named - (known?.named ?? 0);
+      const isFresher =
+        lead > 0 ||
+        (lead === 0 && nickname && (index === 0 || !known?.nickname));
+      const changes = {
+        ...(isFresher && { nickname, named }),
+        ...(!group.knowsMembers && { inGroup: true }),
+      };
+      return withMember(next, deviceTag, changes, now);
+    },
+    { ...group, ownTag },
+  );
 }

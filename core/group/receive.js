@@ -8,7 +8,7 @@ import { findSound } from "../board/board.js";
 import { ACTIVITY_LENGTH, FRESH_BING_MS, KEPT_BINGS } from "../limits.js";
 import { openBing } from "../wire/messages.js";
 import { describeSound, groupTitle } from "./group.js";
-import { findMember, memberName, withMember } from "./members.js";
+import { memberName, withMember } from "./members.js";
 import { isBingMuted } from "./mutes.js";
 
 // Ten times what a relay keeps, and so can replay.
@@ -33,14 +33,8 @@ export const withoutMissed = (group, soundId) => ({
   ),
 });
 
-function withSender(group, senderTag, { backlog, at }) {
-  // A backlog can hold the last words of someone who has since left.
-  const gone = backlog && findMember(group, senderTag)?.status === "left";
-  const changes = {
-    status: gone ? "left" : "active",
-    heardFrom: true,
-    lastSeenAt: new Date(at).toISOString(),
-  };
+function withSender(group, senderTag, { at }) {
+  const changes = { hidden: false, lastSeenAt: new Date(at).toISOString() };
   return withMember(group, senderTag, changes, at);
 }
 
@@ -58,7 +52,7 @@ export function receiveBings(group, frames, context) {
     const bing = openBing(frame, group.keyB64);
     if (!bing || bing.senderTag === deviceTag) continue;
     const at = now - Math.max(0, relayNow - frame.at);
-    next = withSender(next, bing.senderTag, { backlog, at });
+    next = withSender(next, bing.senderTag, { at });
     next.handledNonces = [...next.handledNonces, frame.nonceB64].slice(
       -REMEMBERED_NONCES,
     );

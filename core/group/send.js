@@ -5,6 +5,7 @@
 
 import { SEND_INTERVAL_MS } from "../limits.js";
 import { membersLacking, membersWho } from "./comparison.js";
+import { awaitedMembers } from "./members.js";
 
 /** A moment further off than one window means that the clock was set back. */
 const stillAhead = (until, now) =>
@@ -59,7 +60,8 @@ export function describeHold(group, hold) {
     return ["Not sent: wait for the countdown", REASONS[reason]];
   if (state === "failed") return [`Not sent: ${soundTitle}`, REASONS[reason]];
   const lacking = membersLacking(group, soundId);
-  const reach = describeReach(hold);
+  const recipients = hold.recipients + awaitedMembers(group).length;
+  const reach = describeReach({ ...hold, recipients });
   if (lacking.length === 0) return [`Sent ${soundTitle}`, reach];
   const who = membersWho(group, lacking, "doesn't", "don't");
   return [`Sent ${soundTitle}`, `${reach}. ${who} have this sound yet`];

@@ -9,6 +9,7 @@ import CRC32 from "crc-32";
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 
 import { UserError } from "../errors.js";
+import { readOrigin } from "../group/channel.js";
 import { isKey, isTopicId } from "../identity.js";
 import {
   emojiProblem,
@@ -28,8 +29,9 @@ const checksum = (text) =>
 
 /** `from` is the inviter's nickname, if there is one. */
 export function writeJoinFragment(invitation) {
-  const { topicId, keyB64, relay, name, emoji, from } = invitation;
-  const extras = { ...(from && { from }) };
+  const { topicId, keyB64, relay, name, emoji, from, origin, moves } =
+    invitation;
+  const extras = { ...(from && { from }), ...readOrigin(origin, moves) };
   const hasExtras = Object.keys(extras).length > 0;
   const details = JSON.stringify([
     relay,
@@ -81,6 +83,7 @@ function decode(fragment) {
     name: tidyText(name),
     emoji: tidyText(emoji),
     ...(!nicknameProblem(extras?.from) && { from: tidyText(extras.from) }),
+    ...readOrigin(extras?.origin, extras?.moves),
   };
   const valid =
     sum === checksum(body) &&

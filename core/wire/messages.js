@@ -46,12 +46,18 @@ export const memberCard = (group, deviceTag, named = 0) => ({
   swaps: group.swapDirectly === true,
   named,
   ...summarise(group),
+  key: group.self?.publicKey,
+  seat: group.self?.seat,
+  replaces: group.predecessor?.claim,
 });
 
 export const sealCard = (card, keyB64, randomBytes) =>
   seal(card, keyB64, randomBytes, CARD_BYTES);
 
 const textOrNull = (value) => (typeof value === "string" ? value : null);
+
+const isClaim = (value) =>
+  Array.isArray(value) && value.length === 3 && value.every(textOrNull);
 
 /** The card's fields, or null if it does not decrypt to a card. */
 export function openCard(sealed, keyB64) {
@@ -69,5 +75,9 @@ export function openCard(sealed, keyB64) {
     has: textOrNull(card.has),
     gone: textOrNull(card.gone),
     weight: Number.isFinite(card.weight) ? card.weight : 0,
+    publicKey: textOrNull(card.key),
+    seat: textOrNull(card.seat),
+    replaces: isClaim(card.replaces) ? card.replaces : null,
+    moved: card.moved === true,
   };
 }

@@ -20,6 +20,7 @@ import {
   allGroups,
   byThisDevice,
   changeGroup,
+  changeGroupsAndDevice,
   getGroup,
   unreadableGroupIds,
 } from "./repository";
@@ -33,10 +34,19 @@ const inTurn = createQueue();
 /** Gives the paths of audio that has been written afresh. */
 export const audioStored = createSignal();
 
+/** The audio that a group keeps, on its board and in Recently deleted. */
+export const audioNamesOf = ({ sounds, recentlyDeleted }) => [
+  ...new Set(
+    [...sounds, ...recentlyDeleted.map(({ sound }) => sound)]
+      .map(({ audio }) => audio)
+      .filter(Boolean),
+  ),
+];
+
 const pathsOf = (group) =>
-  [...(group?.sounds ?? []), ...(group?.recentlyDeleted ?? [])]
-    .map((one) => audioPath(group.id, one.sound ?? one))
-    .filter(Boolean);
+  group
+    ? audioNamesOf(group).map((audio) => audioPath(group.id, { audio }))
+    : [];
 
 async function removeUnused(paths, groupId) {
   const used = new Set(pathsOf(getGroup(groupId)));
@@ -87,6 +97,32 @@ export const changeBoard = (groupId, edit, { audio = [], sources } = {}) =>
       return changed;
     } finally {
       await removeUnused([...written, ...earlier], groupId);
+    }
+  });
+
+/**
+ * Stores several `{groupId, edit, audio}` and a patch of the device, all or none.
+ * `audio` has `[name, read]` pairs, and only one sound is in memory at a time.
+ */
+export const changeBoards = (boards, devicePatch) =>
+  inTurn(async () => {
+    const touched = new Map(
+      boards.map(({ groupId }) => [groupId, pathsOf(getGroup(groupId))]),
+    );
+    try {
+      for (const { groupId, audio } of boards) {
+        for (const [name, read] of audio) {
+          const path = audioPath(groupId, { audio: name });
+          touched.get(groupId).push(path);
+          const bytes = await read();
+          if (bytes) await writeAudio(path, bytes);
+        }
+      }
+      await changeGroupsAndDevice(boards, devicePatch);
+      audioStored.emit([...touched.values()].flat());
+    } finally {
+      for (const [groupId, paths] of touched)
+        await removeUnused(paths, groupId);
     }
   });
 

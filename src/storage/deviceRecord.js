@@ -4,7 +4,7 @@
  */
 
 import { DEFAULT_QUIET_HOURS } from "../../core/group/quietHours";
-import { isDeviceTag, newDeviceTag } from "../../core/identity";
+import { isDeviceTag, newDeviceTag, newKeySeed } from "../../core/identity";
 import {
   encodeRecord,
   parseRecord,
@@ -16,6 +16,8 @@ export const DEVICE_KEY = "device";
 
 export const newDevice = (randomBytes) => ({
   deviceTag: newDeviceTag(randomBytes),
+  // Each group's key pair is derived from it.
+  keySeed: newKeySeed(randomBytes),
   // By relay: `{secret, pushSubscriptionId}`.
   relays: {},
   // Topics that a relay has yet to hear that we left: `{relay, topicId, cursor, at}`.

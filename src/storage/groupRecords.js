@@ -28,6 +28,20 @@ export const groupIdOf = (key) =>
 const byDevice = (members, valueOf) =>
   Object.fromEntries(members.map((one) => [one.deviceTag, valueOf(one)]));
 
+const CHANNEL_FIELDS = (
+  "relay topicId keyB64 origin moves shared needsFile registration catchUp " +
+  "ownTag knowsMembers ownCardAt lastNewcomerAt offers lastMove handovers " +
+  "self predecessor retired knownCards"
+).split(" ");
+
+/** Gives those fields, and the rest. */
+const takeFields = (data, fields) => [
+  Object.fromEntries(fields.map((field) => [field, data[field]])),
+  Object.fromEntries(
+    Object.entries(data).filter(([field]) => !fields.includes(field)),
+  ),
+];
+
 function split(group) {
   const { sounds, members } = group;
   const {
@@ -36,10 +50,12 @@ function split(group) {
     muteSpans,
     playHere,
     swapDirectly,
+    namesake,
     ...notPreferred
   } = group;
   const {
     activity,
+    events,
     cursor,
     handledNonces,
     unread,
@@ -47,16 +63,7 @@ function split(group) {
     newSounds,
     ...lasting
   } = notPreferred;
-  const {
-    relay,
-    topicId,
-    keyB64,
-    shared,
-    needsFile,
-    registration,
-    knownCards,
-    ...board
-  } = lasting;
+  const [channel, board] = takeFields(lasting, CHANNEL_FIELDS);
   return {
     preferences: {
       muted,
@@ -64,6 +71,7 @@ function split(group) {
       muteSpans,
       playHere,
       swapDirectly,
+      namesake,
       mutedSounds: sounds.filter((one) => one.muted).map(({ id }) => id),
       devices: byDevice(members, ({ localName, muted }) => ({
         localName,
@@ -71,19 +79,14 @@ function split(group) {
       })),
     },
     channel: {
-      relay,
-      topicId,
-      keyB64,
-      shared,
-      needsFile,
-      registration,
-      knownCards,
+      ...channel,
       members: members.map(
         ({ groupId, localName, muted, lastSeenAt, ...member }) => member,
       ),
     },
     inbox: {
       activity,
+      events,
       cursor,
       handledNonces,
       unread,
@@ -128,9 +131,9 @@ const isGroup = (group) =>
   isTopicId(group.topicId) &&
   isKey(group.keyB64) &&
   Boolean(group.stamps && group.removed) &&
-  [group.activity, group.handledNonces, group.recentlyDeleted].every(
-    Array.isArray,
-  );
+  "activity events handledNonces recentlyDeleted offers handovers"
+    .split(" ")
+    .every((list) => Array.isArray(group[list]));
 
 /** Throws rather than give an empty state, which would then be saved over it. */
 function decode(texts) {

@@ -4,6 +4,8 @@
  * writes it back in one step, and only then is seen by anyone.
  */
 
+import { identityOf } from "../../core/group/channel";
+import { newKeySeed } from "../../core/identity";
 import {
   changeStored,
   onStoredElsewhere,
@@ -32,6 +34,11 @@ export const unreadableGroupIds = () => state.unreadableKeys.map(groupIdOf);
 export const groupOnTopic = (topicId) =>
   allGroups().find((group) => group.topicId === topicId);
 
+/** This device's copy of the group that a file, link or backup is of, on any channel. */
+export const groupWithIdentity = (other) =>
+  groupOnTopic(other.topicId) ??
+  allGroups().find((group) => identityOf(group) === identityOf(other));
+
 /** The `by` of an edit that this device makes now. */
 export const byThisDevice = () => ({
   author: state.device.deviceTag,
@@ -59,32 +66,51 @@ function publish({ keys, groupId }, texts, data) {
   }
 }
 
-function change(records, edit, { evenUnsaved = false } = {}) {
+/** What `edit` makes of one thing's `stored` texts: `{records, stored, writes, texts, data}`. */
+function plan([records, edit], stored) {
   const { keys } = records;
+  const before = decode(records, stored);
+  const data = edit(before);
+  const writes = (data === before ? [] : records.encode(data)).filter(
+    ([key, text]) => text !== stored[keys.indexOf(key)],
+  );
+  const written = new Map(writes);
+  const texts = keys.map((key, at) =>
+    written.has(key) ? written.get(key) : stored[at],
+  );
+  return {
+    records,
+    stored,
+    writes,
+    texts,
+    data: writes.length > 0 ? data : before,
+  };
+}
+
+/** Stores `[records, edit]` pairs in one step, and gives the data of each. */
+function changeAll(changes, { evenUnsaved = false } = {}) {
+  const keys = changes.flatMap(([records]) => records.keys);
   return inTurn(async () => {
-    let edited;
+    let plans;
     try {
       await changeStored(keys, (stored) => {
-        const before = decode(records, stored);
-        const data = edit(before);
-        const writes = (data === before ? [] : records.encode(data)).filter(
-          ([key, text]) => text !== stored[keys.indexOf(key)],
+        const rest = [...stored];
+        plans = changes.map((one) =>
+          plan(one, rest.splice(0, one[0].keys.length)),
         );
-        const written = new Map(writes);
-        const texts = keys.map((key, at) =>
-          written.has(key) ? written.get(key) : stored[at],
-        );
-        edited = { stored, texts, data: writes.length > 0 ? data : before };
-        return writes;
+        return plans.flatMap(({ writes }) => writes);
       });
     } catch (error) {
-      if (!evenUnsaved || !edited) throw error;
-      edited.texts = edited.stored;
+      if (!evenUnsaved || !plans) throw error;
+      plans = plans.map((one) => ({ ...one, texts: one.stored }));
     }
-    publish(records, edited.texts, edited.data);
-    return edited.data;
+    for (const { records, texts, data } of plans) publish(records, texts, data);
+    return plans.map(({ data }) => data);
   });
 }
+
+const change = async (records, edit, options) =>
+  (await changeAll([[records, edit]], options))[0];
 
 /** Stores `edit(group)`. The group is null if absent; giving null deletes it. */
 export const changeGroup = (groupId, edit) =>
@@ -105,15 +131,31 @@ export const noteOnTopic = ({ id, topicId }, edit) =>
     { evenUnsaved: true },
   );
 
+const patchDevice = (patch) => (stored) => {
+  const device = stored ?? state.device;
+  return {
+    ...device,
+    ...(typeof patch === "function" ? patch(device) : patch),
+  };
+};
+
 /** Takes the fields to change, or a function from the device to them. */
-export const updateDevice = (patch) =>
-  change(deviceRecord, (stored) => {
-    const device = stored ?? state.device;
-    return {
-      ...device,
-      ...(typeof patch === "function" ? patch(device) : patch),
-    };
-  });
+export const updateDevice = (patch) => change(deviceRecord, patchDevice(patch));
+
+/** Stores each `{groupId, edit}` and a patch of the device, all or none. */
+export const changeGroupsAndDevice = (edits, patch) =>
+  changeAll([
+    [deviceRecord, patchDevice(patch)],
+    ...edits.map(({ groupId, edit }) => [groupRecords(groupId), edit]),
+  ]);
+
+/** A device of 0.1.0 has no key seed until one could be stored. */
+export const deviceWithKeys = async () =>
+  state.device.keySeed
+    ? state.device
+    : updateDevice(({ keySeed }) => ({
+        keySeed: keySeed ?? newKeySeed(randomBytes),
+      }));
 
 async function reread(records) {
   const texts = await readStored(records.keys);
@@ -156,6 +198,7 @@ export async function loadStored() {
   onStoredElsewhere(followOtherTab);
   await inTurn(() => loadGroups({ tidy: true }));
   await change(deviceRecord, (device) => device ?? newDevice(randomBytes));
+  await deviceWithKeys().catch(() => {});
 }
 
 /** As loadStored, for the editor: it writes nothing, so `device` may stay null. */

@@ -38,3 +38,12 @@ async function presentInPage(notification) {
 
 // On a phone the notification makes the sound, so Do Not Disturb decides.
 export const presentArrival = playsInPage ? presentInPage : showNotification;
+
+/** Silent: it is not a sound, but none will come until the user follows. */
+export const presentMove = (news) =>
+  showNotification({
+    ...news,
+    subtitle: "Open the group to follow",
+    sound: null,
+    silent: true,
+  });

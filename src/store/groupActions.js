@@ -5,7 +5,7 @@
 
 import { renameBoard } from "../../core/board/board";
 import { copyBoard } from "../../core/board/copies";
-import { createGroup, freshTopicState } from "../../core/group/group";
+import { createGroup, leaveMembers } from "../../core/group/group";
 import { withMember } from "../../core/group/members";
 import { withMuteSpans } from "../../core/group/mutes";
 import { withoutMissed } from "../../core/group/receive";
@@ -26,6 +26,7 @@ import {
   updateDevice,
   updateGroup,
 } from "../storage/repository";
+import { noteDeparture } from "../sync/departures";
 
 export const defaultRelay = (device = getDevice()) =>
   device.defaultRelay ?? builtInRelay;
@@ -97,25 +98,18 @@ export const patchMember = (groupId, deviceTag, patch) =>
 export const clearMissed = (groupId, soundId) =>
   updateGroup(groupId, (group) => withoutMissed(group, soundId));
 
-/** Noted first, so that the relay is told even if the app is killed or offline. */
-async function noteDeparture({ relay, topicId, cursor }) {
-  await updateDevice(({ departures }) => ({
-    departures: [
-      ...departures.filter((other) => other.topicId !== topicId),
-      { relay, topicId, cursor, at: Date.now() },
-    ],
+export const acknowledgeEvents = (groupId) =>
+  updateGroup(groupId, (group) => ({
+    ...group,
+    events: group.events.map((event) => ({ ...event, seen: true })),
+    lastMove: group.lastMove && { ...group.lastMove, needLink: [] },
   }));
-}
 
 /** Keeps the sounds, as a solo board under a new topic and key. */
 export async function leaveGroup(groupId) {
   await noteDeparture(getGroup(groupId));
-  await patchGroup(groupId, {
-    ...freshTopicState(),
-    ...newTopic(randomBytes),
-    relay: defaultRelay(),
-    playHere: false,
-  });
+  const channel = { ...newTopic(randomBytes), relay: defaultRelay() };
+  await updateGroup(groupId, (group) => leaveMembers(group, channel));
 }
 
 export async function deleteGroup(groupId) {

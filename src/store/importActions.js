@@ -40,7 +40,10 @@ export async function joinAsNewGroup(
   const relay = board.relay ?? defaultRelay();
   const groupId = await addGroup(
     { board: { ...board, relay }, audio },
-    { finish: (group) => joined({ ...group, swapDirectly }, board, isLink) },
+    {
+      finish: (group) =>
+        joined({ ...group, swapDirectly, knowsMembers: false }, board, isLink),
+    },
   );
   prepareToReceive();
   return groupId;

@@ -1,16 +1,21 @@
 /**
  * incoming.js
  * Reads a file or join link from anywhere into `incoming`, for the Import
- * screen: `{id, reading}`, then `{id, contents, isLink}` or `{id, error}`.
+ * screen: `{id, reading}`, then `{id, contents, isLink, movedGroupId}`,
+ * `{id, backup}` or `{id, error}`.
  */
 
 import { createBoard } from "../../core/board/board";
+import { isBackup } from "../../core/file/backupFile";
 import { readGroupFile } from "../../core/file/groupFile";
+import { compareChannels } from "../../core/group/channel";
 import { MAX_GROUP_FILE_BYTES } from "../../core/limits";
 import { readJoinLink } from "../../core/wire/joinLink";
 import { hashAudio } from "../device/files/audioFiles";
-import { onFileDropped, pickFile, readFile } from "../device/files/files";
+import { chooseFile, fileAt, onFileDropped } from "../device/files/files";
 import { watchLinks } from "../device/system/links";
+import { openBackup } from "../storage/backup";
+import { groupWithIdentity } from "../storage/repository";
 import { useAppStore } from "./appStore";
 
 const LIMIT = { maxBytes: MAX_GROUP_FILE_BYTES };
@@ -24,30 +29,43 @@ async function receive(read) {
   useAppStore.setState({ incoming: { id, ...outcome } });
 }
 
-const receiveFile = (readBytes) =>
-  receive(async () => ({
-    contents: await readGroupFile(await readBytes(), { hashAudio }),
-  }));
+/**
+ * A file or link from before one of our groups moved is read as if of its present
+ * channel, so that it merges. One from after it moved gives `movedGroupId`.
+ */
+function place(contents) {
+  const group = groupWithIdentity(contents.board);
+  const standing = group && compareChannels(group, contents.board);
+  if (standing === "moved") return { contents, movedGroupId: group.id };
+  if (standing !== "earlier") return { contents };
+  const { topicId, keyB64 } = group;
+  const board = { ...contents.board, topicId, keyB64 };
+  return { contents: { ...contents, board } };
+}
+
+/** Content decides whether it is a backup or a group file. */
+const receiveFile = ({ read, slice, release }) =>
+  receive(async () => {
+    if (slice && (await isBackup(slice))) {
+      return { backup: await openBackup(slice), release };
+    }
+    return place(await readGroupFile(await read(LIMIT), { hashAudio }));
+  });
 
 export const openJoinLink = (text) =>
   receive(async () => {
     const board = createBoard({ ...readJoinLink(text), revision: 0 });
-    return {
-      contents: { board: { ...board, members: [] }, audio: new Map() },
-      isLink: true,
-    };
+    const contents = { board: { ...board, members: [] }, audio: new Map() };
+    return { ...place(contents), isLink: true };
   });
 
 export async function pickGroupFile() {
-  const picking = pickFile({ ...LIMIT, kind: "any" });
-  const cancelled = await picking.then(
-    (file) => !file,
-    () => false,
-  );
-  if (!cancelled) await receiveFile(async () => (await picking).bytes);
+  const file = await chooseFile("any");
+  if (file) await receiveFile(file);
 }
 
 export function discardIncoming() {
+  useAppStore.getState().incoming?.release?.();
   useAppStore.setState({ incoming: null });
 }
 
@@ -56,9 +74,9 @@ export function watchIncoming() {
   const stops = [
     watchLinks({
       onJoinLink: openJoinLink,
-      onFile: (uri) => receiveFile(() => readFile(uri, LIMIT)),
+      onFile: (uri) => receiveFile(fileAt(uri)),
     }),
-    onFileDropped((file) => receiveFile(() => file.read(LIMIT))),
+    onFileDropped(receiveFile),
   ];
   return () => stops.forEach((stop) => stop());
 }

@@ -6,6 +6,7 @@
 import { audioStored } from "../storage/boardChanges";
 import { storedChanged } from "../storage/repository";
 import {
+  groupMoved,
   networkChanged,
   registrationAnswered,
   relayStateChanged,
@@ -14,7 +15,7 @@ import {
   topicBusy,
 } from "../sync/events";
 import { setEntry, useAppStore } from "./appStore";
-import { presentArrival } from "./arrivals";
+import { presentArrival, presentMove } from "./arrivals";
 
 const entryOf = (table) => (key, value) => setEntry(table, key, value);
 
@@ -31,6 +32,7 @@ export function startMirroring() {
     topicBusy.listen(entryOf("topicBusyUntil")),
     swapChanged.listen(entryOf("swaps")),
     soundArrived.listen(presentArrival),
+    groupMoved.listen(presentMove),
   ];
   return () => stops.forEach((stop) => stop());
 }

@@ -10,6 +10,7 @@ import { startSwapping } from "../sync/swap/rounds";
 import { useAppStore } from "./appStore";
 import { startDeviceSync } from "./deviceSync";
 import { startMirroring } from "./mirror";
+import { startNumberingNamesakes } from "./namesakes";
 
 let starting = null;
 
@@ -25,6 +26,7 @@ async function start() {
   }
   useAppStore.setState({ loaded: true, loadError: null });
   startSwapping();
+  startNumberingNamesakes();
   startConnections();
   startDeviceSync();
 }

@@ -6,7 +6,8 @@
 import { watchNetwork } from "../device/system/network";
 import { watchSocketOwnership } from "../device/system/socketOwner";
 import { allGroups, getDevice, storedChanged } from "../storage/repository";
-import { networkChanged } from "./events";
+import { handoverArrived, networkChanged } from "./events";
+import { relaysWithMoves, takeHandover } from "./handovers";
 import { createRelayLink } from "./relayLink";
 
 const links = new Map();
@@ -29,6 +30,7 @@ function updateLinks() {
   for (const { relay } of [...allGroups(), ...getDevice().departures]) {
     linkTo(relay);
   }
+  relaysWithMoves().forEach(linkTo);
   return withEachLink((link) =>
     link.update({ active: ownsSockets && !paused }),
   );
@@ -53,6 +55,7 @@ export async function whenCaughtUp() {
 
 export function startConnections() {
   storedChanged.listen(() => void updateLinks());
+  handoverArrived.listen(takeHandover);
   watchNetwork(({ online, changed }) => {
     networkChanged.emit(online);
     if (online && changed) withEachLink((link) => link.reconnect());

@@ -34,3 +34,6 @@ export const swapChanged = createSignal();
 
 /** `(group, senderTag)`: that member has a sound that is needed now. */
 export const swapWanted = createSignal();
+
+/** `({groupId, title, body})`: a member has moved a group, and the user can follow. */
+export const groupMoved = createSignal();

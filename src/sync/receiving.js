@@ -3,11 +3,13 @@
  * The one path from a relay's frames to a notification. It needs no screen.
  */
 
-import { applyCards } from "../../core/group/members";
 import { isQuietTime } from "../../core/group/quietHours";
 import { planNotifications, receiveBings } from "../../core/group/receive";
+import { applyCards } from "../../core/group/roster";
+import { isRetired } from "../../core/group/succession";
 import { SEND_INTERVAL_MS } from "../../core/limits";
 import { getDevice, groupOnTopic, noteOnTopic } from "../storage/repository";
+import { noteDeparture } from "./departures";
 import { soundArrived, topicBusy } from "./events";
 import { awaitSound, isFetchable } from "./swap/awaitSound";
 
@@ -21,11 +23,14 @@ function listenedGroup(relay, topicId) {
   return group?.relay === relay ? group : null;
 }
 
-export async function receiveCards(relay, topicId, cards) {
+export async function receiveCards(relay, topicId, cards, ownAt) {
   const group = listenedGroup(relay, topicId);
   if (!group) return;
-  const context = { deviceTag: getDevice().deviceTag, now: Date.now() };
-  await noteOnTopic(group, (stored) => applyCards(stored, cards, context));
+  const context = { deviceTag: getDevice().deviceTag, now: Date.now(), ownAt };
+  const next = await noteOnTopic(group, (stored) =>
+    applyCards(stored, cards, context),
+  );
+  if (next && isRetired(next) && !isRetired(group)) await noteDeparture(next);
 }
 
 async function record(group, frames, context) {

@@ -3,7 +3,8 @@
  * Makes a relay's subscriptions match this device's groups, a call at a time.
  */
 
-import { withoutRegistration } from "../../core/group/members";
+import { trustsRelay, withoutRegistration } from "../../core/group/roster";
+import { isRetired, withSelf } from "../../core/group/succession";
 import { memberCard, sealCard } from "../../core/wire/messages";
 import { randomBytes } from "../device/system/random";
 import {
@@ -11,71 +12,99 @@ import {
   getDevice,
   noteOnTopic,
   unreadableGroupIds,
-  updateDevice,
 } from "../storage/repository";
+import {
+  depart,
+  departuresFrom,
+  hasJustLeft,
+  noteDeparture,
+  unsubscribe,
+} from "./departures";
 import { registrationAnswered } from "./events";
+import {
+  doubtHandovers,
+  handoversOn,
+  leaveHandovers,
+  relaysWithMoves,
+} from "./handovers";
+import { createRelayTransport } from "./transport/relayTransport";
 
-// A relay that has not answered in this long is left in peace.
-const DEPARTURE_PATIENCE_MS = 7 * 24 * 60 * 60 * 1000;
-
-const cardTexts = new WeakMap();
+const wanted = new WeakMap();
 
 export const groupsOn = (relay) =>
-  allGroups().filter((group) => group.relay === relay);
+  allGroups().filter((group) => group.relay === relay && !isRetired(group));
+
+export const isListenedTo = (relay) =>
+  groupsOn(relay).some(({ shared }) => shared) ||
+  relaysWithMoves().includes(relay);
+
+/** Whether a call that failed should be tried again before the next start or network. */
+export const isPressing = (relay) =>
+  groupsOn(relay).length > 0 || isListenedTo(relay) || hasJustLeft(relay);
 
 const isInUse = (relay, topicId) =>
-  groupsOn(relay).some((group) => group.topicId === topicId);
+  [...groupsOn(relay), ...handoversOn(relay).map((one) => one.handover)].some(
+    (one) => one.topicId === topicId,
+  );
 
 /** A group that nobody else knows registers with no card, and so only once. */
 function wantedRegistration(group) {
-  if (!group.shared) return "";
+  if (!group.shared) return { text: "" };
   const { deviceTag, named } = getDevice();
-  if (cardTexts.get(group)?.named !== named) {
-    const text = JSON.stringify(memberCard(group, deviceTag, named));
-    cardTexts.set(group, { named, text });
+  if (wanted.get(group)?.named !== named) {
+    const card = memberCard(group, deviceTag, named);
+    const text = JSON.stringify([card, group.lastNewcomerAt]);
+    wanted.set(group, { named, card, text });
   }
-  return cardTexts.get(group).text;
+  return wanted.get(group);
 }
 
-// Until the stream says whether our subscription stood, registering could hide
-// a wiped relay, and its empty list of cards would read as everybody leaving.
-const mayRegister = (group, connected) =>
-  connected || !group.members.some(({ onRelay }) => onRelay);
-
-async function register({ transport, subscriptionId }, group) {
-  const registration = wantedRegistration(group);
-  const card = registration
-    ? sealCard(JSON.parse(registration), group.keyB64, randomBytes)
-    : undefined;
+async function register({ relay, transport, subscriptionId }, group) {
+  const { card, text } = wantedRegistration(group);
   const { status, message } = await transport.registerTopic(
     group.topicId,
     subscriptionId,
-    card,
+    card && sealCard(card, group.keyB64, randomBytes),
+    { catchUp: group.catchUp },
   );
   const refusal = status === 200 ? undefined : String(message ?? status);
   registrationAnswered.emit(group.id, refusal);
   if (refusal) return false;
-  await noteOnTopic(group, (stored) => ({ ...stored, registration }));
+  await noteOnTopic(group, (stored) =>
+    stored.relay === relay
+      ? {
+          ...stored,
+          registration: text,
+          catchUp: stored.catchUp && !group.catchUp,
+        }
+      : stored,
+  );
   return true;
 }
 
-async function unregister({ relay, transport, subscriptionId }, topicId) {
-  const { status } = await transport.unregisterTopic(topicId, subscriptionId);
-  if (status === 429 || status >= 500) return false;
-  await updateDevice(({ departures }) => ({
-    departures: departures.filter(
-      (other) => other.relay !== relay || other.topicId !== topicId,
-    ),
+/** The device whose backup we restored may be lost, so we unsubscribe for it. */
+async function dismissPredecessor(group) {
+  const { relay, predecessor } = group;
+  const { secret, pushSubscriptionId } = predecessor.relays[relay] ?? {};
+  const link = secret && {
+    transport: createRelayTransport({ relay, secret }),
+    subscriptionId: pushSubscriptionId,
+  };
+  if (link && !(await unsubscribe(link, group.topicId))) return false;
+  await noteOnTopic(group, (stored) => ({
+    ...stored,
+    predecessor: stored.predecessor && { ...stored.predecessor, listed: false },
   }));
   return true;
 }
 
-export const departuresFrom = (relay) =>
-  getDevice().departures.filter(
-    (departure) =>
-      departure.relay === relay &&
-      Date.now() - departure.at < DEPARTURE_PATIENCE_MS,
-  );
+async function introduce(relay) {
+  const device = getDevice();
+  for (const group of groupsOn(relay)) {
+    if (!group.shared || group.self?.deviceTag === device.deviceTag) continue;
+    await noteOnTopic(group, (stored) => withSelf(stored, device, randomBytes));
+  }
+}
 
 const departedTopics = (relay) =>
   departuresFrom(relay)
@@ -84,21 +113,29 @@ const departedTopics = (relay) =>
 
 /** Says whether the relay took every call. Rejects on a network error. */
 export async function syncRegistrations(link, connected) {
-  let complete = true;
-  for (const topicId of departedTopics(link.relay)) {
-    complete = (await unregister(link, topicId)) && complete;
+  const { relay } = link;
+  const taken = [];
+  await introduce(relay);
+  for (const topicId of departedTopics(relay)) {
+    taken.push(await depart(link, topicId));
   }
-  for (const group of groupsOn(link.relay)) {
-    const isStale = group.registration !== wantedRegistration(group);
-    if (isStale && mayRegister(group, connected)) {
-      complete = (await register(link, group)) && complete;
+  for (const group of groupsOn(relay)) {
+    const isStale = group.registration !== wantedRegistration(group).text;
+    // Before the stream has told what the relay holds, a new card would hide
+    // that it has lost data, and missing members would seem to have left.
+    if (isStale && (connected || !trustsRelay(group))) {
+      taken.push(await register(link, group));
+    } else if (!isStale && group.predecessor?.listed) {
+      taken.push(await dismissPredecessor(group));
     }
   }
-  return complete;
+  taken.push(await leaveHandovers(link));
+  return taken.every(Boolean);
 }
 
 /** Takes the relay's own list of our topics as the truth about what it holds. */
 export async function compareWithRelay(relay, topics) {
+  doubtHandovers(relay);
   for (const group of groupsOn(relay)) {
     if (topics.includes(group.topicId)) continue;
     await noteOnTopic(group, withoutRegistration);
@@ -106,11 +143,8 @@ export async function compareWithRelay(relay, topics) {
   // A topic that we cannot place may belong to a group that we cannot read.
   if (unreadableGroupIds().length > 0) return;
   const noted = departedTopics(relay);
-  const strays = topics
-    .filter((topicId) => !isInUse(relay, topicId) && !noted.includes(topicId))
-    .map((topicId) => ({ relay, topicId, cursor: null, at: Date.now() }));
-  if (strays.length === 0) return;
-  await updateDevice(({ departures }) => ({
-    departures: [...departures, ...strays],
-  }));
+  for (const topicId of topics) {
+    if (isInUse(relay, topicId) || noted.includes(topicId)) continue;
+    await noteDeparture({ relay, topicId });
+  }
 }

@@ -7,13 +7,15 @@ import { isTopicId, newRelayIdentity } from "../../core/identity";
 import { randomBytes } from "../device/system/random";
 import { getDevice, updateDevice } from "../storage/repository";
 import { createQueue } from "../utils/queue";
+import { departuresFrom } from "./departures";
 import { handoverArrived, offerArrived, relayStateChanged } from "./events";
 import { keepCards, knownCardsOn } from "./knownCards";
 import { receiveCards, receiveFrames } from "./receiving";
 import {
   compareWithRelay,
-  departuresFrom,
   groupsOn,
+  isListenedTo,
+  isPressing,
   syncRegistrations,
 } from "./registrations";
 import { backoffMs } from "./transport/backoff";
@@ -74,8 +76,6 @@ export async function createRelayLink(relay) {
 
   const handle = (job) => inFrameOrder(job).catch(console.warn);
 
-  const isNeeded = () => groupsOn(relay).length > 0;
-
   function syncNow() {
     clearTimeout(retryTimer);
     retryTimer = null;
@@ -88,8 +88,7 @@ export async function createRelayLink(relay) {
         state === "connected",
       ).catch(() => false);
       clearTimeout(retryTimer);
-      // Only a goodbye is left, which can wait for the next start or network.
-      const persist = !complete && isNeeded();
+      const persist = !complete && isPressing(relay);
       retryTimer = persist ? setTimeout(syncNow, backoffMs(failures)) : null;
       failures = complete ? 0 : failures + 1;
     });
@@ -142,14 +141,14 @@ export async function createRelayLink(relay) {
     /** `active` allows calls to the relay; the stream opens for shared groups. */
     update(options) {
       active = options.active;
-      const listening = active && groupsOn(relay).some(({ shared }) => shared);
+      const listening = active && isListenedTo(relay);
       if (listening && !stream) stream = link.transport.listen(listener);
       if (!listening && stream) {
         stream.close();
         stream = null;
         listener.onState();
       }
-      const resting = retryTimer || (failures > 0 && !isNeeded());
+      const resting = retryTimer || (failures > 0 && !isPressing(relay));
       if (active && !syncQueued && !resting) syncNow();
     },
 

@@ -4,8 +4,9 @@
  */
 
 import { followHold } from "../../core/group/hold";
-import { activeMembers, withoutRegistration } from "../../core/group/members";
+import { hasListeners } from "../../core/group/members";
 import { withActivity } from "../../core/group/receive";
+import { withoutRegistration } from "../../core/group/roster";
 import { laterSend } from "../../core/group/send";
 import { getDevice, getGroup, noteOnTopic } from "../storage/repository";
 import { linkTo } from "./connections";
@@ -15,7 +16,7 @@ import { backoffMs } from "./transport/backoff";
 // How long a hold on a board with nobody else waits to hear of a newcomer.
 const SOLO_CHECK_MS = 1500;
 
-export const hasOthers = (group) => activeMembers(group).length > 0;
+export const hasOthers = hasListeners;
 
 /** Waits for `ms`, or until `subscribe(wake)` wakes it. That gives the way to stop. */
 function waitAtMost(ms, subscribe) {

@@ -14,7 +14,8 @@ import {
   membersLacking,
 } from "../../core/group/comparison.js";
 import { createGroup } from "../../core/group/group.js";
-import { applyCards, applyFileMembers } from "../../core/group/members.js";
+import { applyFileMembers } from "../../core/group/members.js";
+import { applyCards } from "../../core/group/roster.js";
 import { CARD_BYTES, MAX_COUNTER } from "../../core/limits.js";
 import { memberCard, sealCard } from "../../core/wire/messages.js";
 import { randomBytes } from "../support/boards.js";

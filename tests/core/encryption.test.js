@@ -67,6 +67,9 @@ test("a card is no bing, a bing is no card, and neither holds a name", async () 
     "has",
     "gone",
     "weight",
+    "key",
+    "seat",
+    "replaces",
   ]);
   assert.equal(
     openBing(sealCard(card, group.keyB64, randomBytes), group.keyB64),
@@ -92,6 +95,10 @@ test("a card may lack its digest and needsFile", () => {
       has: null,
       gone: null,
       weight: 0,
+      publicKey: null,
+      seat: null,
+      replaces: null,
+      moved: false,
     },
   );
 });

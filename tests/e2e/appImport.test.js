@@ -216,6 +216,7 @@ test("a deleted group's dead relay is tried at each start for a week, and no mor
     return app.requests.filter((one) => one.url().startsWith(relay)).length;
   }
   await app.page.clock.install();
+  await app.page.clock.setSystemTime(Date.now() + 3600000);
   assert.equal(await triesAfterStart(), 1);
   await app.page.clock.setSystemTime(Date.now() + 8 * 24 * 3600000);
   assert.equal(await triesAfterStart(), 0);

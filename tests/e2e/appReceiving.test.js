@@ -96,7 +96,7 @@ test("a device can be named, muted and removed", async (t) => {
   await app.role("switch", "Mute this device").click();
   await app.press("Done");
   await app.page.getByRole("button", { name: /Mum Muted/ }).click();
-  await app.sees("can listen");
+  await app.sees("still hears your sounds");
   await app.press("Remove device");
   await app.back();
   await app.sees("1 member");

@@ -4,6 +4,7 @@
  */
 
 import { copyFile, read } from "@dr.pogodin/react-native-fs";
+import { base64 } from "@scure/base";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
@@ -25,8 +26,8 @@ const TYPES = { mp3: ["audio/*", "application/octet-stream"], any: ["*/*"] };
 // Android's Java heap, through which each read passes, is smaller than a long MP3.
 const CHUNK_BYTES = 8 * MEGABYTE;
 
-/** Gives `{name, bytes}`, or null if the picker is closed. */
-export async function pickFile({ maxBytes, kind }) {
+/** Gives `{name, ...fileAt(uri)}`, or null if the picker is closed. */
+export async function chooseFile(kind) {
   const { canceled, assets } = await getDocumentAsync({
     type: TYPES[kind],
     // Android would copy even a huge file first, on the main thread.
@@ -34,8 +35,40 @@ export async function pickFile({ maxBytes, kind }) {
   });
   if (canceled) return null;
   const [{ name, uri }] = assets;
-  return { name, bytes: await readFile(uri, { maxBytes }) };
+  return { name, ...fileAt(uri) };
 }
+
+/** Gives `{name, bytes}`, or null if the picker is closed. */
+export async function pickFile({ maxBytes, kind }) {
+  const file = await chooseFile(kind);
+  return file && { name: file.name, bytes: await file.read({ maxBytes }) };
+}
+
+/** Android may give less than was asked for, and fails at the end of the file. */
+async function readSlice(uri, offset, length) {
+  const bytes = new Uint8Array(length);
+  let filled = 0;
+  while (filled < length) {
+    const text = await read(
+      pathOf(uri),
+      length - filled,
+      offset + filled,
+      "base64",
+    ).catch(() => "");
+    if (!text) break;
+    const part = base64.decode(text);
+    bytes.set(part, filled);
+    filled += part.length;
+  }
+  return bytes.subarray(0, filled);
+}
+
+/** A file to `read` whole, or to `slice(offset, length)` and then `release`. */
+export const fileAt = (uri) => ({
+  read: (limit) => readFile(uri, limit),
+  slice: (offset, length) => readSlice(uri, offset, length),
+  release: () => clearFromInbox(uri),
+});
 
 async function readInChunks(file) {
   const bytes = new Uint8Array(file.size);
@@ -83,12 +116,32 @@ export async function readFile(uri, { maxBytes }) {
   }
 }
 
-/** Opens the share sheet. The file outlives it, as the other app reads it later. */
-export async function shareFile(name, bytes) {
-  await shareAsync(writeScratchFile(name, bytes).uri, {
+/** The file outlives the share sheet, as the other app reads it later. */
+const openShareSheet = (file) =>
+  shareAsync(file.uri, {
     mimeType: "application/octet-stream",
-    dialogTitle: name,
+    dialogTitle: file.name,
   });
+
+export async function shareFile(name, bytes) {
+  await openShareSheet(writeScratchFile(name, bytes));
+}
+
+/** Makes a file from what `produce(write)` writes, and gives the way to share it. */
+export async function prepareToShare(name, produce) {
+  const file = scratchFile(name);
+  try {
+    file.create();
+    const handle = file.open();
+    await produce((bytes) => handle.writeBytes(bytes)).finally(() =>
+      handle.close(),
+    );
+  } catch (error) {
+    const explained = explainWriteFailure(error, 0);
+    discard(file);
+    throw explained;
+  }
+  return () => openShareSheet(file);
 }
 
 /** Nothing is dropped on a phone. */

@@ -19,8 +19,16 @@ async function readBlob(blob, maxBytes) {
   }
 }
 
-/** Gives `{name, bytes}`, or null if the picker is closed. */
-export async function pickFile({ maxBytes, kind }) {
+/** A file to `read` whole, or to `slice(offset, length)`. */
+const opened = (file) => ({
+  name: file.name,
+  read: ({ maxBytes }) => readBlob(file, maxBytes),
+  slice: (offset, length) =>
+    readBlob(file.slice(offset, offset + length), length),
+});
+
+/** Gives null if the picker is closed. */
+export async function chooseFile(kind) {
   const input = Object.assign(document.createElement("input"), {
     type: "file",
     accept: ACCEPTED[kind],
@@ -34,9 +42,17 @@ export async function pickFile({ maxBytes, kind }) {
   });
   input.remove();
   const [file] = input.files;
-  if (!file) return null;
-  return { name: file.name, bytes: await readBlob(file, maxBytes) };
+  return file ? opened(file) : null;
 }
+
+/** Gives `{name, bytes}`, or null if the picker is closed. */
+export async function pickFile({ maxBytes, kind }) {
+  const file = await chooseFile(kind);
+  return file && { name: file.name, bytes: await file.read({ maxBytes }) };
+}
+
+/** What a link leads to is never a backup, and so is only read whole. */
+export const fileAt = (uri) => ({ read: (limit) => readFile(uri, limit) });
 
 /** Reads an address on this site, or one of its `blob:` URLs. */
 export async function readFile(uri, { maxBytes }) {
@@ -85,6 +101,14 @@ export async function shareFile(name, bytes) {
   return "downloaded";
 }
 
+/** Makes a file from what `produce(write)` writes, and gives the way to share it. */
+export async function prepareToShare(name, produce) {
+  // Blobs leave the page's memory, and the browser may keep them on disk.
+  const parts = [];
+  await produce((bytes) => parts.push(new Blob([bytes])));
+  return () => shareFile(name, new Blob(parts));
+}
+
 let dropListeners = [];
 
 function acceptDrag(event) {
@@ -95,10 +119,7 @@ function deliverDrop(event) {
   const [file] = event.dataTransfer.files;
   if (!file) return;
   event.preventDefault();
-  dropListeners.at(-1)?.({
-    name: file.name,
-    read: ({ maxBytes }) => readBlob(file, maxBytes),
-  });
+  dropListeners.at(-1)?.(opened(file));
 }
 
 /** Only the newest listener hears a drop, so that a screen can take them over. */

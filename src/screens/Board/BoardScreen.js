@@ -27,6 +27,7 @@ import { showProblem } from "../../utils/toasts";
 import ArrangeGrid from "./ArrangeGrid";
 import BoardDock from "./BoardDock";
 import { useSteady } from "./fingers";
+import MemberNotice from "./MemberNotice";
 import MissedSounds from "./MissedSounds";
 import PlayHereSection from "./PlayHereSection";
 import ReceivingNotices from "./ReceivingNotices";
@@ -88,6 +89,7 @@ export default function BoardScreen({ navigation, route }) {
   return (
     <>
       <ScrollView contentContainerStyle={styles.content}>
+        <MemberNotice group={group} onOpen={open} />
         <ReceivingNotices group={group} />
         {!playHereSettled && <PlayHereSection group={group} />}
         {fileNotice && <Notice {...fileNotice} />}

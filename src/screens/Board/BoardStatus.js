@@ -12,7 +12,7 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { findSound, isRemoved } from "../../../core/board/board";
 import { describeSound } from "../../../core/group/group";
 import { isOnTopic, isOpen } from "../../../core/group/hold";
-import { activeMembers, memberName } from "../../../core/group/members";
+import { hasListeners, memberName } from "../../../core/group/members";
 import { describeHold } from "../../../core/group/send";
 import { SEND_INTERVAL_MS } from "../../../core/limits";
 import AppText from "../../components/AppText";
@@ -50,7 +50,7 @@ function describe(group, hold, context) {
   if (hold && isNews(group, hold, { ...context, latest })) {
     return describeHold(group, hold);
   }
-  if (activeMembers(group).length === 0) {
+  if (!hasListeners(group)) {
     return ["Just you so far", "Share this board, then hold to send"];
   }
   if (group.sounds.length === 0)

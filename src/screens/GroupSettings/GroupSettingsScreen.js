@@ -6,6 +6,7 @@
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import Copy from "lucide-react-native/icons/copy";
 import LogOut from "lucide-react-native/icons/log-out";
+import Server from "lucide-react-native/icons/server";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 
@@ -45,7 +46,7 @@ const EXITS = [
     onlyShared: true,
     confirmLabel: "Leave",
     message:
-      "You stop receiving this group's sounds, and keep its buttons as a board of your own.",
+      "You stop receiving this group's sounds, and keep its buttons and Activity as a board of your own.",
     run: (groupId) => leaveGroup(groupId).then(() => showBoard(groupId)),
   },
   {
@@ -54,7 +55,7 @@ const EXITS = [
     danger: true,
     confirmLabel: "Delete",
     message:
-      "The group and its sounds are removed from this device. Other members keep their copies.",
+      "The group, its sounds and its Activity are removed from this device. Other members keep their copies.",
     run: (groupId) => deleteGroup(groupId).then(showGroups),
   },
 ];
@@ -63,6 +64,8 @@ export default function GroupSettingsScreen({ navigation, route }) {
   const { groupId } = route.params;
   const group = useGroup(groupId);
   const [exit, setExit] = useState(null);
+  const move = (outTag) =>
+    navigation.navigate("Move group", { groupId, ...(outTag && { outTag }) });
   return (
     <Page>
       <Section>
@@ -87,7 +90,7 @@ export default function GroupSettingsScreen({ navigation, route }) {
           />
         </Section>
       )}
-      <MembersSection group={group} />
+      <MembersSection group={group} onShutOut={move} />
       {group.sounds.length > 0 && (
         <Section
           title="Mute single sounds"
@@ -105,7 +108,15 @@ export default function GroupSettingsScreen({ navigation, route }) {
           ))}
         </Section>
       )}
-      <Section note={group.relay && `Relay: ${relayHost(group.relay)}`}>
+      <Section>
+        <Row
+          icon={Server}
+          label="Move to another relay"
+          detail={group.relay && `Relay: ${relayHost(group.relay)}`}
+          onPress={() => move()}
+        />
+      </Section>
+      <Section>
         {EXITS.filter(({ onlyShared }) => group.shared || !onlyShared).map(
           (one) => (
             <Row

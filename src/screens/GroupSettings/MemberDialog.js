@@ -1,8 +1,8 @@
 /**
  * MemberDialog.js
- * Names, mutes or removes one device, on this device only.
+ * Names, mutes or removes one device, on this device only, or offers to shut it out.
  * Props:
- *  - group, member, onClose
+ *  - group, member, onClose, onShutOut
  */
 
 import { useState } from "react";
@@ -19,7 +19,7 @@ import TextField from "../../components/TextField";
 import { patchMember } from "../../store/groupActions";
 import { showError } from "../../utils/toasts";
 
-export default function MemberDialog({ group, member, onClose }) {
+export default function MemberDialog({ group, member, onClose, onShutOut }) {
   const [text, setText] = useState(member.localName ?? "");
   const { nickname: localName, problem } = optionalNickname(text);
   const patch = (changes) => patchMember(group.id, member.deviceTag, changes);
@@ -36,18 +36,18 @@ export default function MemberDialog({ group, member, onClose }) {
         error={problem}
         returnKeyType="done"
       />
-      <Section note="A removed device is only hidden here. It still has the key and can listen. To shut it out, make a private copy and share that with the others.">
+      <Section note="Removing only hides a device here, and it still hears your sounds. Shutting it out ends that, for everyone who follows you.">
         <SwitchRow
           label="Mute this device"
           value={member.muted}
           onChange={(muted) => patch({ muted })}
         />
         <Row
-          danger
-          label="Remove device"
+          label={member.hidden ? "Show device again" : "Remove device"}
           trailing={null}
-          onPress={() => finish({ status: "removed" })}
+          onPress={() => finish({ hidden: !member.hidden })}
         />
+        <Row danger label="Shut out" onPress={onShutOut} />
       </Section>
       <ActionButton label="Done" disabled={Boolean(problem)} onPress={done} />
     </Dialog>

@@ -10,6 +10,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
 
 import { visibleSounds } from "../../../core/board/board";
+import { groupName } from "../../../core/group/group";
 import { describeMembership } from "../../../core/group/members";
 import { counted } from "../../../core/text";
 import EmojiBadge from "../../components/EmojiBadge";
@@ -25,9 +26,14 @@ export default function GroupRow({ group, onPress }) {
   return (
     <Row
       leading={<EmojiBadge emoji={group.emoji} large />}
-      label={group.name}
+      label={groupName(group)}
       detail={detail}
-      name={[group.name, detail, muted && "muted", group.unread && "unread"]
+      name={[
+        groupName(group),
+        detail,
+        muted && "muted",
+        group.unread && "unread",
+      ]
         .filter(Boolean)
         .join(", ")}
       onPress={onPress}

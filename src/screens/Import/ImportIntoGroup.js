@@ -10,10 +10,13 @@ import { useState } from "react";
 
 import { BOARD_FULL, roomLeft } from "../../../core/board/board";
 import { missingFrom } from "../../../core/board/copies";
+import { isPack } from "../../../core/file/groupFile";
+import { groupName } from "../../../core/group/group";
 import { counted } from "../../../core/text";
 import ActionButton from "../../components/ActionButton";
 import AppText from "../../components/AppText";
 import EmojiBadge from "../../components/EmojiBadge";
+import Notice from "../../components/Notice";
 import Page from "../../components/Page";
 import Section from "../../components/Section";
 import { useSortedGroups } from "../../store/appStore";
@@ -43,7 +46,7 @@ export default function ImportIntoGroup({ contents, onDone, onCancel }) {
             </AppText>
           )}
           <ActionButton
-            label={`Add ${counted(chosen.length, "sound")} to ${target.name}`}
+            label={`Add ${counted(chosen.length, "sound")} to ${groupName(target)}`}
             disabled={chosen.length === 0 || excess > 0}
             onPress={() => copySounds(target.id, contents, chosen).then(onDone)}
           />
@@ -51,12 +54,19 @@ export default function ImportIntoGroup({ contents, onDone, onCancel }) {
         </>
       }
     >
+      {!isPack(contents.board) && (
+        <Notice
+          tone="warning"
+          title="This only copies sounds"
+          detail={`You will not be in "${contents.board.name}". To join it, cancel and choose Join as new group.`}
+        />
+      )}
       <Section title="Into which group?">
         {groups.map((group) => (
           <ChoiceRow
             key={group.id}
             leading={<EmojiBadge emoji={group.emoji} />}
-            label={group.name}
+            label={groupName(group)}
             detail={`Room for ${counted(roomLeft(group), "sound")}`}
             chosen={group === target}
             onPress={() => setTargetId(group.id)}

@@ -18,6 +18,8 @@ import { showBoard } from "../../utils/navigation";
 import { useColors } from "../../utils/theme";
 import ImportAsNew from "./ImportAsNew";
 import ImportAsUpdate from "./ImportAsUpdate";
+import ImportBackup from "./ImportBackup";
+import ImportMoved from "./ImportMoved";
 
 export default function ImportScreen() {
   const colors = useColors();
@@ -41,6 +43,10 @@ export default function ImportScreen() {
         />
       </Page>
     );
+  }
+  if (incoming?.backup) return <ImportBackup key={id} {...incoming} />;
+  if (incoming?.movedGroupId) {
+    return <ImportMoved key={id} {...incoming} onDone={showBoard} />;
   }
   if (!contents) {
     const { message, detail } = describeError(error);

@@ -5,7 +5,11 @@
 
 import { useCallback } from "react";
 
+import { visibleSounds } from "../../../core/board/board";
+import { describeOffer } from "../../../core/group/describeMoves";
 import { groupTitle, isGroupMuted } from "../../../core/group/group";
+import { listNames } from "../../../core/group/members";
+import { openOffers } from "../../../core/group/moves";
 import { isQuietTime } from "../../../core/group/quietHours";
 import { playsInPage } from "../../device/notifications/notifications";
 import { readDeviceChecks } from "../../device/notifications/reachability";
@@ -38,6 +42,33 @@ function permissionCheck(permission, shared) {
       };
 }
 
+function mutedMembers(group) {
+  const tags = group.members
+    .filter(({ inGroup, muted }) => inGroup && muted)
+    .map(({ deviceTag }) => deviceTag);
+  return listNames(group, tags);
+}
+
+const mutedSounds = (group) =>
+  visibleSounds(group)
+    .filter(({ muted }) => muted)
+    .map(({ label }) => label)
+    .join(", ");
+
+function mover(group) {
+  const [offer] = openOffers(group);
+  return offer && describeOffer(group, offer).title;
+}
+
+/** A failed check that names what `find(group)` gives in each group, if anything. */
+function inGroups(title, groups, find) {
+  const lines = groups
+    .map((group) => [groupTitle(group), find(group)])
+    .filter(([, found]) => found)
+    .map((line) => line.join(": "));
+  return lines.length > 0 && { ok: false, title, detail: lines.join("\n") };
+}
+
 function ownChoices({ quietHours }, shared, now) {
   const muted = shared.filter((group) => isGroupMuted(group, now));
   return [
@@ -51,6 +82,9 @@ function ownChoices({ quietHours }, shared, now) {
       title: `You have muted ${muted.length === 1 ? "a group" : "some groups"}`,
       detail: muted.map(groupTitle).join(", "),
     },
+    inGroups("You have muted some people", shared, mutedMembers),
+    inGroups("You have muted some sounds", shared, mutedSounds),
+    inGroups("A group has moved on", shared, mover),
   ].filter(Boolean);
 }
 

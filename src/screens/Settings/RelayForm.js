@@ -3,64 +3,28 @@
  * Sets the relay that new groups take. An empty address goes back to the built-in one.
  */
 
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-
-import { normaliseRelay } from "../../../core/wire/relayAddress";
-import ActionButton from "../../components/ActionButton";
-import TextField from "../../components/TextField";
-import layout from "../../constants/layout";
+import RelayAddressForm from "../../components/RelayAddressForm";
 import { builtInRelay } from "../../device/system/links";
 import { useAppStore } from "../../store/appStore";
 import { setDefaultRelay } from "../../store/groupActions";
-import { showError, showNews } from "../../utils/toasts";
+import { showNews } from "../../utils/toasts";
+
+async function save(relay) {
+  await setDefaultRelay(relay);
+  showNews("Default relay saved");
+}
 
 export default function RelayForm() {
   const saved = useAppStore(({ device }) => device.defaultRelay);
-  const [text, setText] = useState(saved ?? "");
-  const [error, setError] = useState(null);
-
-  async function save() {
-    const relay = normaliseRelay(text);
-    if (text.trim() && !relay) {
-      return setError(
-        "That is not a web address like https://sounds.example.org.",
-      );
-    }
-    await setDefaultRelay(relay);
-    setText(relay ?? "");
-    showNews("Default relay saved");
-  }
-
   return (
-    <View style={styles.form}>
-      <TextField
-        label="Default relay"
-        value={text}
-        onChangeText={(typed) => {
-          setText(typed);
-          setError(null);
-        }}
-        onSubmitEditing={() => save().catch(showError)}
-        placeholder={builtInRelay ?? "https://sounds.example.org"}
-        error={error}
-        hint="The server that passes on sounds for new groups. Each group keeps the one it started with."
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="done"
-      />
-      <ActionButton
-        label="Use this relay"
-        disabled={text === (saved ?? "")}
-        onPress={save}
-        style={styles.button}
-      />
-    </View>
+    <RelayAddressForm
+      optional
+      label="Default relay"
+      hint="The server that passes on sounds for new groups. To move a group that you have, open its settings."
+      placeholder={builtInRelay}
+      submitLabel="Use this relay"
+      saved={saved}
+      onSubmit={save}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  form: { gap: layout.gap },
-  button: { alignSelf: "flex-end" },
-});

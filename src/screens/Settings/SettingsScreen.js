@@ -10,6 +10,7 @@ import Page from "../../components/Page";
 import RelayStates from "../../components/RelayStates";
 import Row from "../../components/Row";
 import Section from "../../components/Section";
+import BackupSection from "./BackupSection";
 import QuietHoursSection from "./QuietHoursSection";
 import RelayForm from "./RelayForm";
 
@@ -26,6 +27,7 @@ export default function SettingsScreen({ navigation }) {
         />
       </Section>
       <QuietHoursSection />
+      <BackupSection />
       <RelayStates />
       <RelayForm />
     </Page>

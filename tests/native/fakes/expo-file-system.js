@@ -118,11 +118,21 @@ export class File extends Entry {
     this.path = target.path;
   }
 
+  create() {
+    if (this.exists) throw new Error("It already exists");
+    storage.writeBytes(this.ownPath, new Uint8Array(0));
+  }
+
   open() {
     const bytes = storage.readBytes(this.ownPath);
     let offset = 0;
     return {
       readBytes: (length) => bytes.slice(offset, (offset += length)),
+      writeBytes: (more) =>
+        storage.writeBytes(
+          this.ownPath,
+          Buffer.concat([storage.readBytes(this.ownPath), more]),
+        ),
       close() {},
     };
   }

@@ -1,0 +1,67 @@
+/**
+ * MoveGroupScreen.js
+ * Takes a group to a new channel: without the device `outTag`, or else on another relay.
+ */
+
+import { useLayoutEffect, useState } from "react";
+
+import { memberName } from "../../../core/group/members";
+import { relayHost } from "../../../core/wire/relayAddress";
+import Page from "../../components/Page";
+import RelayAddressForm from "../../components/RelayAddressForm";
+import { useGroup } from "../../store/appStore";
+import { setGroupRelay } from "../../store/moveActions";
+import WhoComes from "./WhoComes";
+
+const NEW_KEY =
+  "The group gets a new key, and the others are asked to follow. Earlier links and files no longer lead to it.";
+
+export default function MoveGroupScreen({ navigation, route }) {
+  const { groupId, outTag } = route.params;
+  const group = useGroup(groupId);
+  const [relay, setRelay] = useState(null);
+  useLayoutEffect(() => {
+    navigation.setOptions({ title: outTag ? "Shut out" : "Change relay" });
+  }, [navigation, outTag]);
+
+  async function choose(address) {
+    if (group.shared && group.relay) return setRelay(address);
+    await setGroupRelay(group, address);
+    navigation.goBack();
+  }
+
+  if (outTag) {
+    const name = memberName(group, outTag);
+    return (
+      <WhoComes
+        group={group}
+        outTag={outTag}
+        title={`Shut out ${name}?`}
+        message={`${NEW_KEY} ${name} is told, keeps the board, and can no longer hear or wake anyone who follows.`}
+        confirmLabel="Shut out"
+      />
+    );
+  }
+  if (relay) {
+    return (
+      <WhoComes
+        group={group}
+        relay={relay}
+        title={`Move to ${relayHost(relay)}?`}
+        message={`${NEW_KEY} If the old relay is gone, send everyone a new link.`}
+        confirmLabel="Move the group"
+      />
+    );
+  }
+  return (
+    <Page>
+      <RelayAddressForm
+        label="Relay address"
+        hint="The server that passes on this group's sounds. The app checks that it answers."
+        submitLabel="Use this relay"
+        saved={group.relay}
+        onSubmit={choose}
+      />
+    </Page>
+  );
+}
