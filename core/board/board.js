@@ -19,6 +19,7 @@ import {
   BOARD_PARTS,
   countOn,
   nextStamp,
+  revisionOf,
   SOUND_PARTS,
   stampEach,
 } from "./stamps.js";
@@ -99,6 +100,7 @@ function placed(sounds, index, stamp) {
 export function insertSound(board, fields, by) {
   const { id, label, emoji, colour, durationMs, audio } = fields;
   const added = nextStamp(board, by);
+  const revision = revisionOf(added);
   const sound = {
     id,
     label: tidyText(label),
@@ -108,7 +110,11 @@ export function insertSound(board, fields, by) {
     audio,
     place: fields.place ?? placeAt(added[0], id),
     // Adding is no edit: a friend's change to the same pack sound must stand.
-    stamps: { added, ...stampEach(SOUND_PARTS, [0, by.author]) },
+    stamps: {
+      added,
+      ...stampEach(SOUND_PARTS, revision),
+      place: [0, "", revision],
+    },
   };
   const sounds = [...board.sounds, sound];
   const last = board.sounds[board.sounds.length - 1];

@@ -5,22 +5,36 @@
  */
 
 import { MAX_STORED_SOUNDS } from "../limits.js";
-import { findSound, isRemoved, keptRemovals, soundContent } from "./board.js";
+import {
+  findSound,
+  isRemoved,
+  keptRemovals,
+  moveSound,
+  soundContent,
+} from "./board.js";
 import { missingFrom } from "./copies.js";
 import { inPlaceOrder } from "./places.js";
 import { stampAgainst } from "./revisions.js";
-import { BOARD_PARTS, clockOf, SOUND_PARTS, stampRank } from "./stamps.js";
+import {
+  BOARD_PARTS,
+  clockOf,
+  revisionOf,
+  SOUND_PARTS,
+  stampRank,
+} from "./stamps.js";
 
 // Damaged audio is null, and loses to any recording.
 const rankOf = (item, part) => [
   item[part] === null ? 0 : 1,
   ...stampRank(item.stamps[part]),
-  item[part],
 ];
 
 /** Whichever has the later version of a part. */
 function later(a, b, part) {
-  const [rankA, rankB] = [rankOf(a, part), rankOf(b, part)];
+  // A pack sound that two have added stays where the first of them put it.
+  const [first, second] = part === "place" ? [b, a] : [a, b];
+  const rankA = [...rankOf(a, part), first[part], revisionOf(a.stamps[part])];
+  const rankB = [...rankOf(b, part), second[part], revisionOf(b.stamps[part])];
   const differs = rankA.findIndex((item, index) => item !== rankB[index]);
   return differs === -1 || rankA[differs] > rankB[differs] ? a : b;
 }
@@ -49,7 +63,7 @@ function mergeRemovals(a, b) {
 
 /** `local` with the news of `incoming`. Its topic, key and other fields stay. */
 export function mergeBoards(local, incoming) {
-  const theirs = incoming.unstamped ? stampAgainst(local, incoming) : incoming;
+  const theirs = stampAgainst(local, incoming);
   const removals = mergeRemovals(local, theirs);
   const byId = new Map(local.sounds.map((sound) => [sound.id, sound]));
   for (const sound of theirs.sounds) {
@@ -95,4 +109,17 @@ export function previewMerge(before, incoming) {
     renamed: before.name !== after.name || before.emoji !== after.emoji,
     reordered: kept.some(({ id }, place) => id !== keptBefore[place].id),
   };
+}
+
+/** What was added while waiting for a first file goes after it, whatever the clocks say. */
+export function mergeFirstFile(local, incoming, by) {
+  const merged = mergeBoards(local, incoming);
+  const own = merged.sounds.filter(({ id }) => !findSound(incoming, id));
+  const firstPlace = merged.sounds.length - own.length;
+  if (own.every((sound, at) => merged.sounds[firstPlace + at] === sound))
+    return merged;
+  return own.reduce(
+    (board, { id }) => moveSound(board, id, Infinity, by),
+    merged,
+  );
 }

@@ -11,11 +11,17 @@ import { bringBack } from "./copies.js";
 
 const keyOf = ({ id, audio }) => `${id}/${audio}`;
 
+/** The button that an entry was a take of. A restored one has a new ID, and its old place. */
+export const buttonOf = (board, { sound }) =>
+  findSound(board, sound.id) ??
+  board.sounds.find(({ place }) => place === sound.place);
+
 /** Tells whether a board still has a sound's audio: on its button, or on a twin. */
 function audioKeptBy(board) {
-  const keys = new Set(board.sounds.map(keyOf));
   const contents = new Set(board.sounds.map(soundContent));
-  return (sound) => keys.has(keyOf(sound)) || contents.has(soundContent(sound));
+  return (sound) =>
+    buttonOf(board, { sound })?.audio === sound.audio ||
+    contents.has(soundContent(sound));
 }
 
 export const unexpired = (entries, now) =>
@@ -48,8 +54,9 @@ export function noteLosses(entries, before, after, now) {
 export function restoreEntry(board, entries, key, by) {
   const entry = entries.find((one) => one.key === key);
   if (!entry) throw new UserError("This is no longer in Recently deleted.");
-  const { id, audio, durationMs } = entry.sound;
-  return findSound(board, id)
-    ? putSound(board, { id, audio, durationMs }, by)
+  const { audio, durationMs } = entry.sound;
+  const button = buttonOf(board, entry);
+  return button
+    ? putSound(board, { id: button.id, audio, durationMs }, by)
     : bringBack(board, [entry.sound], by);
 }

@@ -1,7 +1,8 @@
 /**
  * stamps.js
- * A stamp says when a part of a board was changed, and by whom: `[time, author]`.
- * A part that came with no stamp has a plain number, the revision that it had.
+ * A stamp says when a part of a board was changed, by whom, and at which
+ * revision: `[time, author, revision]`. A part that is as it was added, or that
+ * came with no stamp, has only the revision, as a plain number.
  *
  * Edits take `by`, which is `{author, now}`: a device tag or "", and the wall clock.
  */
@@ -35,11 +36,14 @@ export function clockOf({ stamps, sounds, removed }) {
 export const nextStamp = (board, { author, now }) => [
   Math.max(Math.floor(now), countOn(clockOf(board))),
   author,
+  countOn(board.revision),
 ];
+
+export const revisionOf = (stamp) => (isTimed(stamp) ? stamp[2] : stamp);
 
 /** A list that sorts stamps item by item. Any time beats any revision. */
 export const stampRank = (stamp) =>
-  isTimed(stamp) ? [1, ...stamp] : [0, stamp, ""];
+  isTimed(stamp) ? [1, stamp[0], stamp[1]] : [0, stamp, ""];
 
 export const stampEach = (parts, stamp) =>
   Object.fromEntries(parts.map((part) => [part, stamp]));

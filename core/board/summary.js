@@ -36,13 +36,11 @@ export function readMarks(text) {
   }
 }
 
-export const playableIds = (board) =>
-  visibleSounds(board)
-    .filter(({ audio }) => audio)
-    .map(({ id }) => id);
+export const playableIds = (sounds) =>
+  sounds.filter(({ audio }) => audio).map(({ id }) => id);
 
-export const latestRemovals = (board) =>
-  Object.keys(board.removed).slice(0, LISTED_REMOVALS);
+export const latestRemovals = (board, count) =>
+  Object.keys(board.removed).slice(0, count);
 
 /** Of two boards with the same sounds, one that has all the other's edits weighs more. */
 export const weightOf = (board) =>
@@ -51,7 +49,7 @@ export const weightOf = (board) =>
     .reduce((sum, stamp) => sum + (isTimed(stamp) ? stamp[0] : stamp), 0);
 
 export const summarise = (board) => ({
-  has: writeMarks(playableIds(board)),
-  gone: writeMarks(latestRemovals(board)),
+  has: writeMarks(playableIds(visibleSounds(board))),
+  gone: writeMarks(latestRemovals(board, LISTED_REMOVALS)),
   weight: weightOf(board),
 });

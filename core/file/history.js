@@ -27,12 +27,12 @@ function readRevision(revision, manifest) {
 
 function readStamp(stamp, manifest) {
   if (!isTimed(stamp)) return readRevision(stamp, manifest);
-  const [time, author] = stamp;
+  const [time, author, revision] = stamp;
   demand(
     isTime(time) && (author === "" || isDeviceTag(author)),
     "A stamp in it is not a time and a device tag.",
   );
-  return [time, author.toLowerCase()];
+  return [time, author.toLowerCase(), readRevision(revision, manifest)];
 }
 
 const readStamps = ({ stamps }, parts, manifest) =>

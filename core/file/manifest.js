@@ -5,6 +5,8 @@
 
 import { PACK_IDENTITY, visibleSounds, waitingSounds } from "../board/board.js";
 import { normaliseColour } from "../board/colours.js";
+import { orderRevision, soundRevision } from "../board/revisions.js";
+import { revisionOf } from "../board/stamps.js";
 import { UserError } from "../errors.js";
 import { readOrigin } from "../group/channel.js";
 import {
@@ -130,6 +132,13 @@ export function readManifest(manifest) {
   };
 }
 
+function olderAudioOf(sound) {
+  const { label, emoji, colour, stamps } = sound;
+  const revision = revisionOf(stamps.audio);
+  if (revision < soundRevision(sound))
+    return { revision, label, emoji, colour };
+}
+
 const writeSound = (sound) => ({
   id: sound.id,
   label: sound.label,
@@ -139,6 +148,8 @@ const writeSound = (sound) => ({
   durationMs: sound.durationMs,
   place: sound.place,
   stamps: sound.stamps,
+  revision: soundRevision(sound),
+  audioFrom: olderAudioOf(sound),
 });
 
 const unlessEmpty = (list) => (list.length > 0 ? list : undefined);
@@ -155,6 +166,9 @@ export function writeManifest(board) {
     sounds: visibleSounds(board).map(writeSound),
     waiting: unlessEmpty(waitingSounds(board).map(writeSound)),
     stamps: board.stamps,
+    nameRevision: revisionOf(board.stamps.name),
+    emojiRevision: revisionOf(board.stamps.emoji),
+    orderRevision: orderRevision(board),
     removed: unlessEmpty(Object.keys(board.removed)),
     removedAt: unlessEmpty(Object.values(board.removed)),
     relay: board.relay ?? undefined,

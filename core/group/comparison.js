@@ -3,7 +3,7 @@
  * Who lacks what, as far as members' cards tell.
  */
 
-import { boardDigest } from "../board/board.js";
+import { boardDigest, visibleSounds } from "../board/board.js";
 import {
   latestRemovals,
   markOf,
@@ -11,6 +11,7 @@ import {
   readMarks,
   weightOf,
 } from "../board/summary.js";
+import { MAX_STORED_SOUNDS } from "../limits.js";
 import { counted } from "../text.js";
 import { activeMembers, memberName } from "./members.js";
 
@@ -26,10 +27,11 @@ function compareWith(group, card) {
     return { theyLack: 0, weLack: 0, weLead };
   }
   const gone = readMarks(card.gone) ?? [];
-  const ours = playableIds(group).map(markOf);
-  const ourGone = latestRemovals(group).map(markOf);
+  const ours = playableIds(visibleSounds(group)).map(markOf);
+  const held = playableIds(group.sounds).map(markOf);
+  const ourGone = latestRemovals(group, MAX_STORED_SOUNDS).map(markOf);
   const onlyOurs = ours.filter((mark) => !has.includes(mark));
-  const onlyTheirs = has.filter((mark) => !ours.includes(mark));
+  const onlyTheirs = has.filter((mark) => !held.includes(mark));
   const theyLack = onlyOurs.filter((mark) => !gone.includes(mark)).length;
   const weLack = onlyTheirs.filter((mark) => !ourGone.includes(mark)).length;
   const sameSounds = onlyOurs.length + onlyTheirs.length === 0;

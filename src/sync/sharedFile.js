@@ -6,7 +6,7 @@
 
 import { findSound } from "../../core/board/board";
 import { bringBack, missingFrom } from "../../core/board/copies";
-import { mergeBoards } from "../../core/board/merge";
+import { mergeBoards, mergeFirstFile } from "../../core/board/merge";
 import { UserError } from "../../core/errors";
 import { activeMembers, applyFileMembers } from "../../core/group/members";
 import { editBoard } from "../storage/boardChanges";
@@ -48,7 +48,8 @@ export const mergeFile = (groupId, boardFor, audio, deleted = []) =>
       if (group.topicId !== board.topicId || group.keyB64 !== board.keyB64) {
         throw new UserError("This file belongs to another group.");
       }
-      const merged = mergeBoards(group, board);
+      const merge = group.needsFile ? mergeFirstFile : mergeBoards;
+      const merged = merge(group, board, by);
       const whole = bringBack(merged, missingFrom(merged, deleted), by);
       const newSounds = newSoundsAfter(group, merged);
       const stillWaiting = group.needsFile && board.sounds.length === 0;

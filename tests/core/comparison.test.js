@@ -143,3 +143,18 @@ test("the fresher nickname wins, whoever passes it on", () => {
     ["Benny", "Benny", null],
   );
 });
+
+test("nobody is told to fetch what they have deleted, or have waiting off the board", () => {
+  const thinned = upTo(20).reduce(
+    (board, n) => removeSound(board, idOf(n), by(1, n)),
+    boardOf(28),
+  );
+  assert.equal(notice(thinned, boardOf(28)), CHANGES[0]);
+  const [a, b] = ["a", "b"].map((name, n) =>
+    withSounds(boardOf(47), [name], by(1, n + 1)),
+  );
+  assert.equal(
+    notice(mergeBoards(a, b), b),
+    "Ben doesn't have 1 of your sounds",
+  );
+});

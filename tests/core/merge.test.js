@@ -13,7 +13,11 @@ import {
   waitingSounds,
 } from "../../core/board/board.js";
 import { addCopies, bringBack, copyBoard } from "../../core/board/copies.js";
-import { mergeBoards, previewMerge } from "../../core/board/merge.js";
+import {
+  mergeBoards,
+  mergeFirstFile,
+  previewMerge,
+} from "../../core/board/merge.js";
 import { noteLosses, restoreEntry } from "../../core/board/recentlyDeleted.js";
 import { readGroupFile, writeGroupFile } from "../../core/file/groupFile.js";
 import { writeManifest } from "../../core/file/manifest.js";
@@ -113,6 +117,9 @@ test("a pack added while waiting on a link comes after the owner's sounds", () =
   const linked = createBoard({ ...emptyBoard, revision: 0 });
   const merged = swap(owner, addCopies(linked, PACK, by(B, 2)));
   assert.equal(labels(merged.sounds).join(), "S2,S0,S1,Sp,Sq,Sr");
+  const slow = addCopies(linked, PACK, by(B, -3600));
+  const joined = swap(owner, mergeFirstFile(slow, owner, by(B, -3599)));
+  assert.deepEqual(labels(joined.sounds), labels(merged.sounds));
 });
 
 test("the same pack added by both is there once, with the edits made meanwhile", () => {
@@ -121,6 +128,8 @@ test("the same pack added by both is there once, with the edits made meanwhile",
   a = moveSound(a, a.sounds[3].id, 0, by(A, 3));
   const b = addCopies(boardOf(1), PACK, by(B, 60));
   assert.equal(labels(swap(a, b).sounds).join(), "Sr,S0,Mine,Sq");
+  const followed = withSounds(a, ["own"], by(A, 4));
+  assert.deepEqual(labels(swap(followed, b).sounds), labels(followed.sounds));
 
   const fromPack = copyBoard(
     { ...emptyBoard, sounds: PACK },
@@ -168,6 +177,22 @@ test("an earlier file offers a deleted sound, which comes back once and in its p
   );
   assert.equal(labels(swap(a, b).sounds).join(), "S0,S1,S2");
   assert.deepEqual(previewMerge(a, earlier).deletedSince, []);
+});
+
+test("an earlier take goes back on its button, also after that was deleted and restored", () => {
+  let [board, bin] = [boardOf(2), []];
+  for (const edit of [
+    () => change(board, 0, { audio: "short.mp3" }, by(A, 1)),
+    () => removeSound(board, idOf(0), by(A, 2)),
+    () => restoreEntry(board, bin, bin[0].key, by(A, 3)),
+    () => restoreEntry(board, bin, bin[0].key, by(A, 4)),
+  ]) {
+    const next = edit();
+    [board, bin] = [next, noteLosses(bin, board, next, START)];
+  }
+  const audioOf = (sounds) => sounds.map(({ audio }) => audio);
+  assert.deepEqual(audioOf(board.sounds), ["0.mp3", "1.mp3"]);
+  assert.deepEqual(audioOf(bin.map(({ sound }) => sound)), ["short.mp3"]);
 });
 
 test("Recently deleted keeps audio for 30 days, and the newest 480 sounds", () => {
@@ -223,6 +248,49 @@ test("a file with only the spec's fields updates a group just when its revision 
   assert(labels(mergeAt(ours.revision).sounds).includes("Ours"));
 });
 
+/** What a reader that knows only revisions passes on, after `edit(manifest, revision)`. */
+function throughRevisions(board, edit) {
+  const manifest = JSON.parse(JSON.stringify(writeManifest(board)));
+  for (const item of [manifest, ...manifest.sounds]) delete item.stamps;
+  edit?.(manifest, ++manifest.revision);
+  return fromManifest(manifest);
+}
+
+test("a member who has only revisions loses no edit, and undoes none by passing a file on", () => {
+  const theirs = throughRevisions(boardOf(3), (manifest, revision) => {
+    Object.assign(manifest.sounds[0], { label: "Theirs", revision });
+    manifest.sounds.push({ ...sound("new"), file: "new.mp3", revision });
+    manifest.orderRevision = revision;
+  });
+  let ours = withSounds(boardOf(3), ["x", "y"], by(A, 1));
+  ours = moveSound(ours, idOf(2), 0, by(A, 2));
+  assert.equal(
+    labels(mergeBoards(ours, theirs).sounds).join(),
+    "S2,Theirs,S1,Sx,Sy,Snew",
+  );
+
+  const third = change(
+    boardOf(3),
+    1,
+    { label: "Third", audio: "t.mp3" },
+    by(B, 1),
+  );
+  const { sounds } = mergeBoards(third, throughRevisions(ours));
+  assert.equal(labels(sounds).join(), "S2,S0,Third,Sx,Sy");
+  assert.equal(sounds[2].audio, "t.mp3");
+});
+
+test("a manifest edited by hand to a higher revision updates the group", () => {
+  const ours = change(boardOf(1), 0, { label: "Middle" }, by(A, 1));
+  for (const label of ["Apple", "Zebra"]) {
+    const manifest = writeManifest(ours);
+    Object.assign(manifest, { name: label, revision: ours.revision + 1 });
+    manifest.sounds[0].label = label;
+    const merged = swap(mergeBoards(ours, fromManifest(manifest)), ours);
+    assert.deepEqual([merged.name, ...labels(merged.sounds)], [label, label]);
+  }
+});
+
 test("past 48, the last sounds wait, travel in files, and return when there is room", () => {
   assert.throws(() => withSounds(boardOf(48), [99], by(A, 1)), /at most 48/);
   const merged = swap(
@@ -271,7 +339,7 @@ test("a board at every limit at once can still be edited and shared", async () =
   const label = longest.repeat(24);
   const { MAX_COUNTER, MAX_REMOVALS, MAX_PLACE_DIGITS } = limits;
   const full = crowded({ label, emoji: longest });
-  const stamp = [MAX_COUNTER, by(A, 0).author];
+  const stamp = [MAX_COUNTER, by(A, 0).author, MAX_COUNTER];
   const board = {
     ...full,
     revision: MAX_COUNTER,

@@ -6,9 +6,10 @@
  *  - restorable: false once it has left the list
  */
 
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { findSound } from "../../../core/board/board";
+import { buttonOf } from "../../../core/board/recentlyDeleted";
 import { locateSound } from "../../../core/group/group";
 import ActionButton from "../../components/ActionButton";
 import AppText from "../../components/AppText";
@@ -21,7 +22,8 @@ import { formatMoment } from "../../utils/formatMoment";
 
 export default function DeletedRow({ group, entry, restorable }) {
   const { sound, at } = entry;
-  const button = findSound(group, sound.id);
+  // As on opening: restoring a deleted sound does not make it an earlier take.
+  const [button] = useState(() => buttonOf(group, entry));
   const { label, emoji, colour } = button ?? sound;
   const detail = [
     button ? "Earlier take" : "Deleted",

@@ -45,15 +45,19 @@ function run(peer, isCaller, swap) {
     isKnocking: isCaller,
     attempt: startAttempt(),
   };
-  let receiving = false;
 
-  function exchangeOver(pipe) {
-    const onProgress = (progress) => {
-      receiving = true;
-      standing.setProgress(progress);
-    };
-    return exchange(pipe, getGroup(peer.group.id), onProgress);
+  // Read off the sessions, since an ended one may still be storing what had come.
+  function showProgress(progress) {
+    session.progress = progress;
+    const own = [...sessions.values()].filter(
+      (one) => one.peer.group.id === peer.group.id && one.progress,
+    );
+    if (stillSwapping(peer.group))
+      standing.setProgress(own[0]?.progress ?? null);
   }
+
+  const exchangeOver = (pipe) =>
+    exchange(pipe, getGroup(peer.group.id), showProgress);
 
   async function finish() {
     try {
@@ -63,9 +67,7 @@ function run(peer, isCaller, swap) {
     }
     session.attempt.end("dropped");
     if (sessions.get(keyOf(peer)) === session) sessions.delete(keyOf(peer));
-    if (stillSwapping(peer.group)) {
-      standing.setProgress(receiving ? null : standing.progress);
-    }
+    showProgress(null);
   }
 
   sessions.set(keyOf(peer), session);
