@@ -5,12 +5,15 @@
 .count:not(:empty) {
   position: absolute;
   inset: 0;
-  background: var(--color-background);
   color: var(--color-accent);
   font-size: 4rem;
   font-weight: 700;
   line-height: 96px;
   text-align: center;
+}
+
+.stage:has(.count:not(:empty)) .levels {
+  visibility: hidden;
 }
 
 .levels {
