@@ -146,6 +146,7 @@ export async function circle(relay, ...nicknames) {
     const sound = { label, emoji: "🔔", colour: "#D92B1C" };
     await host.app.saveSound(id, { ...sound, clip: clip(1 + index / 10) });
   }
+  await host.app.setSwapping(id, false);
   await host.app.markShared(id);
   await until(() => host.group.ownCardAt);
   const people = [host];
