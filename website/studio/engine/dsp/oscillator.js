@@ -43,6 +43,21 @@ export function oscillator(wave, seconds, frequency) {
   return samples;
 }
 
+/** A steady sine that turns by `turn` a frame. Each value follows from the last two. */
+export function sineWave(frames, turn, phase) {
+  const samples = new Float32Array(frames);
+  const twice = 2 * Math.cos(turn);
+  let before = Math.sin(phase - turn);
+  let now = Math.sin(phase);
+  for (let i = 0; i < frames; i++) {
+    samples[i] = now;
+    const next = twice * now - before;
+    before = now;
+    now = next;
+  }
+  return samples;
+}
+
 // Each colour is a sum of low-passed white noise: [cutoff, weight]. Cutoffs
 // spaced evenly in octaves add up to the 3 dB slope of pink.
 const COLOURS = {

@@ -4,7 +4,7 @@
  * as its real and imaginary parts, so a frequency is bin `k` with `size - k`.
  */
 
-import FFT from "fft.js";
+import { toSpectrum, toWave } from "./fft.js";
 
 const squared = (real, imaginary) => real * real + imaginary * imaginary;
 
@@ -15,21 +15,26 @@ function fillSide(window, side, samples, start, taper) {
   }
 }
 
+function addSide(samples, at, wave, side, taper, gain) {
+  const end = Math.min(taper.length, samples.length - at);
+  for (let i = Math.max(0, -at); i < end; i++) {
+    samples[at + i] += wave[2 * i + side] * taper[i] * gain;
+  }
+}
+
 export function createAnalyser([left, right], size) {
-  const fft = new FFT(size);
-  const taper = Float64Array.from(
+  const taper = Float32Array.from(
     { length: size },
     (_, i) => Math.sin((Math.PI * i) / size) ** 2,
   );
-  const window = new Float64Array(2 * size);
+  const window = new Float32Array(2 * size);
 
   /** The spectrum of the window from frame `start`, silent outside the sound. */
-  function spectrumAt(start, spectrum = new Float64Array(2 * size)) {
+  function spectrumAt(start, spectrum = new Float32Array(2 * size)) {
     window.fill(0);
     fillSide(window, 0, left, start, taper);
     if (right) fillSide(window, 1, right, start, taper);
-    fft.transform(spectrum, window);
-    return spectrum;
+    return toSpectrum(spectrum, window);
   }
 
   /** The power of both channels together at each frequency. */
@@ -45,5 +50,15 @@ export function createAnalyser([left, right], size) {
     return powers;
   }
 
-  return { fft, taper, spectrumAt, powersOf };
+  /** Adds a spectrum's window to `output` at frame `at`, as one of `overlap` that cover it. */
+  function addWindow(output, at, spectrum, overlap) {
+    toWave(window, spectrum);
+    // The squares of the overlapping tapers add up to 3/8 each.
+    const gain = 1 / ((3 / 8) * overlap * size);
+    output.forEach((samples, side) =>
+      addSide(samples, at, window, side, taper, gain),
+    );
+  }
+
+  return { spectrumAt, powersOf, addWindow };
 }

@@ -10,8 +10,6 @@ import { silence } from "../audio.js";
 import { createAnalyser } from "./spectrum.js";
 
 const OVERLAP = 3;
-// What the squares of the overlapping tapers add up to.
-const TAPER_SUM = (3 / 8) * OVERLAP;
 // A peak that grows this much in a hop is a new attack, and keeps its phase.
 const ATTACK = 6;
 
@@ -53,22 +51,15 @@ function eachPeak(powers, visit) {
   }
 }
 
-function addSide(samples, at, wave, side, taper) {
-  const end = Math.min(taper.length, samples.length - at);
-  for (let i = Math.max(0, -at); i < end; i++) {
-    samples[at + i] += wave[2 * i + side] * taper[i] * (1 / TAPER_SUM);
-  }
-}
-
 /** The same sound lasting exactly `frames`, by windows of `size` frames. */
 export function vocode(channels, frames, size) {
-  const { fft, taper, spectrumAt, powersOf } = createAnalyser(channels, size);
+  const { spectrumAt, powersOf, addWindow } = createAnalyser(channels, size);
   const hop = Math.round(size / OVERLAP);
   const output = silence(channels.length, frames);
-  const numbers = (count, length) =>
-    Array.from({ length: count }, () => new Float64Array(length));
-  const [lead, turned, wave, ...spectra] = numbers(5, 2 * size);
-  const [turns, powers, leadPowers] = numbers(3, size / 2);
+  const [lead, turned, ...spectra] = silence(4, 2 * size);
+  const [turns, powers, leadPowers] = [0, 1, 2].map(
+    () => new Float64Array(size / 2),
+  );
 
   for (let at = hop - size; at < frames; at += hop) {
     const [now, before] = spectra.reverse();
@@ -90,8 +81,7 @@ export function vocode(channels, frames, size) {
         turnBin(turned, now, 2 * (size - bin), cos, -sin);
       }
     });
-    fft.inverseTransform(wave, turned);
-    output.forEach((samples, side) => addSide(samples, at, wave, side, taper));
+    addWindow(output, at, turned, OVERLAP);
   }
   return output;
 }

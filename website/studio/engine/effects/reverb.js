@@ -6,7 +6,7 @@
  */
 
 import { SAMPLE_RATE } from "../../model/frames.js";
-import { amplify, mixInto, monoOf, silence } from "../audio.js";
+import { amplify, monoOf } from "../audio.js";
 import { highPass, NEVER_ZERO, runBiquad } from "../dsp/biquad.js";
 import { paceForCutoff } from "../dsp/smoothing.js";
 
@@ -14,8 +14,8 @@ import { paceForCutoff } from "../dsp/smoothing.js";
 const DIFFUSERS = [149, 211, 379, 563];
 const LINES = [887, 1109, 1361, 1637, 1913, 2243, 2579, 2939];
 const DIFFUSION = 0.65;
-// Nothing written in a block this short is read again within it.
-const BLOCK = LINES[0];
+// A power of two, longer than every line.
+const SPAN = 4096;
 
 function diffuse(samples, length) {
   const line = new Float32Array(length);
@@ -28,38 +28,58 @@ function diffuse(samples, length) {
   }
 }
 
-/** Mixes the first `count` frames of the eight lines, in place. */
-function hadamard([a, b, c, d, e, f, g, h], count) {
-  for (let i = 0; i < count; i++) {
-    const sumAB = a[i] + b[i];
-    const gapAB = a[i] - b[i];
-    const sumCD = c[i] + d[i];
-    const gapCD = c[i] - d[i];
-    const sumEF = e[i] + f[i];
-    const gapEF = e[i] - f[i];
-    const sumGH = g[i] + h[i];
-    const gapGH = g[i] - h[i];
-    a[i] = sumAB + sumCD + (sumEF + sumGH);
-    b[i] = gapAB + gapCD + (gapEF + gapGH);
-    c[i] = sumAB - sumCD + (sumEF - sumGH);
-    d[i] = gapAB - gapCD + (gapEF - gapGH);
-    e[i] = sumAB + sumCD - (sumEF + sumGH);
-    f[i] = gapAB + gapCD - (gapEF + gapGH);
-    g[i] = sumAB - sumCD - (sumEF - sumGH);
-    h[i] = gapAB - gapCD - (gapEF - gapGH);
+/**
+ * Adds the network's two outputs to the channels. The eight lines are written
+ * out in one loop, where the processor works on them side by side.
+ */
+function ring([left, right], input, losses, pace, wet) {
+  const memory = new Float32Array(LINES.length * SPAN);
+  // Line `n` is every eighth number from `n`, so what one frame writes lies together.
+  const [la, lb, lc, ld, le, lf, lg, lh] = LINES.map(
+    (length, n) => 8 * length - n,
+  );
+  const [ga, gb, gc, gd, ge, gf, gg, gh] = losses;
+  const mask = memory.length - 1;
+  let a = 0,
+    b = 0,
+    c = 0,
+    d = 0,
+    e = 0,
+    f = 0,
+    g = 0,
+    h = 0;
+  for (let i = 0; i < input.length; i++) {
+    const at = (8 * i) & mask;
+    a += (memory[(at - la) & mask] - a) * pace;
+    b += (memory[(at - lb) & mask] - b) * pace;
+    c += (memory[(at - lc) & mask] - c) * pace;
+    d += (memory[(at - ld) & mask] - d) * pace;
+    e += (memory[(at - le) & mask] - e) * pace;
+    f += (memory[(at - lf) & mask] - f) * pace;
+    g += (memory[(at - lg) & mask] - g) * pace;
+    h += (memory[(at - lh) & mask] - h) * pace;
+    const sumAB = a * ga + b * gb;
+    const gapAB = a * ga - b * gb;
+    const sumCD = c * gc + d * gd;
+    const gapCD = c * gc - d * gd;
+    const sumEF = e * ge + f * gf;
+    const gapEF = e * ge - f * gf;
+    const sumGH = g * gg + h * gh;
+    const gapGH = g * gg - h * gh;
+    const second = gapAB + gapCD + (gapEF + gapGH);
+    const third = sumAB - sumCD + (sumEF - sumGH);
+    const fed = input[i] + NEVER_ZERO;
+    memory[at] = sumAB + sumCD + (sumEF + sumGH) - fed;
+    memory[at + 1] = second + fed;
+    memory[at + 2] = third + fed;
+    memory[at + 3] = gapAB - gapCD + (gapEF - gapGH) - fed;
+    memory[at + 4] = sumAB + sumCD - (sumEF + sumGH) + fed;
+    memory[at + 5] = gapAB + gapCD - (gapEF + gapGH) + fed;
+    memory[at + 6] = sumAB - sumCD - (sumEF - sumGH) - fed;
+    memory[at + 7] = gapAB - gapCD - (gapEF - gapGH) + fed;
+    left[i] += second * wet;
+    if (right) right[i] += third * wet;
   }
-}
-
-/** Takes a line's oldest frames into `block`, duller and quieter. */
-function readLine(line, block, count, pace) {
-  const { frames, loss } = line;
-  let { dulled } = line;
-  for (let i = 0; i < count; i++) {
-    dulled += (frames[i] - dulled) * pace;
-    block[i] = dulled * loss;
-  }
-  line.dulled = dulled;
-  frames.copyWithin(0, count);
 }
 
 export default function reverb(channels, { decay, damping, mix }) {
@@ -68,30 +88,12 @@ export default function reverb(channels, { decay, damping, mix }) {
   for (const length of DIFFUSERS) diffuse(input, length);
 
   const pace = paceForCutoff(16000 * 0.1 ** (damping / 100));
-  const lines = LINES.map((length) => ({
-    frames: new Float32Array(length),
-    loss:
+  const losses = LINES.map(
+    (length) =>
       10 ** ((-3 * length) / (decay * SAMPLE_RATE)) / Math.sqrt(LINES.length),
-    dulled: 0,
-  }));
-  const blocks = silence(LINES.length, BLOCK);
+  );
   // A longer decay holds more energy, which this takes out again.
   const wet = ((mix / 100) * 0.8) / Math.sqrt(decay);
   amplify(channels, Math.sqrt(1 - mix / 100));
-
-  for (let at = 0; at < input.length; at += BLOCK) {
-    const count = Math.min(BLOCK, input.length - at);
-    lines.forEach((line, index) => readLine(line, blocks[index], count, pace));
-    hadamard(blocks, count);
-    channels.forEach((samples, side) =>
-      mixInto([samples], [blocks[side + 1]], at, wet),
-    );
-    lines.forEach(({ frames }, index) => {
-      const [block, end] = [blocks[index], frames.length - count];
-      const sign = index % 3 === 0 ? -1 : 1;
-      for (let i = 0; i < count; i++) {
-        frames[end + i] = block[i] + sign * input[at + i] + NEVER_ZERO;
-      }
-    });
-  }
+  ring(channels, input, losses, pace, wet);
 }

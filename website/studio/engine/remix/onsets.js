@@ -5,7 +5,7 @@
  */
 
 import { toFrames } from "../../model/frames.js";
-import { monoOf, normalise } from "../audio.js";
+import { copyFrames, normalise, peakOf } from "../audio.js";
 import { createAnalyser } from "../dsp/spectrum.js";
 
 const SIZE = 1024;
@@ -21,60 +21,67 @@ const BAND_EDGES = [
 ];
 const ENERGY_BLOCK = 32;
 
+function bandsOf(powers, scale) {
+  const bands = new Float64Array(BAND_EDGES.length - 1);
+  for (let band = 0; band < bands.length; band++) {
+    let power = 0;
+    for (let bin = BAND_EDGES[band]; bin < BAND_EDGES[band + 1]; bin++)
+      power += powers[bin];
+    bands[band] = Math.log(1 + scale * Math.sqrt(power));
+  }
+  return bands;
+}
+
 /** The bands of each window. Window `n` ends at frame `n * HOP`. */
-function bandLevels(samples) {
-  const { spectrumAt, powersOf } = createAnalyser([samples], SIZE);
-  const [spectrum, powers] = [
-    new Float64Array(2 * SIZE),
-    new Float64Array(SIZE / 2),
-  ];
+function bandLevels(channels) {
+  const { spectrumAt, powersOf } = createAnalyser(channels, SIZE);
+  const spectrum = new Float32Array(2 * SIZE);
+  const powers = new Float64Array(SIZE / 2);
+  const peak = peakOf({ channels }) || 1;
+  const scale = COMPRESSION / peak / Math.sqrt(channels.length);
   return Array.from(
-    { length: Math.floor(samples.length / HOP) + 1 },
-    (_, hop) => {
-      powersOf(spectrumAt(hop * HOP - SIZE, spectrum), powers);
-      return BAND_EDGES.slice(1).map((end, band) => {
-        let power = 0;
-        for (let bin = BAND_EDGES[band]; bin < end; bin++) power += powers[bin];
-        return Math.log1p(COMPRESSION * Math.sqrt(power));
-      });
-    },
+    { length: Math.floor(channels[0].length / HOP) + 1 },
+    (_, hop) =>
+      bandsOf(powersOf(spectrumAt(hop * HOP - SIZE, spectrum), powers), scale),
   );
 }
 
 /** Looking at neighbouring bands keeps vibrato from counting as new notes. */
-function flux(levels) {
-  return levels.map((bands, hop) => {
-    const old = levels[Math.max(0, hop - LAG)];
-    return bands.reduce((total, level, band) => {
-      const was = Math.max(old[band], old[band - 1] ?? 0, old[band + 1] ?? 0);
-      return total + Math.max(0, level - was);
-    }, 0);
-  });
+function flux(bands, old) {
+  const last = bands.length - 1;
+  let total = 0;
+  for (let band = 0; band <= last; band++) {
+    const below = old[Math.max(0, band - 1)];
+    const was = Math.max(old[band], below, old[Math.min(last, band + 1)]);
+    if (bands[band] > was) total += bands[band] - was;
+  }
+  return total;
 }
 
 /** The frame, within the windows that heard it, just before the sharpest rise. */
-function pinpoint(samples, hop) {
+function pinpoint(channels, hop) {
   const from = Math.max(0, hop * HOP - SIZE - HOP);
-  const rise = (at) => {
-    let [before, after] = [1e-6, 1e-6];
-    for (let i = 1; i <= 2 * HOP; i++) {
-      before += (samples[at - i] ?? 0) ** 2;
-      after += (samples[at + i] ?? 0) ** 2;
-    }
-    return after / before;
-  };
-  let [best, bestRise] = [from, 0];
-  for (let at = from; at < hop * HOP; at += ENERGY_BLOCK) {
-    const value = rise(at);
-    if (value > bestRise) [best, bestRise] = [at, value];
+  const reach = 2 * HOP;
+  const near = normalise(copyFrames(channels, from - reach, hop * HOP + reach));
+  // The energy so far, so that any stretch's is one subtraction.
+  const sums = new Float64Array(near[0].length + 1);
+  for (let i = 0; i < near[0].length; i++)
+    sums[i + 1] = sums[i] + near[0][i] ** 2 + near.at(-1)[i] ** 2;
+  const energy = (start) => 1e-6 + sums[start + reach] - sums[start];
+  let [best, bestRise] = [0, 0];
+  for (let at = 0; from + at < hop * HOP; at += ENERGY_BLOCK) {
+    const rise = energy(at + reach + 1) / energy(at);
+    if (rise > bestRise) [best, bestRise] = [at, rise];
   }
-  return Math.max(0, best - ENERGY_BLOCK);
+  return Math.max(0, from + best - ENERGY_BLOCK);
 }
 
 /** The frames at which the `max` strongest onsets begin, in order. */
 export function findOnsets(channels, { sensitivity, max }) {
-  const [samples] = normalise(monoOf(channels));
-  const rises = flux(bandLevels(samples));
+  const levels = bandLevels(channels);
+  const rises = levels.map((bands, hop) =>
+    flux(bands, levels[Math.max(0, hop - LAG)]),
+  );
   const margin = 30 * 0.04 ** (sensitivity / 100);
   const around = (hop, reach) =>
     rises.slice(Math.max(0, hop - reach), hop + reach + 1);
@@ -88,6 +95,6 @@ export function findOnsets(channels, { sensitivity, max }) {
     })
     .sort((a, b) => b.strength - a.strength)
     .slice(0, max)
-    .map(({ hop }) => pinpoint(samples, hop))
+    .map(({ hop }) => pinpoint(channels, hop))
     .sort((a, b) => a - b);
 }
