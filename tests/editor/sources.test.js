@@ -6,14 +6,16 @@ import {
   createPeaks,
   extremesBetween,
   addOutline,
+  magnification,
   outlineOf,
+  peaksOf,
 } from "../../website/editor/audio/peaks.js";
 import { CHUNK_FRAMES } from "../../website/editor/limits.js";
 import {
   readSource,
   shelveSource,
 } from "../../website/editor/workers/sourceShelf.js";
-import { difference } from "../engine/signals.js";
+import { assertNear, difference, mono, sine } from "../engine/signals.js";
 import { decode, ffmpeg } from "../support/ffmpeg.js";
 import { sharedMp3s } from "../support/mp3Samples.js";
 
@@ -93,4 +95,12 @@ test("a single loud sample shows at every zoom, and only near where it is", () =
     },
   );
   fc.assert(property, SEEDED);
+});
+
+test("a quiet source is drawn half as high as its clip, click or no click, and a loud one as it is", () => {
+  const quiet = sine(200, 8, 0.01);
+  quiet[5000] = 1;
+  assertNear(0.01 * magnification(peaksOf(mono(quiet))), 0.5, 0.02);
+  assert.equal(magnification(peaksOf(mono(sine(200, 8, 0.8)))), 1);
+  assert.equal(magnification(peaksOf(mono(sine(200, 8, 0)))), 1);
 });

@@ -12,13 +12,10 @@ import {
   storedIds,
 } from "../../website/studio/model/project.js";
 import {
-  readProjectFile,
-  writeProjectFile,
-} from "../../website/studio/model/projectFile.js";
-import {
   parseProject,
   serialiseProject,
 } from "../../website/studio/model/projectSchema.js";
+import { readProjectFile, writeProjectFile } from "./projectBytes.js";
 import { edits, entry, projectWith, runEdits, SEEDED } from "./projects.js";
 
 const bytesOf = (id) => new TextEncoder().encode(`audio of ${id}`);
@@ -35,7 +32,7 @@ const FILE = await writeProjectFile(
 );
 
 async function altered(change) {
-  const zip = await JSZip.loadAsync(FILE);
+  const zip = await JSZip.loadAsync(FILE, { checkCRC32: true });
   const stored = JSON.parse(await zip.file("project.json").async("string"));
   change(stored, zip);
   if (zip.file("project.json"))

@@ -8,10 +8,6 @@ import { test } from "node:test";
 
 import { createRenderer } from "../../website/studio/engine/renderer.js";
 import { exportRange } from "../../website/studio/model/exportWindow.js";
-import {
-  readProjectFile,
-  writeProjectFile,
-} from "../../website/studio/model/projectFile.js";
 import { decode } from "../support/ffmpeg.js";
 import {
   assertSameSound,
@@ -19,6 +15,7 @@ import {
   fixtureJson,
   sha256,
 } from "../support/release.js";
+import { readProjectFile, writeProjectFile } from "./projectBytes.js";
 
 const SAMPLE_RATE = 44100;
 const { clips, buttons, rendered } = fixtureJson("project.json");

@@ -43,11 +43,12 @@ const idsOf = (clips) => clips.map(({ id }) => id);
 export const cursor = () => playPosition() ?? state().playhead;
 
 /** Plays from the clip's start, so that a change to it is heard at once. */
-export function hearClip(id) {
-  const { project, range } = state();
+export const hearClip = (id, foretaste) =>
+  play(state().range?.start ?? startOfHearing(state().project, id), foretaste);
+
+export function startOfHearing(project, id) {
   const heard = heardRange(findClip(project, id));
-  const exported = overlap(heard, exportRange(project) ?? heard);
-  play((range ?? exported ?? heard).start);
+  return (overlap(heard, exportRange(project) ?? heard) ?? heard).start;
 }
 
 const clipsOn = ({ clips }, { trackIds }) =>

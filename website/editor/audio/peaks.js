@@ -4,12 +4,16 @@
  * at several scales, so that drawing costs the same at any zoom.
  */
 
+import { clamp } from "../../../core/clamp.js";
+
 const SCALE_STEP = 16;
 const SCALES = 3;
 const FULL = 32767;
 // A longer sound gets a coarser outline, down to a point every 3 ms.
 const WANTED_BUCKETS = 2 ** 17;
 const [FINEST, COARSEST] = [8, 128];
+const MAX_JUDGED = 1024;
+const MAX_MAGNIFICATION = 100;
 
 export function createPeaks(frameCount, sampleRate) {
   let size = FINEST;
@@ -94,4 +98,14 @@ export function extremesBetween({ sampleRate, scales }, timeA, timeB) {
     high = Math.max(high, pairs[2 * bucket + 1]);
   }
   return [low / FULL, high / FULL];
+}
+
+/** How much larger a source is drawn, so that all but its clicks fill half the height. */
+export function magnification({ scales }) {
+  const { pairs } =
+    scales.find((scale) => scale.pairs.length <= 2 * MAX_JUDGED) ??
+    scales.at(-1);
+  const levels = pairs.map(Math.abs).filter(Boolean).sort();
+  const usual = levels[Math.floor(0.95 * levels.length)] ?? FULL;
+  return clamp(FULL / 2 / usual, 1, MAX_MAGNIFICATION);
 }

@@ -96,12 +96,13 @@ function silence() {
 }
 
 /** Starts at `time`, or with `seamless` wherever playback has got to by then. */
-async function begin(time, anchor, seamless) {
+async function begin(time, anchor, seamless, foretaste) {
   const mine = (starting = {});
   const { project } = state();
   const bounds = boundsAt(anchor);
   if (bounds.end - bounds.start < END_SECONDS) return stop();
-  const passage = await passageAt(project, bounds, inside(bounds, time));
+  const passage = await (foretaste ||
+    passageAt(project, bounds, inside(bounds, time)));
   if (starting !== mine) return;
   starting = null;
   if (!passage) return stop();
@@ -114,7 +115,7 @@ async function begin(time, anchor, seamless) {
   const current = (run = { project, bounds, anchor, queued: [] });
   const fadeIn = from > passage.start || !bounds.finished ? SWITCH_SECONDS : 0;
   queue(current, passage, from, speakers().currentTime, fadeIn);
-  if (!soundsAlike(project, state().project)) refresh();
+  if (foretaste || !soundsAlike(project, state().project)) refresh();
   await keepPlaying(current);
 }
 
@@ -164,12 +165,13 @@ export function stop() {
   useEditor.setState({ playing: false });
 }
 
-export function play(time = state().playhead) {
+/** A `foretaste` resolves to a passage that plays until the finished sound takes over. */
+export function play(time = state().playhead, foretaste) {
   takeSpeakers(stop);
   speakers();
   silence();
   useEditor.setState({ playing: true });
-  begin(time, time, false).catch(fail);
+  begin(time, time, false, foretaste).catch(fail);
 }
 
 export function togglePlay() {

@@ -9,14 +9,12 @@ import { create } from "zustand";
 
 import { UserError } from "../../../core/errors.js";
 import { CHUNK_FRAMES } from "../limits.js";
-import { audioWorker } from "../workers/clients.js";
+import { audioWorker, LANES } from "../workers/clients.js";
 import { channelsOf, decodeAudio } from "./decoding.js";
 import { addOutline, createPeaks, outlineOf } from "./peaks.js";
 
 // Two chunks cover the first ten seconds.
 const FIRST_CHUNKS = 2;
-// Shared by all sources, so that memory does not grow with their number.
-const LANES = Math.min(4, navigator.hardwareConcurrency ?? 2);
 const REDRAW_MS = 120;
 const LONG_SECONDS = 30;
 
@@ -26,6 +24,7 @@ export const useWaveforms = create(() => ({}));
 const openings = new Map();
 const wantedTimes = new Map();
 const scans = new Map();
+// Lanes are shared by all sources, so that memory does not grow with their number.
 let busyLanes = 0;
 
 /** Says that a source is on screen from `seconds`, which puts that part first in the queue. */

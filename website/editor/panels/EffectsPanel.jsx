@@ -26,6 +26,7 @@ import {
   passDuration,
 } from "../../studio/model/timing.js";
 import { editEach, hearClip } from "../actions/editing.js";
+import { fitGate } from "../actions/voices.js";
 import { play } from "../audio/player.js";
 import Button from "../components/Button.jsx";
 import CommandButton from "../components/CommandButton.jsx";
@@ -69,10 +70,11 @@ function ClipControls({ clip, params, values = clip, owner, change }) {
 function Effect({ clip, effect: { id, label, hint, params } }) {
   const values = clip.effects[id];
 
-  function toggle() {
-    editEach(`${label} ${values ? "off" : "on"}`, (project, each) =>
-      (values ? removeEffect : setEffect)(project, each.id, id),
-    );
+  async function toggle() {
+    const name = `${label} ${values ? "off" : "on"}`;
+    const change = values ? removeEffect : setEffect;
+    editEach(name, (project, each) => change(project, each.id, id), name);
+    if (id === "gate" && !values) await fitGate(name, name);
     commit(clip);
   }
 

@@ -6,14 +6,12 @@
 
 import { LayoutGrid } from "lucide-react";
 
-import { applyVoice, isAdjusted } from "../../studio/model/clipEffects.js";
 import { VOICES } from "../../studio/model/voices.js";
-import { hearClip } from "../actions/editing.js";
 import { leftOutNote } from "../actions/exporting.js";
+import { chooseVoice } from "../actions/voices.js";
 import Button from "../components/Button.jsx";
 import CommandButton from "../components/CommandButton.jsx";
-import { edit, targetIds, useEditor } from "../store/editorStore.js";
-import { notify } from "../store/notices.js";
+import { useEditor } from "../store/editorStore.js";
 import { nthSwatch, paintedIn } from "../utils/swatches.js";
 import { focusPanel } from "./focusPanel.js";
 import panel from "./panel.module.css";
@@ -21,25 +19,6 @@ import VoiceOverMusic from "./VoiceOverMusic.jsx";
 import styles from "./VoicesPanel.module.css";
 
 const CHOICES = [{ id: null, label: "Plain", emoji: "🙂" }, ...VOICES];
-
-function choose(clip, voice) {
-  const ids = targetIds(useEditor.getState());
-  const adjusted = useEditor
-    .getState()
-    .project.clips.some((one) => ids.includes(one.id) && isAdjusted(one));
-  edit(`${voice.label} voice`, (project) =>
-    ids.reduce((next, id) => applyVoice(next, id, voice.id), project),
-  );
-  hearClip(clip.id);
-  if (adjusted) {
-    notify(
-      `${voice.label} replaced the pitch, speed and effects you had set.`,
-      {
-        detail: "Undo brings them back.",
-      },
-    );
-  }
-}
 
 export default function VoicesPanel({ clip }) {
   const note = useEditor(leftOutNote);
@@ -50,6 +29,15 @@ export default function VoicesPanel({ clip }) {
   return (
     <>
       <div className={panel.body}>
+        <div className={panel.buttons}>
+          <CommandButton
+            id="cleanUp"
+            look="outline"
+            text="always"
+            hint="Less noise, no long pauses and an even level"
+          />
+          <CommandButton id="trimSilence" look="outline" text="always" />
+        </div>
         <VoiceOverMusic />
         <h2 className={styles.title}>Give “{clip.name}” a voice</h2>
         <div className={styles.voices}>
@@ -60,7 +48,7 @@ export default function VoicesPanel({ clip }) {
               aria-pressed={voice.id ? voice.id === clip.voice : plain}
               className={styles.voice}
               style={paintedIn(nthSwatch(index))}
-              onClick={() => choose(clip, voice)}
+              onClick={() => chooseVoice(clip, voice)}
             >
               <span aria-hidden>{voice.emoji}</span>
               {voice.label}
@@ -73,7 +61,6 @@ export default function VoicesPanel({ clip }) {
       </div>
       <div className={panel.footer}>
         <div className={panel.buttons}>
-          <CommandButton id="trimSilence" look="outline" text="always" />
           <Button
             label="Make a button"
             icon={LayoutGrid}

@@ -1,13 +1,14 @@
 /**
  * ClipWave.jsx
  * The visible part of a clip's waveform, shaped by its volume, fades and envelope.
+ * A quiet source is drawn larger than it is.
  * It is SVG because a canvas for each clip would be a layer for each, and
  * dozens of layers slow every frame.
  * Props: clip, its `clipFades`, from (seconds into the clip), width, scale
  * (pixels a second), ink, showsEnvelope, className.
  */
 
-import { useEffect } from "react";
+import { useEffect, useMemo } from "react";
 
 import { clamp } from "../../../core/clamp.js";
 import {
@@ -20,7 +21,7 @@ import {
   passDuration,
   sourceTimeAt,
 } from "../../studio/model/timing.js";
-import { extremesBetween } from "../audio/peaks.js";
+import { extremesBetween, magnification } from "../audio/peaks.js";
 import { noteDrawn, useWaveforms } from "../audio/sources.js";
 
 // Heights are in thousandths of the box, so that whole numbers are fine enough.
@@ -76,7 +77,12 @@ export default function ClipWave({
   showsEnvelope,
   className,
 }) {
-  const peaks = useWaveforms((all) => all[clip.sourceId])?.peaks;
+  const waveform = useWaveforms((all) => all[clip.sourceId]);
+  const peaks = waveform?.peaks;
+  const larger = useMemo(
+    () => (waveform ? magnification(waveform.peaks) : 1),
+    [waveform],
+  );
 
   useEffect(() => {
     noteDrawn(clip.sourceId, sourceTimeAt(clip, from));
@@ -89,7 +95,7 @@ export default function ClipWave({
   const rising = (x) => rampGain(inside(timeOf(x)), fadeIn, before);
   const falling = (x) => rampGain(inside(duration - timeOf(x)), fadeOut, after);
   const enveloped = (x) => envelopeGainAt(clip.envelope, timeOf(x));
-  const volume = 10 ** (clip.gain / 20);
+  const volume = 10 ** (clip.gain / 20) * larger;
   const step = (clip.speed / scale) * (clip.reverse ? -1 : 1);
 
   function extremesAt(x) {

@@ -7,7 +7,6 @@
 import { PACK_IDENTITY } from "../../../core/board/board.js";
 import { copyBoard } from "../../../core/board/copies.js";
 import { BY_NOBODY } from "../../../core/board/stamps.js";
-import { openArchive } from "../../../core/file/archive.js";
 import {
   groupFileName,
   readGroupFile,
@@ -15,6 +14,7 @@ import {
   writeGroupFile,
 } from "../../../core/file/groupFile.js";
 import {
+  holdsProject,
   MAX_PROJECT_BYTES,
   PROJECT_EXTENSION,
   readProjectFile,
@@ -29,28 +29,17 @@ const bytesOf = async (blob) => new Uint8Array(await blob.arrayBuffer());
 const toBlobs = (map) =>
   new Map([...map].map(([id, bytes]) => [id, toBlob(bytes)]));
 
-async function holdsProject(bytes) {
-  const entries = await openArchive(bytes).catch(() => new Map());
-  return [...entries.keys()].some((key) => `/${key}`.endsWith("/project.json"));
-}
-
 /** Gives `{board, files}`, and for a project file also `project` and `fromGroup`. */
 export async function read(file) {
   checkSize(file, MAX_PROJECT_BYTES);
-  const bytes = await bytesOf(file);
-  if (file.name?.endsWith(PROJECT_EXTENSION) || (await holdsProject(bytes))) {
-    const { files, ...contents } = await readProjectFile(bytes);
-    return { ...contents, files: toBlobs(files) };
-  }
-  const { board, audio } = await readGroupFile(bytes);
+  if (file.name?.endsWith(PROJECT_EXTENSION) || (await holdsProject(file)))
+    return readProjectFile(file);
+  const { board, audio } = await readGroupFile(await bytesOf(file));
   return { board, files: toBlobs(audio) };
 }
 
-export async function writeProject(contents, files) {
-  return toBlob(
-    await writeProjectFile(contents, (id) => bytesOf(files.get(id))),
-  );
-}
+export const writeProject = (contents, files) =>
+  writeProjectFile(contents, (id) => files.get(id));
 
 /**
  * Gives `[{name, file}]`: a pack, or the group's file. Unless that is wanted

@@ -3,7 +3,10 @@
  * What the page may ask of the engine, inside the audio worker.
  */
 
+import { toDecibels } from "../../studio/engine/audio.js";
 import { withoutOffset } from "../../studio/engine/dcOffset.js";
+import { blockLevels } from "../../studio/engine/effects/trimSilence.js";
+import { foretaste } from "../../studio/engine/foretaste.js";
 import { generate } from "../../studio/engine/generators/index.js";
 import { renderPattern } from "../../studio/engine/remix/sequencer.js";
 import {
@@ -14,6 +17,9 @@ import {
 import { surprise } from "../../studio/engine/remix/surprise.js";
 import { transformClip } from "../../studio/engine/remix/transform.js";
 import { createRenderer } from "../../studio/engine/renderer.js";
+import { cleanUp } from "../../studio/engine/voice/cleanUp.js";
+import { takeThreshold } from "../../studio/engine/voice/takeLevels.js";
+import { cleanUpRange, withPlainClip } from "../../studio/model/cleanUp.js";
 import { peaksOf } from "../audio/peaks.js";
 import { readSource } from "./sourceShelf.js";
 
@@ -29,6 +35,11 @@ async function sliceClip(project, clipId, { mode, count, sensitivity }) {
   return mode === "onsets" || onsets.length >= FEW_SLICES
     ? { audio, mode: "onsets", slices: onsets }
     : { audio, mode: "even", slices: sliceEvenly(audio, count) };
+}
+
+function renderPlain(project, clipId) {
+  const plain = withPlainClip(project, clipId);
+  return renderer.renderClip(plain, clipId, cleanUpRange(plain, clipId));
 }
 
 export default {
@@ -54,7 +65,23 @@ export default {
 
   transform: (...args) => transformClip(renderer, ...args),
 
-  async surprise(project, clipId, seed) {
-    return surprise(await renderer.renderClip(project, clipId), seed);
+  renderClip: async (project, clipId) => ({
+    audio: await renderer.renderClip(project, clipId),
+  }),
+
+  surprise,
+
+  foretaste: (project, range, before) =>
+    foretaste(
+      renderer,
+      { project, ...range },
+      { ...before, project: { ...before.project, sources: project.sources } },
+    ),
+
+  cleanUp: async (...clip) => cleanUp(await renderPlain(...clip)),
+
+  async gateThreshold(...clip) {
+    const { channels } = await renderPlain(...clip);
+    return Math.round(toDecibels(takeThreshold(blockLevels(channels))));
   },
 };

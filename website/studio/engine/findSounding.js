@@ -6,13 +6,13 @@
 
 import { SAMPLE_RATE, toFrames } from "../model/frames.js";
 import { clipDuration } from "../model/timing.js";
-import {
-  blockLevels,
-  LEVEL_BLOCK,
-  silenceThreshold,
-  soundingFrames,
-} from "./effects/trimSilence.js";
+import { blockLevels, LEVEL_BLOCK, padded } from "./effects/trimSilence.js";
 import { playClip } from "./playClip.js";
+import {
+  soundsIn,
+  takeThreshold,
+  withoutStrayClicks,
+} from "./voice/takeLevels.js";
 
 // About 15 s.
 const CHUNK_BLOCKS = 3000;
@@ -38,10 +38,10 @@ export async function findSounding(read, clip) {
   const lastRead = {};
   // A louder find at one end can show that the other end was only noise.
   const silentEnd = () => {
-    const threshold = silenceThreshold(levels);
-    return ["head", "tail"].find(
-      (end) => !lastRead[end]?.some((level) => level > threshold),
-    );
+    const threshold = takeThreshold(levels);
+    const holdsSound = (part) =>
+      part && soundsIn(part, threshold).some(({ isClick }) => !isClick);
+    return ["head", "tail"].find((end) => !holdsSound(lastRead[end]));
   };
   for (let end = silentEnd(); end && unread.length > 0; end = silentEnd()) {
     lastRead[end] = await measure(
@@ -49,11 +49,11 @@ export async function findSounding(read, clip) {
     );
   }
 
-  const found = soundingFrames(levels);
-  return (
-    found && {
-      start: clip.start + found.from / SAMPLE_RATE,
-      end: clip.start + Math.min(clipDuration(clip), found.to / SAMPLE_RATE),
-    }
-  );
+  const sounds = withoutStrayClicks(soundsIn(levels));
+  if (sounds.length === 0) return null;
+  const { from, to } = padded(sounds[0].from, sounds.at(-1).to);
+  return {
+    start: clip.start + from / SAMPLE_RATE,
+    end: clip.start + Math.min(clipDuration(clip), to / SAMPLE_RATE),
+  };
 }

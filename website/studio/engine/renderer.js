@@ -37,6 +37,7 @@ import { sortEffects, withEffects } from "./effects/index.js";
 import { findSounding } from "./findSounding.js";
 import { playClip } from "./playClip.js";
 import { createSourceReader } from "./sourceReader.js";
+import { tameClicks } from "./voice/limiter.js";
 
 const CACHE_BYTES = 96 * MEGABYTE;
 // Up to this length a clip is rendered whole, whatever part is asked for.
@@ -169,6 +170,7 @@ export function createRenderer({ readSource, cacheBytes = CACHE_BYTES }) {
       const clips = clipsHeard(project, range);
       const audio = await excerpt(project, clips, range, project.fades);
       const mixPeak = peakOf(audio);
+      tameClicks(audio);
       const levels = levelling(audio);
       amplify(audio.channels, toGain(levels.gainDb));
       return { audio, ...range, ...levels, mixPeak };

@@ -22,7 +22,7 @@ export const EFFECTS = [
     label: "Noise gate",
     hint: "Silences the hiss between words",
     params: [
-      slider("threshold", "Threshold", [-70, -40, -10], "dB"),
+      slider("threshold", "Threshold", [-90, -40, -10], "dB"),
       slider("release", "Release", [10, 80, 400], "ms"),
     ],
   },

@@ -1,19 +1,14 @@
 /**
  * projectFile.js
  * A project with its audio in one zip: `project.json`, and each source and
- * board sound as it was given, under `audio/<id>`.
+ * board sound as it is stored, under `audio/<id>`. Files are Blobs throughout.
  */
 
 import { UserError } from "../../../core/errors.js";
-import {
-  buildArchive,
-  entryKey,
-  inflate,
-  openArchive,
-  TOO_LARGE,
-} from "../../../core/file/archive.js";
+import { entryKey, TOO_LARGE } from "../../../core/file/archive.js";
 import { isPack } from "../../../core/file/groupFile.js";
 import { MEGABYTE } from "../../../core/limits.js";
+import { openZip, unzipEntry, zipBlobs } from "./blobZip.js";
 import { EMPTY_PACK, listBoard, packOfList } from "./listedBoard.js";
 import { dropUnusedSources, storedIds } from "./project.js";
 import {
@@ -35,8 +30,8 @@ const tooLarge = () =>
     `This project is over the limit of ${MAX_PROJECT_BYTES / MEGABYTE} MB.`,
   );
 
-/** `readBytes(id)` resolves to the bytes of a source or a board sound. */
-export async function writeProjectFile({ project, board }, readBytes) {
+/** `fileOf(id)` gives the file of a source or a board sound. */
+export async function writeProjectFile({ project, board }, fileOf) {
   // Reading it back first lets nothing in that the format does not name, and
   // nothing out that could not be opened again.
   const clean = parseProject(serialiseProject(dropUnusedSources(project)));
@@ -45,36 +40,41 @@ export async function writeProjectFile({ project, board }, readBytes) {
     board: listBoard(board ?? EMPTY_PACK),
     fromGroup: !isPack(board ?? EMPTY_PACK),
   });
-  const files = [[DOCUMENT, JSON.stringify(stored)]];
+  const files = [[DOCUMENT, new Blob([JSON.stringify(stored)])]];
   let room = MAX_PROJECT_BYTES - MAX_DOCUMENT_BYTES;
   for (const id of storedIds({ project: clean, board })) {
-    const bytes = await readBytes(id);
-    room -= bytes.length;
+    room -= fileOf(id).size;
     if (room < 0) throw tooLarge();
-    files.push([audioPath(id), bytes]);
+    files.push([audioPath(id), fileOf(id)]);
   }
-  return buildArchive(files);
+  return zipBlobs(files);
 }
 
+// Zipping the unpacked folder again puts everything one level down.
+const documentPath = (entries) =>
+  [...entries.keys()].find((key) => `/${key}`.endsWith(`/${DOCUMENT}`));
+
+export const holdsProject = (file) =>
+  openZip(file)
+    .then(documentPath)
+    .then(Boolean, () => false);
+
 async function readDocument(entry) {
-  const bytes = await inflate(entry, MAX_DOCUMENT_BYTES);
+  const file = await unzipEntry(entry, MAX_DOCUMENT_BYTES);
   try {
-    return JSON.parse(new TextDecoder().decode(bytes));
+    return JSON.parse(await file.text());
   } catch {
     throw notAProject(`Its ${DOCUMENT} is damaged.`);
   }
 }
 
-/** `{project, board, fromGroup, files}`, where `files` maps IDs to bytes. All or nothing. */
-export async function readProjectFile(bytes) {
-  if (bytes.length > MAX_PROJECT_BYTES) throw tooLarge();
-  const entries = await openArchive(bytes).catch(() => {
+/** `{project, board, fromGroup, files}`, where `files` maps IDs to files. All or nothing. */
+export async function readProjectFile(file) {
+  if (file.size > MAX_PROJECT_BYTES) throw tooLarge();
+  const entries = await openZip(file).catch(() => {
     throw notAProject("It is another kind of file, or was cut short.");
   });
-  // Zipping the unpacked folder again puts everything one level down.
-  const path = [...entries.keys()].find((key) =>
-    `/${key}`.endsWith(`/${DOCUMENT}`),
-  );
+  const path = documentPath(entries);
   if (!path) throw notAProject(`It has no ${DOCUMENT}.`);
   const stored = await readDocument(entries.get(path));
   const project = parseProject(stored);
@@ -86,7 +86,7 @@ export async function readProjectFile(bytes) {
   let room = MAX_PROJECT_BYTES;
   for (const id of storedIds({ project, board })) {
     const entry = entries.get(folder + entryKey(audioPath(id)));
-    const audio = entry && (await inflate(entry, room));
+    const audio = entry && (await unzipEntry(entry, room));
     if (audio === TOO_LARGE) throw tooLarge();
     if (!audio) {
       const name =
@@ -94,7 +94,7 @@ export async function readProjectFile(bytes) {
         list.entries.find(({ audioId }) => audioId === id).label;
       throw notAProject(`The audio of "${name}" is missing or damaged.`);
     }
-    room -= audio.length;
+    room -= audio.size;
     files.set(id, audio);
   }
   return { project, board, fromGroup, files };

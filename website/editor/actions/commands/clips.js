@@ -14,12 +14,14 @@ import {
   Repeat2,
   Scissors,
   Trash2,
+  WandSparkles,
 } from "lucide-react";
 
 import { addTrack } from "../../../studio/model/tracks.js";
 import { currentClip, edit, select } from "../../store/editorStore.js";
 import * as editing from "../editing.js";
 import { keepingInView } from "../keepingInView.js";
+import { cleanUp } from "../voices.js";
 import { hasClips, hasClip, hasRange } from "./conditions.js";
 
 const hasTarget = (now) => hasClip(now) || hasRange(now);
@@ -96,6 +98,12 @@ export default {
     keys: ["T"],
     when: hasClip,
     run: editing.trimSilence,
+  },
+  cleanUp: {
+    label: "Clean up voice",
+    icon: WandSparkles,
+    when: hasClip,
+    run: cleanUp,
   },
   loopClip: {
     label: "Loop clip",

@@ -16,6 +16,7 @@ import { stopAudition } from "../../audio/audition.js";
 import { callOnProject } from "../../audio/engine.js";
 import Choices from "../../components/Choices.jsx";
 import { useEditor } from "../../store/editorStore.js";
+import { engineWorkers, warmUp } from "../../workers/clients.js";
 import panel from "../panel.module.css";
 import Recipe from "../Recipe.jsx";
 import BeatMaker from "./BeatMaker.jsx";
@@ -26,6 +27,9 @@ const MODES = [
   ...TRANSFORMS.map(({ id, label }) => ({ value: id, label })),
   { value: "surprise", label: "Surprise me" },
 ];
+
+// The workers that make surprises start once the slices have had their turn.
+const WARM_UP_MS = 150;
 
 export default function RemixPanel({ clip }) {
   const [mode, setMode] = useState("beat");
@@ -51,6 +55,10 @@ export default function RemixPanel({ clip }) {
   );
   const recipe = TRANSFORMS.find(({ id }) => id === mode);
   useEffect(() => stopAudition, [mode, clip]);
+  useEffect(() => {
+    const timer = setTimeout(() => engineWorkers.forEach(warmUp), WARM_UP_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <div className={panel.body}>

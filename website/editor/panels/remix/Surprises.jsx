@@ -9,6 +9,7 @@ import { useCallback, useState } from "react";
 
 import Button from "../../components/Button.jsx";
 import Wave from "../../components/Wave.jsx";
+import { engineWorkers } from "../../workers/clients.js";
 import AuditionButton from "../AuditionButton.jsx";
 import panel from "../panel.module.css";
 import useMade from "../useMade.js";
@@ -18,7 +19,11 @@ const AT_ONCE = 4;
 
 function Surprise({ seed, remix, onKeep }) {
   const made = useMade(
-    useCallback(() => remix("surprise", seed), [remix, seed]),
+    useCallback(async () => {
+      const { audio } = await remix("renderClip");
+      const worker = engineWorkers[seed % engineWorkers.length];
+      return worker("engine", "surprise", audio, seed);
+    }, [remix, seed]),
   );
   const label = made?.label ?? "Mixing…";
   const makeAudio = () => made.audio;

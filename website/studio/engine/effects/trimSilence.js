@@ -8,8 +8,6 @@ import { silenceThreshold } from "../../../../core/audio/silence.js";
 import { toFrames } from "../../model/frames.js";
 import { copyFrames, softenEdges } from "../audio.js";
 
-export { silenceThreshold };
-
 const BLOCK_SECONDS = 0.005;
 export const LEVEL_BLOCK = toFrames(BLOCK_SECONDS);
 // Soft beginnings and dying ends lie just outside what passes the threshold.
@@ -18,15 +16,19 @@ const [LEAD_BLOCKS, TRAIL_BLOCKS] = [2, 12];
 /** The peak of each block of frames. */
 export const blockLevels = (channels) => blockPeaks(channels, LEVEL_BLOCK);
 
+/** Loud frames, with the soft ones that belong to them. */
+export const padded = (from, to) => ({
+  from: Math.max(0, from - LEAD_BLOCKS * LEVEL_BLOCK),
+  to: to + TRAIL_BLOCKS * LEVEL_BLOCK,
+});
+
 /** The frames `{from, to}` that hold the sound, or null if there is none. */
 export function soundingFrames(levels, threshold = silenceThreshold(levels)) {
   const loud = (level) => level > threshold;
   const first = levels.findIndex(loud);
   if (first < 0) return null;
-  return {
-    from: Math.max(0, first - LEAD_BLOCKS) * LEVEL_BLOCK,
-    to: (levels.findLastIndex(loud) + 1 + TRAIL_BLOCKS) * LEVEL_BLOCK,
-  };
+  const end = levels.findLastIndex(loud) + 1;
+  return padded(first * LEVEL_BLOCK, end * LEVEL_BLOCK);
 }
 
 /** New channels without the silence at either end. */
