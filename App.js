@@ -25,6 +25,7 @@ import GroupSettingsScreen from "./src/screens/GroupSettings/GroupSettingsScreen
 import ImportScreen from "./src/screens/Import/ImportScreen";
 import MoveGroupScreen from "./src/screens/MoveGroup/MoveGroupScreen";
 import NewGroupScreen from "./src/screens/NewGroup/NewGroupScreen";
+import PacksScreen from "./src/screens/Packs/PacksScreen";
 import ReachabilityScreen from "./src/screens/Reachability/ReachabilityScreen";
 import RecentlyDeletedScreen from "./src/screens/RecentlyDeleted/RecentlyDeletedScreen";
 import RenameGroupScreen from "./src/screens/RenameGroup/RenameGroupScreen";
@@ -81,6 +82,7 @@ function Screens() {
           options={{ wide: true }}
         />
         <Stack.Screen name="Sound editor" component={SoundEditorScreen} />
+        <Stack.Screen name="Packs" component={PacksScreen} />
         <Stack.Screen name="Share group" component={ShareGroupScreen} />
         <Stack.Screen name="Activity" component={ActivityScreen} />
         <Stack.Screen name="Group settings" component={GroupSettingsScreen} />

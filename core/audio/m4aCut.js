@@ -15,6 +15,7 @@ import {
   Output,
 } from "mediabunny";
 
+import { amplifyAac } from "./frameGain.js";
 import { m4aDurationMs } from "./m4aProbe.js";
 
 /** The packets from `start` to `end` in seconds, after one that the decoder needs to settle. */
@@ -32,8 +33,16 @@ async function choosePackets(track, start, end, maxSeconds) {
   return chosen.slice(0, maxPackets);
 }
 
-/** Gives `{bytes, durationMs}`. No player plays the result for longer than `maxMs`. */
-export async function cutM4a(bytes, startMs, endMs, { maxMs = Infinity } = {}) {
+/**
+ * Gives `{bytes, durationMs}`. No player plays the result for longer than `maxMs`.
+ * It is `steps` louder: see frameGain.js.
+ */
+export async function cutM4a(
+  bytes,
+  startMs,
+  endMs,
+  { maxMs = Infinity, steps = 0 } = {},
+) {
   const input = new Input({ formats: [MP4], source: new BufferSource(bytes) });
   const track = await input.getPrimaryAudioTrack();
   const start = startMs / 1000;
@@ -50,7 +59,8 @@ export async function cutM4a(bytes, startMs, endMs, { maxMs = Infinity } = {}) {
   for (const packet of packets) {
     // What falls before zero is decoded but not played.
     const timestamp = packet.timestamp - start;
-    await source.add(packet.clone({ timestamp }), { decoderConfig });
+    const data = amplifyAac(packet.data, steps);
+    await source.add(packet.clone({ timestamp, data }), { decoderConfig });
   }
   await output.finalize();
 

@@ -8,14 +8,28 @@ const HEADER_BYTES = 44;
 const [PCM, IEEE_FLOAT] = [1, 3];
 const PEAK = 32767;
 
-/** One channel: the mean of the first two. */
+// Unrelated channels keep half of their power in a mean, and a lone one a quarter.
+const KEPT_BY_MEAN = 0.3;
+
+/**
+ * One channel: the mean of the first two. Where that would lose the sound, as
+ * they cancel or one is silent, it is the louder of them.
+ */
 export function toMono({ sampleRate, channels: [left, right] }) {
   if (!right) return { sampleRate, channels: [left] };
   const mean = new Float32Array(left.length);
+  let [inLeft, inRight, inMean] = [0, 0, 0];
   for (let i = 0, count = left.length; i < count; i++) {
-    mean[i] = (left[i] + right[i]) / 2;
+    const a = left[i];
+    const b = right[i];
+    const middle = (mean[i] = (a + b) / 2);
+    inLeft += a * a;
+    inRight += b * b;
+    inMean += middle * middle;
   }
-  return { sampleRate, channels: [mean] };
+  const keepsSound = inMean >= KEPT_BY_MEAN * Math.max(inLeft, inRight);
+  const louder = inLeft >= inRight ? left : right;
+  return { sampleRate, channels: [keepsSound ? mean : louder] };
 }
 
 function writeHeader(bytes, { sampleRate, channels }, format, sampleBytes) {

@@ -49,10 +49,36 @@ const fileTooLarge = () =>
   tooLarge("This file", `${MAX_GROUP_FILE_BYTES / MEGABYTE} MB`);
 
 /** Zipping a folder puts the manifest one level down, so the shallowest counts. */
-async function findManifest(entries) {
-  const [path] = [...entries.keys()]
+const manifestPath = (entries) =>
+  [...entries.keys()]
     .filter((key) => key === MANIFEST || key.endsWith(`/${MANIFEST}`))
-    .sort((a, b) => a.length - b.length);
+    .sort((a, b) => a.length - b.length)[0];
+
+async function openEntries(bytes) {
+  if (bytes.length > MAX_GROUP_FILE_BYTES) throw fileTooLarge();
+  if (countEntries(bytes) > MAX_ARCHIVE_ENTRIES) {
+    throw invalidFile(`It holds more than ${MAX_ARCHIVE_ENTRIES} files.`);
+  }
+  return openArchive(bytes).catch(() => {
+    throw invalidFile("It is another kind of file, or was cut short.");
+  });
+}
+
+/** Mail programs and people zip a group file once more. This takes off one such layer. */
+async function unwrap(entries) {
+  const inner = [...entries].filter(([key]) => /\.(bingbong|zip)$/.test(key));
+  if (manifestPath(entries) || inner.length === 0) return entries;
+  if (inner.length > 1) {
+    throw invalidFile("It is a zip of several files. Unzip it, and open each.");
+  }
+  const bytes = await inflate(inner[0][1], MAX_GROUP_FILE_BYTES);
+  if (bytes === TOO_LARGE) throw fileTooLarge();
+  if (!bytes) throw invalidFile("The file inside this zip is damaged.");
+  return openEntries(bytes);
+}
+
+async function findManifest(entries) {
+  const path = manifestPath(entries);
   if (!path) throw invalidFile(`It has no ${MANIFEST}.`);
   const bytes = await inflate(entries.get(path), MAX_MANIFEST_BYTES);
   if (bytes === TOO_LARGE) {
@@ -99,13 +125,7 @@ export function createAudioReader(audio, hashAudio) {
 
 /** Rejects with a UserError. Damaged or missing audio only marks its sound. */
 export async function readGroupFile(bytes, { hashAudio } = {}) {
-  if (bytes.length > MAX_GROUP_FILE_BYTES) throw fileTooLarge();
-  if (countEntries(bytes) > MAX_ARCHIVE_ENTRIES) {
-    throw invalidFile(`It holds more than ${MAX_ARCHIVE_ENTRIES} files.`);
-  }
-  const entries = await openArchive(bytes).catch(() => {
-    throw invalidFile("It is another kind of file, or was cut short.");
-  });
+  const entries = await unwrap(await openEntries(bytes));
   const { bytes: manifest, folder } = await findManifest(entries);
   const board = parseManifest(manifest);
   const audio = new Map();

@@ -5,6 +5,7 @@
  *  - initial: {name, emoji}
  *  - onSave({name, emoji}): async; what it gives goes to onSaved
  *  - onSaved: leaves the screen
+ *  - children: more fields, below these
  */
 
 import { useRef, useState } from "react";
@@ -19,7 +20,7 @@ import Page from "./Page";
 import TextField from "./TextField";
 import useDiscardGuard from "./useDiscardGuard";
 
-export default function GroupForm({ initial, onSave, onSaved }) {
+export default function GroupForm({ initial, onSave, onSaved, children }) {
   const [name, setName] = useState(initial.name);
   const [emoji, setEmoji] = useState(initial.emoji);
   const [tried, setTried] = useState(false);
@@ -56,6 +57,7 @@ export default function GroupForm({ initial, onSave, onSaved }) {
         returnKeyType="done"
       />
       <EmojiPicker value={emoji} onChange={setEmoji} />
+      {children}
       <ConfirmDialog {...guard.dialog} message="They have not been saved." />
     </Page>
   );

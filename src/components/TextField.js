@@ -5,6 +5,7 @@
  *  - label, value, onChangeText
  *  - error, hint: shown below it
  *  - limit: shows how many characters of it are used
+ *  - bare: the label is only read out, as what is round the field explains it
  */
 
 import { StyleSheet, TextInput, View } from "react-native";
@@ -21,6 +22,7 @@ export default function TextField({
   error,
   hint,
   limit,
+  bare,
   ...rest
 }) {
   const colors = useColors();
@@ -28,17 +30,19 @@ export default function TextField({
   const used = limit ? countCharacters(value.trim()) : 0;
   return (
     <View style={styles.field}>
-      <View style={styles.top}>
-        <AppText variant="strong">{label}</AppText>
-        {limit && (
-          <AppText
-            variant="caption"
-            tone={used > limit ? "dangerText" : "muted"}
-          >
-            {used}/{limit}
-          </AppText>
-        )}
-      </View>
+      {!bare && (
+        <View style={styles.top}>
+          <AppText variant="strong">{label}</AppText>
+          {limit && (
+            <AppText
+              variant="caption"
+              tone={used > limit ? "dangerText" : "muted"}
+            >
+              {used}/{limit}
+            </AppText>
+          )}
+        </View>
+      )}
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}

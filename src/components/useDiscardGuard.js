@@ -11,6 +11,7 @@ import { askBeforeClosing } from "../device/system/pageClosing";
 /**
  * Gives `dialog`, props for a ConfirmDialog that the screen renders with its own
  * message, and `allowLeaving()`, to call after saving and before navigating.
+ * `leave()` does that and goes back.
  */
 export default function useDiscardGuard(unsaved) {
   const navigation = useNavigation();
@@ -26,6 +27,11 @@ export default function useDiscardGuard(unsaved) {
 
   return {
     allowLeaving: () => (allowed.current = true),
+    leave() {
+      allowed.current = true;
+      // Back may have been pressed while the change was being stored.
+      if (navigation.isFocused()) navigation.goBack();
+    },
     dialog: {
       visible: held !== null,
       title: "Discard your changes?",

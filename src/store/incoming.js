@@ -12,7 +12,7 @@ import { compareChannels } from "../../core/group/channel";
 import { MAX_GROUP_FILE_BYTES } from "../../core/limits";
 import { readJoinLink } from "../../core/wire/joinLink";
 import { hashAudio } from "../device/files/audioFiles";
-import { chooseFile, fileAt, onFileDropped } from "../device/files/files";
+import { fileAt, onFileDropped, pickFiles } from "../device/files/files";
 import { watchLinks } from "../device/system/links";
 import { openBackup } from "../storage/backup";
 import { groupWithIdentity } from "../storage/repository";
@@ -60,7 +60,7 @@ export const openJoinLink = (text) =>
   });
 
 export async function pickGroupFile() {
-  const file = await chooseFile("any");
+  const [file] = await pickFiles({ kind: "any" });
   if (file) await receiveFile(file);
 }
 

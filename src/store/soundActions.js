@@ -1,6 +1,6 @@
 /**
  * soundActions.js
- * What a user can do to one sound.
+ * What a user can do to sounds.
  */
 
 import { audioName } from "../../core/audio/audioName";
@@ -13,28 +13,32 @@ import { editBoard } from "../storage/boardChanges";
 import { updateGroup } from "../storage/repository";
 import { updateMutes } from "./groupActions";
 
+async function withAudioName({ id = newUuid(randomBytes), clip, ...look }) {
+  if (!clip) return { fields: { ...look, id } };
+  const audio = await audioName(clip.bytes, clip.format, hashAudio);
+  return { clip, fields: { ...look, id, audio, durationMs: clip.durationMs } };
+}
+
 /**
- * Takes `{id, label, emoji, colour, clip}`, and gives the ID. With no `id` it
- * adds a sound; otherwise what is not given stays as it is.
+ * Stores each `{id, label, emoji, colour, clip}`, all or none, and gives the IDs.
+ * With no `id` it adds a sound; otherwise what is not given stays as it is.
  */
-export async function saveSound(groupId, { id, clip, ...look }) {
-  const soundId = id ?? newUuid(randomBytes);
-  const audio = clip && (await audioName(clip.bytes, clip.format, hashAudio));
-  const fields = {
-    ...look,
-    id: soundId,
-    ...(clip && { audio, durationMs: clip.durationMs }),
-  };
+export async function saveSounds(groupId, sounds) {
+  const named = await Promise.all(sounds.map(withAudioName));
+  const heard = named.filter(({ clip }) => clip);
+  const byAudio = (part) =>
+    new Map(heard.map(({ fields, clip }) => [fields.audio, clip[part]]));
   await editBoard(
     groupId,
-    (group, by) => putSound(group, fields, by),
-    clip && {
-      audio: [[audio, clip.bytes]],
-      sources: { [audio]: clip.source },
-    },
+    (group, by) =>
+      named.reduce((next, { fields }) => putSound(next, fields, by), group),
+    { audio: byAudio("bytes"), sources: Object.fromEntries(byAudio("source")) },
   );
-  return soundId;
+  return named.map(({ fields }) => fields.id);
 }
+
+export const saveSound = async (groupId, sound) =>
+  (await saveSounds(groupId, [sound]))[0];
 
 export const deleteSound = (groupId, soundId) =>
   editBoard(groupId, (group, by) => removeSound(group, soundId, by));

@@ -39,8 +39,14 @@ test("a float WAV loses nothing, even above full scale", () => {
 
 test("mono is the mean of two channels, or the only one", () => {
   const mono = audioOf(44100, [0.5, 0]);
-  assert.deepEqual(toMono(audioOf(44100, [1, 0.25], [0, -0.25])), mono);
+  assert.deepEqual(toMono(audioOf(44100, [0.75, 0.25], [0.25, -0.25])), mono);
   assert.deepEqual(toMono(mono), mono);
+});
+
+test("mono keeps the sound of channels that cancel, or of which one is silent", () => {
+  const mono = audioOf(44100, [0.5, -1]);
+  assert.deepEqual(toMono(audioOf(44100, [0.5, -1], [-0.5, 1])), mono);
+  assert.deepEqual(toMono(audioOf(44100, [0, 0], [0.5, -1])), mono);
 });
 
 for (const [sampleRate, count, quality] of [

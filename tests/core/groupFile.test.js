@@ -306,3 +306,21 @@ test("a file with any bytes changed is refused, or gives no wrong audio", async 
     { seed: 4, numRuns: 600 },
   );
 });
+
+test("a group file that was zipped once more opens, but no deeper", async () => {
+  const file = await plainFile();
+  const wrapped = await zipOf({
+    "Mail/Family.bingbong": file,
+    "Mail/note.txt": "Enjoy",
+    "__MACOSX/Mail/._Family.bingbong": "x",
+  });
+  assert.deepEqual(await readGroupFile(wrapped), await readGroupFile(file));
+  await assert.rejects(read(zipOf({ "again.zip": wrapped })), INVALID);
+  await assert.rejects(
+    read(zipOf({ "a.bingbong": file, "b.bingbong": file })),
+    {
+      ...INVALID,
+      detail: /several files. Unzip it/,
+    },
+  );
+});

@@ -57,10 +57,12 @@ test("acceptance 2: a recorded sound gets a button in its colour, and a tap play
   await microphoneIsFree();
   assert((await app.page.evaluate(() => window.loudest)) > 50);
 
-  const [, shownMs] = await editor.range();
+  const [startMs, endMs] = await editor.range();
+  const shownMs = endMs - startMs;
   const { openMs, caughtMs } = await lastTake(app.page);
   assert(openMs > 2900, `${openMs} ms`);
-  assertNear(shownMs, caughtMs, 150);
+  const takenMs = await editor.slider("Trim end").getAttribute("aria-valuemax");
+  assertNear(Number(takenMs), caughtMs, 150);
   await app.role("radio", "Purple").click();
   await app.role("radio", "🎉").click();
   await assertAccessible(app.page);
@@ -89,6 +91,8 @@ test("a take stops by itself at 10 s, and can be saved as it is", async (t) => {
   await assertAccessible(app.page);
   await editor.slider("Trim end").waitFor();
   await microphoneIsFree();
+  await editor.slider("Trim start").press("Home");
+  await editor.slider("Trim end").press("End");
   await editor.save("Speech");
   const [{ bytes, durationMs }] = (await editor.exported()).sounds;
   const { openMs, caughtMs } = await lastTake(app.page);
@@ -110,6 +114,7 @@ test("takes that are stopped at once are too short, and block nothing", async (t
     await microphoneIsFree();
   }
   await editor.record(1);
+  await editor.slider("Trim end").press("End");
   await editor.drag("Trim start", 60);
   const [startMs, endMs] = await editor.range();
   assert(startMs > 0);
@@ -142,6 +147,7 @@ test("leaving asks first, and lets go of the microphone", async (t) => {
   await editor.slider("Trim end").waitFor();
 
   await app.press("Record");
+  await app.press("Replace");
   await editor.hasRecorded(0.2);
   await app.back();
   await app.press("Discard");

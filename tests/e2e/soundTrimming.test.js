@@ -183,6 +183,7 @@ test("a file that cannot be used says why, and the audio before it stays", async
   await app.sees("This file is too large. The limit is 300 MB.");
 
   await app.sees("<b>good</b>.mp3");
+  await app.role("textbox", "Label").fill("");
   await app.press("Save");
   await app.sees("The label is empty.");
   await editor.save("Good");

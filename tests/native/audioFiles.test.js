@@ -12,7 +12,7 @@ import {
   removeAudio,
   writeAudio,
 } from "../../src/device/files/audioFiles";
-import { pickFile, readFile, shareFile } from "../../src/device/files/files";
+import { pickFiles, readFile, shareFile } from "../../src/device/files/files";
 import * as storage from "./support/disk";
 
 const { CACHE, disk, DOCUMENTS, filesUnder, toPath, toUri } = storage;
@@ -85,26 +85,28 @@ describe("other apps' files", () => {
     ["mp3", "download", "application/octet-stream"],
   ])("as %s, %s can be picked", async (kind, name, mimeType) => {
     picker.next = { name, mimeType, bytes: bytesOf("content") };
-    const file = await pickFile({ ...LIMIT, kind });
-    expect([file.name, textOf(file.bytes)]).toEqual([name, "content"]);
+    const [file] = await pickFiles({ kind });
+    expect([file.name, textOf(await file.read(LIMIT))]).toEqual([
+      name,
+      "content",
+    ]);
     expect(filesUnder(CACHE)).toEqual([]);
   });
 
-  test("closing the picker gives null", async () => {
-    expect(await pickFile({ ...LIMIT, kind: "any" })).toBeNull();
+  test("closing the picker gives no files", async () => {
+    expect(await pickFiles({ kind: "any" })).toEqual([]);
   });
 
   test("a file at the limit is read whole, and one past it is not even copied", async () => {
     const bytes = new Uint8Array(Buffer.alloc(LIMIT.maxBytes + 1, "pattern"));
     picker.next = { name: "long.mp3", bytes: bytes.subarray(1) };
-    const file = await pickFile({ ...LIMIT, kind: "mp3" });
-    expect(Buffer.compare(file.bytes, bytes.subarray(1))).toBe(0);
+    const readPicked = async () =>
+      (await pickFiles({ kind: "mp3" }))[0].read(LIMIT);
+    expect(Buffer.compare(await readPicked(), bytes.subarray(1))).toBe(0);
 
     picker.next = { name: "longer.mp3", bytes };
     disk.freeBytes = Platform.OS === "ios" ? bytes.length : 0;
-    await expect(pickFile({ ...LIMIT, kind: "mp3" })).rejects.toThrow(
-      "The limit is 20 MB",
-    );
+    await expect(readPicked()).rejects.toThrow("The limit is 20 MB");
   });
 
   test("a missing file and a full disk each say so", async () => {

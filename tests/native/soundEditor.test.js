@@ -1,3 +1,5 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
 import { act, fireEvent } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 import {
@@ -6,6 +8,9 @@ import {
 } from "react-native-gesture-handler/jest-utils";
 import { Toast } from "toastify-react-native";
 
+import { PACK_IDENTITY } from "../../core/board/board";
+import { inspect } from "../engine/ffmpeg";
+import { makeFile } from "../support/boards";
 import {
   assertNear,
   decode,
@@ -53,7 +58,9 @@ async function newSound() {
     },
 
     async record(ms) {
+      const asks = screens.text("Your recording");
       await screens.press("Record");
+      if (asks) await screens.press("Replace");
       await until(() => audio.recorder?.isRecording);
       const { recorder } = audio;
       recorder.advance(ms);
@@ -127,6 +134,7 @@ test("acceptance 2: a recording is trimmed, previewed and stored as an m4a of th
   expect(decode(preview.bytes).channels).toEqual(decoded.channels);
   assertNear(decoded.durationMs, 1800, 15);
   assertNear(toneSeconds(decoded, 0.5), 1.5, 0.04);
+  assertNear((await inspect(sound.bytes)).loudness, -16, 1);
   expect(contains(sound.bytes, "Kitchen")).toBe(false);
   const { CACHE, filesUnder } = phone.app.storage;
   await until(() => filesUnder(CACHE).length === 0);
@@ -179,6 +187,7 @@ test("recording mode is switched off however a take ends", async () => {
 
   audio.microphone = "busy";
   await editor.press("Record");
+  await editor.press("Replace");
   await editor.sees("Couldn't start the microphone.");
   await expectReleased();
   const { bytes } = await editor.save("The take before");
@@ -241,4 +250,79 @@ test("a denied microphone leads to settings, and a full disk loses nothing", asy
 
   phone.disk.freeBytes = Infinity;
   expect((await editor.save("Tone")).durationMs).toBe(2000);
+});
+
+test("several picked files become buttons together, or not at all", async () => {
+  const editor = await newSound();
+  const { phone } = editor;
+  phone.parts.get("picker").next = [
+    { name: "dog_bark.mp3", bytes: risingTone(1) },
+    { name: "notes.mp3", bytes: new Uint8Array(50) },
+    { name: "pizza.mp3", bytes: risingTone(2) },
+  ];
+  await editor.press("Import MP3");
+  await editor.sees("2 sounds");
+  await editor.sees("notes.mp3: This file isn't an MP3.");
+  // Room for the first one alone.
+  phone.disk.freeBytes = 12_000;
+  await editor.press("Save all");
+  await editor.sees("There isn't enough free space on this phone.");
+  expect(editor.sounds()).toEqual([]);
+  await act(async () => Toast.hide());
+
+  phone.disk.freeBytes = Infinity;
+  await editor.press("Save all");
+  await editor.onBoard();
+  expect(editor.sounds()).toMatchObject([
+    { label: "Dog bark", emoji: "🐶", source: "imported" },
+    { label: "Pizza", emoji: "🍕", source: "imported" },
+  ]);
+});
+
+/** A static site with one pack. */
+async function startPackSite() {
+  const listed = {
+    file: "a.bingbong",
+    name: "Fun",
+    emoji: "🤡",
+    description: "",
+  };
+  const files = {
+    "/packs/index.json": JSON.stringify([listed]),
+    "/packs/a.bingbong": await makeFile(["Ha", "Ho"], PACK_IDENTITY),
+  };
+  const server = createServer(({ url }, response) =>
+    response
+      .writeHead(files[url] ? 200 : 404, { connection: "close" })
+      .end(files[url]),
+  );
+  await once(server.listen(0, "127.0.0.1"), "listening");
+  return {
+    url: `http://127.0.0.1:${server.address().port}`,
+    stop: () => server.close(),
+  };
+}
+
+test("the web editor and the packs need a site, and the way back is explained", async () => {
+  const editor = await newSound();
+  await editor.press("From a pack");
+  await editor.sees("This app doesn't know its website yet.");
+
+  const site = await startPackSite();
+  try {
+    await editor.phone.app.updateDevice({ defaultRelay: site.url });
+    await editor.press("Try again");
+    await editor.press("All");
+    await editor.press("Add 2 sounds to Us");
+    await editor.onBoard();
+    expect(editor.sounds()[0].source).toBe("pack");
+
+    await editor.press("Add sound");
+    await editor.press("From a video or voice note");
+    await editor.sees("3. Come back here, and press Import MP3.");
+    await editor.press("Go to the editor");
+    expect(editor.phone.system.pagesOpened).toEqual([`${site.url}/editor/`]);
+  } finally {
+    site.stop();
+  }
 });

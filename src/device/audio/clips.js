@@ -5,8 +5,10 @@
  */
 
 import { probeAudio } from "../../../core/audio/audioProbe";
+import { amplifyMp3, levellingSteps } from "../../../core/audio/frameGain";
 import { cutMp3 } from "../../../core/audio/mp3Cut";
 import { indexMp3 } from "../../../core/audio/mp3Index";
+import { takeRange } from "../../../core/audio/takeRange";
 import { fitToLimit, lengthOf } from "../../../core/audio/trimRange";
 import { UserError } from "../../../core/errors";
 import {
@@ -28,6 +30,8 @@ const SAMPLES_PER_BAR = 400;
 const WAVEFORM_BARS = 64;
 
 const sketches = new WeakMap();
+// By range, so that Save stores what Preview made. A range belongs to one source.
+const clips = new WeakMap();
 
 /** Throws a UserError that names the cause, if this is no MP3 that can be used. */
 export function openMp3(bytes) {
@@ -42,15 +46,28 @@ export function openSound(bytes) {
   return probe && { ...probe, bytes };
 }
 
-async function cut(source, { startMs, endMs }) {
-  if (source.index) return cutMp3(source.index, startMs, endMs, BOUND);
-  const { cutM4a } = await import("../../../core/audio/m4aCut");
-  return cutM4a(source.bytes, startMs, endMs, BOUND);
+async function cut(source, { startMs, endMs }, steps) {
+  if (!source.index) {
+    const { cutM4a } = await import("../../../core/audio/m4aCut");
+    return cutM4a(source.bytes, startMs, endMs, { ...BOUND, steps });
+  }
+  const clip = cutMp3(source.index, startMs, endMs, BOUND);
+  return steps ? { ...clip, bytes: amplifyMp3(clip.bytes, steps) } : clip;
 }
 
-/** Gives `{bytes, format, durationMs}`: only that range, at most 10 s, with no tags. */
-export async function cutClip(source, range) {
-  const { bytes, durationMs } = await cut(source, fitToLimit(range));
+const decodeFrom = (source, bytes) =>
+  decodeAudio(bytes, source.index?.sampleRate ?? M4A_SAMPLE_RATE).catch(() => {
+    // Whole frames can still be noise that no decoder takes.
+    throw new UserError(
+      "This part of the audio is damaged and can't be played.",
+      "Choose another part, or another file.",
+    );
+  });
+
+async function cutAndLevel(source, range) {
+  const plain = await cut(source, range, 0);
+  const steps = levellingSteps(await decodeFrom(source, plain.bytes));
+  const { bytes, durationMs } = steps ? await cut(source, range, steps) : plain;
   return {
     bytes,
     format: source.format,
@@ -58,16 +75,22 @@ export async function cutClip(source, range) {
   };
 }
 
-/** A clip can have whole frames and still be noise that no decoder takes. */
-export async function checkPlayable(source, clip) {
-  try {
-    await decodeAudio(clip.bytes, source.index?.sampleRate ?? M4A_SAMPLE_RATE);
-  } catch {
-    throw new UserError(
-      "This part of the audio is damaged and can't be played.",
-      "Choose another part, or another file.",
-    );
+/**
+ * Gives `{bytes, format, durationMs}`: only that range, at most 10 s, with no
+ * tags, and about as loud as every other sound.
+ */
+export async function cutClip(source, range) {
+  if (!clips.has(range)) {
+    clips.set(range, await cutAndLevel(source, fitToLimit(range)));
   }
+  return clips.get(range);
+}
+
+/** The part of a new recording that was meant. */
+export async function findTake(source) {
+  const audio = await decodeFrom(source, source.bytes);
+  // A take runs a moment past the limit before it has stopped.
+  return fitToLimit(takeRange(audio, source.durationMs));
 }
 
 /** Gives no channels where the audio is damaged, which is drawn flat. */

@@ -5,6 +5,7 @@
  */
 
 import { encodeMp3 } from "../../../core/audio/mp3Encode";
+import { toMono } from "../../../core/audio/wav";
 import { UserError } from "../../../core/errors";
 import { MAX_SOUND_MS } from "../../../core/limits";
 import { decodeAudio } from "./audioDecoder";
@@ -35,7 +36,7 @@ async function loadEncoder() {
 
 async function toMp3(blob, encoder) {
   const recorded = new Uint8Array(await blob.arrayBuffer());
-  const { channels } = await decodeAudio(recorded, SAMPLE_RATE);
+  const { channels } = toMono(await decodeAudio(recorded, SAMPLE_RATE));
   const samples = channels[0].subarray(0, (SAMPLE_RATE * MAX_SOUND_MS) / 1000);
   const audio = { sampleRate: SAMPLE_RATE, channels: [samples] };
   return encodeMp3(encoder, audio, QUALITY);

@@ -7,7 +7,7 @@
 import { UserError } from "../../../core/errors";
 import { MAX_SOUND_MS } from "../../../core/limits";
 import { createQueue } from "../../utils/queue";
-import { openSound } from "./clips";
+import { findTake, openSound } from "./clips";
 import { openMicrophone } from "./microphone";
 import { stopAudio } from "./player";
 
@@ -33,7 +33,7 @@ async function capture(ending, end, onProgress) {
   const bytes = await microphone.close({ keep });
   if (how === "cancel") return null;
   const source = bytes && openSound(bytes);
-  if (source) return source;
+  if (source) return { source, range: await findTake(source) };
   throw new UserError(
     "That recording was too short.",
     "Tap Record, make your sound, then tap Stop.",
@@ -43,7 +43,7 @@ async function capture(ending, end, onProgress) {
 /**
  * Starts a take, and gives `{stop, cancel, result}` at once. `onProgress` hears
  * `{elapsedMs, level}`, with the level from 0 to 1 of full scale. `result` gives
- * an open source (see clips.js), or null after `cancel`. It rejects with a
+ * `{source, range}` (see clips.js), or null after `cancel`. It rejects with a
  * UserError, whose `denied` is true if the permission is missing.
  */
 export function startRecording({ onProgress }) {

@@ -26,22 +26,18 @@ const TYPES = { mp3: ["audio/*", "application/octet-stream"], any: ["*/*"] };
 // Android's Java heap, through which each read passes, is smaller than a long MP3.
 const CHUNK_BYTES = 8 * MEGABYTE;
 
-/** Gives `{name, ...fileAt(uri)}`, or null if the picker is closed. */
-export async function chooseFile(kind) {
-  const { canceled, assets } = await getDocumentAsync({
+/** Gives `[{name, ...fileAt(uri)}]`, which is empty if the picker is closed. */
+export async function pickFiles({ kind, multiple = false }) {
+  const { assets } = await getDocumentAsync({
     type: TYPES[kind],
+    multiple,
     // Android would copy even a huge file first, on the main thread.
     copyToCacheDirectory: false,
   });
-  if (canceled) return null;
-  const [{ name, uri }] = assets;
-  return { name, ...fileAt(uri) };
-}
-
-/** Gives `{name, bytes}`, or null if the picker is closed. */
-export async function pickFile({ maxBytes, kind }) {
-  const file = await chooseFile(kind);
-  return file && { name: file.name, bytes: await file.read({ maxBytes }) };
+  return (assets ?? []).map(({ name, uri }) => ({
+    name,
+    ...fileAt(uri),
+  }));
 }
 
 /** Android may give less than was asked for, and fails at the end of the file. */

@@ -27,11 +27,12 @@ const opened = (file) => ({
     readBlob(file.slice(offset, offset + length), length),
 });
 
-/** Gives null if the picker is closed. */
-export async function chooseFile(kind) {
+/** Gives a list, which is empty if the picker is closed. */
+export async function pickFiles({ kind, multiple = false }) {
   const input = Object.assign(document.createElement("input"), {
     type: "file",
     accept: ACCEPTED[kind],
+    multiple,
     hidden: true,
   });
   // Safari forgets an input that is not in the page.
@@ -41,14 +42,7 @@ export async function chooseFile(kind) {
     input.click();
   });
   input.remove();
-  const [file] = input.files;
-  return file ? opened(file) : null;
-}
-
-/** Gives `{name, bytes}`, or null if the picker is closed. */
-export async function pickFile({ maxBytes, kind }) {
-  const file = await chooseFile(kind);
-  return file && { name: file.name, bytes: await file.read({ maxBytes }) };
+  return [...input.files].map(opened);
 }
 
 /** What a link leads to is never a backup, and so is only read whole. */
@@ -116,13 +110,16 @@ function acceptDrag(event) {
 }
 
 function deliverDrop(event) {
-  const [file] = event.dataTransfer.files;
-  if (!file) return;
+  const files = [...event.dataTransfer.files].map(opened);
+  if (files.length === 0) return;
   event.preventDefault();
-  dropListeners.at(-1)?.(opened(file));
+  dropListeners.at(-1)?.(files[0], files);
 }
 
-/** Only the newest listener hears a drop, so that a screen can take them over. */
+/**
+ * Calls `listener(first, all)`. Only the newest listener hears a drop, so that a
+ * screen can take them over.
+ */
 export function onFileDropped(listener) {
   window.addEventListener("dragover", acceptDrag);
   window.addEventListener("drop", deliverDrop);

@@ -32,6 +32,7 @@ import MissedSounds from "./MissedSounds";
 import PlayHereSection from "./PlayHereSection";
 import ReceivingNotices from "./ReceivingNotices";
 import SoundGrid from "./SoundGrid";
+import SoundIdeas from "./SoundIdeas";
 import useBoardPresence from "./useBoardPresence";
 import useFileNotice from "./useFileNotice";
 
@@ -125,6 +126,7 @@ export default function BoardScreen({ navigation, route }) {
             message="Say something, or cut the best bit from an MP3."
           >
             <ActionButton label="Make the first sound" onPress={addSound} />
+            <SoundIdeas groupId={groupId} />
           </EmptyState>
         )}
         {editing ? (

@@ -72,6 +72,7 @@ export default function ImportAsUpdate({ group, contents, isLink, onDone }) {
           <MergePreview preview={preview} />
           <DeletedSince
             sounds={preview.deletedSince}
+            audio={contents.audio}
             chosen={wantedBack}
             onChange={setWantedBack}
           />

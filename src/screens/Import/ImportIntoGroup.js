@@ -8,46 +8,40 @@
 
 import { useState } from "react";
 
-import { BOARD_FULL, roomLeft } from "../../../core/board/board";
+import { roomLeft } from "../../../core/board/board";
 import { missingFrom } from "../../../core/board/copies";
 import { isPack } from "../../../core/file/groupFile";
 import { groupName } from "../../../core/group/group";
 import { counted } from "../../../core/text";
 import ActionButton from "../../components/ActionButton";
-import AppText from "../../components/AppText";
+import AddCopiesButton from "../../components/AddCopiesButton";
+import ChoiceRow from "../../components/ChoiceRow";
 import EmojiBadge from "../../components/EmojiBadge";
 import Notice from "../../components/Notice";
 import Page from "../../components/Page";
 import Section from "../../components/Section";
+import SoundChecklist from "../../components/SoundChecklist";
 import { useSortedGroups } from "../../store/appStore";
 import { copySounds } from "../../store/importActions";
-import ChoiceRow from "./ChoiceRow";
 
 export default function ImportIntoGroup({ contents, onDone, onCancel }) {
   const groups = useSortedGroups();
   const [targetId, setTargetId] = useState(null);
-  const [ticks, setTicks] = useState({});
+  const [ticks, setTicks] = useState(null);
   const target = groups.find(({ id }) => id === targetId) ?? groups[0];
   if (!target) return null;
 
   const missing = missingFrom(target, contents.board.sounds);
-  const isPresent = (sound) => !missing.includes(sound);
-  const isChosen = (sound) => ticks[sound.id] ?? !isPresent(sound);
-  const chosen = contents.board.sounds.filter(isChosen);
-  const excess = chosen.length - roomLeft(target);
+  const ticked = ticks ?? missing.map(({ id }) => id);
+  const chosen = contents.board.sounds.filter(({ id }) => ticked.includes(id));
 
   return (
     <Page
       footer={
         <>
-          {excess > 0 && (
-            <AppText role="alert" tone="dangerText" centred>
-              {BOARD_FULL} Untick {counted(excess, "sound")}.
-            </AppText>
-          )}
-          <ActionButton
-            label={`Add ${counted(chosen.length, "sound")} to ${groupName(target)}`}
-            disabled={chosen.length === 0 || excess > 0}
+          <AddCopiesButton
+            group={target}
+            count={chosen.length}
             onPress={() => copySounds(target.id, contents, chosen).then(onDone)}
           />
           <ActionButton kind="plain" label="Cancel" onPress={onCancel} />
@@ -73,19 +67,14 @@ export default function ImportIntoGroup({ contents, onDone, onCancel }) {
           />
         ))}
       </Section>
-      <Section title="Which sounds?">
-        {contents.board.sounds.map((sound) => (
-          <ChoiceRow
-            key={sound.id}
-            role="checkbox"
-            leading={<EmojiBadge emoji={sound.emoji} colour={sound.colour} />}
-            label={sound.label}
-            detail={isPresent(sound) ? "Already on this board" : null}
-            chosen={isChosen(sound)}
-            onPress={() => setTicks({ ...ticks, [sound.id]: !isChosen(sound) })}
-          />
-        ))}
-      </Section>
+      <SoundChecklist
+        title="Which sounds?"
+        sounds={contents.board.sounds}
+        audio={contents.audio}
+        chosen={ticked}
+        onChange={setTicks}
+        isPresent={(sound) => !missing.includes(sound)}
+      />
     </Page>
   );
 }

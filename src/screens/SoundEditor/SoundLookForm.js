@@ -2,8 +2,8 @@
  * SoundLookForm.js
  * The look of a sound's button, beside the button as it will be.
  * Props:
- *  - look: {label, emoji, colour}
- *  - onChange(update): a state setter
+ *  - label, emoji, colour
+ *  - onChange(update): a state setter for those that the user has chosen
  *  - labelError, labelRef
  */
 
@@ -18,7 +18,7 @@ import TextField from "../../components/TextField";
 import layout from "../../constants/layout";
 import ColourPicker from "./ColourPicker";
 
-function SoundLookForm({ look, onChange, labelError, labelRef }) {
+function SoundLookForm({ onChange, labelError, labelRef, ...look }) {
   const set = (field) => (value) =>
     onChange((old) => ({ ...old, [field]: value }));
   const label = labelProblem(look.label) ? "…" : tidyText(look.label);

@@ -6,6 +6,8 @@
  *  - source, range, onChange(range)
  */
 
+import CircleStop from "lucide-react-native/icons/circle-stop";
+import Play from "lucide-react-native/icons/play";
 import Scissors from "lucide-react-native/icons/scissors";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -18,11 +20,13 @@ import {
   viewOf,
 } from "../../../core/audio/trimRange";
 import { MAX_SOUND_MS } from "../../../core/limits";
+import ActionButton from "../../components/ActionButton";
 import AppText from "../../components/AppText";
 import Notice from "../../components/Notice";
+import useHearing from "../../components/useHearing";
 import layout from "../../constants/layout";
+import { cutClip } from "../../device/audio/clips";
 import AudioCard from "./AudioCard";
-import PreviewButton from "./PreviewButton";
 import SongOverview from "./SongOverview";
 import TrimTrack from "./TrimTrack";
 
@@ -30,7 +34,8 @@ const LIMIT = `${MAX_SOUND_MS / 1000} s`;
 
 export default function Trimmer({ name, source, range, onChange }) {
   const { durationMs } = source;
-  const [playing, setPlaying] = useState(false);
+  // The very clip that Save would store.
+  const { playing, toggle } = useHearing(range, () => cutClip(source, range));
   const [dragging, setDragging] = useState(false);
   const [view, setView] = useState(() => viewOf(range, durationMs));
   // The view stands still under a finger, and follows the range otherwise.
@@ -81,11 +86,12 @@ export default function Trimmer({ name, source, range, onChange }) {
               )}
             </View>
             {!tooLong && (
-              <PreviewButton
-                source={source}
-                range={range}
-                playing={playing}
-                onPlaying={setPlaying}
+              <ActionButton
+                kind="plain"
+                icon={playing ? CircleStop : Play}
+                label={playing ? "Stop" : "Preview"}
+                name={playing ? "Stop preview" : "Preview"}
+                onPress={toggle}
               />
             )}
           </View>

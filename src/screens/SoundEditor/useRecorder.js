@@ -20,7 +20,7 @@ function withLevel({ levels }, { elapsedMs, level }) {
 }
 
 /**
- * `record()` gives the take as an open source, or null if it was dropped.
+ * `record()` gives the take as `{source, range}`, or null if it was dropped.
  * `progress` is `{elapsedMs, level, levels}` during a take, and otherwise null.
  */
 export default function useRecorder() {

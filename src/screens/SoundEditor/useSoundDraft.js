@@ -6,12 +6,8 @@
 
 import { useEffect, useState } from "react";
 
-import {
-  fitToLimit,
-  lengthOf,
-  wholeRange,
-} from "../../../core/audio/trimRange";
-import { checkPlayable, cutClip, openSound } from "../../device/audio/clips";
+import { lengthOf, wholeRange } from "../../../core/audio/trimRange";
+import { cutClip, openSound } from "../../device/audio/clips";
 import { readAudio } from "../../device/files/audioFiles";
 
 export default function useSoundDraft(sound) {
@@ -37,24 +33,18 @@ export default function useSoundDraft(sound) {
     draft && (draft.origin || lengthOf(draft.range) < draft.source.durationMs),
   );
 
-  function replace(source, origin, name) {
-    const whole = wholeRange(source.durationMs);
-    // A take runs a moment past the limit before it has stopped.
-    const range = origin === "recorded" ? fitToLimit(whole) : whole;
+  /** Takes `{source, origin, name}`, with a `range` unless it is all wanted. */
+  const replace = (next) =>
     setDraft((old) => ({
-      source,
-      range,
-      origin,
-      name,
+      range: wholeRange(next.source.durationMs),
+      ...next,
       key: (old?.key ?? 0) + 1,
     }));
-  }
 
   /** What `saveSound` should store, or nothing if the stored audio stands. */
   async function makeClip() {
     if (!changed) return undefined;
     const clip = await cutClip(draft.source, draft.range);
-    await checkPlayable(draft.source, clip);
     return { ...clip, source: draft.origin ?? sound.source };
   }
 

@@ -1,6 +1,6 @@
 /**
  * expo-document-picker.js
- * Picks `picker.next`, `{name, bytes, mimeType}`, unless the filter greys it
+ * Picks `picker.next`, `{name, bytes, mimeType}` or several, unless greyed
  * out. Android gives a `content://` URI, and iOS a copy outside the app's folders.
  */
 
@@ -14,14 +14,7 @@ export const picker = phoneState("picker", () => ({ next: null }));
 const allows = (filter, mimeType) =>
   new RegExp(`^${filter.replaceAll("*", ".*")}$`).test(mimeType);
 
-export async function getDocumentAsync({ type = "*/*" } = {}) {
-  const { next } = picker;
-  picker.next = null;
-  const mimeType = next?.mimeType ?? "application/octet-stream";
-  if (!next || ![type].flat().some((filter) => allows(filter, mimeType))) {
-    return { canceled: true, assets: null };
-  }
-  const { name, bytes } = next;
+function assetFor({ name, bytes, mimeType }) {
   let uri = `content://downloads/document/${encodeURIComponent(name)}`;
   if (Platform.OS === "ios") {
     makeFolder("/tmp/Picked");
@@ -30,8 +23,18 @@ export async function getDocumentAsync({ type = "*/*" } = {}) {
   } else {
     disk.provided.set(uri, bytes);
   }
-  return {
-    canceled: false,
-    assets: [{ name, uri, mimeType, size: bytes.length }],
-  };
+  return { name, uri, mimeType, size: bytes.length };
+}
+
+export async function getDocumentAsync({ type = "*/*", multiple } = {}) {
+  const picked = [picker.next ?? []]
+    .flat()
+    .map((file) => ({ mimeType: "application/octet-stream", ...file }))
+    .filter(({ mimeType }) =>
+      [type].flat().some((one) => allows(one, mimeType)),
+    )
+    .slice(0, multiple ? undefined : 1);
+  picker.next = null;
+  if (picked.length === 0) return { canceled: true, assets: null };
+  return { canceled: false, assets: picked.map(assetFor) };
 }

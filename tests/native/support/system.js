@@ -23,6 +23,7 @@ export const system = phoneState("system", () => ({
   prompts: 0,
   doNotDisturb: false,
   settingsOpened: [],
+  pagesOpened: [],
   tray: [],
   posted: [],
   heard: [],

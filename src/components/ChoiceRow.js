@@ -9,8 +9,8 @@
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 
-import Row from "../../components/Row";
-import { useColors } from "../../utils/theme";
+import { useColors } from "../utils/theme";
+import Row from "./Row";
 
 export default function ChoiceRow({ role = "radio", chosen, ...rest }) {
   const colors = useColors();
