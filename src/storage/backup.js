@@ -102,7 +102,7 @@ export const isDeviceInUse = () => allGroups().some(({ isDemo }) => !isDemo);
 /** A device in use keeps the settings that it has, and takes those that it lacks. */
 function settingsFrom(saved, device, isInUse) {
   const isTaken = (field) =>
-    field in saved &&
+    saved[field] != null &&
     !OWN_FIELDS.includes(field) &&
     (!isInUse || !device[field]);
   return Object.fromEntries(

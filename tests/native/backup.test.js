@@ -88,6 +88,21 @@ testOnce(
 );
 
 testOnce(
+  "after a restore and a change of key, a stolen phone cannot get back in",
+  async () => {
+    const [old, ben] = await circle(relay, "Ana", "Ben");
+    const fresh = await restore(await newPerson(), await backUp(old));
+    await allKnowEachOther([fresh, ben]);
+    await until(() => isRetired(old.group));
+    await fresh.move([ben]);
+    await ben.follow();
+    await old.app.patchGroup(old.group.id, { shared: true });
+    expect((await until(() => old.offers[0])).channel).toBe(null);
+    await allKnowEachOther([fresh, ben]);
+  },
+);
+
+testOnce(
   "a backup from before a move follows it, and the old phone's place goes along",
   async () => {
     const [ana, old, mal] = await circle(relay, "Ana", "Old", "Mal");

@@ -2,6 +2,7 @@ import { cleanup } from "node-datachannel";
 
 import { renameBoard } from "../../core/board/board";
 import { readGroupFile } from "../../core/file/groupFile";
+import { findMember } from "../../core/group/members";
 import { newDeviceTag, newUuid } from "../../core/identity";
 import { memberCard, sealCard } from "../../core/wire/messages";
 import { openOffer, sealOffer } from "../../core/wire/offers";
@@ -228,5 +229,23 @@ testOnce(
     await ana.app.holdSound(ana.group().sounds[2]);
     await ben.hasShown(1);
     expect(ben.shown).toEqual(["New sound — ask for the updated group file"]);
+  },
+);
+
+testOnce(
+  "a member who is shut out swaps nothing more, in either direction",
+  async () => {
+    const [ben, mal] = [await member(), await member()];
+    await until(() => findMember(ana.group(), ben.tag)?.publicKey);
+    await ana.app.moveToNewChannel(ana.group(), { keepTags: [ben.tag] });
+    await ben.app.follow(ben.group(), await until(() => ben.group().offers[0]));
+    await mal.add("Boo");
+    await ana.add("Secret");
+    await ben.has("Secret");
+    await ben.add("Reply", 5);
+    await ana.has("Reply");
+    expect(mal.labels()).toEqual(["Hello", "Dinner", "Boo"]);
+    expect([...ana.labels(), ...ben.labels()]).not.toContain("Boo");
+    expect(mal.group().keyB64).toBe(mia.board.keyB64);
   },
 );

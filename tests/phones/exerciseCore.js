@@ -15,9 +15,16 @@ import { mergeBoards } from "../../core/board/merge.js";
 import { readGroupFile, writeGroupFile } from "../../core/file/groupFile.js";
 import { createGroup } from "../../core/group/group.js";
 import { planNotifications, receiveBings } from "../../core/group/receive.js";
-import { newDeviceTag, newTopic, newUuid } from "../../core/identity.js";
+import {
+  newDeviceTag,
+  newKeySeed,
+  newTopic,
+  newUuid,
+} from "../../core/identity.js";
 import { countCharacters } from "../../core/text.js";
+import { openHandover, sealHandover } from "../../core/wire/handover.js";
 import { joinLink, readJoinLink } from "../../core/wire/joinLink.js";
+import { publicKeyOf, secretKeyFor } from "../../core/wire/keyPair.js";
 import { sealBing } from "../../core/wire/messages.js";
 
 export async function exerciseCore({ mp3, m4a }) {
@@ -70,7 +77,29 @@ export async function exerciseCore({ mp3, m4a }) {
     mayPlay: () => true,
   });
 
+  const secretKey = secretKeyFor(newKeySeed(random), board.topicId);
+  const deviceTag = newDeviceTag(random);
+  const publicKey = publicKeyOf(secretKey);
+  const to = { ...newTopic(random), relay: board.relay, moves: 1 };
+  const handover = sealHandover(
+    {
+      from: board,
+      to,
+      mover: deviceTag,
+      stay: [{ deviceTag, publicKey }],
+      out: [],
+    },
+    secretKey,
+    random,
+  ).sealed;
+  const { channel } = openHandover(handover, board, {
+    pinOf: () => publicKey,
+    secretKeys: new Map([[deviceTag, secretKey]]),
+  });
+
   return {
+    handover,
+    channel,
     sealed,
     notification: [notification.title, notification.body],
     clip: probeAudio(read.audio.get(audio)),

@@ -5,6 +5,7 @@
 
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import Copy from "lucide-react-native/icons/copy";
+import KeyRound from "lucide-react-native/icons/key-round";
 import LogOut from "lucide-react-native/icons/log-out";
 import Server from "lucide-react-native/icons/server";
 import Trash from "lucide-react-native/icons/trash";
@@ -64,8 +65,7 @@ export default function GroupSettingsScreen({ navigation, route }) {
   const { groupId } = route.params;
   const group = useGroup(groupId);
   const [exit, setExit] = useState(null);
-  const move = (outTag) =>
-    navigation.navigate("Move group", { groupId, ...(outTag && { outTag }) });
+  const move = (how) => navigation.navigate("Move group", { groupId, ...how });
   return (
     <Page>
       <Section>
@@ -90,7 +90,7 @@ export default function GroupSettingsScreen({ navigation, route }) {
           />
         </Section>
       )}
-      <MembersSection group={group} onShutOut={move} />
+      <MembersSection group={group} onShutOut={(outTag) => move({ outTag })} />
       {group.sounds.length > 0 && (
         <Section
           title="Mute single sounds"
@@ -109,11 +109,19 @@ export default function GroupSettingsScreen({ navigation, route }) {
         </Section>
       )}
       <Section>
+        {group.shared && group.relay && (
+          <Row
+            icon={KeyRound}
+            label="Change the key"
+            detail="After a leaked link or a lost phone"
+            onPress={() => move()}
+          />
+        )}
         <Row
           icon={Server}
           label="Move to another relay"
           detail={group.relay && `Relay: ${relayHost(group.relay)}`}
-          onPress={() => move()}
+          onPress={() => move({ asksRelay: true })}
         />
       </Section>
       <Section>

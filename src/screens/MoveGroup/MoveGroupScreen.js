@@ -1,6 +1,7 @@
 /**
  * MoveGroupScreen.js
- * Takes a group to a new channel: without the device `outTag`, or else on another relay.
+ * Takes a group to a new channel: without the device `outTag`, on another relay
+ * if `asksRelay`, or else only under a new key.
  */
 
 import { useLayoutEffect, useState } from "react";
@@ -17,12 +18,13 @@ const NEW_KEY =
   "The group gets a new key, and the others are asked to follow. Earlier links and files no longer lead to it.";
 
 export default function MoveGroupScreen({ navigation, route }) {
-  const { groupId, outTag } = route.params;
+  const { groupId, outTag, asksRelay } = route.params;
   const group = useGroup(groupId);
   const [relay, setRelay] = useState(null);
   useLayoutEffect(() => {
-    navigation.setOptions({ title: outTag ? "Shut out" : "Change relay" });
-  }, [navigation, outTag]);
+    const change = asksRelay ? "Change relay" : "Change the key";
+    navigation.setOptions({ title: outTag ? "Shut out" : change });
+  }, [navigation, outTag, asksRelay]);
 
   async function choose(address) {
     if (group.shared && group.relay) return setRelay(address);
@@ -39,6 +41,16 @@ export default function MoveGroupScreen({ navigation, route }) {
         title={`Shut out ${name}?`}
         message={`${NEW_KEY} ${name} is told, keeps the board, and can no longer hear or wake anyone who follows.`}
         confirmLabel="Shut out"
+      />
+    );
+  }
+  if (!asksRelay) {
+    return (
+      <WhoComes
+        group={group}
+        title="Give the group a new key?"
+        message={`${NEW_KEY} Nor can a lost phone, or anyone who has left, get back in.`}
+        confirmLabel="Change the key"
       />
     );
   }

@@ -3,8 +3,8 @@
  * Confirms a move to a new channel, and lets the user choose who comes along.
  * Props:
  *  - group, title, message, confirmLabel
- *  - outTag: the device to shut out, or
- *  - relay: the one to move to
+ *  - outTag: the device to shut out, if any
+ *  - relay: the one to move to, if any
  */
 
 import { useState } from "react";

@@ -6,7 +6,7 @@
 import { openOffer } from "../../../core/wire/offers";
 import { getDevice, getGroup, groupOnTopic } from "../../storage/repository";
 import { createQueue } from "../../utils/queue";
-import { startAttempt } from "./attempt";
+import { startAttempt, SwapFailure } from "./attempt";
 import { answerKnock, answerOffer, decline, knock, passReply } from "./calls";
 import { exchange } from "./exchange";
 import { standingOf } from "./standing";
@@ -56,8 +56,12 @@ function run(peer, isCaller, swap) {
       standing.setProgress(own[0]?.progress ?? null);
   }
 
-  const exchangeOver = (pipe) =>
-    exchange(pipe, getGroup(peer.group.id), showProgress);
+  function exchangeOver(pipe) {
+    // The manifest of a group that has moved would give away its new key.
+    const group = stillSwapping(peer.group);
+    if (!group) throw new SwapFailure("dropped");
+    return exchange(pipe, group, showProgress);
+  }
 
   async function finish() {
     try {
