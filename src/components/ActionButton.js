@@ -4,7 +4,8 @@
  * Props:
  *  - label, onPress, disabled
  *  - icon: a lucide component
- *  - kind: "accent", "secondary", "danger" or "plain"
+ *  - kind: "primary", "secondary", "danger" or "plain"
+ *  - small: with smaller text
  *  - name: the accessible name, where the label alone is not enough
  */
 
@@ -28,6 +29,7 @@ export default function ActionButton({
   name = label,
   icon: Icon,
   kind = "primary",
+  small,
   onPress,
   disabled,
   style,
@@ -62,7 +64,12 @@ export default function ActionButton({
     >
       {busy && <ActivityIndicator aria-hidden color={colors[tone]} />}
       {!busy && Icon && <Icon aria-hidden size={20} color={colors[tone]} />}
-      <AppText variant="strong" tone={tone} centred style={styles.label}>
+      <AppText
+        variant={small ? "small" : "strong"}
+        tone={tone}
+        centred
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -84,7 +91,11 @@ const useStyles = themedStyles((colors) =>
     primary: { backgroundColor: colors.accent },
     secondary: { borderWidth: 1, borderColor: colors.accent },
     danger: { backgroundColor: colors.dangerStrong },
-    plain: { minHeight: layout.touchTarget, paddingHorizontal: layout.gap },
+    plain: {
+      minHeight: layout.touchTarget,
+      paddingVertical: 0,
+      paddingHorizontal: layout.gap,
+    },
     label: { flexShrink: 1 },
   }),
 );

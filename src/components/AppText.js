@@ -10,6 +10,7 @@
 import { StyleSheet, Text } from "react-native";
 
 import typography from "../constants/typography";
+import { withEmoji } from "../device/system/fontFamily";
 import { themedStyles } from "../utils/theme";
 
 export default function AppText({
@@ -28,7 +29,14 @@ export default function AppText({
   );
 }
 
-const variants = StyleSheet.create({ ...typography });
+const variants = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(typography).map(([name, type]) => [
+      name,
+      { ...type, fontFamily: withEmoji(type.fontFamily) },
+    ]),
+  ),
+);
 const useTones = themedStyles((colors) =>
   StyleSheet.create(
     Object.fromEntries(

@@ -48,7 +48,7 @@ export default function NicknameForm({ label, skippable }) {
         onSubmitEditing={() => ready && save()}
         limit={MAX_NICKNAME_LENGTH}
         error={problem}
-        hint={`It travels only in group files that you share. Without one you are ${animalName(device.deviceTag)}.`}
+        hint={`It goes only to your groups and to those you invite. Without one you are ${animalName(device.deviceTag)}.`}
         autoComplete="nickname"
         returnKeyType="done"
       />

@@ -5,7 +5,8 @@
  *  - title, detail
  *  - tone: "news", "warning" or "problem"
  *  - icon: a lucide component, in place of the tone's own
- *  - action, otherAction: {label, onPress}
+ *  - action: {label, onPress}
+ *  - choices: more actions, for those who have read the detail
  *  - children: shown below the text
  */
 
@@ -15,14 +16,14 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { StyleSheet, View } from "react-native";
 
 import layout from "../constants/layout";
-import { themedStyles, useColors } from "../utils/theme";
+import { useColors } from "../utils/theme";
 import ActionButton from "./ActionButton";
 import AppText from "./AppText";
 
-const TONES = {
-  news: { ink: "accent", icon: Info },
-  warning: { ink: "warningText", icon: TriangleAlert },
-  problem: { ink: "dangerText", icon: CircleAlert },
+export const NOTICE_TONES = {
+  news: { ink: "accent", ground: "accentTint", icon: Info },
+  warning: { ink: "warningText", ground: "warningTint", icon: TriangleAlert },
+  problem: { ink: "dangerText", ground: "dangerTint", icon: CircleAlert },
 };
 
 export default function Notice({
@@ -31,20 +32,19 @@ export default function Notice({
   tone = "news",
   icon,
   action,
-  otherAction,
+  choices = [],
   children,
 }) {
   const colors = useColors();
-  const styles = useStyles();
-  const { ink } = TONES[tone];
-  const Icon = icon ?? TONES[tone].icon;
+  const { ink, ground } = NOTICE_TONES[tone];
+  const Icon = icon ?? NOTICE_TONES[tone].icon;
   return (
     <View
       role={tone === "problem" ? "alert" : undefined}
-      style={[styles.notice, styles[tone]]}
+      style={[styles.notice, { backgroundColor: colors[ground] }]}
     >
       <View style={styles.line}>
-        <View style={styles.message}>
+        <View style={[styles.message, choices.length > 0 && styles.whole]}>
           <Icon aria-hidden size={20} color={colors[ink]} />
           <View style={styles.text}>
             <AppText variant="strong" tone={ink}>
@@ -57,7 +57,9 @@ export default function Notice({
             )}
           </View>
         </View>
-        {otherAction && <ActionButton kind="plain" {...otherAction} />}
+        {choices.map((choice) => (
+          <ActionButton key={choice.label} kind="plain" {...choice} />
+        ))}
         {action && <ActionButton kind="plain" {...action} />}
       </View>
       {children}
@@ -65,28 +67,25 @@ export default function Notice({
   );
 }
 
-const useStyles = themedStyles((colors) =>
-  StyleSheet.create({
-    notice: { paddingLeft: 12, paddingRight: 4, borderRadius: layout.radius },
-    news: { backgroundColor: colors.accentTint },
-    warning: { backgroundColor: colors.warningTint },
-    problem: { backgroundColor: colors.dangerTint },
-    // With large text the action drops to a line of its own.
-    line: {
-      flexDirection: "row",
-      flexWrap: "wrap",
-      alignItems: "center",
-      justifyContent: "flex-end",
-    },
-    message: {
-      flexDirection: "row",
-      flexGrow: 1,
-      flexBasis: 190,
-      alignItems: "center",
-      gap: layout.gap,
-      paddingVertical: layout.gap,
-      paddingRight: 8,
-    },
-    text: { flex: 1, gap: 2 },
-  }),
-);
+const styles = StyleSheet.create({
+  notice: { paddingLeft: 12, paddingRight: 4, borderRadius: layout.radius },
+  // With large text the action drops to a line of its own.
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+  },
+  message: {
+    flexDirection: "row",
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 190,
+    alignItems: "center",
+    gap: layout.gap,
+    paddingVertical: layout.gap,
+    paddingRight: 8,
+  },
+  whole: { flexBasis: "100%", paddingBottom: 0 },
+  text: { flex: 1, gap: 2 },
+});

@@ -17,6 +17,7 @@ import {
 import SafeEdges from "./SafeEdges";
 
 import layout from "../constants/layout";
+import { hearsArrowKeys } from "../device/system/focus";
 import { themedStyles } from "../utils/theme";
 
 export default function Page({ children, footer }) {
@@ -29,7 +30,11 @@ export default function Page({ children, footer }) {
       style={styles.page}
     >
       <SafeEdges edges={["bottom", "left", "right"]} style={styles.page}>
-        <ScrollView keyboardShouldPersistTaps="handled">
+        {/* With no control in it, keys could not scroll it otherwise. */}
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          tabIndex={hearsArrowKeys && footer ? 0 : undefined}
+        >
           <View style={[styles.column, styles.content]}>{children}</View>
         </ScrollView>
         {footer && (

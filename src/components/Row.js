@@ -6,6 +6,7 @@
  *  - icon (a lucide component) or leading (any element)
  *  - trailing: replaces the chevron; null shows nothing
  *  - name: the accessible name, where it is not the label and detail
+ *  - children: more lines, below the detail
  *  - danger
  *  - onPress: without it the row is plain text
  */
@@ -27,6 +28,7 @@ export default function Row({
   trailing,
   danger,
   onPress,
+  children,
   ...rest
 }) {
   const colors = useColors();
@@ -50,6 +52,7 @@ export default function Row({
             {detail}
           </AppText>
         )}
+        {children}
       </View>
       {trailing === undefined ? chevron : trailing}
     </>

@@ -5,6 +5,8 @@
  *  - label, emoji, colour
  *  - muted, damaged, playing
  *  - news: a few words along the top
+ *  - height: its least height, which the emoji and label follow
+ *  - lit: swells the emoji
  *  - children: drawn behind the emoji and label
  */
 
@@ -26,25 +28,41 @@ export default function SoundTile({
   damaged,
   playing,
   news,
+  height = 116,
+  lit,
   style,
   children,
 }) {
   const colors = useColors();
   const backgroundColor = muted ? colors.line : colour;
   const color = muted ? colors.secondary : labelColourOn(colour);
+  const isSmall = height < 112;
+  const fontSize = Math.round(height * 0.35);
   return (
-    <View style={[styles.tile, { backgroundColor }, style]}>
+    <View
+      style={[
+        styles.tile,
+        isSmall && styles.small,
+        news && styles.withNews,
+        { backgroundColor, minHeight: height },
+        style,
+      ]}
+    >
       {children}
       <AppText
         allowFontScaling={false}
-        style={[styles.emoji, muted && styles.faded]}
+        style={[{ fontSize }, muted && styles.faded, lit && styles.swollen]}
       >
         {emoji}
       </AppText>
-      <AppText variant="strong" centred style={[styles.label, { color }]}>
+      <AppText
+        variant={isSmall ? "small" : "strong"}
+        centred
+        style={[styles.label, { color }]}
+      >
         {label}
       </AppText>
-      {news && !playing && (
+      {news && (
         <View style={[styles.news, { backgroundColor: color }]}>
           <AppText
             numberOfLines={1}
@@ -58,7 +76,7 @@ export default function SoundTile({
         </View>
       )}
       {(damaged || muted || playing) && (
-        <View style={styles.marks}>
+        <View style={[styles.marks, news && styles.belowNews]}>
           {damaged && <TriangleAlert aria-hidden size={18} color={color} />}
           {muted && <BellOff aria-hidden size={18} color={color} />}
           {playing && <Volume2 aria-hidden size={18} color={color} />}
@@ -71,7 +89,6 @@ export default function SoundTile({
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minHeight: 116,
     alignItems: "center",
     justifyContent: "center",
     gap: 4,
@@ -80,17 +97,19 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     borderRadius: layout.radiusLarge,
   },
-  emoji: { fontSize: 40 },
+  small: { gap: 0, paddingHorizontal: 4, paddingVertical: 4 },
+  withNews: { gap: 0, paddingTop: 16, paddingBottom: 2 },
+  swollen: { transform: [{ scale: 1.2 }] },
   faded: { opacity: 0.4 },
   label: { alignSelf: "stretch" },
   news: {
     position: "absolute",
-    top: 0,
-    left: 0,
-    right: 0,
-    paddingHorizontal: 8,
-    paddingVertical: 1,
+    top: 3,
+    maxWidth: "94%",
+    paddingHorizontal: 6,
+    borderRadius: layout.radius,
   },
   newsText: { fontSize: 12 },
+  belowNews: { top: 22 },
   marks: { position: "absolute", top: 8, left: 8, gap: 4 },
 });

@@ -10,6 +10,17 @@ import { StyleSheet, View } from "react-native";
 import { themedStyles } from "../utils/theme";
 import Row from "./Row";
 
+export function SwitchTrack({ value, small }) {
+  const styles = useStyles();
+  return (
+    <View
+      style={[styles.track, small && styles.smallTrack, value && styles.on]}
+    >
+      <View style={[styles.thumb, small && styles.smallThumb]} />
+    </View>
+  );
+}
+
 export default function SwitchRow({
   label,
   name = label,
@@ -17,7 +28,6 @@ export default function SwitchRow({
   onChange,
   ...rest
 }) {
-  const styles = useStyles();
   return (
     <Row
       role="switch"
@@ -26,11 +36,7 @@ export default function SwitchRow({
       label={label}
       name={name}
       onPress={() => onChange(!value)}
-      trailing={
-        <View style={[styles.track, value && styles.on]}>
-          <View style={styles.thumb} />
-        </View>
-      }
+      trailing={<SwitchTrack value={value} />}
       {...rest}
     />
   );
@@ -49,7 +55,9 @@ const useStyles = themedStyles((colors) =>
       width: 22,
       height: 22,
       borderRadius: 11,
-      backgroundColor: colors.onAccent,
+      backgroundColor: colors.glow,
     },
+    smallTrack: { width: 36 },
+    smallThumb: { width: 16, height: 16 },
   }),
 );

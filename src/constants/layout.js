@@ -6,5 +6,7 @@ export default {
   touchTarget: 44,
   // Rows and forms stop growing here on tablets and desktops.
   pageWidth: 640,
-  boardWidth: 960,
+  siteWidth: 960,
+  // The Board uses all the width up to this.
+  tableWidth: 1600,
 };

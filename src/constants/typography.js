@@ -9,5 +9,6 @@ export default {
   title: { fontFamily: fonts.bold, fontSize: 18 },
   body: { fontFamily: fonts.regular, fontSize: 16 },
   strong: { fontFamily: fonts.bold, fontSize: 16 },
+  small: { fontFamily: fonts.bold, fontSize: 14 },
   caption: { fontFamily: fonts.regular, fontSize: 14 },
 };

@@ -11,10 +11,10 @@ import { StyleSheet, View } from "react-native";
 
 import ActionButton from "../components/ActionButton";
 import EmptyState from "../components/EmptyState";
+import OfflineBanner from "../components/OfflineBanner";
 import Page from "../components/Page";
 import { focusScreen } from "../device/system/focus";
 import { useAppStore } from "../store/appStore";
-import OfflineBanner from "./OfflineBanner";
 
 export default function ScreenFrame({ route, navigation, children }) {
   const groupId = route.params?.groupId;
@@ -29,7 +29,8 @@ export default function ScreenFrame({ route, navigation, children }) {
 
   return (
     <View ref={frame} role="main" style={styles.frame}>
-      <OfflineBanner />
+      {/* The Board has a place for it that moves no button. */}
+      {route.name !== "Board" && <OfflineBanner />}
       {gone ? (
         <Page>
           <EmptyState emoji="🫥" title="This group is not on this device">

@@ -4,7 +4,7 @@
  * browser, and has a Back too small for a thumb.
  * Props come from the navigator:
  *  - navigation, route, back
- *  - options: its `title` and `headerRight`, and `wide` to match the Board
+ *  - options: its `title`, `subtitle` and `headerRight`, and `wide` to match the Board
  */
 
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
@@ -34,16 +34,28 @@ export default function ScreenHeader({ navigation, route, options, back }) {
             onPress={() => navigation.goBack()}
           />
         )}
-        <AppText
-          role="heading"
-          variant="title"
-          tone="onHeader"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
-          style={styles.title}
-        >
-          {options.title ?? route.name}
-        </AppText>
+        <View style={styles.title}>
+          {" "}
+          <AppText
+            role="heading"
+            variant="title"
+            tone="onHeader"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
+            {options.title ?? route.name}
+          </AppText>
+          {options.subtitle && (
+            <AppText
+              variant="caption"
+              tone="onHeaderMuted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+            >
+              {options.subtitle}
+            </AppText>
+          )}
+        </View>
         {options.headerRight?.({ tintColor: colors.onHeader })}
       </View>
     </SafeEdges>
@@ -53,7 +65,7 @@ export default function ScreenHeader({ navigation, route, options, back }) {
 const useStyles = themedStyles((colors) =>
   StyleSheet.create({
     header: { backgroundColor: colors.header },
-    wide: { maxWidth: layout.boardWidth },
+    wide: { maxWidth: layout.tableWidth },
     bar: {
       width: "100%",
       maxWidth: layout.pageWidth,

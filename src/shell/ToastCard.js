@@ -2,7 +2,7 @@
  * ToastCard.js
  * One toast. Its props come from utils/toasts.js:
  *  - tone: "news" or "problem"
- *  - lead, title, aside, detail
+ *  - title, detail
  *  - action: {label, run}
  */
 
@@ -17,35 +17,17 @@ import layout from "../constants/layout";
 import { themedStyles } from "../utils/theme";
 import { hideToast } from "../utils/toasts";
 
-export default function ToastCard({
-  tone,
-  lead,
-  title,
-  aside,
-  detail,
-  action,
-}) {
+export default function ToastCard({ tone, title, detail, action }) {
   const styles = useStyles();
-  const spoken = [lead, title, detail].filter(Boolean).join(". ");
+  const spoken = [title, detail].filter(Boolean).join(". ");
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(spoken);
   }, [spoken]);
 
   const text = (
     <View style={styles.text}>
-      {lead && (
-        <AppText variant="caption" tone="onToastMuted">
-          {lead}
-        </AppText>
-      )}
       <AppText variant="strong" tone="onToast">
         {title}
-        {aside && (
-          <AppText
-            variant="caption"
-            tone="onToastMuted"
-          >{`  ${aside}`}</AppText>
-        )}
       </AppText>
       {detail && <AppText tone="onToast">{detail}</AppText>}
     </View>

@@ -7,10 +7,14 @@ import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import ToastManager from "toastify-react-native";
 
+import ArrivalToast from "./ArrivalToast";
 import ToastCard from "./ToastCard";
 
 const FOOT_HEIGHT = 84;
-const config = { card: ({ props }) => <ToastCard {...props} /> };
+const config = {
+  card: ({ props }) => <ToastCard {...props} />,
+  arrival: ({ props }) => <ArrivalToast {...props} />,
+};
 
 export default function ToastHost() {
   const { bottom } = useSafeAreaInsets();

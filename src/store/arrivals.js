@@ -25,11 +25,13 @@ async function presentInPage(notification) {
       label: "Allow sound",
       run: () => allowAudio().then(() => playSound(sound)),
     };
-  const open = isAwayFromBoard(groupId) && {
+  const open = {
     label: "Open",
     run: () => showBoard(groupId),
   };
-  showArrival(notification, { action: allow || open });
+  // A Board shows its own arrivals.
+  if (isAwayFromBoard(groupId))
+    showArrival(notification, { action: allow || open });
   await showNotification({
     ...notification,
     silent: Boolean(silent || played || recording),

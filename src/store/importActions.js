@@ -8,6 +8,7 @@ import { Asset } from "expo-asset";
 
 import { addCopies } from "../../core/board/copies";
 import { isPack, readGroupFile } from "../../core/file/groupFile";
+import { partsAfter } from "../../core/group/parts";
 import { MAX_GROUP_FILE_BYTES } from "../../core/limits";
 import { hashAudio } from "../device/files/audioFiles";
 import { readFile } from "../device/files/files";
@@ -29,7 +30,7 @@ export const importAsCopy = (contents) =>
 
 export async function joinAsNewGroup(
   contents,
-  { isLink = false, swapDirectly = null } = {},
+  { isLink = false, swapDirectly = null, playHere = false } = {},
 ) {
   const { board, audio } = contents;
   if (isPack(board)) return importAsCopy(contents);
@@ -38,11 +39,16 @@ export async function joinAsNewGroup(
   if (present)
     return isLink ? present.id : mergeSameTopic(present.id, contents);
   const relay = board.relay ?? defaultRelay();
+  const parts = partsAfter({ sounds: [] }, board);
   const groupId = await addGroup(
     { board: { ...board, relay }, audio },
     {
       finish: (group) =>
-        joined({ ...group, swapDirectly, knowsMembers: false }, board, isLink),
+        joined(
+          { ...group, swapDirectly, playHere, parts, knowsMembers: false },
+          board,
+          isLink,
+        ),
     },
   );
   prepareToReceive();

@@ -1,7 +1,7 @@
 /**
  * incoming.js
  * Reads a file or join link from anywhere into `incoming`, for the Import
- * screen: `{id, reading}`, then `{id, contents, isLink, movedGroupId}`,
+ * screen: `{id, reading}`, then `{id, contents, isLink, from, movedGroupId}`,
  * `{id, backup}` or `{id, error}`.
  */
 
@@ -13,7 +13,7 @@ import { MAX_GROUP_FILE_BYTES } from "../../core/limits";
 import { readJoinLink } from "../../core/wire/joinLink";
 import { hashAudio } from "../device/files/audioFiles";
 import { fileAt, onFileDropped, pickFiles } from "../device/files/files";
-import { watchLinks } from "../device/system/links";
+import { forgetLink, watchLinks } from "../device/system/links";
 import { openBackup } from "../storage/backup";
 import { groupWithIdentity } from "../storage/repository";
 import { useAppStore } from "./appStore";
@@ -54,9 +54,10 @@ const receiveFile = ({ read, slice, release }) =>
 
 export const openJoinLink = (text) =>
   receive(async () => {
-    const board = createBoard({ ...readJoinLink(text), revision: 0 });
+    const { from, ...invitation } = readJoinLink(text);
+    const board = createBoard({ ...invitation, revision: 0 });
     const contents = { board: { ...board, members: [] }, audio: new Map() };
-    return { ...place(contents), isLink: true };
+    return { ...place(contents), isLink: true, from };
   });
 
 export async function pickGroupFile() {
@@ -65,6 +66,7 @@ export async function pickGroupFile() {
 }
 
 export function discardIncoming() {
+  forgetLink();
   useAppStore.getState().incoming?.release?.();
   useAppStore.setState({ incoming: null });
 }

@@ -9,6 +9,7 @@ import { bringBack, missingFrom } from "../../core/board/copies";
 import { mergeBoards, mergeFirstFile } from "../../core/board/merge";
 import { UserError } from "../../core/errors";
 import { activeMembers, applyFileMembers } from "../../core/group/members";
+import { partsAfter } from "../../core/group/parts";
 import { editBoard } from "../storage/boardChanges";
 import { getDevice } from "../storage/repository";
 
@@ -53,7 +54,8 @@ export const mergeFile = (groupId, boardFor, audio, deleted = []) =>
       const whole = bringBack(merged, missingFrom(merged, deleted), by);
       const newSounds = newSoundsAfter(group, merged);
       const stillWaiting = group.needsFile && board.sounds.length === 0;
-      return joined({ ...whole, newSounds }, board, stillWaiting);
+      const parts = partsAfter(group, board);
+      return joined({ ...whole, newSounds, parts }, board, stillWaiting);
     },
     { audio },
   );

@@ -6,6 +6,7 @@
 import { createContext, useContext } from "react";
 import { useColorScheme } from "react-native";
 
+import { isLight } from "../../core/board/colours";
 import { colorsFor, themes } from "../constants/colors";
 
 const ThemeContext = createContext(themes.light);
@@ -27,3 +28,6 @@ export function themedStyles(create) {
     return sheets.get(colors);
   };
 }
+
+/** The role, black or white in any theme, for text on a sound's colour. */
+export const toneOn = (colour) => (isLight(colour) ? "shade" : "glow");

@@ -16,12 +16,12 @@ let timer;
 
 export const hideToast = () => Toast.hide();
 
-function show(props) {
+function show(props, type = "card") {
   const ms =
     props.action && props.tone === "problem" ? DECIDING_MS : READING_MS;
   clearTimeout(timer);
   timer = setTimeout(hideToast, ms);
-  Toast.show({ type: "card", props, autoHide: false });
+  Toast.show({ type, props, autoHide: false });
 }
 
 export const showNews = (title, { detail } = {}) =>
@@ -38,12 +38,20 @@ export function showError(error) {
 }
 
 /** A notification's text, in the page. */
-export const showArrival = ({ title, body, subtitle }, { lead, action } = {}) =>
-  show({
-    tone: "news",
-    lead,
-    title,
-    detail: body,
-    aside: `from ${subtitle}`,
-    action,
-  });
+export const showArrival = (
+  { title, body, subtitle, sound },
+  { lead, action } = {},
+) =>
+  show(
+    {
+      sound,
+      above: lead ?? `${subtitle} sent`,
+      // The sound's emoji is drawn large beside it.
+      title: sound ? body.slice(sound.emoji.length).trim() : body,
+      below: [title, lead && `from ${subtitle}`, action?.label]
+        .filter(Boolean)
+        .join(" · "),
+      action,
+    },
+    "arrival",
+  );

@@ -124,7 +124,6 @@ test("the QR code in a screenshot joins the group, and the file follows", async 
   await a.back();
 
   await b.page.goto(link);
-  await b.page.getByRole("link", { name: /browser/i }).click();
   await b.toggleSwapping();
   await b.press("Join as new group");
   await b.sees("Ask a member for the group file");
@@ -226,12 +225,16 @@ test("over 15 MB, sharing gives an error and parts that import in any order", as
     await makeFile(labels, { audioOf: () => padded(tone(0), 1.9 * MEGABYTE) }),
   );
   await a.press("Share");
+  await a.toggleSwapping();
   await a.press("Share file");
   await a.sees("over 15 MB");
   await b.join(await a.download("Share part 2 of 2"));
+  await b.page.reload();
+  await b.sees("Part 1 of 2 is missing");
   await b.back();
   await b.pickFile(await a.download("Share part 1 of 2"));
   await b.sees("Part 1 of 2");
   await b.press("Merge into existing group");
   await b.hasSounds(labels);
+  assert.equal(await b.text("is missing").count(), 0);
 });

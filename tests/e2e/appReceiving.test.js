@@ -140,9 +140,11 @@ test("sounds sent while the page was closed come once, and wait on the Board", a
   await app.sees("You missed 3 sounds");
   assert.deepEqual(await bodies(app), ["🔔 Hurry +2 more"]);
   const before = (await app.played()).length;
+  await app.openNotices();
   await app.page.getByRole("button", { name: "Replay Hurry, 🦊 Fox" }).click();
   await app.hasPlayed(before + 1);
   await app.page.reload();
+  await app.tap("Dinner");
   await app.press("Dismiss");
   await friend.send(dinner);
   await until(async () => (await bodies(app)).length);
@@ -159,6 +161,7 @@ test("replaying the missed sounds takes their notice away", async (t) => {
       .getByRole("button", { name: `Replay ${label}` })
       .first()
       .click();
+  await app.openNotices();
   await replay("Hurry");
   await app.sees("You missed 2 sounds");
   await replay("Dinner");
@@ -223,7 +226,7 @@ for (const host of ["127.0.0.1", "lan.test"]) {
     );
     await other.page.close();
     await friend.send(hurry);
-    await app.sees("🔔 Hurry");
+    await app.page.getByRole("alert").getByText("Hurry").waitFor();
   });
 }
 
@@ -264,10 +267,7 @@ test("when the browser blocks sound, the notification rings and one tap allows i
     return (await app.notified())[0];
   });
   assert.deepEqual([notification.silent, await app.played()], [false, []]);
-  await app.page
-    .getByRole("alert")
-    .getByRole("button", { name: "Allow sound" })
-    .click();
+  await app.page.getByRole("button", { name: "Answer:" }).click();
   await app.hasPlayed(1);
   await app.text("blocking sound").waitFor({ state: "hidden" });
 });

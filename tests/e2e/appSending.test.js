@@ -255,9 +255,9 @@ test("when the relay stops and comes back empty, devices say so and then repair"
   const [first] = await a.soundNames();
 
   await site.stop();
-  await a.sees("Can't connect to the relay");
+  await a.sees("Can't connect to the server");
   await b.back();
-  await b.sees("Can't connect to the relay");
+  await b.sees("Can't connect to the server");
   await a.stopClock();
   await a.hold(first);
   await a.sees("Couldn't send");

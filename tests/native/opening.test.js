@@ -55,7 +55,7 @@ testOnce(
   async () => {
     const url = `groupsoundboard://join#${writeJoinFragment(mia.board)}`;
     const screens = await openScreens(phone, { url });
-    await screens.sees("A link carries no sounds");
+    await screens.sees("You're invited to");
     expect(phone.requests).toEqual([]);
 
     await screens.press("Join as new group");
@@ -77,13 +77,13 @@ test("a tap on a notification opens its Board, from a closed app and a running o
   phone.kill();
   phone.tapNotification();
   const screens = await openScreens(phone);
-  await until(() => screens.button("Cheers"));
+  await until(() => screens.view.queryByLabelText("Cheers"));
 
   await mia.send("Dinner");
   await phone.hasShown(2);
   phone.tapNotification();
-  await until(() => screens.button("Dinner"));
-  expect(screens.button("Cheers")).toBeNull();
+  await until(() => screens.view.queryByLabelText("Dinner"));
+  expect(screens.view.queryByLabelText("Cheers")).toBeNull();
   expect(phone.system.lastTap).toBeNull();
 });
 

@@ -68,6 +68,7 @@ test("a shared Board says what a closed app cannot do, until that is dismissed",
   await screens.openGroup("Family");
   await screens.sees(advice);
 
+  await screens.press(/^Notices:/);
   await screens.press(dismissal);
   await until(() => !screens.text(advice));
   await phone.open();

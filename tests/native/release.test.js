@@ -42,8 +42,12 @@ beforeEach(async () => {
 
 afterEach(() => Date.now.mockRestore());
 
+const LATEST_SOUND = /(?<=members?), .*\d:\d\d[^,]*/;
+
 const namesOf = (elements) =>
-  elements.map(({ props }) => props.accessibilityLabel);
+  elements.map(({ props }) =>
+    props.accessibilityLabel.replace(LATEST_SOUND, ""),
+  );
 
 test("0.1.0's groups, mutes, names, Activity and settings are all shown", async () => {
   const screens = await openScreens(phone);

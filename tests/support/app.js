@@ -173,6 +173,10 @@ export class AppTab {
     return bytes;
   }
 
+  /** Opens the Board's notice line, to all its notices in full. */
+  openNotices = () =>
+    this.page.getByRole("button", { name: "Notices:" }).click();
+
   async playSoundsHere() {
     await this.role("switch", "Play sounds here").click();
     await this.role("switch", "Keep the screen awake").waitFor();
@@ -231,11 +235,11 @@ export class AppTab {
   close = () => this.context.close();
 }
 
-/** A device: its own browser profile, on Groups. Other options go to the context. */
+/** A device: its own browser profile, on Groups unless it `isNew`. Other options go to the context. */
 export async function openApp(
   browser,
   url,
-  { touch = false, ...options } = {},
+  { touch = false, isNew = false, ...options } = {},
 ) {
   const context = await browser.newContext({
     viewport: PHONE,
@@ -245,6 +249,7 @@ export async function openApp(
   });
   await context.addInitScript(watchOutput);
   const tab = new AppTab(await context.newPage(), { url, touch });
+  if (isNew) return tab;
   await tab.home();
   await tab.press("Skip");
   await tab.button("Skip").waitFor({ state: "detached" });

@@ -14,6 +14,11 @@ export const builtInRelay = normaliseRelay(process.env.EXPO_PUBLIC_RELAY_URL);
 export const siteFor = (relay) =>
   normaliseRelay(process.env.EXPO_PUBLIC_SITE_URL) ?? relay;
 
+export const phoneAppLink = null;
+
+/** A phone has no reload, so it keeps no link for one. */
+export function forgetLink() {}
+
 export const canShareLinks = true;
 
 export const shareLink = (link) => Share.share({ message: link });

@@ -4,6 +4,7 @@
  * `#file=<address>`, in this page's own fragment.
  */
 
+import { writeJoinFragment } from "../../../core/wire/joinLink";
 import { normaliseRelay } from "../../../core/wire/relayAddress";
 
 // The app is one folder below the site, which may be below the origin.
@@ -12,6 +13,9 @@ const site = new URL("..", location.href).href.slice(0, -1);
 export const builtInRelay = normaliseRelay(site);
 
 export const siteFor = () => site;
+
+export const phoneAppLink = (invitation) =>
+  `groupsoundboard://join#${writeJoinFragment(invitation)}`;
 
 export const canShareLinks = "share" in navigator;
 
@@ -42,14 +46,21 @@ window.addEventListener("popstate", (event) => {
   onFragment(takeFragment());
 });
 
+// Kept for this tab until it has been dealt with, so that a reload opens it again.
+const KEPT = "opening";
+
+export const forgetLink = () => sessionStorage.removeItem(KEPT);
+
 export function watchLinks({ onJoinLink, onFile }) {
   function open(fragment) {
+    if (!fragment) return;
+    sessionStorage.setItem(KEPT, fragment);
     const file = new URLSearchParams(fragment).get("file");
     if (file) onFile(file);
-    else if (fragment) onJoinLink(fragment);
+    else onJoinLink(fragment);
   }
   onFragment = open;
-  open(firstFragment);
+  open(firstFragment || sessionStorage.getItem(KEPT));
   firstFragment = "";
   return () => (onFragment = keepForLater);
 }

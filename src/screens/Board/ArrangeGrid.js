@@ -4,28 +4,21 @@
  * the rows below it.
  * Props:
  *  - sounds, onEdit(sound)
+ *  - shape: from useGridShape
  *  - lifted, onLift(sound | null): the sound picked up to be put elsewhere
  */
 
 import { useRef, useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { clamp } from "../../../core/clamp";
 import layout from "../../constants/layout";
 import { placeSound } from "../../store/soundActions";
 import { showError } from "../../utils/toasts";
 import ArrangeTile from "./ArrangeTile";
-import useTileWidth from "./useTileWidth";
 
-export default function ArrangeGrid({ sounds, lifted, onLift, onEdit }) {
-  const width =
-    Math.min(useWindowDimensions().width, layout.boardWidth) -
-    2 * layout.margin +
-    layout.gap;
-  const columns = Math.max(
-    1,
-    Math.floor(width / (useTileWidth() + layout.gap)),
-  );
+export default function ArrangeGrid({ sounds, shape, lifted, onLift, onEdit }) {
+  const { columns } = shape;
   const rows = Math.ceil(sounds.length / columns);
   const cellWidth = { width: `${Math.floor(10000 / columns) / 100}%` };
   const size = useRef(null);
@@ -69,6 +62,7 @@ export default function ArrangeGrid({ sounds, lifted, onLift, onEdit }) {
         >
           <ArrangeTile
             sound={sound}
+            height={Math.min(shape.height, 140)}
             lifted={sound.id === lifted?.id || sound.id === draggedId}
             name={
               lifted

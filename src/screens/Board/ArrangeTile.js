@@ -2,7 +2,7 @@
  * ArrangeTile.js
  * A sound in edit mode. Its handle can be dragged, or pressed to pick it up.
  * Props:
- *  - sound, lifted
+ *  - sound, height, lifted
  *  - name, onPress: of the tile itself
  *  - onLift, onDragStart, onDrop(dx, dy)
  */
@@ -21,11 +21,13 @@ import { labelColourOn } from "../../../core/board/colours";
 import SoundTile from "../../components/SoundTile";
 import Touchable from "../../components/Touchable";
 import { themedStyles, useColors } from "../../utils/theme";
+import { useFinger } from "./fingers";
 
 const AT_REST = { x: 0, y: 0 };
 
 export default function ArrangeTile({
   sound,
+  height,
   lifted,
   name,
   onPress,
@@ -38,10 +40,13 @@ export default function ArrangeTile({
   const offset = useSharedValue(AT_REST);
   // A browser also clicks the handle at the end of a drag.
   const dragged = useRef(false);
+  const finger = useFinger();
 
   const drag = Gesture.Pan()
     .runOnJS(true)
     .minDistance(5)
+    .onBegin(finger.down)
+    .onFinalize(finger.upAtOnce)
     .onStart(() => {
       dragged.current = true;
       onDragStart();
@@ -59,11 +64,18 @@ export default function ArrangeTile({
 
   return (
     <Animated.View style={[styles.grow, dragStyle]}>
-      <Touchable aria-label={name} onPress={onPress} style={styles.grow}>
+      <Touchable
+        aria-label={name}
+        onPress={onPress}
+        onPressIn={finger.down}
+        onPressOut={finger.upAtOnce}
+        style={styles.grow}
+      >
         <SoundTile
           label={sound.label}
           emoji={sound.emoji}
           colour={sound.colour}
+          height={height}
           style={[styles.tile, lifted && styles.lifted]}
         >
           <View style={styles.pencil}>

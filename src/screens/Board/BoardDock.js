@@ -3,6 +3,7 @@
  * The bar under the Board: its status, Stop, and Add sound.
  * Props:
  *  - group, instruction: for BoardStatus
+ *  - hint: a few words beside the status
  *  - onAdd
  */
 
@@ -11,6 +12,7 @@ import VolumeX from "lucide-react-native/icons/volume-x";
 import { StyleSheet, View } from "react-native";
 import SafeEdges from "../../components/SafeEdges";
 
+import AppText from "../../components/AppText";
 import IconButton from "../../components/IconButton";
 import layout from "../../constants/layout";
 import { stopAudio } from "../../device/audio/player";
@@ -18,7 +20,7 @@ import { useAppStore } from "../../store/appStore";
 import { themedStyles } from "../../utils/theme";
 import BoardStatus from "./BoardStatus";
 
-export default function BoardDock({ group, instruction, onAdd }) {
+export default function BoardDock({ group, instruction, hint, onAdd }) {
   const styles = useStyles();
   const playing = useAppStore((state) => state.playing !== null);
   return (
@@ -32,6 +34,11 @@ export default function BoardDock({ group, instruction, onAdd }) {
             onPress={stopAudio}
             style={[styles.round, styles.stop]}
           />
+        )}
+        {hint && (
+          <AppText variant="caption" tone="muted">
+            {hint}
+          </AppText>
         )}
         <IconButton
           label="Add sound"
@@ -54,7 +61,7 @@ const useStyles = themedStyles((colors) =>
     },
     bar: {
       width: "100%",
-      maxWidth: layout.boardWidth,
+      maxWidth: layout.tableWidth,
       minHeight: 72,
       alignSelf: "center",
       flexDirection: "row",

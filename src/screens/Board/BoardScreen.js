@@ -3,79 +3,87 @@
  * A group's sound buttons, and edit mode for arranging them.
  */
 
-import Check from "lucide-react-native/icons/check";
-import History from "lucide-react-native/icons/history";
-import Pencil from "lucide-react-native/icons/pencil";
-import Pointer from "lucide-react-native/icons/pointer";
-import Settings from "lucide-react-native/icons/settings";
-import Share2 from "lucide-react-native/icons/share-2";
-import { useLayoutEffect, useState } from "react";
+import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { BOARD_FULL, roomLeft, visibleSounds } from "../../../core/board/board";
-import { groupTitle } from "../../../core/group/group";
-import { describeMembership } from "../../../core/group/members";
-import ActionButton from "../../components/ActionButton";
-import AppText from "../../components/AppText";
+import { searchSounds } from "../../../core/board/search";
+import { activeMembers, memberName } from "../../../core/group/members";
 import EmptyState from "../../components/EmptyState";
-import IconButton from "../../components/IconButton";
-import Notice from "../../components/Notice";
+import SafeEdges from "../../components/SafeEdges";
 import layout from "../../constants/layout";
-import { getDevice } from "../../storage/repository";
+import { hasKeyboard } from "../../device/system/keys";
 import { useGroup } from "../../store/appStore";
 import { showProblem } from "../../utils/toasts";
 import ArrangeGrid from "./ArrangeGrid";
+import ArrivalCard from "./ArrivalCard";
 import BoardDock from "./BoardDock";
-import { useSteady } from "./fingers";
-import MemberNotice from "./MemberNotice";
-import MissedSounds from "./MissedSounds";
-import PlayHereSection from "./PlayHereSection";
-import ReceivingNotices from "./ReceivingNotices";
+import BoardTools from "./BoardTools";
+import EmptyBoard from "./EmptyBoard";
+import { useFinger, useSteady } from "./fingers";
+import KeepAwake from "./KeepAwake";
+import NoticeLine from "./notices/NoticeLine";
+import useFileNotice from "./notices/useFileNotice";
+import useNotices from "./notices/useNotices";
 import SoundGrid from "./SoundGrid";
-import SoundIdeas from "./SoundIdeas";
+import useArrival from "./useArrival";
+import useBoardHeader from "./useBoardHeader";
+import useBoardKeys from "./useBoardKeys";
 import useBoardPresence from "./useBoardPresence";
-import useFileNotice from "./useFileNotice";
+import useGridShape from "./useGridShape";
+
+// More than a phone shows at once.
+const SEARCHED_FROM = 16;
+const KEYS_HINT = "A key plays · with Shift it sends · Esc stops";
 
 const editInstruction = (lifted) =>
   lifted
     ? [`Moving ${lifted.label}`, "Tap the place where it should go"]
     : ["Tap a sound to edit it", "Drag or tap its handle to move it"];
 
+function describeCompany(group) {
+  const names = activeMembers(group).map(({ deviceTag }) =>
+    memberName(group, deviceTag),
+  );
+  if (names.length > 0) return `With ${names.join(", ")}`;
+  return group.shared ? "Nobody has joined yet" : "Your own board";
+}
+
 export default function BoardScreen({ navigation, route }) {
   const { groupId } = route.params;
   const group = useSteady(useGroup(groupId));
-  // Both as on opening, so that nothing moves under a finger.
-  const [isNewcomer] = useState(() => !getDevice().hasHeld);
-  const [playHereSettled] = useState(group.playHere);
+  const scrolling = useFinger();
   const [editMode, setEditMode] = useState(false);
   const [lifted, setLifted] = useState(null);
+  const [query, setQuery] = useState(null);
+  const [viewHeight, setViewHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
   const sounds = visibleSounds(group);
   const editing = editMode && sounds.length > 0;
-  const title = groupTitle(group);
+  const canSearch = sounds.length >= SEARCHED_FROM && !editing;
+  const isSearching = canSearch && Boolean(query?.trim());
+  const matches = isSearching ? searchSounds(sounds, query) : sounds;
+  const shape = useGridShape(sounds.length);
+  const { isWide } = shape;
+  const isOneRow = isWide || (!group.shared && query === null);
   const open = (screen, params) =>
     navigation.navigate(screen, { groupId, ...params });
-  const fileNotice = useFileNotice(group, () => open("Share group"));
-  useBoardPresence(group);
 
-  useLayoutEffect(() => {
-    const button = (label, icon, screen) => (
-      <IconButton
-        label={label}
-        icon={icon}
-        tone="onHeader"
-        onPress={() => navigation.navigate(screen, { groupId })}
-      />
-    );
-    navigation.setOptions({
-      title,
-      headerRight: () => (
-        <View style={styles.row}>
-          {button("Share", Share2, "Share group")}
-          {button("Group settings", Settings, "Group settings")}
-        </View>
-      ),
-    });
-  }, [navigation, groupId, title]);
+  const fileNotice = useFileNotice(group, () => open("Share group"));
+  const awaited = group.needsFile && sounds.length === 0 && fileNotice;
+  const notices = useNotices(group, {
+    open,
+    fileNotice: !awaited && fileNotice,
+  });
+  const [arrival, closeArrival] = useArrival(group);
+  useBoardHeader(navigation, group);
+  useBoardPresence(group);
+  useBoardKeys({
+    sounds: editing ? [] : sounds,
+    firstMatch: isSearching && matches[0],
+    onSearch: canSearch && (() => setQuery("")),
+    onEscape: () => setQuery(null),
+  });
 
   function addSound() {
     if (roomLeft(group) > 0) open("Sound editor");
@@ -85,86 +93,113 @@ export default function BoardScreen({ navigation, route }) {
   function toggleEditing() {
     setEditMode(!editing);
     setLifted(null);
+    setQuery(null);
   }
+
+  const card = arrival && !editing && (
+    <ArrivalCard
+      key={arrival.id}
+      {...{ group, arrival }}
+      onClose={closeArrival}
+      style={[styles.arrival, isWide && styles.inDock]}
+    />
+  );
 
   return (
     <>
-      <ScrollView contentContainerStyle={styles.content}>
-        <MemberNotice group={group} onOpen={open} />
-        <ReceivingNotices group={group} />
-        {!playHereSettled && <PlayHereSection group={group} />}
-        {fileNotice && <Notice {...fileNotice} />}
-        <MissedSounds group={group} onSeeAll={() => open("Activity")} />
-        {isNewcomer && sounds.length > 0 && (
-          <Notice icon={Pointer} title="Tap to hear. Hold to send." />
-        )}
-        <View style={[styles.row, styles.tools]}>
-          <AppText tone="muted" style={styles.members}>
-            {describeMembership(group)}
-          </AppText>
-          {(group.shared || group.activity.length > 0) && (
-            <ActionButton
-              kind="plain"
-              icon={History}
-              label="Activity"
-              onPress={() => open("Activity")}
+      <SafeEdges edges={["left", "right"]} style={styles.grow}>
+        <View style={[styles.column, styles.top, isOneRow && styles.oneRow]}>
+          {(isOneRow || group.shared) && (
+            <NoticeLine
+              notices={notices}
+              idle={describeCompany(group)}
+              style={isOneRow && styles.grow}
             />
           )}
-          {sounds.length > 0 && (
-            <ActionButton
-              kind="plain"
-              icon={editing ? Check : Pencil}
-              label={editing ? "Done" : "Edit"}
-              onPress={toggleEditing}
-            />
-          )}
-        </View>
-        {sounds.length === 0 && !group.needsFile && (
-          <EmptyState
-            emoji="🎙️"
-            title="No sounds yet"
-            message="Say something, or cut the best bit from an MP3."
-          >
-            <ActionButton label="Make the first sound" onPress={addSound} />
-            <SoundIdeas groupId={groupId} />
-          </EmptyState>
-        )}
-        {editing ? (
-          <ArrangeGrid
-            sounds={sounds}
-            lifted={lifted}
-            onLift={setLifted}
-            onEdit={({ id }) => open("Sound editor", { soundId: id })}
+          <BoardTools
+            {...{ group, isWide, editing }}
+            search={canSearch && { query, onChange: setQuery }}
+            onToggleEditing={toggleEditing}
+            onActivity={() => open("Activity")}
           />
-        ) : (
-          <SoundGrid group={group} sounds={sounds} />
-        )}
-        {playHereSettled && <PlayHereSection group={group} />}
-      </ScrollView>
+        </View>
+        <ScrollView
+          onTouchMove={editing ? undefined : scrolling.down}
+          onTouchEnd={scrolling.up}
+          onTouchCancel={scrolling.up}
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          automaticallyAdjustKeyboardInsets
+          onLayout={({ nativeEvent }) =>
+            setViewHeight(nativeEvent.layout.height)
+          }
+          onContentSizeChange={(width, height) => setContentHeight(height)}
+          contentContainerStyle={[styles.column, styles.content]}
+        >
+          {sounds.length === 0 && (
+            <EmptyBoard groupId={groupId} awaited={awaited} onAdd={addSound} />
+          )}
+          {isSearching && matches.length === 0 && (
+            <EmptyState
+              emoji="🦗"
+              title="No sound has that name"
+              message="Try fewer letters, or an emoji."
+            />
+          )}
+          {editing ? (
+            <ArrangeGrid
+              {...{ sounds, shape, lifted }}
+              onLift={setLifted}
+              onEdit={({ id }) => open("Sound editor", { soundId: id })}
+            />
+          ) : (
+            <SoundGrid
+              {...{ group, shape, arrival }}
+              sounds={matches}
+              scrolls={contentHeight > viewHeight}
+            />
+          )}
+          {group.shared && group.playHere && <KeepAwake />}
+        </ScrollView>
+        {!isWide && card}
+      </SafeEdges>
       <BoardDock
         group={group}
         instruction={editing ? editInstruction(lifted) : null}
+        hint={
+          isWide &&
+          hasKeyboard &&
+          !editing &&
+          !arrival &&
+          sounds.length > 0 &&
+          KEYS_HINT
+        }
         onAdd={addSound}
       />
+      {isWide && card}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
+  grow: { flex: 1 },
+  column: {
     width: "100%",
-    maxWidth: layout.boardWidth,
+    maxWidth: layout.tableWidth,
     alignSelf: "center",
-    gap: layout.gap,
-    padding: layout.margin,
+    paddingHorizontal: layout.margin,
   },
-  row: { flexDirection: "row", alignItems: "center" },
-  tools: {
-    minHeight: layout.touchTarget,
-    flexWrap: "wrap",
-    alignContent: "center",
-    marginVertical: -6,
-    marginRight: -layout.gap,
+  top: { gap: 4, paddingTop: layout.gap },
+  oneRow: { flexDirection: "row", gap: layout.gap, paddingBottom: 2 },
+  // The padding at the top has room for a halo.
+  content: { gap: layout.margin, paddingTop: 8, paddingBottom: layout.margin },
+  arrival: {
+    position: "absolute",
+    alignSelf: "center",
+    bottom: layout.gap,
+    width: "92%",
+    maxWidth: 480,
   },
-  members: { flexGrow: 1 },
+  // A wide dock has room, and the last row of buttons stays in view.
+  inDock: { bottom: 2, width: 360 },
 });

@@ -1,47 +1,39 @@
 /**
  * SoundButton.js
- * Tap to hear it, hold to send it. Keyboards and screen readers need no hold:
- * they get Shift+Enter, a Send action, and a Send button after the focused one.
+ * One of the Board's buttons. For keyboards, a Send button follows the focused one.
  * Props:
- *  - sound
- *  - news: a few words for a button that has just come
+ *  - sound, scrolls
+ *  - height, news: for its SoundTile
+ *  - shortcut: its key
+ *  - arrivalId, sender: light it up with that name, anew for each ID
  *  - offersSend, onOfferSend(soundId): for that Send button
  */
 
 import Send from "lucide-react-native/icons/send";
-import { memo, useEffect, useMemo, useRef } from "react";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, {
-  Easing,
-  ReduceMotion,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated";
 
-import { isLight } from "../../../core/board/colours";
-import { HOLD_MS } from "../../../core/limits";
+import AppText from "../../components/AppText";
 import IconButton from "../../components/IconButton";
 import SoundTile from "../../components/SoundTile";
 import layout from "../../constants/layout";
 import { useAppStore } from "../../store/appStore";
-import { canHold, holdSound } from "../../store/holding";
-import { playSound } from "../../store/playback";
-import { themedStyles } from "../../utils/theme";
-import { putFingerDown } from "./fingers";
+import { holdSound } from "../../store/holding";
+import { themedStyles, toneOn } from "../../utils/theme";
+import Halo from "./Halo";
+import HoldTarget from "./HoldTarget";
 
-// A finger that travels further than this is scrolling.
-const SLOP = 10;
-// The fill tells how long is left to let go, so it moves under any setting.
-const FILLING = {
-  duration: HOLD_MS,
-  easing: Easing.linear,
-  reduceMotion: ReduceMotion.Never,
-};
-const ACTIONS = [{ name: "activate" }, { name: "send", label: "Send" }];
-
-function SoundButton({ sound, news, offersSend, onOfferSend }) {
+function SoundButton({
+  sound,
+  scrolls,
+  height,
+  shortcut,
+  news,
+  arrivalId,
+  sender,
+  offersSend,
+  onOfferSend,
+}) {
   const styles = useStyles();
   const { id, groupId, filePath, label, emoji, colour, muted } = sound;
   const playing = useAppStore(
@@ -50,60 +42,13 @@ function SoundButton({ sound, news, offersSend, onOfferSend }) {
   const damaged = useAppStore(
     ({ unplayable }) => !filePath || filePath in unplayable,
   );
-  const fill = useSharedValue(0);
-  const pressed = useSharedValue(false);
-
-  const lift = useRef(null);
-  useEffect(() => () => lift.current?.(), []);
-
-  const gesture = useMemo(() => {
-    const hold = Gesture.LongPress()
-      .withTestId(`hold-${sound.id}`)
-      .runOnJS(true)
-      .minDuration(HOLD_MS)
-      .maxDistance(SLOP)
-      .onBegin(() => {
-        lift.current?.();
-        lift.current = putFingerDown();
-        pressed.set(true);
-        if (canHold(sound.groupId)) fill.set(withTiming(1, FILLING));
-      })
-      .onStart(() => holdSound(sound))
-      .onFinalize(() => {
-        lift.current?.();
-        pressed.set(false);
-        fill.set(withTiming(0, { duration: 120 }));
-      });
-    const tap = Gesture.Tap()
-      .withTestId(`tap-${sound.id}`)
-      .runOnJS(true)
-      .maxDistance(SLOP)
-      .maxDuration(2 * HOLD_MS)
-      .onStart(() => playSound(sound));
-    return Gesture.Exclusive(hold, tap);
-  }, [sound, fill, pressed]);
-
-  const pressStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: pressed.get() ? 0.96 : 1 }],
-  }));
-  const fillStyle = useAnimatedStyle(() => ({
-    transform: [{ scaleY: fill.get() }],
-  }));
-  // Moves the ground away from the label's colour, so the label stays readable.
-  const lightFill = !muted && isLight(colour);
-
-  function sendOnShiftEnter(event) {
-    if (event.key !== "Enter" || !event.shiftKey) return;
-    event.preventDefault();
-    if (!event.repeat) holdSound(sound);
-  }
 
   return (
     <View style={styles.grow}>
-      <View
-        accessible
-        focusable
-        role="button"
+      {arrivalId && <Halo key={arrivalId} colour={colour} />}
+      <HoldTarget
+        sound={sound}
+        scrolls={scrolls}
         testID="sound"
         aria-label={[
           label,
@@ -113,42 +58,45 @@ function SoundButton({ sound, news, offersSend, onOfferSend }) {
         ]
           .filter(Boolean)
           .join(", ")}
-        accessibilityActions={ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          nativeEvent.actionName === "send"
-            ? holdSound(sound)
-            : playSound(sound)
-        }
-        // A pointer clicks the face inside. Keys and screen readers click this.
-        onClick={({ target, currentTarget }) => {
-          if (target !== currentTarget) return;
-          onOfferSend(id);
-          playSound(sound);
-        }}
-        onKeyDown={sendOnShiftEnter}
+        aria-keyshortcuts={shortcut}
+        onKeyboardPress={() => onOfferSend(id)}
         onFocus={({ target }) =>
           onOfferSend(target.matches?.(":focus-visible") ? id : null)
         }
-        style={styles.button}
       >
-        <GestureDetector gesture={gesture} touchAction="manipulation">
-          <View collapsable={false} style={styles.grow}>
-            <Animated.View style={[styles.grow, pressStyle]}>
-              <SoundTile
-                {...{ label, emoji, colour, muted, damaged, playing, news }}
-              >
-                <Animated.View
-                  style={[
-                    styles.fill,
-                    lightFill && styles.lightFill,
-                    fillStyle,
-                  ]}
-                />
-              </SoundTile>
-            </Animated.View>
-          </View>
-        </GestureDetector>
-      </View>
+        {(fill) => (
+          <SoundTile
+            {...{ label, emoji, colour, muted, damaged, playing }}
+            {...{ height, news }}
+            lit={Boolean(arrivalId)}
+          >
+            {fill}
+          </SoundTile>
+        )}
+      </HoldTarget>
+      {/* Outside the button, whose name must hold all of its text. */}
+      {shortcut && !news && (
+        <AppText
+          aria-hidden
+          variant="small"
+          tone={muted ? "secondary" : toneOn(colour)}
+          style={styles.shortcut}
+        >
+          {shortcut}
+        </AppText>
+      )}
+      {sender && (
+        <View style={styles.sender}>
+          <AppText
+            variant="small"
+            tone="background"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
+            {sender}
+          </AppText>
+        </View>
+      )}
       {offersSend && (
         <IconButton
           label="Send"
@@ -166,18 +114,24 @@ export default memo(SoundButton);
 const useStyles = themedStyles((colors) =>
   StyleSheet.create({
     grow: { flexGrow: 1 },
-    button: {
-      flexGrow: 1,
-      borderRadius: layout.radiusLarge,
-      cursor: "pointer",
+    shortcut: {
+      position: "absolute",
+      top: 6,
+      right: 10,
+      fontSize: 12,
+      pointerEvents: "none",
     },
-    fill: {
-      ...StyleSheet.absoluteFill,
-      transformOrigin: "bottom",
-      opacity: 0.35,
-      backgroundColor: colors.shade,
+    sender: {
+      position: "absolute",
+      top: -8,
+      maxWidth: "90%",
+      alignSelf: "center",
+      paddingHorizontal: layout.gap,
+      paddingVertical: 1,
+      borderRadius: layout.radius,
+      backgroundColor: colors.text,
+      pointerEvents: "none",
     },
-    lightFill: { opacity: 0.55, backgroundColor: colors.glow },
     send: {
       position: "absolute",
       top: 0,

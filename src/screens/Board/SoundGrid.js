@@ -2,7 +2,9 @@
  * SoundGrid.js
  * The Board's sound buttons.
  * Props:
- *  - group, sounds
+ *  - group, sounds, scrolls
+ *  - shape: from useGridShape
+ *  - arrival: the entry of Activity to light up
  */
 
 import { useState } from "react";
@@ -11,8 +13,9 @@ import { SimpleGrid } from "react-native-super-grid";
 
 import { findMember, memberName } from "../../../core/group/members";
 import layout from "../../constants/layout";
+import { hasKeyboard } from "../../device/system/keys";
 import SoundButton from "./SoundButton";
-import useTileWidth from "./useTileWidth";
+import { keyOf } from "./useBoardKeys";
 
 /** What a button says while it is new: who added it, if that is known. */
 function newsOf(group, { id, stamps }) {
@@ -23,24 +26,36 @@ function newsOf(group, { id, stamps }) {
     : "New";
 }
 
-export default function SoundGrid({ group, sounds }) {
+export default function SoundGrid({ group, sounds, shape, scrolls, arrival }) {
   const [offeredId, setOfferedId] = useState(null);
+
+  function renderSound({ item }) {
+    const isLit = item.id === arrival?.soundId;
+    return (
+      <SoundButton
+        sound={item}
+        scrolls={scrolls}
+        height={shape.height}
+        shortcut={hasKeyboard && shape.isWide ? keyOf(item) : undefined}
+        news={newsOf(group, item)}
+        sender={isLit ? memberName(group, arrival.senderTag) : null}
+        arrivalId={isLit ? arrival.id : null}
+        offersSend={item.id === offeredId}
+        onOfferSend={setOfferedId}
+      />
+    );
+  }
+
   return (
     <SimpleGrid
       data={sounds}
-      itemDimension={useTileWidth()}
-      maxDimension={layout.boardWidth}
+      maxDimension={shape.width + 2 * layout.gap}
+      itemDimension={layout.touchTarget}
+      maxItemsPerRow={shape.columns}
       spacing={layout.gap}
       keyExtractor={({ id }) => id}
       style={styles.grid}
-      renderItem={({ item }) => (
-        <SoundButton
-          sound={item}
-          news={newsOf(group, item)}
-          offersSend={item.id === offeredId}
-          onOfferSend={setOfferedId}
-        />
-      )}
+      renderItem={renderSound}
     />
   );
 }

@@ -4,7 +4,7 @@
  * second tap's time after, it goes on showing what it showed.
  */
 
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { create } from "zustand";
 
 const SECOND_TAP_MS = 500;
@@ -12,14 +12,28 @@ const SECOND_TAP_MS = 500;
 const useFingers = create(() => ({ down: 0 }));
 const count = (by) => useFingers.setState(({ down }) => ({ down: down + by }));
 
-/** Gives the way to lift it, which may be called more than once. */
-export function putFingerDown() {
-  let isDown = true;
-  count(1);
-  return () => {
-    if (isDown) setTimeout(() => count(-1), SECOND_TAP_MS);
+function createFinger() {
+  let isDown = false;
+  const lift = (release) => () => {
+    if (isDown) release();
     isDown = false;
   };
+  return {
+    down() {
+      if (!isDown) count(1);
+      isDown = true;
+    },
+    up: lift(() => setTimeout(() => count(-1), SECOND_TAP_MS)),
+    // For a press that itself changes the board.
+    upAtOnce: lift(() => count(-1)),
+  };
+}
+
+/** One control's finger. `down`, `up` and `upAtOnce` may each be called twice. */
+export function useFinger() {
+  const [finger] = useState(createFinger);
+  useEffect(() => finger.up, [finger]);
+  return finger;
 }
 
 /** `value`, or what it was when the finger came down. */

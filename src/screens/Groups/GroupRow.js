@@ -9,20 +9,34 @@ import BellOff from "lucide-react-native/icons/bell-off";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
 
-import { visibleSounds } from "../../../core/board/board";
-import { groupName } from "../../../core/group/group";
-import { describeMembership } from "../../../core/group/members";
+import { findSound, visibleSounds } from "../../../core/board/board";
+import { groupName, soundTitle } from "../../../core/group/group";
+import { describeMembership, memberName } from "../../../core/group/members";
 import { counted } from "../../../core/text";
+import AppText from "../../components/AppText";
 import EmojiBadge from "../../components/EmojiBadge";
 import Row from "../../components/Row";
+import { getDevice } from "../../storage/repository";
+import { formatMoment } from "../../utils/formatMoment";
 import { themedStyles, useColors } from "../../utils/theme";
 import useGroupMuted from "../../utils/useGroupMuted";
+
+/** The newest sound in Activity that is still on the board: what, who and when. */
+function describeLatest(group) {
+  const entry = group.activity.find(({ soundId }) => findSound(group, soundId));
+  if (!entry) return null;
+  const { soundId, senderTag, at } = entry;
+  const sender =
+    senderTag === getDevice().deviceTag ? "You" : memberName(group, senderTag);
+  return `${soundTitle(findSound(group, soundId))} · ${sender} · ${formatMoment(at)}`;
+}
 
 export default function GroupRow({ group, onPress }) {
   const colors = useColors();
   const styles = useStyles();
   const muted = useGroupMuted(group);
   const detail = `${counted(visibleSounds(group).length, "sound")} · ${describeMembership(group)}`;
+  const latest = describeLatest(group);
   return (
     <Row
       leading={<EmojiBadge emoji={group.emoji} large />}
@@ -31,6 +45,7 @@ export default function GroupRow({ group, onPress }) {
       name={[
         groupName(group),
         detail,
+        latest,
         muted && "muted",
         group.unread && "unread",
       ]
@@ -44,7 +59,17 @@ export default function GroupRow({ group, onPress }) {
           <ChevronRight aria-hidden size={20} color={colors.muted} />
         </>
       }
-    />
+    >
+      {latest && (
+        <AppText
+          variant={group.unread ? "small" : "caption"}
+          tone={group.unread ? "accent" : "secondary"}
+          numberOfLines={2}
+        >
+          {latest}
+        </AppText>
+      )}
+    </Row>
   );
 }
 

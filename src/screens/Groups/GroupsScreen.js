@@ -16,7 +16,7 @@ import EmptyState from "../../components/EmptyState";
 import NicknamePrompt from "../../components/NicknamePrompt";
 import Notice from "../../components/Notice";
 import Page from "../../components/Page";
-import RelayDownNotice from "../../components/RelayDownNotice";
+import RelayNotice from "../../components/RelayNotice";
 import Row from "../../components/Row";
 import Section from "../../components/Section";
 import { updateDevice } from "../../storage/repository";
@@ -77,7 +77,7 @@ export default function GroupsScreen({ navigation }) {
       )}
       {focused &&
         sharedRelays(groups).map((relay) => (
-          <RelayDownNotice key={relay} relay={relay} />
+          <RelayNotice key={relay} relay={relay} />
         ))}
       {groups.length === 0 ? (
         <EmptyState

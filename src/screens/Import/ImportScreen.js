@@ -4,7 +4,7 @@
  */
 
 import FileDown from "lucide-react-native/icons/file-down";
-import { useEffect, useMemo } from "react";
+import { useEffect, useLayoutEffect, useMemo } from "react";
 import { ActivityIndicator } from "react-native";
 
 import ActionButton from "../../components/ActionButton";
@@ -21,10 +21,10 @@ import ImportAsUpdate from "./ImportAsUpdate";
 import ImportBackup from "./ImportBackup";
 import ImportMoved from "./ImportMoved";
 
-export default function ImportScreen() {
+export default function ImportScreen({ navigation }) {
   const colors = useColors();
   const incoming = useAppStore((state) => state.incoming);
-  const { id, reading, error, contents, isLink } = incoming ?? {};
+  const { id, reading, error, contents, isLink, from } = incoming ?? {};
   // Looked up once, or joining would turn this screen into a merge as it closes.
   const groupId = useMemo(
     () => contents && groupOnTopic(contents.board.topicId)?.id,
@@ -32,6 +32,10 @@ export default function ImportScreen() {
   );
   const group = useGroup(groupId);
   useEffect(() => discardIncoming, []);
+  useLayoutEffect(
+    () => navigation.setOptions({ title: isLink ? "Invitation" : "Import" }),
+    [navigation, isLink],
+  );
 
   if (reading) {
     return (
@@ -69,6 +73,7 @@ export default function ImportScreen() {
       group={group}
       contents={contents}
       isLink={isLink}
+      from={from}
       onDone={showBoard}
     />
   );

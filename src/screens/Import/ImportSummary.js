@@ -3,6 +3,7 @@
  * What a file or link holds.
  * Props:
  *  - board, isLink
+ *  - children: in place of the row with its name
  */
 
 import { isPack } from "../../../core/file/groupFile";
@@ -12,22 +13,29 @@ import Notice from "../../components/Notice";
 import Row from "../../components/Row";
 import Section from "../../components/Section";
 
-export default function ImportSummary({ board, isLink }) {
+export default function ImportSummary({ board, isLink, children }) {
   const damaged = board.sounds.filter(({ audio }) => !audio);
   const facts = [
     isLink ? "Invitation" : counted(board.sounds.length, "sound"),
     isPack(board) && "Pack",
-    board.part && `Part ${board.part.number} of ${board.part.of}`,
   ];
   return (
     <>
-      <Section>
-        <Row
-          leading={<EmojiBadge emoji={board.emoji} large />}
-          label={board.name}
-          detail={facts.filter(Boolean).join(" · ")}
+      {children ?? (
+        <Section>
+          <Row
+            leading={<EmojiBadge emoji={board.emoji} large />}
+            label={board.name}
+            detail={facts.filter(Boolean).join(" · ")}
+          />
+        </Section>
+      )}
+      {board.part && (
+        <Notice
+          title={`Part ${board.part.number} of ${board.part.of}`}
+          detail="The other sounds are in the other files. Open them in any order."
         />
-      </Section>
+      )}
       {damaged.length > 0 && (
         <Notice
           tone="warning"

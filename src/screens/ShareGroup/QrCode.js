@@ -10,6 +10,7 @@ import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
+import layout from "../../constants/layout";
 import { themedStyles, useColors } from "../../utils/theme";
 
 const QUIET_ZONE = 4;
@@ -45,6 +46,7 @@ const useStyles = themedStyles((colors) =>
       maxWidth: 280,
       aspectRatio: 1,
       alignSelf: "center",
+      borderRadius: layout.radius,
       backgroundColor: colors.qrGround,
     },
   }),

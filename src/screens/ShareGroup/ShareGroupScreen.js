@@ -11,19 +11,19 @@ import { StyleSheet, View } from "react-native";
 
 import { MAX_SHARED_FILE_BYTES, MEGABYTE } from "../../../core/limits";
 import { counted } from "../../../core/text";
-import { joinLink } from "../../../core/wire/joinLink";
+import { joinLink, scannableLink } from "../../../core/wire/joinLink";
 import { isLoopback } from "../../../core/wire/relayAddress";
 import ActionButton from "../../components/ActionButton";
 import AppText from "../../components/AppText";
-import NoRelayNotice from "../../components/NoRelayNotice";
 import Notice from "../../components/Notice";
 import Page from "../../components/Page";
+import RelayNotice from "../../components/RelayNotice";
 import Row from "../../components/Row";
 import Section from "../../components/Section";
 import SwapSwitch from "../../components/SwapSwitch";
 import layout from "../../constants/layout";
 import { canShareLinks, shareLink, siteFor } from "../../device/system/links";
-import { useGroup } from "../../store/appStore";
+import { useAppStore, useGroup } from "../../store/appStore";
 import {
   markShared,
   prepareParts,
@@ -37,7 +37,10 @@ export default function ShareGroupScreen({ route }) {
   const { groupId } = route.params;
   const group = useGroup(groupId);
   const [parts, setParts] = useState(null);
-  const link = group.relay && joinLink(siteFor(group.relay), group);
+  const from = useAppStore(({ device }) => device.nickname);
+  const invitation = { ...group, from };
+  const site = siteFor(group.relay);
+  const link = group.relay && joinLink(site, invitation);
 
   // The code on this screen is enough to join with.
   useEffect(() => {
@@ -61,12 +64,12 @@ export default function ShareGroupScreen({ route }) {
 
   return (
     <Page>
-      {!group.relay && <NoRelayNotice />}
+      {!group.relay && <RelayNotice relay={null} />}
       {group.relay && isLoopback(group.relay) && (
         <Notice
           tone="warning"
           title="This group works only on this computer"
-          detail="Other devices cannot reach its relay. For them, open the app at an address that they can reach, and make a private copy there."
+          detail="Other devices cannot reach it. For them, open the app at an address that they can reach, or move the group in its settings."
         />
       )}
       {link && (
@@ -77,11 +80,48 @@ export default function ShareGroupScreen({ route }) {
           />
         </Section>
       )}
+      {link && (
+        <>
+          <Section
+            title="Invite with a link"
+            note={`Anyone who scans or opens it can join, and gets the sounds ${group.swapDirectly ? "while you or another member is online" : "when you send the file"}.`}
+          />
+          <QrCode
+            text={scannableLink(site, invitation)}
+            label="QR code of the join link"
+          />
+          <View style={styles.ways}>
+            {canShareLinks && (
+              <ActionButton
+                label="Share link"
+                icon={Share2}
+                onPress={() => shareLink(link)}
+                style={styles.way}
+              />
+            )}
+            <ActionButton
+              kind={canShareLinks ? "secondary" : "primary"}
+              label="Copy link"
+              icon={Link}
+              onPress={copyLink}
+              style={styles.way}
+            />
+          </View>
+          <AppText selectable numberOfLines={1} variant="caption" tone="muted">
+            {link}
+          </AppText>
+        </>
+      )}
       <Section
-        title="Send the group file"
+        title={link ? "Or send the group file" : "Send the group file"}
         note={`It holds the sounds and the key: whoever has it can join.${group.swapDirectly ? "" : " Send it again whenever the sounds change."}`}
       />
-      <ActionButton label="Share file" icon={Share2} onPress={shareWhole} />
+      <ActionButton
+        kind={link ? "secondary" : "primary"}
+        label="Share file"
+        icon={Share2}
+        onPress={shareWhole}
+      />
       {parts && (
         <>
           <Notice
@@ -100,36 +140,6 @@ export default function ShareGroupScreen({ route }) {
               />
             ))}
           </Section>
-        </>
-      )}
-      {link && (
-        <>
-          <Section
-            title="Or invite with a link"
-            note={`Friends scan or open it to join at once, and get the sounds ${group.swapDirectly ? "while you or another member is online" : "when you send the file"}.`}
-          />
-          <QrCode text={link} label="QR code of the join link" />
-          <View style={styles.ways}>
-            {canShareLinks && (
-              <ActionButton
-                kind="secondary"
-                label="Share link"
-                icon={Share2}
-                onPress={() => shareLink(link)}
-                style={styles.way}
-              />
-            )}
-            <ActionButton
-              kind="secondary"
-              label="Copy link"
-              icon={Link}
-              onPress={copyLink}
-              style={styles.way}
-            />
-          </View>
-          <AppText selectable variant="caption" tone="muted">
-            {link}
-          </AppText>
         </>
       )}
     </Page>

@@ -74,7 +74,7 @@ svg {
 
 .wrap {
   width: 100%;
-  max-width: calc(var(--board-width) + 2 * var(--margin));
+  max-width: calc(var(--site-width) + 2 * var(--margin));
   margin-inline: auto;
   padding-inline: var(--margin);
 }
@@ -165,7 +165,7 @@ svg {
   }
 }
 
-/* A page with one thing to say: an invitation, or an error. */
+/* A page with one thing to say. */
 .message {
   max-width: 460px;
   text-align: center;
@@ -173,19 +173,6 @@ svg {
   .avatar {
     --size: 96px;
     margin: 0 auto var(--margin);
-  }
-
-  small {
-    display: block;
-    margin-bottom: 4px;
-    color: var(--color-muted);
-    font-size: var(--text-title);
-    font-weight: 400;
-    letter-spacing: 0;
-  }
-
-  .rows {
-    margin-top: calc(2 * var(--margin));
   }
 }
 

@@ -4,22 +4,19 @@
  * While the direct swap is seeing to it, there is nothing to say.
  */
 
-import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import FileDown from "lucide-react-native/icons/file-down";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { useMemo } from "react";
 
-import { waitingSounds } from "../../../core/board/board";
+import { waitingSounds } from "../../../../core/board/board";
 import {
   compareBoards,
   describeDifferences,
-} from "../../../core/group/comparison";
-import { MAX_SOUNDS } from "../../../core/limits";
-import { counted } from "../../../core/text";
-import { SWAP_FACTS } from "../../components/SwapSwitch";
-import { useAppStore } from "../../store/appStore";
-import { pickGroupFile } from "../../store/incoming";
-import { setSwapping } from "../../store/sharing";
+} from "../../../../core/group/comparison";
+import { MAX_SOUNDS } from "../../../../core/limits";
+import { counted } from "../../../../core/text";
+import { useAppStore } from "../../../store/appStore";
+import { pickGroupFile } from "../../../store/incoming";
 
 const IMPORT = { label: "Import file", onPress: pickGroupFile };
 
@@ -73,14 +70,6 @@ function differenceNotice(group, swap, differences, onShare) {
   );
 }
 
-const swapQuestion = ({ id }) => ({
-  icon: ArrowLeftRight,
-  title: "Swap sounds directly?",
-  detail: SWAP_FACTS,
-  action: { label: "Turn on", onPress: () => setSwapping(id, true) },
-  otherAction: { label: "No thanks", onPress: () => setSwapping(id, false) },
-});
-
 function offBoardNotice(group) {
   const { length } = waitingSounds(group);
   if (length === 0) return null;
@@ -101,7 +90,6 @@ export default function useFileNotice(group, onShare) {
     () => compareBoards(group),
     [group],
   );
-  if (group.shared && group.swapDirectly === null) return swapQuestion(group);
   if (needsFile && swap?.progress) {
     const { done, total } = swap.progress;
     return { icon: FileDown, title: `Getting sound ${done + 1} of ${total}…` };
