@@ -40,11 +40,7 @@ for (const touch of [false, true]) {
     await b.stopClock();
     await a.hold(second);
     const [heard] = await b.hasPlayed(1);
-    await b.page
-      .getByRole("alert")
-      .filter({ hasText: "Demo group" })
-      .filter({ hasText: second })
-      .waitFor();
+    await b.page.getByRole("alert").filter({ hasText: second }).waitFor();
     await a.sees("1 reached now");
     const [notification] = await b.notified();
     assert.match(notification.title, /^\S+ Demo group$/);

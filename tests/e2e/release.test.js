@@ -54,9 +54,11 @@ test("0.1.0's groups, mutes, names, Activity and settings are all shown", async 
   const { app, records } = await upgraded(t);
   await buttonLike(app, /^Family, .*unread/).waitFor();
   assert.deepEqual(
-    await buttonLike(app, /sounds? · /).evaluateAll((all) =>
-      all.map((one) => one.ariaLabel.replace(LATEST_SOUND, "")),
-    ),
+    (
+      await buttonLike(app, /sounds? · /).evaluateAll((all) =>
+        all.map((one) => one.ariaLabel),
+      )
+    ).map((name) => name.replace(LATEST_SOUND, "")),
     [
       `${records.groups[0].file.name}, 6 sounds · 1 member`,
       "Family, 6 sounds · 5 members, unread",

@@ -24,7 +24,7 @@ export default function ArrivalCard({ group, arrival, onClose, style }) {
   const mayAnswer = useNow((now) => until > now && until) >= until;
   const below = mayAnswer ? "Hold to send it back" : "Tap to hear it again";
   return (
-    <View style={style}>
+    <View role="alert" style={style}>
       {sound ? (
         <HoldTarget
           sound={sound}

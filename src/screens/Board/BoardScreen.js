@@ -101,7 +101,7 @@ export default function BoardScreen({ navigation, route }) {
       key={arrival.id}
       {...{ group, arrival }}
       onClose={closeArrival}
-      style={[styles.arrival, isWide && styles.inDock]}
+      style={[styles.arrival, styles.still, isWide && styles.inDock]}
     />
   );
 
@@ -134,7 +134,11 @@ export default function BoardScreen({ navigation, route }) {
             setViewHeight(nativeEvent.layout.height)
           }
           onContentSizeChange={(width, height) => setContentHeight(height)}
-          contentContainerStyle={[styles.column, styles.content]}
+          contentContainerStyle={[
+            styles.column,
+            styles.content,
+            contentHeight <= viewHeight && styles.still,
+          ]}
         >
           {sounds.length === 0 && (
             <EmptyBoard groupId={groupId} awaited={awaited} onAdd={addSound} />
@@ -153,11 +157,7 @@ export default function BoardScreen({ navigation, route }) {
               onEdit={({ id }) => open("Sound editor", { soundId: id })}
             />
           ) : (
-            <SoundGrid
-              {...{ group, shape, arrival }}
-              sounds={matches}
-              scrolls={contentHeight > viewHeight}
-            />
+            <SoundGrid {...{ group, shape, arrival }} sounds={matches} />
           )}
           {group.shared && group.playHere && <KeepAwake />}
         </ScrollView>
@@ -193,6 +193,8 @@ const styles = StyleSheet.create({
   oneRow: { flexDirection: "row", gap: layout.gap, paddingBottom: 2 },
   // The padding at the top has room for a halo.
   content: { gap: layout.margin, paddingTop: 8, paddingBottom: layout.margin },
+  // A browser that may pan takes a wobbling finger away, even with nothing to scroll.
+  still: { touchAction: "pinch-zoom" },
   arrival: {
     position: "absolute",
     alignSelf: "center",

@@ -5,7 +5,6 @@
  * Props:
  *  - sound
  *  - id: tells its gestures from others'
- *  - scrolls: whether a finger that starts here may be scrolling
  *  - onKeyboardPress
  *  - children(fill): the face, with `fill` to draw behind its text
  */
@@ -42,7 +41,6 @@ const ACTIONS = [{ name: "activate" }, { name: "send", label: "Send" }];
 export default function HoldTarget({
   sound,
   id = sound.id,
-  scrolls,
   onKeyboardPress,
   children,
   ...rest
@@ -113,11 +111,7 @@ export default function HoldTarget({
       style={styles.button}
       {...rest}
     >
-      {/* A browser that may pan takes a wobbling finger away, even with nothing to scroll. */}
-      <GestureDetector
-        gesture={gesture}
-        touchAction={scrolls ? "pan-y pinch-zoom" : "pinch-zoom"}
-      >
+      <GestureDetector gesture={gesture} touchAction="manipulation">
         <View collapsable={false} style={styles.grow}>
           <Animated.View style={[styles.grow, pressStyle]}>
             {children(

@@ -2,7 +2,7 @@
  * SoundButton.js
  * One of the Board's buttons. For keyboards, a Send button follows the focused one.
  * Props:
- *  - sound, scrolls
+ *  - sound
  *  - height, news: for its SoundTile
  *  - shortcut: its key
  *  - arrivalId, sender: light it up with that name, anew for each ID
@@ -25,7 +25,6 @@ import HoldTarget from "./HoldTarget";
 
 function SoundButton({
   sound,
-  scrolls,
   height,
   shortcut,
   news,
@@ -48,7 +47,6 @@ function SoundButton({
       {arrivalId && <Halo key={arrivalId} colour={colour} />}
       <HoldTarget
         sound={sound}
-        scrolls={scrolls}
         testID="sound"
         aria-label={[
           label,

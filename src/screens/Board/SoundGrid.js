@@ -2,7 +2,7 @@
  * SoundGrid.js
  * The Board's sound buttons.
  * Props:
- *  - group, sounds, scrolls
+ *  - group, sounds
  *  - shape: from useGridShape
  *  - arrival: the entry of Activity to light up
  */
@@ -26,7 +26,7 @@ function newsOf(group, { id, stamps }) {
     : "New";
 }
 
-export default function SoundGrid({ group, sounds, shape, scrolls, arrival }) {
+export default function SoundGrid({ group, sounds, shape, arrival }) {
   const [offeredId, setOfferedId] = useState(null);
 
   function renderSound({ item }) {
@@ -34,7 +34,6 @@ export default function SoundGrid({ group, sounds, shape, scrolls, arrival }) {
     return (
       <SoundButton
         sound={item}
-        scrolls={scrolls}
         height={shape.height}
         shortcut={hasKeyboard && shape.isWide ? keyOf(item) : undefined}
         news={newsOf(group, item)}
