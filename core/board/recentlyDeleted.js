@@ -60,3 +60,13 @@ export function restoreEntry(board, entries, key, by) {
     ? putSound(board, { id: button.id, audio, durationMs }, by)
     : bringBack(board, [entry.sound], by);
 }
+
+/** As putSound. A sound that a friend deleted meanwhile comes back with the edit. */
+export function saveEdit(board, entries, fields, by) {
+  const entry = entries.find(({ sound }) => sound.id === fields.id);
+  if (!entry || findSound(board, fields.id)) return putSound(board, fields, by);
+  const button = buttonOf(board, entry);
+  return button
+    ? putSound(board, { ...fields, id: button.id }, by)
+    : bringBack(board, [{ ...entry.sound, ...fields }], by);
+}

@@ -54,7 +54,7 @@ function placeAmong(local, { sounds }, latest) {
     stamps: { ...sound.stamps, place: 0 },
   }));
   const isReordered =
-    orderRevision({ sounds }) > orderRevision(local) &&
+    orderRevision({ sounds }) >= orderRevision(local) &&
     inPlaceOrder(appended).some((sound, index) => sound !== appended[index]);
   if (!isReordered) return appended;
   return sounds.map((sound) => ({

@@ -80,7 +80,7 @@ const readMembers = (members) =>
     .map(({ deviceTag, nickname, named }) => ({
       deviceTag: deviceTag.toLowerCase(),
       nickname: nicknameProblem(nickname) ? null : tidyText(nickname),
-      ...(isRevision(named) && { named }),
+      ...(isRevision(named) && { named: Math.min(named, MAX_COUNTER) }),
     }));
 
 function readIdentity({ topicId, keyB64, relay, members, origin, moves }) {

@@ -41,21 +41,25 @@ function compareWith(group, card) {
   return { theyLack, weLack, weLead };
 }
 
-/**
- * `differences` has `{member, theyLack, weLack, weLead}` for each member with
- * another board. `needsFile` says that this device has only had a link.
- */
+const cardsOf = (group) => activeMembers(group).filter(({ card }) => card);
+
+/** `{member, theyLack, weLack, weLead}` for each member with another board. */
 export function compareBoards(group) {
-  const withCards = activeMembers(group).filter(({ card }) => card);
-  const digest = withCards.length > 0 ? boardDigest(group) : null;
-  return {
-    needsFile:
-      group.needsFile &&
-      !withCards.some(({ card }) => card.digest === digest && !card.needsFile),
-    differences: withCards
-      .filter(({ card }) => boardDiffers(group, card, digest))
-      .map((member) => ({ member, ...compareWith(group, member.card) })),
-  };
+  const digest = cardsOf(group).length > 0 ? boardDigest(group) : null;
+  return cardsOf(group)
+    .filter(({ card }) => boardDiffers(group, card, digest))
+    .map((member) => ({ member, ...compareWith(group, member.card) }));
+}
+
+/** Someone who joined by link needs no file once a member's real board has nothing more. */
+export function withWaitingOver(group) {
+  const hasNothingMore = ({ card }) =>
+    !card.needsFile &&
+    (card.has === null
+      ? !boardDiffers(group, card)
+      : compareWith(group, card).weLack === 0);
+  const isOver = group.needsFile && cardsOf(group).some(hasNothingMore);
+  return isOver ? { ...group, needsFile: false } : group;
 }
 
 /** The members who are known not to have a sound. */

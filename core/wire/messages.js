@@ -6,7 +6,7 @@
 import { boardDigest } from "../board/board.js";
 import { summarise } from "../board/summary.js";
 import { isDeviceTag, isRevision, isUuid } from "../identity.js";
-import { CARD_BYTES } from "../limits.js";
+import { CARD_BYTES, MAX_COUNTER } from "../limits.js";
 import { seal, unseal } from "./encryption.js";
 
 /** The body of a send: `{topicId, nonceB64, cipherB64}`. */
@@ -36,7 +36,10 @@ export function openBing(sealed, keyB64) {
   };
 }
 
-/** `named` goes up when the nickname changes, which itself travels only in files. */
+/**
+ * `named` goes up when the nickname changes, which itself travels only in files.
+ * `knows` is the latest such change of another member that this device has had.
+ */
 export const memberCard = (group, deviceTag, named = 0) => ({
   v: 1,
   deviceTag,
@@ -45,6 +48,10 @@ export const memberCard = (group, deviceTag, named = 0) => ({
   needsFile: group.needsFile,
   swaps: group.swapDirectly === true,
   named,
+  knows: Math.max(
+    0,
+    ...(group.members ?? []).map((member) => member.named ?? 0),
+  ),
   ...summarise(group),
   key: group.self?.publicKey,
   seat: group.self?.seat,
@@ -72,6 +79,7 @@ export function openCard(sealed, keyB64) {
     needsFile: card.needsFile === true,
     swaps: card.swaps === true,
     named: isRevision(card.named) ? card.named : 0,
+    knows: isRevision(card.knows) ? card.knows : MAX_COUNTER,
     has: textOrNull(card.has),
     gone: textOrNull(card.gone),
     weight: Number.isFinite(card.weight) ? card.weight : 0,

@@ -4,8 +4,8 @@
  */
 
 import { audioName } from "../../core/audio/audioName";
-import { moveSound, putSound, removeSound } from "../../core/board/board";
-import { restoreEntry } from "../../core/board/recentlyDeleted";
+import { moveSound, removeSound } from "../../core/board/board";
+import { restoreEntry, saveEdit } from "../../core/board/recentlyDeleted";
 import { newUuid } from "../../core/identity";
 import { hashAudio } from "../device/files/audioFiles";
 import { randomBytes } from "../device/system/random";
@@ -31,7 +31,10 @@ export async function saveSounds(groupId, sounds) {
   await editBoard(
     groupId,
     (group, by) =>
-      named.reduce((next, { fields }) => putSound(next, fields, by), group),
+      named.reduce(
+        (next, { fields }) => saveEdit(next, group.recentlyDeleted, fields, by),
+        group,
+      ),
     { audio: byAudio("bytes"), sources: Object.fromEntries(byAudio("source")) },
   );
   return named.map(({ fields }) => fields.id);

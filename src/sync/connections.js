@@ -8,6 +8,7 @@ import { watchSocketOwnership } from "../device/system/socketOwner";
 import { allGroups, getDevice, storedChanged } from "../storage/repository";
 import { handoverArrived, networkChanged } from "./events";
 import { relaysWithMoves, takeHandover } from "./handovers";
+import { whenAnnounced } from "./receiving";
 import { createRelayLink } from "./relayLink";
 
 const links = new Map();
@@ -51,6 +52,7 @@ export async function resumeConnections() {
 /** Waits until each relay has given its backlog, or has failed to answer. */
 export async function whenCaughtUp() {
   await withEachLink((link) => link.caughtUp());
+  await whenAnnounced();
 }
 
 export function startConnections() {

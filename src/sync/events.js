@@ -28,7 +28,7 @@ export const handoverArrived = createSignal();
 
 /**
  * `(groupId, {hindered, progress})`, or undefined once the group stops swapping.
- * `hindered` has "away" or "blocked" by device tag; `progress` is `{done, total}` or null.
+ * `hindered` has "away", "blocked", "failing" or "full" by device tag; `progress` is `{done, total}` or null.
  */
 export const swapChanged = createSignal();
 

@@ -3,6 +3,7 @@
  * The one path from a relay's frames to a notification. It needs no screen.
  */
 
+import { withWaitingOver } from "../../core/group/comparison";
 import { isQuietTime } from "../../core/group/quietHours";
 import { planNotifications, receiveBings } from "../../core/group/receive";
 import { applyCards } from "../../core/group/roster";
@@ -16,6 +17,7 @@ import { awaitSound, isFetchable } from "./swap/awaitSound";
 // Backlogs from several relays arrive together, and share one sound.
 const BACKLOG_SOUND_GAP_MS = 3000;
 let lastBacklogSoundAt = 0;
+let fetching = null;
 
 /** A relay speaks only for the groups that use it. */
 function listenedGroup(relay, topicId) {
@@ -28,7 +30,7 @@ export async function receiveCards(relay, topicId, cards, ownAt) {
   if (!group) return;
   const context = { deviceTag: getDevice().deviceTag, now: Date.now(), ownAt };
   const next = await noteOnTopic(group, (stored) =>
-    applyCards(stored, cards, context),
+    withWaitingOver(applyCards(stored, cards, context)),
   );
   if (next && isRetired(next) && !isRetired(group)) await noteDeparture(next);
 }
@@ -61,6 +63,25 @@ function announce(results, { now, backlog, quiet }) {
   return Promise.all(notifications.map((one) => soundArrived.emit(one)));
 }
 
+const newestOf = ({ arrivals }) => arrivals[arrivals.length - 1];
+
+const lacksNewest = (result) =>
+  result.arrivals.length > 0 && isFetchable(result.group, newestOf(result));
+
+/** Apart from the frames' turn, since the swap needs the connection to go on. */
+function announceOnceFetched(results, context) {
+  const fetch = async (result) =>
+    lacksNewest(result)
+      ? { ...result, group: await awaitSound(result.group, newestOf(result)) }
+      : result;
+  const announced = Promise.all(results.map(fetch)).then((fuller) =>
+    announce(fuller, context),
+  );
+  fetching = Promise.all([fetching, announced]).then(() => {}, console.warn);
+}
+
+export const whenAnnounced = () => fetching;
+
 /** Takes one live frame, or a whole backlog. */
 export async function receiveFrames(relay, frames, { relayNow, backlog }) {
   const now = Date.now();
@@ -77,14 +98,7 @@ export async function receiveFrames(relay, frames, { relayNow, backlog }) {
   for (const [group, own] of byGroup) {
     results.push(await record(group, own, context));
   }
-  const [{ group, arrivals: [arrival] = [] } = {}] = results;
-  if (!backlog && arrival && isFetchable(group, arrival.soundId)) {
-    // Not awaited: other groups' sounds need not wait for it.
-    awaitSound(group, arrival).then((fuller) =>
-      announce([{ group: fuller, arrivals: [arrival] }], context),
-    );
-  } else {
-    await announce(results, context);
-  }
+  if (results.some(lacksNewest)) announceOnceFetched(results, context);
+  else await announce(results, context);
   for (const [group, own] of byGroup) startCountdown(group, own, context);
 }

@@ -53,7 +53,9 @@ export const mergeFile = (groupId, boardFor, audio, deleted = []) =>
       const merged = merge(group, board, by);
       const whole = bringBack(merged, missingFrom(merged, deleted), by);
       const newSounds = newSoundsAfter(group, merged);
-      const stillWaiting = group.needsFile && board.sounds.length === 0;
+      // Only a board that began as a link has no stamp on its name.
+      const stillWaiting =
+        group.needsFile && board.stamps.name === 0 && !board.unstamped;
       const parts = partsAfter(group, board);
       return joined({ ...whole, newSounds, parts }, board, stillWaiting);
     },

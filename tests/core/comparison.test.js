@@ -12,6 +12,7 @@ import {
   compareBoards,
   describeDifferences,
   membersLacking,
+  withWaitingOver,
 } from "../../core/group/comparison.js";
 import { createGroup } from "../../core/group/group.js";
 import { applyFileMembers } from "../../core/group/members.js";
@@ -42,7 +43,7 @@ function withCards(ours, cards) {
 
 function notice(ours, ...theirs) {
   const group = withCards(ours, theirs.map(cardOf));
-  return describeDifferences(group, compareBoards(group).differences)?.title;
+  return describeDifferences(group, compareBoards(group))?.title;
 }
 
 const bothWays = (a, b) => [notice(a, b), notice(b, a)];
@@ -91,9 +92,12 @@ test("someone who has only had a link needs the file, and lacks every sound", ()
     ...createBoard({ ...emptyBoard, revision: 0 }),
     needsFile: true,
   };
-  assert.equal(
-    compareBoards(withCards(linked, [cardOf(base)])).needsFile,
-    true,
+  const waits = (ours, theirs) =>
+    withWaitingOver(withCards(ours, [cardOf(theirs)])).needsFile;
+  const withOwn = withSounds(linked, ["x"], by(2, 1));
+  assert.deepEqual(
+    [waits(linked, base), waits(linked, linked), waits(withOwn, emptyBoard)],
+    [true, true, false],
   );
   assert.equal(notice(base, linked), "Ben doesn't have 3 of your sounds");
   const group = withCards(base, [cardOf(linked), cardOf(boardOf(1), 1)]);
@@ -104,10 +108,7 @@ test("someone who has only had a link needs the file, and lacks every sound", ()
 test("a card of release 0.1.0 is compared by its revision, and taken to have a sound", () => {
   const { has, gone, weight, ...old } = cardOf(boardOf(5));
   const group = withCards(base, [old]);
-  const { title } = describeDifferences(
-    group,
-    compareBoards(group).differences,
-  );
+  const { title } = describeDifferences(group, compareBoards(group));
   assert.deepEqual([title, membersLacking(group, idOf(0))], [CHANGES[1], []]);
 });
 

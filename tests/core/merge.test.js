@@ -18,7 +18,11 @@ import {
   mergeFirstFile,
   previewMerge,
 } from "../../core/board/merge.js";
-import { noteLosses, restoreEntry } from "../../core/board/recentlyDeleted.js";
+import {
+  noteLosses,
+  restoreEntry,
+  saveEdit,
+} from "../../core/board/recentlyDeleted.js";
 import { readGroupFile, writeGroupFile } from "../../core/file/groupFile.js";
 import { writeManifest } from "../../core/file/manifest.js";
 import { newTopic } from "../../core/identity.js";
@@ -193,6 +197,17 @@ test("an earlier take goes back on its button, also after that was deleted and r
   const audioOf = (sounds) => sounds.map(({ audio }) => audio);
   assert.deepEqual(audioOf(board.sounds), ["0.mp3", "1.mp3"]);
   assert.deepEqual(audioOf(bin.map(({ sound }) => sound)), ["short.mp3"]);
+});
+
+test("saving a sound that a friend deleted meanwhile brings it back with the edit", () => {
+  const deleted = removeSound(boardOf(2), idOf(0), by(A, 1));
+  const bin = noteLosses([], boardOf(2), deleted, START);
+  const take = { id: idOf(0), audio: "take.mp3", durationMs: 300 };
+  const { sounds } = swap(deleted, saveEdit(deleted, bin, take, by(B, 2)));
+  assert.deepEqual(
+    [labels(sounds), sounds[0].audio],
+    [["S0", "S1"], "take.mp3"],
+  );
 });
 
 test("Recently deleted keeps audio for 30 days, and the newest 480 sounds", () => {

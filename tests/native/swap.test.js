@@ -166,7 +166,7 @@ for (const [name, misdeed] of Object.entries(MISDEEDS)) {
           : channel.put(data);
       // The short sound is one chunk and comes whole, so all or nothing is at stake.
       await Promise.all([ana.add("Short", 0.5), ana.add("Long")]);
-      await until(() => ben.hindered()[ana.tag] === "blocked");
+      await until(() => ben.hindered()[ana.tag] === "failing");
       expect(await stored()).toEqual(before);
 
       wires.meddle = null;
@@ -175,6 +175,69 @@ for (const [name, misdeed] of Object.entries(MISDEEDS)) {
     },
   );
 }
+
+test("a sound that was added and sent while the app was closed is fetched, and plays", async () => {
+  const ben = await member();
+  await until(() =>
+    ana.group().members.some((one) => one.deviceTag === ben.tag),
+  );
+  ben.kill();
+  await ana.add("Roll");
+  await ana.app.holdSound(ana.group().sounds[2]);
+  const app = ben.launch();
+  ben.process.holdTimers(3000);
+  await app.startApp();
+  await ben.hasShown(1);
+  expect([ben.shown, heardSeconds(ben)]).toEqual([["🎲 Roll"], [6]]);
+});
+
+testOnce(
+  "a nickname arrives although its owner comes online second",
+  async () => {
+    const ben = await member();
+    ana.kill();
+    await ben.app.setNickname("Ben");
+    await until(() =>
+      ben.group().registration.includes(`${ben.app.getDevice().named}`),
+    );
+    ben.kill();
+    await ana.open();
+    await until(() => ana.requests.some(({ url }) => url.endsWith("/online")));
+    ana.process.holdTimers(1000);
+    await ben.open();
+    await until(() =>
+      ana.group().members.some(({ nickname }) => nickname === "Ben"),
+    );
+  },
+);
+
+testOnce(
+  "a full disk is named as the cause, and the sender learns that the sound did not arrive",
+  async () => {
+    const ben = await member();
+    ben.disk.freeBytes = 9000;
+    await ana.add("Roll");
+    await until(
+      () =>
+        ben.hindered()[ana.tag] === "full" &&
+        ana.hindered()[ben.tag] === "failing",
+    );
+    ben.disk.freeBytes = Infinity;
+    await ben.has("Roll");
+  },
+);
+
+testOnce(
+  "a newcomer fetches each sound once, however many members are online",
+  async () => {
+    const others = [await member(), await member()];
+    await ana.add("Roll", 9);
+    await Promise.all(others.map((one) => one.has("Roll")));
+    wires.bytesSent = 0;
+    await (await member()).has("Roll");
+    expect(wires.bytesSent).toBeLessThan(2 * clip(9).bytes.length);
+  },
+);
 
 testOnce("of many members online, only a few are called at once", async () => {
   const crowd = await Promise.all(Array.from({ length: 20 }, stranger));

@@ -5,7 +5,7 @@
 
 /**
  * Why a try ended early: "away" (not online), "silent", "busy", "blocked" (no
- * way through the networks), "broken" (anything else), or "dropped" (by us).
+ * way through the networks), "full" (our disk), "broken" (anything else), or "dropped" (by us).
  */
 export class SwapFailure extends Error {
   constructor(reason) {

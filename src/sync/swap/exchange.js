@@ -15,6 +15,7 @@ import {
 import { audioPath } from "../../../core/group/group";
 import { MAX_MANIFEST_BYTES, MAX_SOUND_BYTES } from "../../../core/limits";
 import { hashAudio, listAudio, readAudio } from "../../device/files/audioFiles";
+import { isFullDisk } from "../../utils/describeError";
 import { boardToShare, mergeFile } from "../sharedFile";
 import { SwapFailure } from "./attempt";
 
@@ -98,23 +99,30 @@ async function receiveAudio(pipe, names, onProgress) {
  * Rejects, having stored nothing, unless all that was asked for came whole.
  * Gives the board that they had, and the `digest` that both should now have.
  */
-export async function exchange(pipe, group, onProgress) {
+export async function exchange(pipe, group, { onProgress, isFetching }) {
   const ours = manifestBytes(boardToShare(group));
   const theirs = parseManifest(await trade(pipe, ours, MAX_MANIFEST_BYTES));
   const offered = claimedLengths(theirs);
   const claimed = withAudio(theirs, offered);
   const merged = mergeBoards(group, claimed);
   const lacked = await lackedAudio(group, merged, offered);
-  const asked = await tradeNames(pipe, lacked);
+  // Or a newcomer would fetch the whole board from each member at once.
+  const yields = lacked.length > 0 && isFetching();
+  if (lacked.length > 0 && !yields)
+    onProgress({ done: 0, total: lacked.length });
+  const asked = await tradeNames(pipe, yields ? [] : lacked);
 
   async function take() {
     const { audio, lengths } = await receiveAudio(pipe, lacked, onProgress);
     const boardFor = (stored) =>
       withAudio(theirs, new Map([...lengthsIn(stored), ...lengths]));
-    await mergeFile(group.id, boardFor, audio);
+    await mergeFile(group.id, boardFor, audio).catch((error) => {
+      throw isFullDisk(error) ? new SwapFailure("full") : error;
+    });
   }
-  await Promise.all([take(), sendAudio(pipe, group, asked)]);
-  // Hanging up sooner could cut off audio that is still on its way.
-  await trade(pipe, NOTHING, 0).catch(() => {});
+  await Promise.all([yields || take(), sendAudio(pipe, group, asked)]);
+  // Their goodbye says that they have stored all that they asked for.
+  await trade(pipe, NOTHING, 0);
+  if (yields) throw new SwapFailure("busy");
   return { theirs: claimed, digest: boardDigest(merged) };
 }

@@ -50,31 +50,32 @@ async function findOnline(link, { topicId, keyB64 }) {
     .filter(({ card }) => card && card.deviceTag !== getDevice().deviceTag);
 }
 
-function noteAbsences(group, online) {
+/** `hindranceOf(deviceTag)` may name a new one for a member whose board differs. */
+function noteHindrances(group, hindranceOf) {
   const standing = standingOf(group.id);
   const digest = boardDigest(group);
-  const present = new Set(online?.map(({ card }) => card.deviceTag));
   for (const { deviceTag, card } of carded(group)) {
+    const hindrance = hindranceOf(deviceTag);
     if (!boardDiffers(group, card, digest)) standing.hinder(deviceTag, null);
-    else if (!online) standing.hinder(deviceTag, "blocked");
-    else if (!present.has(deviceTag)) standing.hinder(deviceTag, "away");
+    else if (hindrance) standing.hinder(deviceTag, hindrance);
   }
   standing.report();
 }
 
-async function callAll(started, online, firstTag) {
+async function callAll(started, online, senderTag) {
   const standing = standingOf(started.id);
   // In a random order, so that news spreads through a large group like gossip.
   const queue = online
-    .map((one) => [one.card.deviceTag === firstTag ? -1 : Math.random(), one])
+    .map((one) => [one.card.deviceTag === senderTag ? -1 : Math.random(), one])
     .sort(([a], [b]) => a - b)
     .map(([, one]) => one);
   async function work() {
     for (let group; queue.length > 0 && (group = stillSwapping(started));) {
       const { handle, card } = queue.shift();
       const { deviceTag } = card;
-      if (!standing.needsSwap(group, deviceTag, card)) continue;
-      if (standing.waitMs(deviceTag) <= 0) {
+      const isSender = deviceTag === senderTag && card.swaps;
+      if (!isSender && !standing.needsSwap(group, deviceTag, card)) continue;
+      if (isSender || standing.waitMs(deviceTag) <= 0) {
         await swapWith({ group, deviceTag, handle });
       }
       const waitMs = standing.waitMs(deviceTag);
@@ -90,11 +91,14 @@ async function round(started, senderTag) {
   const group = stillSwapping(started);
   if (!group || !link.isConnected()) return;
   if (!senderTag && !group.needsFile && !anyNeedsSwap(group)) {
-    return noteAbsences(group, []);
+    return noteHindrances(group, () => null);
   }
   try {
     const online = await findOnline(link, group);
-    noteAbsences(group, online);
+    const present = new Set(online?.map(({ card }) => card.deviceTag));
+    noteHindrances(group, (tag) =>
+      online ? !present.has(tag) && "away" : "blocked",
+    );
     await callAll(group, online ?? [], senderTag);
   } catch {
     schedule(group, backoffMs(RELAY_FAILURES));

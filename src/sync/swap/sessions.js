@@ -5,7 +5,6 @@
 
 import { openOffer } from "../../../core/wire/offers";
 import { getDevice, getGroup, groupOnTopic } from "../../storage/repository";
-import { createQueue } from "../../utils/queue";
 import { startAttempt, SwapFailure } from "./attempt";
 import { answerKnock, answerOffer, decline, knock, passReply } from "./calls";
 import { exchange } from "./exchange";
@@ -18,7 +17,6 @@ const REMEMBERED_KNOCKS = 1000;
 
 const sessions = new Map();
 const knocks = new Set();
-const turns = new Map();
 
 const keyOf = ({ group, deviceTag }) => `${group.id} ${deviceTag}`;
 
@@ -60,7 +58,10 @@ function run(peer, isCaller, swap) {
     // The manifest of a group that has moved would give away its new key.
     const group = stillSwapping(peer.group);
     if (!group) throw new SwapFailure("dropped");
-    return exchange(pipe, group, showProgress);
+    return exchange(pipe, group, {
+      onProgress: showProgress,
+      isFetching: () => Boolean(standing.progress),
+    });
   }
 
   async function finish() {
@@ -87,17 +88,10 @@ export async function swapWith(peer) {
     await Promise.race(ownCalls().map(({ finished }) => finished));
   }
   if (!sessions.has(keyOf(peer))) {
-    const { id } = peer.group;
-    if (!turns.has(id)) turns.set(id, createQueue());
     run(peer, true, async (session, exchangeOver) => {
       const offer = await knock(peer, session.attempt);
       session.isKnocking = false;
-      const pipe = await answerOffer(peer, offer, session.attempt);
-      // In turn, or a newcomer would fetch the whole board from each of them.
-      return turns.get(id)(async () => {
-        await session.attempt.wait();
-        return exchangeOver(pipe);
-      });
+      return exchangeOver(await answerOffer(peer, offer, session.attempt));
     });
   }
   while (sessions.has(keyOf(peer))) await sessions.get(keyOf(peer)).finished;

@@ -7,6 +7,7 @@
 import { boardDigest } from "../../../core/board/board";
 import { boardDiffers } from "../../../core/group/comparison";
 import { findMember } from "../../../core/group/members";
+import { getDevice } from "../../storage/repository";
 import { swapChanged } from "../events";
 import { backoffMs } from "../transport/backoff";
 
@@ -16,8 +17,9 @@ const BREAKS_BORNE = 2;
 
 const standings = new Map();
 
-const versionOf = ({ digest, revision, named = 0 }) =>
-  [digest, revision, named].join();
+/** All that a swap could change, from their card and our digest. */
+const meetingOf = ({ digest, revision, named = 0 }, ourDigest) =>
+  [digest, revision, named, ourDigest, getDevice().named].join();
 
 class Standing {
   /** By device tag: `{hindrance, failures, notBefore, settled}`. */
@@ -49,11 +51,13 @@ class Standing {
 
   /** Whether a swap with the holder of this card could bring either side anything. */
   needsSwap(group, deviceTag, card, digest = boardDigest(group)) {
-    const renamed = card.named > (findMember(group, deviceTag)?.named ?? 0);
+    const renamed =
+      card.named > (findMember(group, deviceTag)?.named ?? 0) ||
+      card.knows < getDevice().named;
     return (
       card.swaps &&
       (renamed || boardDiffers(group, card, digest)) &&
-      this.#of(deviceTag).settled !== `${versionOf(card)} ${digest}`
+      this.#of(deviceTag).settled !== meetingOf(card, digest)
     );
   }
 
@@ -71,16 +75,17 @@ class Standing {
   succeeded(deviceTag, { theirs, digest }) {
     const { revision, members } = theirs;
     const had = { digest: boardDigest(theirs), revision, ...members[0] };
-    const settled = `${versionOf(had)} ${digest}`;
+    const settled = meetingOf(had, digest);
     this.#members.set(deviceTag, { failures: 0, notBefore: 0, settled });
   }
 
   failed(deviceTag, reason) {
     const { failures, hindrance } = this.#of(deviceTag);
-    const ifRepeated = failures + 1 >= BREAKS_BORNE ? "blocked" : hindrance;
+    const ifRepeated = failures + 1 >= BREAKS_BORNE ? "failing" : hindrance;
     const hindrances = {
       away: "away",
       blocked: "blocked",
+      full: "full",
       broken: ifRepeated,
       silent: ifRepeated,
       busy: hindrance,

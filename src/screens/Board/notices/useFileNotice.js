@@ -25,6 +25,8 @@ const REASONS = {
   theirsOff:
     "Swapping directly is off there, so sounds travel in the group file.",
   blocked: "Your devices can't connect directly, so the group file is the way.",
+  failing: "Swapping directly keeps failing, so the group file is the way.",
+  full: "This device's storage is full. Free some space, and they will arrive.",
   away: "This sorts itself out when you are online at the same time.",
 };
 
@@ -86,10 +88,8 @@ export default function useFileNotice(group, onShare) {
     ({ online, relayStates }) =>
       !online || relayStates[group.relay] === "unreachable",
   );
-  const { needsFile, differences } = useMemo(
-    () => compareBoards(group),
-    [group],
-  );
+  const { needsFile } = group;
+  const differences = useMemo(() => compareBoards(group), [group]);
   if (needsFile && swap?.progress) {
     const { done, total } = swap.progress;
     return { icon: FileDown, title: `Getting sound ${done + 1} of ${total}…` };
