@@ -76,7 +76,10 @@ describe("Library/Sounds", () => {
 
     const copyId = await phone.app.copyGroupPrivately(groupId);
     await phone.app.deleteGroup(groupId);
-    await phone.app.deleteSound(copyId, mia.idOf("Hello"));
+    await phone.app.deleteSound(
+      copyId,
+      phone.app.getGroup(copyId).sounds[0].id,
+    );
     await phone.settled();
     expect(copies()).toEqual([dinner]);
   });
