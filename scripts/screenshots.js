@@ -18,23 +18,21 @@ async function takeBoard(browser, url) {
   const { board, audio } = await readGroupFile(await pack.bytes());
   const named = { ...board, name: "Game night", emoji: "🎲" };
   const app = await openApp(browser, url, {
-    viewport: { width: 390, height: 682 },
+    viewport: { width: 390, height: 844 },
     deviceScaleFactor: 2,
     touch: true,
   });
   await app.join(await writeGroupFile({ board: named, audio }));
   const file = await app.shareFile();
-  for (let friend = 0; friend < 3; friend++) {
-    await (await openApp(browser, url)).join(file);
-  }
-  await app.sees("4 members");
-  await app.hold("Air horn");
-  await app.sees("reached");
-  // Past the switches that only a browser has.
-  await app.text("4 members").evaluate((line) => {
-    line.style.scrollMarginTop = "16px";
-    line.scrollIntoView();
-  });
+  const ben = await openApp(browser, url);
+  await ben.pickFile(file);
+  await ben.role("textbox", "Your nickname (optional)").fill("Ben");
+  await ben.press("Join as new group");
+  await app.sees("Ben joined");
+  await app.press("OK");
+  await app.playSoundsHere();
+  await ben.hold("Air horn");
+  await app.sees("Hold to send it back");
   await app.page.screenshot(image("board"));
 }
 

@@ -9,6 +9,7 @@ import {
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from "react-native";
 import Modal from "react-native-modal";
@@ -20,8 +21,12 @@ import AppText from "./AppText";
 export default function Dialog({ title, children, onClose }) {
   const colors = useColors();
   const styles = useStyles();
+  // The modal measures the window once, and its backdrop would keep that size.
+  const { width, height } = useWindowDimensions();
   return (
     <Modal
+      deviceWidth={width}
+      deviceHeight={height}
       isVisible
       aria-label={title}
       animationIn="fadeIn"

@@ -86,10 +86,6 @@ export default function ShareGroupScreen({ route }) {
             title="Invite with a link"
             note={`Anyone who scans or opens it can join, and gets the sounds ${group.swapDirectly ? "while you or another member is online" : "when you send the file"}.`}
           />
-          <QrCode
-            text={scannableLink(site, invitation)}
-            label="QR code of the join link"
-          />
           <View style={styles.ways}>
             {canShareLinks && (
               <ActionButton
@@ -107,6 +103,10 @@ export default function ShareGroupScreen({ route }) {
               style={styles.way}
             />
           </View>
+          <QrCode
+            text={scannableLink(site, invitation)}
+            label="QR code of the join link"
+          />
           <AppText selectable numberOfLines={1} variant="caption" tone="muted">
             {link}
           </AppText>

@@ -43,7 +43,7 @@ function Line({ notice, more, onOpen }) {
         onPress={onOpen}
         style={styles.opener}
       >
-        <Icon aria-hidden size={18} color={colors[ink]} />
+        <Icon aria-hidden size={18} color={colors[ink]} style={styles.icon} />
         <AppText
           variant="small"
           tone={ink}
@@ -57,7 +57,14 @@ function Line({ notice, more, onOpen }) {
             +{more}
           </AppText>
         )}
-        {opens && <ChevronDown aria-hidden size={18} color={colors[ink]} />}
+        {opens && (
+          <ChevronDown
+            aria-hidden
+            size={18}
+            color={colors[ink]}
+            style={styles.icon}
+          />
+        )}
       </Touchable>
       {action && width / fontScale >= ROOM_FOR_ACTION && (
         <ActionButton kind="plain" small {...action} />
@@ -119,5 +126,6 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingLeft: 10,
   },
+  icon: { flexShrink: 0 },
   title: { flexShrink: 1 },
 });
