@@ -12,7 +12,9 @@
  *                                  gets no bings or offers
  *   readHandover(subscription)     {nonceB64, cipherB64, at}, if it has one
  *   send(subscriptionId, bing, sendBy)  {recipients, online}
- *   connect(subscriptionId)        {now, topicIds}; the device's socket is here
+ *   connect(subscriptionId, knownOf)  {now, topicIds, current}; the device's socket
+ *                                  is here. Topics that need no catchUp may be
+ *                                  in `current` instead, as {topicId, digest}
  *   catchUp(subscription, {cursor, digest})
  *                                  {topicId, digest, cards, moverIds, bings}, or
  *                                  null if it has lapsed. `cards` is null if the

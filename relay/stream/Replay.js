@@ -27,8 +27,11 @@ export default class Replay {
   async run(store, knownOf, stun) {
     const { session } = this;
     const { subscriptionId } = session;
-    const { now, topicIds } = await store.connect(subscriptionId);
-    const subscribed = [];
+    const { now, topicIds, current } = await store.connect(
+      subscriptionId,
+      knownOf,
+    );
+    const subscribed = current.map(({ topicId }) => topicId);
     let count = 0;
 
     for (let i = 0; i < topicIds.length; i += TOPICS_AT_ONCE) {
@@ -56,7 +59,9 @@ export default class Replay {
       }
     }
 
-    session.write(readyFrame({ now, topics: subscribed, stun }));
+    const last = current.map((topic) => cardsFrame(topic.topicId, topic));
+    last.push(readyFrame({ now, topics: subscribed, stun }));
+    session.write(Buffer.concat(last));
     this.finished = true;
     for (const { bing, frame } of this.#waiting.splice(0)) {
       this.pass(bing, frame);

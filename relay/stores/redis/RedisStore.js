@@ -135,7 +135,8 @@ export default class RedisStore extends EventEmitter {
     const { run } = this.#keeper;
     this.#connected.add(subscriptionId);
     const [now, topicIds] = await run.connect(subscriptionId);
-    return { now, topicIds };
+    // Each topic must learn of the socket, so none can be skipped.
+    return { now, topicIds, current: [] };
   }
 
   async catchUp(subscription, { cursor, digest: known = "none" }) {

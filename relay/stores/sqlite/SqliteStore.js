@@ -7,6 +7,7 @@ import { EventEmitter } from "node:events";
 import { BING_LIFETIME_MS, KEPT_BINGS } from "../../../core/limits.js";
 import { Refusal } from "../../errors.js";
 import { tooLate } from "../tooLate.js";
+import { readBacklog, readEarlier, readStandings } from "./backlogs.js";
 import { openDatabase } from "./database.js";
 import { expireBings, expireDevices } from "./expiry.js";
 import GroupCommit from "./GroupCommit.js";
@@ -22,6 +23,8 @@ import {
 // "Seen" is measured in months, so it is not worth a write on every call.
 const SEEN_PRECISION_MS = 6 * 60 * 60 * 1000;
 const TRIAL_BYTES = 64 * 1024;
+
+const isStale = (seenAt, now) => Math.abs(now - seenAt) > SEEN_PRECISION_MS;
 
 export default class SqliteStore extends EventEmitter {
   #connected = new Set();
@@ -126,40 +129,25 @@ export default class SqliteStore extends EventEmitter {
     });
   }
 
-  async connect(subscriptionId) {
+  async connect(subscriptionId, knownOf) {
     this.#connected.add(subscriptionId);
-    // A full disk must not stop a device from reading. Its heartbeat tries again.
-    this.confirm(subscriptionId).catch(() => {});
-    const topicIds = this.#sql.topicsOf.all(subscriptionId);
-    return { now: this.#now(), topicIds };
-  }
-
-  async catchUp({ topicId, subscriptionId }, { cursor, digest: known }) {
-    const sql = this.#sql;
-    const found = sql.standing.get(topicId, subscriptionId);
-    if (!found) return null;
-    const [start, newestAt, stored, hasMovers] = found;
-    const digest = stored ?? "";
-    const moverIds = hasMovers ? sql.moversOf.all(topicId) : [];
-    const handled = cursor > newestAt ? 0 : cursor;
-    const after = Math.max(start, handled, this.#now() - BING_LIFETIME_MS);
-    const bings =
-      newestAt > after && !moverIds.includes(subscriptionId)
-        ? sql.bingsAfter.all(topicId, after, subscriptionId)
-        : [];
-    const cards = digest === known ? null : sql.cardsOf.all(topicId);
-    return { topicId, digest, cards, moverIds, bings };
-  }
-
-  async readEarlier({ topicId, subscriptionId }) {
-    const [sql, now] = [this.#sql, this.#now()];
-    const [start] = sql.standing.get(topicId, subscriptionId) ?? [0];
-    const kept = sql.bingsAfter.all(
-      topicId,
-      now - BING_LIFETIME_MS,
+    const now = this.#now();
+    const { topicIds, current, seenAt } = readStandings(
+      this.#sql,
       subscriptionId,
+      knownOf,
     );
-    return { now, bings: kept.filter(({ at }) => at <= start) };
+    // A full disk must not stop a device from reading. Its heartbeat tries again.
+    if (isStale(seenAt, now)) this.confirm(subscriptionId).catch(() => {});
+    return { now, topicIds, current };
+  }
+
+  async catchUp(subscription, known) {
+    return readBacklog(this.#sql, subscription, known, this.#now());
+  }
+
+  async readEarlier(subscription) {
+    return readEarlier(this.#sql, subscription, this.#now());
   }
 
   async time() {
@@ -231,8 +219,7 @@ export default class SqliteStore extends EventEmitter {
   }
 
   #isStale(subscriptionId, now) {
-    const seenAt = this.#sql.seenAt.get(subscriptionId);
-    return Math.abs(now - seenAt) > SEEN_PRECISION_MS;
+    return isStale(this.#sql.seenAt.get(subscriptionId), now);
   }
 
   #see(subscriptionId, now) {

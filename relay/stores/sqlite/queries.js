@@ -4,6 +4,10 @@
  */
 
 const SEALED = "nonce AS nonceB64, cipher AS cipherB64, at";
+// Of a topic: its newest bing's time, its cards' digest, and 1 if it has handovers.
+const STANDING = `(SELECT max(at) FROM bings WHERE topic = s.topic),
+  ifnull((SELECT digest FROM digests WHERE topic = s.topic), ''),
+  EXISTS (SELECT 1 FROM handovers WHERE topic = s.topic)`;
 
 export function prepareQueries(db) {
   const rows = (sql) => db.prepare(sql);
@@ -17,12 +21,14 @@ export function prepareQueries(db) {
 
     membersOf: values("SELECT device FROM subscriptions WHERE topic = ?"),
     topicsOf: values("SELECT topic FROM subscriptions WHERE device = ?"),
-    // Gives [start, newest bing's time, digest of the cards, 1 if there are handovers].
+    // Gives [start, …STANDING].
     standing: rows(
-      `SELECT start, (SELECT max(at) FROM bings WHERE topic = s.topic),
-         (SELECT digest FROM digests WHERE topic = s.topic),
-         EXISTS (SELECT 1 FROM handovers WHERE topic = s.topic)
-       FROM subscriptions AS s WHERE topic = ? AND device = ?`,
+      `SELECT start, ${STANDING} FROM subscriptions AS s WHERE topic = ? AND device = ?`,
+    ).raw(),
+    // Gives [topic, …STANDING, when the device was seen] for each of its topics.
+    standings: rows(
+      `SELECT topic, ${STANDING}, seen_at
+       FROM devices JOIN subscriptions AS s ON device = id WHERE id = ?`,
     ).raw(),
     latestStart: values("SELECT max(start) FROM subscriptions WHERE topic = ?"),
     subscribe: rows("INSERT INTO subscriptions VALUES (?, ?, ?)"),
