@@ -10,7 +10,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { cardsFrame } from "./frames.js";
 import { sendHandovers } from "./handovers.js";
 
-// A round of 256 frames of 100 KB earns 2.5 s of rest; a family's earns none.
+// A round of 256 frames of 240 KB earns 6 s of rest; a family's earns none.
 const BYTES_PER_MS_OF_REST = 10_000;
 
 const addTo = (map, key, values) =>

@@ -12,13 +12,14 @@ import {
   refuseHold,
   startHold,
 } from "../../core/group/hold";
+import { hasListeners } from "../../core/group/members";
 import { describeArrival } from "../../core/group/receive";
 import { blockedUntil, describeFailure } from "../../core/group/send";
 import { sealBing } from "../../core/wire/messages";
 import { hapticTick } from "../device/system/haptics";
 import { randomBytes } from "../device/system/random";
 import { getDevice, getGroup, updateDevice } from "../storage/repository";
-import { hasOthers, isSolo, sendHold } from "../sync/sending";
+import { isSolo, sendHold } from "../sync/sending";
 import { isAwayFromBoard } from "../utils/navigation";
 import {
   hideToast,
@@ -40,7 +41,7 @@ const findUndecided = (test) =>
 
 /** When the group may next be sent to, or 0 for now. A solo board never waits. */
 export const selectBlockedUntil = (state, group) =>
-  hasOthers(group)
+  hasListeners(group)
     ? blockedUntil(
         Object.values(state.groups),
         state.topicBusyUntil[group.id],
@@ -50,7 +51,7 @@ export const selectBlockedUntil = (state, group) =>
 
 /** Alone with no way to learn otherwise, a hold just plays here. */
 const isSurelyAlone = (group) =>
-  !group.shared || (!useAppStore.getState().online && !hasOthers(group));
+  !group.shared || (!useAppStore.getState().online && !hasListeners(group));
 
 /** Why nothing may be sent to the group now, if so. */
 function obstacleTo(group) {

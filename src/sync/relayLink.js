@@ -33,6 +33,7 @@ async function openTransport(relay) {
   const transport = relay
     ? createRelayTransport({ relay, secret })
     : createLocalHub().transportFor(pushSubscriptionId);
+
   /** Bings from before the subscription come in the answer, as one backlog. */
   async function registerTopic(...values) {
     const answer = await transport.registerTopic(...values);

@@ -16,8 +16,6 @@ import { backoffMs } from "./transport/backoff";
 // How long a hold on a board with nobody else waits to hear of a newcomer.
 const SOLO_CHECK_MS = 1500;
 
-export const hasOthers = hasListeners;
-
 /** Waits for `ms`, or until `subscribe(wake)` wakes it. That gives the way to stop. */
 function waitAtMost(ms, subscribe) {
   return new Promise((resolve) => {
@@ -33,11 +31,11 @@ function waitAtMost(ms, subscribe) {
 
 /** A friend may have joined while we were away, so this asks if it can. */
 export async function isSolo(group) {
-  if (hasOthers(group)) return false;
+  if (hasListeners(group)) return false;
   const link = await linkTo(group.relay);
   if (link.isUnreachable()) link.reconnect();
   await waitAtMost(SOLO_CHECK_MS, (wake) => void link.caughtUp().then(wake));
-  return !hasOthers(getGroup(group.id) ?? group);
+  return !hasListeners(getGroup(group.id) ?? group);
 }
 
 function recordSent(group, { envelope, soundId, sentAt }) {
