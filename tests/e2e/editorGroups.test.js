@@ -153,15 +153,39 @@ test("a named sound is in the saved file, and Remix and Make another start clean
       toneAt(saved.heard(index), 900, 0.3) < 0.005,
       "the old sound is out",
     );
-    const levels = [hz, 2 * hz].map((at) =>
-      toneAt(saved.heard(index), at, 0.3),
-    );
-    assert(Math.max(...levels) > 0.05);
+    assert(toneAt(saved.heard(index), hz, 0.3) > 0.05);
   }
 
   await editor.choose("Project menu", "Your projects");
   await editor.page.getByRole("button", { name: /^Old 1 clip/ }).click();
   await until(async () => /^Old/.test((await editor.timeline())[0].name));
+});
+
+test("a second voice makes a second button, and a sound after a deleted one is no remix", async (t) => {
+  const editor = await editorFor(t, suite);
+  await editor.add({ "Beep.wav": toneFile(440, 2) });
+  for (const voice of ["Chipmunk", "Slow motion"]) {
+    await editor.openPanel("Voices");
+    await editor.press(voice);
+    await editor.press("Make a button");
+    await label(editor, voice);
+    await editor.keys("Enter");
+    await editor.sees(`“${voice}” is on the board`);
+  }
+  await editor.press("Chipmunk");
+  await editor.press("Remix Chipmunk");
+  await editor.button("Robot").waitFor();
+  await editor.press("Delete");
+  await editor.add({ "Other.wav": toneFile(900, 1) });
+  await editor.openPanel("Board");
+  const { sounds } = await savedBoard(editor, "Save pack");
+  assert.deepEqual(
+    sounds.map((one) => [one.label, one.durationMs]),
+    [
+      ["Chipmunk", 1600],
+      ["Slow motion", 4000],
+    ],
+  );
 });
 
 test("a full group with sounds waiting is edited and saved, and refuses only one more", async (t) => {

@@ -216,7 +216,9 @@ test("by touch at 390 px: every panel fits and is accessible, and clips move, tr
   const editor = await editorFor(t, suite, { touch: true });
   const { page } = editor;
   await assertAccessible(page);
-  await editor.add({ "Beep.wav": toneFile(440, 2) });
+  await editor.pick({ "Beep.wav": toneFile(440, 2) });
+  await editor.tap("Tracks");
+  await editor.hasClips(1);
   const second = await editor.secondPixels();
   await editor.drag(editor.clips.first(), { from: 1, dx: -second });
   assert.deepEqual(await editor.spans(), [[0, 1]]);

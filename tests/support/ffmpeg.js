@@ -33,6 +33,14 @@ export function risingTone(seconds, options = "", format = "mp3") {
   return ffmpeg(`-f lavfi -i ${source} ${options} out.${format}`);
 }
 
+/** That tone as the sound of a small WebM video. */
+export const risingVideo = (seconds) =>
+  risingTone(
+    seconds,
+    `-f lavfi -i testsrc=s=160x90:r=5:d=${seconds} -c:v libvpx`,
+    "webm",
+  );
+
 /** Gives `{sampleRate, channels, durationMs}`, at the file's own rate unless told. */
 export function decode(bytes, sampleRate, inputOptions = "") {
   const rate = sampleRate ? `-ar ${sampleRate}` : "";

@@ -11,19 +11,31 @@
 }
 
 .stage {
+  position: relative;
   display: flex;
   flex-direction: column;
   min-height: 0;
 }
 
+/* Over the lowest tracks, which are the last to be used. */
+.picture {
+  position: absolute;
+  right: var(--margin);
+  bottom: 120px;
+  z-index: 5;
+  max-width: min(280px, 36%);
+  max-height: 22%;
+  border-radius: var(--radius);
+}
+
 /* A phone on its side has no room to stack them either. */
-@media (width >= 900px), (width >= 640px) and (height < 500px) {
+@media (width >= 900px), (width >= 500px) and (height < 500px) {
   .main[data-panel] {
     grid-template-columns: minmax(0, 1fr) clamp(300px, 36vw, 400px);
   }
 }
 
-@media (width < 640px), (width < 900px) and (height >= 500px) {
+@media (width < 500px), (width < 900px) and (height >= 500px) {
   .main[data-panel] {
     grid-template-rows: var(--stage, max(310px, 52%, 100% - 400px)) minmax(
         0,
@@ -35,6 +47,10 @@
   .main:is([data-panel="remix"], [data-panel="sounds"], [data-panel="board"]) {
     --stage: auto;
     --timeline-parts: none;
+  }
+
+  .picture {
+    display: var(--timeline-parts, block);
   }
 
   .main:is([data-panel="remix"], [data-panel="sounds"], [data-panel="board"])

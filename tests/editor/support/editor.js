@@ -40,9 +40,10 @@ export class EditorTab extends AppTab {
     for (const key of all) await this.page.keyboard.press(key);
   };
 
-  /** Until the welcome is up, or the timeline with its clips. */
+  /** Until the welcome is up, or the timeline with its clips, or a phone's steps. */
   ready = () =>
     this.role("group", "Clips")
+      .or(this.role("navigation", "Steps"))
       .or(
         this.button("Add audio").and(this.page.locator("[data-empty=true] *")),
       )

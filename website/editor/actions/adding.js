@@ -50,9 +50,7 @@ export function editAndSelect(label, change) {
 
 /** With no clips left, nothing that shaped them applies to the next. */
 export const freshIfEmpty = (project) =>
-  project.clips.length > 0
-    ? project
-    : { ...cleanStart(project), button: project.button };
+  project.clips.length > 0 ? project : cleanStart(project);
 
 /** Where a new sound starts: at the playhead if that is in the export, else with the export. */
 export const entryPoint = ({ project, playhead }) =>

@@ -8,6 +8,7 @@ import { bringBack, missingFrom } from "../../../core/board/copies.js";
 import { UserError } from "../../../core/errors.js";
 import { labelProblem, tidyText } from "../../../core/text.js";
 import {
+  addedAs,
   chosenLook,
   cleanStart,
   remixing,
@@ -23,7 +24,7 @@ import {
   lookOf,
   OWN_BOARD,
   placedSound,
-  remixedSound,
+  relatedSound,
   shownGroup,
 } from "../store/boards.js";
 import {
@@ -39,7 +40,7 @@ import { titleOf } from "../utils/projectTitle.js";
 import { newId } from "../utils/random.js";
 import { filesWorker } from "../workers/clients.js";
 import { placeSource, sourceFrom } from "./adding.js";
-import { finishedSound } from "./exporting.js";
+import { finishedSound, projectAsHeard } from "./exporting.js";
 
 const state = () => useEditor.getState();
 const targetOf = (group) => group?.id ?? OWN_BOARD;
@@ -78,7 +79,9 @@ export async function putButton(group, { id, ...look }, project) {
   return findSound(board, soundId);
 }
 
-async function placeOn(now, replaced, look) {
+async function placeOn(replaced, look) {
+  await projectAsHeard();
+  const now = state();
   const group = shownGroup(now);
   const digest = soundDigest(now.project);
   // Encoding it again would count as a change of audio.
@@ -89,7 +92,7 @@ async function placeOn(now, replaced, look) {
     hasIt ? undefined : now.project,
   );
   if (soundDigest(state().project) !== digest) return true;
-  amend((project) => remixing(project, id));
+  amend((project) => (replaced ? remixing : addedAs)(project, id));
   useEditor.setState({
     target: targetOf(group),
     placed: { soundId: id, audio, digest },
@@ -99,18 +102,20 @@ async function placeOn(now, replaced, look) {
 
 /** A second press, while the first is at work, joins it. Resolves to true if it worked. */
 function place(replaced, look) {
-  const now = state();
   finishing ??= runTask("Making the button", () =>
-    placeOn(now, replaced, look),
+    placeOn(replaced, look),
   ).finally(() => (finishing = null));
   return finishing;
 }
+
+/** Resolves once the button that is being made, if any, is on the board. */
+export const whenPlaced = () => finishing;
 
 export const addButton = () => place(undefined, lookOf(state()));
 
 /** Only what was chosen is stamped, so a friend's change to the rest stands. */
 export const replaceButton = () =>
-  place(remixedSound(state()), chosenLook(state().project));
+  place(relatedSound(state()), chosenLook(state().project));
 
 /** Gives the timeline's sound to any button, whose look stays. */
 export const giveSoundTo = (sound) => place(sound, {});
@@ -136,8 +141,11 @@ export async function removeButton(sound) {
 export async function startOver(label, fill = (project) => project) {
   const before = state();
   if (before.project.clips.length > 0 && !isPlaced(before)) {
-    await keepCopy();
-    notify(`“${titleOf(before)}” is kept in Your projects.`);
+    const where = await keepCopy().then(
+      () => "is kept in Your projects",
+      () => "could not be saved, but Undo brings it back",
+    );
+    notify(`“${titleOf(before)}” ${where}.`);
   }
   stop();
   edit(label, (project) => fill(cleanStart(project)));

@@ -15,7 +15,7 @@ import { useEditor } from "../store/editorStore.js";
 import { notify, runTask } from "../store/notices.js";
 import { download, linkTo } from "../utils/files.js";
 import { filesWorker } from "../workers/clients.js";
-import { addButton, replaceButton } from "./board.js";
+import { addButton, replaceButton, whenPlaced } from "./board.js";
 
 const APP = "../app/";
 
@@ -23,6 +23,7 @@ const state = () => useEditor.getState();
 
 /** Calls `use([{name, file}])`, once a sound that has been named is on the board. */
 async function withBoardFiles(options, use) {
+  await whenPlaced();
   const finish = remixedSound(state()) ? replaceButton : addButton;
   if (isNamed(state()) && !(await finish())) return;
   await runTask("Saving the board", async () => {

@@ -5,9 +5,10 @@
  */
 
 import { UserError } from "../../../core/errors.js";
+import { chosenLook } from "../../studio/model/button.js";
 import { openSourcesOf } from "../audio/sources.js";
 import { startDraft } from "../storage/autosave.js";
-import { storeFiles } from "../storage/files.js";
+import { notePicked, storeFiles } from "../storage/files.js";
 import { OWN_BOARD } from "../store/boards.js";
 import { openDialog, openPanel, useEditor } from "../store/editorStore.js";
 import { notify, runTask } from "../store/notices.js";
@@ -26,7 +27,9 @@ async function openBoard({ board, files }) {
   const { project, board: earlier } = useEditor.getState();
   const contents = { board, target: OWN_BOARD };
   if (earlier) {
-    if (!(await startDraft({ ...contents, project }, files))) return;
+    // It was aimed at the other board's button.
+    const carried = { ...project, button: chosenLook(project) };
+    if (!(await startDraft({ ...contents, project: carried }, files))) return;
     notify(`${board.name} opened as a new project, so undo starts afresh.`, {
       detail: "The board you had open is kept in Your projects.",
     });
@@ -56,7 +59,9 @@ async function openFile(file, place) {
   });
   if (archive) return openArchive(file);
   const name = file.name.replace(/\.\w{1,5}$/, "").trim() || "Sound";
-  placeSource(await sourceFrom(file, name), place);
+  const source = await sourceFrom(file, name);
+  if (!file.type.startsWith("audio/")) notePicked(source.id, file);
+  placeSource(source, place);
 }
 
 /** `place` is where on the timeline the first of them was dropped. */

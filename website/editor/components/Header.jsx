@@ -1,14 +1,22 @@
 /**
  * Header.jsx
  * The project's menu, name and save state, undo and redo, and export.
+ * Props: onDone (leaves the timeline of a small screen, in place of the menu).
  */
 
-import { Check, Menu as MenuIcon, TriangleAlert } from "lucide-react";
+import {
+  ArrowLeft,
+  Check,
+  Menu as MenuIcon,
+  TriangleAlert,
+} from "lucide-react";
 
 import { redoLabel, undoLabel } from "../../studio/model/history.js";
 import { useAutosave } from "../storage/autosave.js";
 import { useEditor } from "../store/editorStore.js";
+import classes from "../utils/classes.js";
 import { titleOf } from "../utils/projectTitle.js";
+import Button from "./Button.jsx";
 import CommandButton from "./CommandButton.jsx";
 import styles from "./Header.module.css";
 import Menu from "./Menu.jsx";
@@ -24,17 +32,27 @@ const STATUS = {
   failed: { text: "Not saved", icon: TriangleAlert },
 };
 
-export default function Header() {
+export default function Header({ onDone }) {
   const title = useEditor(titleOf);
   const toUndo = useEditor(({ history }) => undoLabel(history));
   const toRedo = useEditor(({ history }) => redoLabel(history));
   const status = STATUS[useAutosave((state) => state.status)];
 
   return (
-    <header className={styles.header}>
-      <Menu label="Project menu" icon={MenuIcon} groups={MENU} />
+    <header className={classes(styles.header, onDone && styles.overTracks)}>
+      {onDone ? (
+        <Button
+          label="Back"
+          icon={ArrowLeft}
+          look="quiet"
+          text="never"
+          onClick={onDone}
+        />
+      ) : (
+        <Menu label="Project menu" icon={MenuIcon} groups={MENU} />
+      )}
       <div className={styles.titles}>
-        <h1>Sound editor</h1>
+        <h1>{onDone ? "Tracks" : "Sound editor"}</h1>
         {status && (
           <p>
             <span className={styles.project}>{title}</span>

@@ -74,6 +74,24 @@
   }
 }
 
+@media (height < 500px) {
+  .header {
+    min-height: var(--touch-target);
+  }
+}
+
+/* It shares its row with the toolbar. */
+@media (width >= 500px) and (height < 500px) {
+  .overTracks {
+    padding-right: 0;
+  }
+
+  .overTracks .titles,
+  .overTracks :is(.wideOnly, .export) {
+    display: none;
+  }
+}
+
 @media (width < 360px) {
   .titles h1 {
     font-size: var(--text-caption);

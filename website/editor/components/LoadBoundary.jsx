@@ -2,7 +2,7 @@
  * LoadBoundary.jsx
  * Wraps a part that is fetched when first used, so that a part that fails does
  * not take the page, and its unsaved work, with it.
- * Props: children.
+ * Props: children, fallback (shown until it has come, or if it fails).
  */
 
 import { Component, Suspense } from "react";
@@ -24,6 +24,8 @@ export default class LoadBoundary extends Component {
   }
 
   render() {
-    return !this.state.failed && <Suspense>{this.props.children}</Suspense>;
+    const { fallback, children } = this.props;
+    if (this.state.failed) return fallback;
+    return <Suspense fallback={fallback}>{children}</Suspense>;
   }
 }

@@ -29,6 +29,7 @@
 }
 
 .faults {
+  grid-row: 3;
   max-height: 35dvh;
   overflow-y: auto;
 }

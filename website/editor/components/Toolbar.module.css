@@ -21,6 +21,12 @@
   margin-left: auto;
 }
 
+@media (height < 500px) {
+  .toolbar {
+    padding-block: 0;
+  }
+}
+
 @media (width < 600px) {
   .toolbar {
     justify-content: space-between;

@@ -75,6 +75,42 @@
   }
 }
 
+/* On a phone's side it is a column beside the timeline. */
+@container transport (width < 100px) {
+  .transport,
+  .sources,
+  .buttons {
+    flex-flow: column nowrap;
+    margin: 0;
+  }
+
+  .transport {
+    justify-content: space-evenly;
+    height: 100%;
+    padding: 0;
+    border-top: 0;
+    border-right: 1px solid var(--color-line);
+  }
+
+  .transport .sources button {
+    padding: 0;
+  }
+
+  .sources span,
+  .times > :not(.clock),
+  .transport > .times + * {
+    display: none;
+  }
+
+  .times {
+    margin: 0;
+  }
+
+  .clock {
+    font-size: var(--text-small);
+  }
+}
+
 @container transport (width < 385px) {
   .buttons .toStart {
     display: none;

@@ -66,6 +66,16 @@ export default function Welcome({ compact }) {
       </div>
       <ul className={styles.ways}>
         <Way
+          icon={LayoutGrid}
+          label={board ? `${board.emoji} ${board.name}` : "Your groups"}
+          detail={
+            board
+              ? "New sounds go here. See its buttons"
+              : "Remix a button that you already have"
+          }
+          onClick={() => openPanel("board")}
+        />
+        <Way
           icon={Sparkles}
           label="Try an example"
           detail="A small mix to play with"
@@ -83,18 +93,6 @@ export default function Welcome({ compact }) {
           detail="Remix the sounds in a .bingbong file"
           onClick={pickArchive}
         />
-        {!compact && (
-          <Way
-            icon={LayoutGrid}
-            label={board ? `${board.emoji} ${board.name}` : "Your groups"}
-            detail={
-              board
-                ? "New sounds go here. See its buttons"
-                : "Remix a button that you already have"
-            }
-            onClick={() => openPanel("board")}
-          />
-        )}
       </ul>
       <p className={styles.drop}>
         You can also drop files anywhere on this page.

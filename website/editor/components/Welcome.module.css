@@ -126,3 +126,14 @@
     min-height: var(--control);
   }
 }
+
+@media (height < 500px) {
+  .welcome {
+    gap: var(--gap);
+    padding-top: 0;
+  }
+
+  .picture {
+    display: none;
+  }
+}

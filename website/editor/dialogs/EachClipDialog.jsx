@@ -8,9 +8,11 @@ import { useState } from "react";
 
 import { roomLeft } from "../../../core/board/board.js";
 import { counted, labelProblem } from "../../../core/text.js";
-import { MAX_EXPORT } from "../../studio/model/exportWindow.js";
-import { clipDuration } from "../../studio/model/timing.js";
+import { clipAlone } from "../../studio/model/button.js";
+import { exportRange } from "../../studio/model/exportWindow.js";
+import { lengthOf } from "../../studio/model/pickedPart.js";
 import { addEachClip } from "../actions/eachClip.js";
+import { leftOutNote } from "../actions/exporting.js";
 import Button from "../components/Button.jsx";
 import Dialog from "../components/Dialog.jsx";
 import TextField from "../components/TextField.jsx";
@@ -21,20 +23,20 @@ import { labelFrom, shownBoard, suggestLook } from "../store/boards.js";
 import { closeDialog, useEditor } from "../store/editorStore.js";
 import { formatLength } from "../utils/format.js";
 
-function describe(clip) {
-  const seconds = clipDuration(clip);
-  return seconds > MAX_EXPORT
-    ? `${clip.name}, its first ${MAX_EXPORT} s`
-    : `${clip.name}, ${formatLength(seconds)}`;
+function describe(project) {
+  const length = formatLength(lengthOf(exportRange(project)));
+  return [project.clips[0].name, length, leftOutNote({ project })]
+    .filter(Boolean)
+    .join(", ");
 }
 
 export default function EachClipDialog() {
   const ready = useGroups();
-  const clips = useEditor(({ project }) => project.clips);
+  const project = useEditor((state) => state.project);
   const board = useEditor(shownBoard);
   const name = useEditor(boardName);
   const [labels, setLabels] = useState({});
-  const items = clips.map((clip, index) => ({
+  const items = project.clips.map((clip, index) => ({
     clip,
     look: {
       ...suggestLook([clip], board.sounds.length + index),
@@ -56,7 +58,7 @@ export default function EachClipDialog() {
       {items.map(({ clip, look: { label } }) => (
         <TextField
           key={clip.id}
-          label={describe(clip)}
+          label={describe(clipAlone(project, clip))}
           value={label}
           problem={labelProblem(label)}
           onChange={(text) => setLabels({ ...labels, [clip.id]: text })}

@@ -1,9 +1,10 @@
 /**
  * SidePanel.jsx
  * The tabs, and the open panel.
- * Props: panel (its ID).
+ * Props: panel (its ID), and where it can be put away, away and onAway(away).
  */
 
+import { ChevronDown } from "lucide-react";
 import { useEffect, useState } from "react";
 
 import { splitOutRange } from "../actions/editing.js";
@@ -57,7 +58,7 @@ function RangeOffer() {
   );
 }
 
-export default function SidePanel({ panel }) {
+export default function SidePanel({ panel, away, onAway }) {
   const hasClips = useEditor(({ project }) => project.clips.length > 0);
   const Content = PANEL_CONTENTS[panel];
   const { needsClip } = PANELS.find(({ id }) => id === panel);
@@ -71,6 +72,11 @@ export default function SidePanel({ panel }) {
     return () => cancelAnimationFrame(frame);
   }, []);
 
+  function choose(id) {
+    onAway?.(id === panel && !away);
+    openPanel(id);
+  }
+
   function onKeyDown(event) {
     const at = usable.findIndex(({ id }) => id === panel);
     const to = { ArrowRight: at + 1, ArrowLeft: at - 1, Home: 0, End: -1 }[
@@ -83,28 +89,40 @@ export default function SidePanel({ panel }) {
 
   return (
     <aside aria-label="Panels" className={styles.side}>
-      <div
-        role="tablist"
-        aria-label="Panels"
-        className={styles.tabs}
-        onKeyDown={onKeyDown}
-      >
-        {usable.map(({ id, label, icon: Icon }) => (
-          <button
-            key={id}
-            id={tabIdOf(id)}
-            type="button"
-            role="tab"
-            aria-selected={id === panel}
-            tabIndex={id === panel ? 0 : -1}
-            onClick={() => openPanel(id)}
-          >
-            <Icon size={20} aria-hidden />
-            {label}
-          </button>
-        ))}
+      <div className={styles.bar}>
+        <div
+          role="tablist"
+          aria-label="Panels"
+          className={styles.tabs}
+          onKeyDown={onKeyDown}
+        >
+          {usable.map(({ id, label, icon: Icon }) => (
+            <button
+              key={id}
+              id={tabIdOf(id)}
+              type="button"
+              role="tab"
+              aria-selected={id === panel && !away}
+              tabIndex={id === panel ? 0 : -1}
+              onClick={() => choose(id)}
+            >
+              <Icon size={20} aria-hidden />
+              {label}
+            </button>
+          ))}
+        </div>
+        {onAway && !away && (
+          <Button
+            label="Put the panel away"
+            icon={ChevronDown}
+            look="quiet"
+            text="never"
+            onClick={() => onAway(true)}
+          />
+        )}
       </div>
       <div
+        hidden={away}
         key={panel}
         role="tabpanel"
         tabIndex={-1}
@@ -114,6 +132,7 @@ export default function SidePanel({ panel }) {
         {needsClip && <RangeOffer />}
         <LoadBoundary>
           {filled &&
+            !away &&
             (needsClip && !clip ? <ClipChooser /> : <Content clip={clip} />)}
         </LoadBoundary>
       </div>

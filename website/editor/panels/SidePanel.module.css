@@ -5,10 +5,15 @@
   border-left: 1px solid var(--color-line);
 }
 
-.tabs {
+.bar {
   display: flex;
   flex: none;
   border-bottom: 1px solid var(--color-line);
+}
+
+.tabs {
+  display: flex;
+  flex: 1;
 }
 
 .tabs button {
@@ -59,14 +64,14 @@
   font-size: var(--text-caption);
 }
 
-@media (width < 640px), (width < 900px) and (height >= 500px) {
+@media (width < 500px), (width < 900px) and (height >= 500px) {
   .side {
     flex-direction: column-reverse;
     border-top: 1px solid var(--color-line);
     border-left: 0;
   }
 
-  .tabs {
+  .bar {
     padding-bottom: env(safe-area-inset-bottom);
     border-top: 1px solid var(--color-line);
     border-bottom: 0;
@@ -74,5 +79,43 @@
 
   .tabs button[aria-selected="true"] {
     border-color: currentColor transparent transparent;
+  }
+}
+
+/* On a phone's side the tabs are a column at the edge. */
+@media (width >= 500px) and (height < 500px) {
+  .side {
+    flex-direction: row-reverse;
+    border-top: 0;
+    border-left: 1px solid var(--color-line);
+  }
+
+  .bar,
+  .tabs {
+    flex-direction: column;
+  }
+
+  .bar {
+    width: 56px;
+    border: 0;
+  }
+
+  .content {
+    border-right: 1px solid var(--color-line);
+  }
+
+  .tabs button {
+    gap: 0;
+    min-height: 0;
+    border-width: 0 3px;
+    line-height: 1.2;
+  }
+
+  .tabs button[aria-selected="true"] {
+    border-color: transparent transparent transparent currentColor;
+  }
+
+  .bar > button svg {
+    rotate: -90deg;
   }
 }

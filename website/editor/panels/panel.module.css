@@ -109,6 +109,6 @@ button.danger {
 
 @media (height < 500px) {
   .footer {
-    position: static;
+    position: var(--low-footer, static);
   }
 }

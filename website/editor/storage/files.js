@@ -5,6 +5,13 @@
 
 const files = new Map();
 
+// Files as they were picked, which may hold a picture beside their sound. They are never saved.
+const picked = new Map();
+
+export const pickedFile = (id) => picked.get(id);
+
+export const notePicked = (id, file) => picked.set(id, file);
+
 export const storedFile = (id) => files.get(id);
 
 export const storeFile = (id, blob) => files.set(id, blob);

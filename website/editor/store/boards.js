@@ -11,7 +11,11 @@ import { findSound, PACK_IDENTITY } from "../../../core/board/board.js";
 import { MAX_LABEL_LENGTH } from "../../../core/limits.js";
 import { labelProblem, tidyText } from "../../../core/text.js";
 import EMOJI from "../../../src/constants/emoji.js";
-import { chosenLook, soundDigest } from "../../studio/model/button.js";
+import {
+  chosenLook,
+  relatedId,
+  soundDigest,
+} from "../../studio/model/button.js";
 import { EMPTY_PACK } from "../../studio/model/listedBoard.js";
 import { VOICES } from "../../studio/model/voices.js";
 import { nthSwatch } from "../utils/swatches.js";
@@ -34,7 +38,11 @@ export function shownGroup({ groups, target, board }) {
 export const shownBoard = (state) =>
   shownGroup(state) ?? state.board ?? EMPTY_PACK;
 
-/** The shown board's button that the timeline's sound would replace. */
+/** The shown board's button that the timeline's sound could replace. */
+export const relatedSound = (state) =>
+  findSound(shownBoard(state), relatedId(state.project));
+
+/** That button, if replacing it is what the user set out to do. */
 export const remixedSound = (state) =>
   findSound(shownBoard(state), state.project.button?.remixOf);
 
@@ -90,7 +98,7 @@ export function lookOf(state) {
   const shown = shownBoard(state);
   const { label, emoji, colour } =
     [shown, board, ...(groups ?? [])]
-      .map((one) => one && findSound(one, project.button?.remixOf))
+      .map((one) => one && findSound(one, relatedId(project)))
       .find(Boolean) ?? suggestLook(project.clips, shown.sounds.length);
   return { label, emoji, colour, ...chosenLook(project) };
 }

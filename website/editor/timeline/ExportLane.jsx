@@ -49,7 +49,7 @@ function MixWave({ view }) {
   return <canvas ref={canvas} className={styles.wave} aria-hidden />;
 }
 
-function Handle({ edge, time, max, view }) {
+export function Handle({ edge, time, max, view }) {
   function step(seconds) {
     edit(
       "Resize export window",

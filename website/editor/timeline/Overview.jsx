@@ -14,8 +14,6 @@ import {
 } from "../../studio/model/exportWindow.js";
 import { lengthOf } from "../../studio/model/pickedPart.js";
 import { projectEnd } from "../../studio/model/project.js";
-import { clipEnd, sourceTimeAt } from "../../studio/model/timing.js";
-import { extremesBetween } from "../audio/peaks.js";
 import { useWaveforms } from "../audio/sources.js";
 import { edit, exportStart, useEditor } from "../store/editorStore.js";
 import {
@@ -24,12 +22,12 @@ import {
   timelineEnd,
   useView,
 } from "../store/viewStore.js";
-import { drawWave, freshContext } from "../utils/drawing.js";
 import { formatTime } from "../utils/format.js";
 import usePageColors from "../utils/usePageColors.js";
 import useWidth from "../utils/useWidth.js";
 import arrowKeys from "./arrowKeys.js";
 import { startDrag } from "./drag.js";
+import drawOutline from "./drawOutline.js";
 import { dragEdit, followWindow } from "./gestures.js";
 import styles from "./Overview.module.css";
 
@@ -37,31 +35,6 @@ const HEIGHT = 36;
 const GRAB_PIXELS = 12;
 // It reads every clip, which is too much for each frame of a drag.
 const REDRAW_MS = 100;
-
-function draw(canvas, width, seconds, clips, waveforms, ink) {
-  const step = seconds / width;
-  const heights = new Float32Array(width);
-  for (const clip of clips) {
-    const peaks = waveforms[clip.sourceId]?.peaks;
-    const last = peaks ? Math.min(width, clipEnd(clip) / step) : 0;
-    for (let x = Math.ceil(clip.start / step); x < last; x++) {
-      const from = sourceTimeAt(clip, x * step - clip.start);
-      const [low, high] = extremesBetween(
-        peaks,
-        from,
-        from + step * clip.speed * (clip.reverse ? -1 : 1),
-      );
-      heights[x] = Math.max(heights[x], (high - low) / 2);
-    }
-  }
-  const scale = 0.85 / Math.max(0.05, ...heights);
-  const context = freshContext(canvas, width, HEIGHT);
-  context.fillStyle = ink;
-  drawWave(context, width, HEIGHT, (x) => [
-    -heights[x] * scale,
-    heights[x] * scale,
-  ]);
-}
 
 const LABEL = "Move export window";
 
@@ -129,7 +102,8 @@ export default function Overview() {
     const timer = setTimeout(
       () => {
         drawnAt.current = performance.now();
-        draw(canvas.current, width, seconds, clips, waveforms, ink);
+        const frame = { start: 0, seconds, width, height: HEIGHT, ink };
+        drawOutline(canvas.current, clips, waveforms, frame);
       },
       drawnAt.current + REDRAW_MS - performance.now(),
     );

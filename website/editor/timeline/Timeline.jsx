@@ -3,12 +3,10 @@
  * The overview, the ruler, the export lane, and the tracks with their clips.
  */
 
-import { useDeferredValue, useLayoutEffect, useRef } from "react";
+import { useDeferredValue, useRef } from "react";
 
 import { audibleTracks } from "../../studio/model/tracks.js";
 import { useEditor } from "../store/editorStore.js";
-import { useView } from "../store/viewStore.js";
-import useWidth from "../utils/useWidth.js";
 import ClipMenu from "./ClipMenu.jsx";
 import ExportLane from "./ExportLane.jsx";
 import Lanes from "./Lanes.jsx";
@@ -19,6 +17,7 @@ import styles from "./Timeline.module.css";
 import ToolHelp from "./ToolHelp.jsx";
 import TrackHead from "./TrackHead.jsx";
 import useScrollAndZoom from "./useScrollAndZoom.js";
+import useViewWidth from "./useViewWidth.js";
 
 function TrackHeads() {
   const tracks = useEditor(({ project }) => project.tracks);
@@ -40,16 +39,9 @@ function TrackHeads() {
 export default function Timeline() {
   const timeline = useRef();
   const ruler = useRef();
-  const width = useWidth(ruler);
+  const width = useViewWidth(ruler);
   const laidOut = useDeferredValue(width > 0);
   useScrollAndZoom(timeline);
-  useLayoutEffect(() => {
-    if (width === 0) return;
-    useView.setState({
-      left: ruler.current.getBoundingClientRect().left,
-      width,
-    });
-  }, [width]);
 
   return (
     <section ref={timeline} aria-label="Timeline" className={styles.timeline}>

@@ -44,6 +44,14 @@ function spanOf([first, second]) {
   };
 }
 
+/** Chrome takes a quick drag for a fling even here, and drops the next tap as the one that stops it. */
+function preventFling(event) {
+  const takesDrags = (node) =>
+    node instanceof Element && getComputedStyle(node).touchAction === "none";
+  if (event.cancelable && event.composedPath().some(takesDrags))
+    event.preventDefault();
+}
+
 export default function useScrollAndZoom(ref) {
   useEffect(() => {
     const listening = new AbortController();
@@ -54,6 +62,7 @@ export default function useScrollAndZoom(ref) {
       });
     let last = null;
     on("wheel", onWheel);
+    on("touchmove", preventFling);
     on(
       "touchstart",
       ({ touches }) => (last = touches.length === 2 ? spanOf(touches) : null),

@@ -1,8 +1,8 @@
 /**
  * button.js
  * The button that a project's sound is to become. `project.button` holds what
- * was chosen of its label, emoji and colour, and in `remixOf` the ID of the
- * button that it may replace.
+ * was chosen of its label, emoji and colour, and the ID of the button that it
+ * is a `remixOf`, or else that it was last `addedAs`.
  */
 
 import { fingerprint } from "../../../core/identity.js";
@@ -13,13 +13,19 @@ export const chooseLook = (project, look) =>
   patch(project, { button: { ...project.button, ...look } });
 
 export function chosenLook({ button }) {
-  const { remixOf, ...look } = button ?? {};
+  const { remixOf, addedAs, ...look } = button ?? {};
   return look;
 }
 
 /** From here on the look is that button's own, until another is chosen. */
 export const remixing = (project, soundId) =>
   patch(project, { button: { remixOf: soundId } });
+
+/** As `remixing`, but the next sound made of it is more likely another button. */
+export const addedAs = (project, soundId) =>
+  patch(project, { button: { addedAs: soundId } });
+
+export const relatedId = ({ button }) => button?.remixOf ?? button?.addedAs;
 
 /** Nothing of the last sound stays. Counting on keeps new clips apart from those that undo holds. */
 export const cleanStart = ({ name, nextId }) => ({

@@ -113,6 +113,7 @@ const button = v.partial(
     emoji: v.string(),
     colour,
     remixOf: v.string(),
+    addedAs: v.string(),
   }),
 );
 

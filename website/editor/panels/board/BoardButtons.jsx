@@ -18,6 +18,7 @@ import Button from "../../components/Button.jsx";
 import { audioOfSound } from "../../storage/boards.js";
 import { shownBoard } from "../../store/boards.js";
 import { openDialog, useEditor } from "../../store/editorStore.js";
+import classes from "../../utils/classes.js";
 import panel from "../panel.module.css";
 import styles from "./BoardPanel.module.css";
 import Tile from "./Tile.jsx";
@@ -52,7 +53,7 @@ export function BoardButton({ sound }) {
 export function ChosenButtonActions({ sound }) {
   const hasClips = useEditor(({ project }) => project.clips.length > 0);
   return (
-    <div className={panel.heading}>
+    <div className={classes(panel.heading, styles.chosen)}>
       <strong>{sound.label}</strong>
       <Button
         label="Remix"

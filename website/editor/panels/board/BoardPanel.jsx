@@ -21,6 +21,7 @@ import {
   shownGroup,
 } from "../../store/boards.js";
 import { useEditor } from "../../store/editorStore.js";
+import classes from "../../utils/classes.js";
 import panel from "../panel.module.css";
 import BoardButtons, {
   ChosenButtonActions,
@@ -120,7 +121,7 @@ export default function BoardPanel() {
         )}
       </div>
       {(exists || named) && (
-        <div className={panel.footer}>
+        <div className={classes(panel.footer, styles.footer)}>
           {chosen && <ChosenButtonActions sound={chosen} />}
           <HandOver />
         </div>

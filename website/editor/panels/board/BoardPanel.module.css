@@ -39,3 +39,23 @@
 .button:focus-visible {
   outline-color: var(--color-text);
 }
+
+/* There is room for one row to stay in view: that of the button just pressed. */
+@media (height < 500px) {
+  div.footer {
+    display: contents;
+  }
+
+  .footer > * {
+    margin: 0 var(--margin) 8px;
+  }
+
+  .footer > .chosen {
+    position: sticky;
+    bottom: 0;
+    z-index: 1;
+    margin: 0;
+    padding: 4px var(--margin);
+    background: var(--color-background);
+  }
+}

@@ -1,6 +1,7 @@
 /**
  * HandOver.jsx
  * The ways from the shown board to the app.
+ * Props: isLast (nothing else on the screen is its main action).
  */
 
 import { Download, ExternalLink, Share2 } from "lucide-react";
@@ -17,13 +18,18 @@ import { useEditor } from "../../store/editorStore.js";
 import useMedia from "../../utils/useMedia.js";
 import panel from "../panel.module.css";
 
-export default function HandOver() {
+export default function HandOver({ isLast }) {
   const isInApp = useEditor((state) => Boolean(shownGroup(state)));
   const asPack = useEditor(({ board }) => !holdsKey(board));
   const onPhone = useMedia("(pointer: coarse)");
   if (isInApp) {
     return (
-      <Button label="Open the app" icon={ExternalLink} onClick={openApp} />
+      <Button
+        label="Open the app"
+        icon={ExternalLink}
+        look={isLast ? "primary" : "outline"}
+        onClick={openApp}
+      />
     );
   }
   return (

@@ -11,9 +11,10 @@ import { useShallow } from "zustand/react/shallow";
 import { labelProblem } from "../../../../core/text.js";
 import { chooseLook } from "../../../studio/model/button.js";
 import { addButton, replaceButton } from "../../actions/board.js";
+import { leftOutNote } from "../../actions/exporting.js";
 import Button from "../../components/Button.jsx";
 import TextField from "../../components/TextField.jsx";
-import { lookOf, remixedSound } from "../../store/boards.js";
+import { lookOf, relatedSound, remixedSound } from "../../store/boards.js";
 import { edit, endGesture, useEditor } from "../../store/editorStore.js";
 import panel from "../panel.module.css";
 import LookFields from "./LookFields.jsx";
@@ -31,19 +32,28 @@ export default function NewButtonForm({
 }) {
   const look = useEditor(useShallow(lookOf));
   const isTyped = useEditor(({ project }) => "label" in (project.button ?? {}));
-  const replaced = useEditor(remixedSound);
+  const related = useEditor(relatedSound);
+  const isRemix = useEditor((state) => Boolean(remixedSound(state)));
   const name = useEditor(boardName);
+  const note = useEditor(leftOutNote);
   const problem = labelProblem(look.label);
   const ifValid = (finish) => (event) => {
     event.preventDefault();
     if (!problem) finish();
   };
 
+  const adding = { label: `Add to ${name}`, run: addButton };
+  const replacing = related && {
+    label: `Replace ${related.label}`,
+    run: replaceButton,
+  };
+  const [main, other] = isRemix ? [replacing, adding] : [adding, replacing];
+
   return (
     <form
       aria-label="New button"
       className={className}
-      onSubmit={ifValid(replaced ? replaceButton : addButton)}
+      onSubmit={ifValid(main.run)}
       onBlur={endGesture}
     >
       <div className={fieldsClass}>
@@ -62,13 +72,12 @@ export default function NewButtonForm({
       </div>
       <div className={footerClass}>
         <div className={panel.buttons}>
-          {replaced && (
-            <Button label={`Add to ${name}`} onClick={ifValid(addButton)} />
-          )}
+          {other && <Button label={other.label} onClick={ifValid(other.run)} />}
           <Button
             type="submit"
-            label={replaced ? `Replace ${replaced.label}` : `Add to ${name}`}
-            icon={replaced ? Replace : Plus}
+            label={main.label}
+            icon={isRemix ? Replace : Plus}
+            note={note}
             look="primary"
           />
         </div>

@@ -1,0 +1,4 @@
+.picture {
+  background: var(--color-shade);
+  pointer-events: none;
+}
