@@ -14,7 +14,7 @@ const NOTHING = toGain(-70);
 export function silenceThreshold(levels) {
   const sorted = levels.filter((level) => level > NOTHING).sort();
   if (sorted.length === 0) return NOTHING;
-  const peak = sorted.at(-1);
+  const peak = sorted[sorted.length - 1];
   const room = sorted[Math.floor(sorted.length * 0.1)];
   return Math.max(
     NOTHING,
