@@ -36,12 +36,23 @@ export function describeArrivals(group, events) {
 }
 
 /** Gives `{title, detail}`. */
-export function describeOffer(group, { mover, out, channel }) {
+export function describeOffer(
+  group,
+  { mover, stay, out, channel, fromTopicId },
+) {
   const name = memberName(group, mover);
   if (channel) {
     const relay = channel.relay === group.relay ? null : channel.relay;
+    // Following a move that came before our own withdraws ours.
+    const ownOut =
+      fromTopicId === group.topicId ? [] : (group.lastMove?.out ?? []);
+    const back = ownOut.filter((tag) => stay.includes(tag));
+    const move = describeMove(group, mover, out, relay);
     return {
-      title: describeMove(group, mover, out, relay),
+      title:
+        back.length > 0
+          ? `${move}. Following lets ${listNames(group, back)} back in`
+          : move,
       detail: `Follow to stay with ${name}. Your board stays as it is, and sounds sent meanwhile wait 3 days.`,
     };
   }

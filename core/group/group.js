@@ -52,6 +52,7 @@ export const leaveMembers = (group, channel) => ({
     // A device has another key pair in another group.
     publicKey: null,
     replacedSeat: null,
+    heirOf: undefined,
   })),
 });
 

@@ -21,12 +21,23 @@ import { awaitedMembers, findMember } from "./members.js";
 
 const tagsOf = (members) => members.map(({ deviceTag }) => deviceTag);
 
-/** Only those with a pinned key can be sent the new channel. */
+/** It takes a pinned key, whose secret half no device that stays behind has restored. */
+export const canBeSentKey = (group, { deviceTag, publicKey }, keepTags) =>
+  Boolean(publicKey) &&
+  group.members.every(
+    (other) =>
+      !other.heirOf?.includes(deviceTag) ||
+      (other.inGroup && keepTags.includes(other.deviceTag)),
+  );
+
 function planMove(group, keepTags) {
   const present = group.members.filter(({ inGroup }) => inGroup);
   const kept = present.filter(({ deviceTag }) => keepTags.includes(deviceTag));
   return {
-    stay: kept.filter(({ publicKey }) => publicKey),
+    // Sealed to us too, for a backup of this device that is older than the move.
+    stay: [group.self, ...kept].filter((one) =>
+      canBeSentKey(group, one, keepTags),
+    ),
     kept: tagsOf(kept),
     out: tagsOf(present.filter((member) => !kept.includes(member))),
   };
@@ -46,6 +57,8 @@ function enterChannel(group, channel, { stay, mover, now }) {
       ...member,
       card: null,
       inGroup: stays,
+      // A handover on the new channel is of no use without that channel's key.
+      heirOf: stay.includes(member.deviceTag) ? member.heirOf : undefined,
       awaitedUntil: isBehind ? now + SUBSCRIPTION_LIFETIME_MS : 0,
     };
   });
@@ -77,9 +90,8 @@ export function moveGroup(group, { relay, keepTags }, context) {
   const plan = planMove(group, keepTags);
   const { out } = plan;
   const to = { ...newTopic(randomBytes), relay, moves: countOn(group.moves) };
-  // Sealed to us too, for a backup of this device that is older than the move.
   const { sealed, stay } = sealHandover(
-    { from: group, to, mover, stay: [group.self, ...plan.stay], out },
+    { from: group, to, mover, stay: plan.stay, out },
     secretKeyFor(device.keySeed, identityOf(group)),
     randomBytes,
   );

@@ -17,6 +17,7 @@ import {
   isRetired,
   replacesUs,
   retire,
+  withHeirs,
   withSuccessor,
 } from "./succession.js";
 
@@ -130,7 +131,9 @@ export function applyCards(group, sealedCards, context) {
   const cards = openCards(group, sealedCards).filter(
     ({ deviceTag }) => deviceTag !== ownTag,
   );
-  if (cards.some((card) => replacesUs(group, card))) return retire(group);
+  if (cards.some((card) => replacesUs(group, card))) {
+    return retire(withHeirs(group, cards, now));
+  }
   const wentBack = ownAt !== undefined && (ownAt ?? 0) < group.ownCardAt;
   let next = {
     ...(wentBack ? withoutRegistration(group, now) : group),
@@ -148,6 +151,7 @@ export function applyCards(group, sealedCards, context) {
       present.add(deviceTag);
     }
   }
+  next = withHeirs(next, cards, now);
   const members = next.members.map((member) =>
     present.has(member.deviceTag) || member.awaitedUntil > now
       ? member

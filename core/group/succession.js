@@ -63,6 +63,21 @@ export function replacesUs(group, card) {
   );
 }
 
+/**
+ * Notes in `heirOf` whose backup each card's device has restored, and so whose
+ * secret key it holds. A later card that says no more does not undo that.
+ */
+export const withHeirs = (group, cards, now) =>
+  cards.reduce((next, card) => {
+    const [oldTag] = card.replaces ?? [];
+    const heirOf = findMember(next, card.deviceTag)?.heirOf ?? [];
+    const old =
+      oldTag === next.self?.deviceTag ? next.self : findMember(next, oldTag);
+    return old && !heirOf.includes(oldTag) && replaces(card, old.publicKey)
+      ? withMember(next, card.deviceTag, { heirOf: [...heirOf, oldTag] }, now)
+      : next;
+  }, group);
+
 /** The group keeps its sounds, and is no longer listened to. */
 export const retire = (group) => ({
   ...group,
@@ -97,7 +112,11 @@ export function withSuccessor(group, card, now) {
     localName: known.localName ?? localName,
     muted: known.muted || muted,
   };
-  const gone = { replacedSeat: seat, inGroup: false, awaitedUntil: 0 };
+  const hasRejoined = (old.card?.seat ?? seat) !== seat;
+  const gone = {
+    replacedSeat: seat,
+    ...(!hasRejoined && { inGroup: false, awaitedUntil: 0 }),
+  };
   const next = withMember(group, oldTag, gone, now);
   return withEvent(withMember(next, card.deviceTag, inherited, now), {
     kind: "changedDevice",

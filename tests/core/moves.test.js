@@ -4,6 +4,7 @@ import fc from "fast-check";
 
 import { readManifest, writeManifest } from "../../core/file/manifest.js";
 import { compareChannels, identityOf } from "../../core/group/channel.js";
+import { describeOffer } from "../../core/group/describeMoves.js";
 import { createGroup } from "../../core/group/group.js";
 import { activeMembers, findMember } from "../../core/group/members.js";
 import {
@@ -222,4 +223,57 @@ test("only the holder of a backup can take a device's place", () => {
   assert(isRetired(after(ana, real)));
   assert.equal(findMember(after(ben, real), ana.deviceTag).inGroup, false);
   assert.equal(after(ben, real).events[0].kind, "changedDevice");
+});
+
+/** Ana's backup is restored on a tablet, and her phone then joins again. */
+function anaOnTwoDevices() {
+  const one = newMember();
+  const old = { ...ana.group.self, secretKey: ana.secretKey };
+  const tablet = { ...one, group: succeed(one.group, old, now) };
+  const { group } = seeing(seeing(ana, cards), [cardOf(tablet)]);
+  const back = withSelf({ ...group, shared: true }, ana, randomBytes);
+  return { tablet, phone: { ...ana, group: back } };
+}
+
+test("a device that is shut out cannot use the key pair in the backup that it restored", () => {
+  const { tablet, phone } = anaOnTwoDevices();
+  const all = [cards[1], cardOf(tablet), cardOf(phone)];
+  const hiding = [all[0], all[2], cardOf(tablet, { replaces: undefined })];
+  const movers = [seeing(ben, cards), phone].map((one) =>
+    [all, hiding].reduce(seeing, one),
+  );
+  for (const mover of movers) {
+    const { frame } = move(mover, [phone, ben]);
+    assert.equal(offersTo(seeing(tablet, all), frame)[0].channel, null);
+  }
+  const [{ group }, together] = [[phone], [phone, tablet]].map((keep) =>
+    move(movers[0], keep),
+  );
+  assert.deepEqual(needingLink(group).keyless, [phone.deviceTag]);
+  assert(offersTo(seeing(phone, all), together.frame)[0].channel);
+  assert(!findMember(group, tablet.deviceTag).heirOf);
+});
+
+test("a device that has joined again is not dropped by late news that it was replaced", () => {
+  const { tablet, phone } = anaOnTwoDevices();
+  const late = [cardOf(phone), cardOf(tablet)];
+  const { group } = [cards, late, late].reduce(seeing, ben);
+  assert.deepEqual(
+    activeMembers(group).map(({ deviceTag }) => deviceTag),
+    [phone.deviceTag, tablet.deviceTag],
+  );
+});
+
+test("the later of two movers is told whom following lets back in", () => {
+  const first = move(seeing(ana, cards), [ben, mal]);
+  const second = move(seeing(ben, cards), [ana]);
+  const handovers = [{ ...second.group.handovers[0], at: second.frame.at }];
+  const later = { ...ben, group: { ...second.group, handovers } };
+  const [offer] = offersTo(later, first.frame);
+  assert.match(describeOffer(later.group, offer).title, /lets .+ back in$/);
+  const [plain] = offersTo(seeing(ben, cards), first.frame);
+  assert.doesNotMatch(
+    describeOffer(seeing(ben, cards).group, plain).title,
+    /back in/,
+  );
 });

@@ -49,7 +49,7 @@ export default function MoveGroupScreen({ navigation, route }) {
       <WhoComes
         group={group}
         title="Give the group a new key?"
-        message={`${NEW_KEY} Nor can a lost phone, or anyone who has left, get back in.`}
+        message={`${NEW_KEY} Anyone who has left stays out. If a lost phone is listed below, switch it off, or it gets the new key too.`}
         confirmLabel="Change the key"
       />
     );

@@ -16,6 +16,7 @@ import {
   listNames,
   memberName,
 } from "../../../core/group/members";
+import { canBeSentKey } from "../../../core/group/moves";
 import ActionButton from "../../components/ActionButton";
 import AppText from "../../components/AppText";
 import Page from "../../components/Page";
@@ -81,7 +82,11 @@ export default function WhoComes({
               key={deviceTag}
               label={memberName(group, deviceTag)}
               name={`Keep ${memberName(group, deviceTag)}`}
-              detail={publicKey ? null : "You will have to send a new link"}
+              detail={
+                canBeSentKey(group, { deviceTag, publicKey }, keepTags)
+                  ? null
+                  : "You will have to send a new link"
+              }
               value={keepTags.includes(deviceTag)}
               onChange={(kept) => keep(deviceTag, kept)}
             />
