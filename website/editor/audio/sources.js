@@ -32,14 +32,11 @@ export function noteDrawn(id, seconds) {
   wantedTimes.set(id, seconds);
 }
 
-async function outlineChunk({ id, peaks }, number) {
+async function outlineChunk({ id, peaks, cuts }, number) {
   const [{ frames }] = peaks.scales;
-  const { outline, mp3 } = await audioWorker(
-    "outlineChunk",
-    id,
-    number,
-    frames,
-  );
+  const { outline, mp3 } =
+    cuts[number] ?? (await audioWorker("outlineChunk", id, number, frames));
+  cuts[number] = null;
   if (outline) return outline;
   const decoded = channelsOf(await decodeAudio(mp3.buffer, peaks.sampleRate));
   return outlineOf(
@@ -80,20 +77,25 @@ async function runLane() {
 }
 
 async function load(id, blob) {
-  const { frameCount, ...sound } = await audioWorker("openSource", id, blob);
+  const { frameCount, cuts, ...sound } = await audioWorker(
+    "openSource",
+    id,
+    blob,
+  );
   const total = Math.ceil(frameCount / CHUNK_FRAMES);
   const scan = {
     id,
     peaks: createPeaks(frameCount, sound.sampleRate),
     left: Array.from({ length: total }, (_, number) => number),
+    cuts,
     total,
     done: 0,
   };
   scans.set(id, scan);
   const first = scan.left.slice(0, FIRST_CHUNKS).map(() => scanNext(scan));
-  for (let lane = busyLanes; lane < LANES; lane++) runLane();
   await Promise.all(first);
   show(scan);
+  for (let lane = busyLanes; lane < LANES; lane++) runLane();
   return { ...sound, duration: frameCount / sound.sampleRate };
 }
 

@@ -26,7 +26,7 @@ export async function newMpegDecoder() {
 }
 
 /** `index` holds no bytes: its offsets count from the start of `file`. */
-function indexedSound(file, index) {
+function indexedSound(file, partOf, index) {
   const { sampleRate, samplesPerFrame, skipStart, sampleCount } = index;
   const frameOf = (sample) =>
     Math.floor((skipStart + sample) / samplesPerFrame);
@@ -37,7 +37,7 @@ function indexedSound(file, index) {
     const offsets = index.offsets.subarray(first, frameOf(start + count) + 1);
     const part = {
       ...index,
-      bytes: await bytesAt(file, offsets[0], offsets.at(-1) + MAX_FRAME_BYTES),
+      bytes: await partOf(offsets[0], offsets.at(-1) + MAX_FRAME_BYTES),
       offsets: offsets.map((offset) => offset - offsets[0]),
       skipStart: skipStart + start - first * samplesPerFrame,
       sampleCount: Math.min(count, sampleCount - start),
@@ -107,6 +107,10 @@ function indexRuns(whole) {
   return runs;
 }
 
+/** Reads from the bytes in memory for as long as they last, which is quicker. */
+const partsOf = (file, held) => (start, end) =>
+  held.deref()?.subarray(start, end) ?? bytesAt(file, start, end);
+
 export async function openMp3(picked) {
   checkSoundBytes(picked.size);
   const bytes = await bytesAt(picked, 0);
@@ -119,6 +123,7 @@ export async function openMp3(picked) {
     throw unknown ? notSound("not a kind of sound that we know") : error;
   }
   const file = picked instanceof File ? new Blob([bytes]) : picked;
-  const parts = runs.map((index) => indexedSound(file, index));
+  const partOf = partsOf(file, new WeakRef(bytes));
+  const parts = runs.map((index) => indexedSound(file, partOf, index));
   return parts.length > 1 ? joinedSound(file, parts) : parts[0];
 }

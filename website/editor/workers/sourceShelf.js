@@ -12,16 +12,24 @@ import { outlineOf } from "../audio/peaks.js";
 import { openSound } from "../formats/index.js";
 import { CHUNK_FRAMES } from "../limits.js";
 
+// About five minutes.
+const EARLY_CUTS = 50;
+
 const sounds = new Map();
 // About 140 s of stereo: more than one read can ask for.
 const remember = createCache(50 * MEGABYTE);
 
-/** Gives what the file holds, with the `file` to store in its place. */
+/** Gives what the file holds, with the `file` to store in its place and an MP3's first `cuts`. */
 export async function shelveSource(id, picked, browser) {
   const sound = await openSound(picked, browser);
   sounds.set(id, sound);
   const { file, sampleRate, channelCount, frameCount } = sound;
-  return { file, sampleRate, channelCount, frameCount };
+  // Cut now, a song is drawn without waiting for this worker, which is about to render.
+  const cuts = [];
+  const count = Math.min(EARLY_CUTS, Math.ceil(frameCount / CHUNK_FRAMES));
+  while (sound.cut && cuts.length < count)
+    cuts.push(await outlineChunk(id, cuts.length));
+  return { file, sampleRate, channelCount, frameCount, cuts };
 }
 
 export const forgetSource = (id) => void sounds.delete(id);
