@@ -47,6 +47,7 @@ module.exports = {
     // Expo runs the first plugin's changes last, and this one removes what the others add.
     "./plugins/withLeastAccess",
     "./plugins/withNoBackup",
+    "./plugins/withOwnKey",
     "./plugins/withGroupFiles",
     "./plugins/withFreshIntents",
     "./plugins/withSoundAccess",

@@ -156,6 +156,36 @@ describe("Android", () => {
     assert(project.has(`${MAIN}/res/drawable-xxhdpi/notification_icon.png`));
   });
 
+  test("a release is signed with the owner's key, which Gradle reads as it builds", () => {
+    const gradle = project.read("android/app/build.gradle");
+    const afterTemplate = gradle.split("signingConfigs.debug").at(-1);
+    assert.match(
+      afterTemplate,
+      /\n\}\n[^]*getenv\("ANDROID_KEYSTORE"\)[^]*release\.signingConfig = ownKey\n\} else \{[^]*GradleException\('{3}[^']*keytool[^']*'{3}\)/,
+    );
+  });
+
+  test("a release without its key stops at once, and says what is missing", async () => {
+    const release = (ANDROID_KEYSTORE, ...variant) =>
+      runOffline(
+        process.execPath,
+        ["scripts/phone.js", "android", ...variant],
+        {
+          env: { ANDROID_KEYSTORE, ANDROID_KEYSTORE_PASSWORD: "" },
+        },
+      );
+    await assert.rejects(release("", "--variant", "release"), {
+      code: 1,
+      stderr: /keytool -genkeypair/,
+    });
+    await assert.rejects(release("lost.keystore", "--variant=release"), {
+      stderr: /^There is no ANDROID_KEYSTORE lost\.keystore/,
+    });
+    await assert.rejects(release("package.json", "--variant=release"), {
+      stderr: /^Set ANDROID_KEYSTORE_PASSWORD/,
+    });
+  });
+
   test("storage has room for 200 full groups", () => {
     const setting = "AsyncStorage_db_size_in_MB";
     assert(project.read("android/gradle.properties").includes(`${setting}=64`));
