@@ -9,6 +9,7 @@ import { planNotifications, receiveBings } from "../../core/group/receive";
 import { applyCards } from "../../core/group/roster";
 import { isRetired } from "../../core/group/succession";
 import { SEND_INTERVAL_MS } from "../../core/limits";
+import { stayAwakeBriefly } from "../device/system/wakeLock";
 import { getDevice, groupOnTopic, noteOnTopic } from "../storage/repository";
 import { noteDeparture } from "./departures";
 import { soundArrived, topicBusy } from "./events";
@@ -84,6 +85,7 @@ export const whenAnnounced = () => fetching;
 
 /** Takes one live frame, or a whole backlog. */
 export async function receiveFrames(relay, frames, { relayNow, backlog }) {
+  if (frames.length > 0) stayAwakeBriefly();
   const now = Date.now();
   const { deviceTag, quietHours } = getDevice();
   const quiet = isQuietTime(quietHours, now);

@@ -41,7 +41,23 @@ test("it names what is in the way until that is put right, and tests with a real
     expect(phone.system.settingsOpened).toEqual(["battery"]);
     changeInSettings({ batteryOptimised: false, doNotDisturb: true });
     await screens.sees("Do Not Disturb is on");
-    changeInSettings({ doNotDisturb: false });
+    changeInSettings({ doNotDisturb: false, ringerSilent: true });
+    await screens.sees("The phone is on silent or vibrate");
+    const [group] = phone.system.channelGroups.values();
+    const dinner = [...phone.system.channels.values()].find(
+      ({ name }) => name === "🍝 Dinner",
+    );
+    dinner.importance = 0;
+    changeInSettings({ ringerSilent: false });
+    await screens.sees("🏡 Family: 🍝 Dinner");
+    dinner.importance = 3;
+    group.blocked = true;
+    changeInSettings({});
+    await until(() => !screens.text("🏡 Family: 🍝 Dinner"));
+    await screens.sees("Some sounds are off in the phone’s settings");
+    group.blocked = false;
+    changeInSettings({});
+    await screens.sees("Notification cooldown can quieten repeats");
     await screens.sees("Sounds reach you even when the app is closed.");
   } else {
     await screens.sees("A closed iPhone cannot be woken");

@@ -241,6 +241,36 @@ test("sounds keep coming after more than the system lets an app show", async () 
   }
 
   expect(phone.system.heard).toHaveLength(30);
+  expect(phone.system.tray).toEqual(phone.system.posted.slice(-1));
+  expect(phone.system.tray[0].request.content.body.split("\n")).toHaveLength(5);
+});
+
+test("each group has one notification, which lists its sounds newest first", async () => {
+  const noor = await createFriend(relay, { name: "Friends" });
+  await phone.join(noor.file);
+  for (const [index, [friend, label]] of [
+    [mia, "Hello"],
+    [noor, "Hello"],
+    [mia, "Dinner"],
+  ].entries()) {
+    await friend.send(label);
+    await phone.hasShown(index + 1);
+  }
+
+  expect(phone.system.tray.map(({ request }) => request.content.body)).toEqual([
+    "👋 Hello",
+    expect.stringMatching(/^🍝 Dinner\n👋 Hello/),
+  ]);
+  expect(heardSeconds(phone)).toEqual([1, 1, 2]);
+});
+
+test("with more groups than Android would show, the oldest notifications make room", async () => {
+  for (let count = 0; count < 30; count++) {
+    const groupId = `group ${count}`;
+    await phone.app.showNotification({ groupId, title: groupId, body: "Hi" });
+    await phone.hasShown(count + 1);
+  }
+
   expect(phone.system.tray).toEqual(phone.system.posted.slice(-20));
 });
 

@@ -147,22 +147,55 @@ describe("the service", () => {
     expect(heardSeconds(phone)).toEqual([1]);
   });
 
-  test.each(["kill", "reboot"])(
-    "after a %s it comes back with no screen, shows what was missed, and listens on",
+  test("after a kill it comes back with no screen, shows what was missed, and listens on", async () => {
+    phone.system.batteryOptimised = false;
+    phone.kill();
+    await mia.send("Hello");
+    await phone.grantTime();
+    await phone.hasShown(1);
+    await mia.send("Dinner");
+    await phone.hasShown(2);
+
+    expect(phone.process.appState).toBe("background");
+    expect(phone.system.service).not.toBeNull();
+    expect(heardSeconds(phone)).toEqual([1, 2]);
+  });
+
+  test.each(["reboot", "update"])(
+    "it listens straight after a %s, with no battery exemption",
     async (mishap) => {
-      phone.system.batteryOptimised = false;
-      phone[mishap]();
+      phone.kill();
       await mia.send("Hello");
-      await phone.grantTime();
+      phone[mishap]();
       await phone.hasShown(1);
-      await mia.send("Dinner");
+      expect(await mia.send("Dinner")).toMatchObject({ online: 1 });
       await phone.hasShown(2);
 
       expect(phone.process.appState).toBe("background");
-      expect(phone.system.service).not.toBeNull();
       expect(heardSeconds(phone)).toEqual([1, 2]);
     },
   );
+
+  test("it keeps the phone awake briefly for a sound, and not for a check that finds none", async () => {
+    phone.leaveApp();
+    await phone.grantTime();
+    await phone.settled();
+    expect(phone.system.wakeLocks).toEqual([]);
+
+    await mia.send("Hello");
+    await phone.hasShown(1);
+    expect(phone.system.wakeLocks).toEqual([{ ms: 10000, postedBefore: 0 }]);
+  });
+
+  test("it follows the phone from one Wi-Fi to another", async () => {
+    phone.leaveApp();
+    phone.changeNetwork({ isInternetReachable: false });
+    phone.changeNetwork({ isInternetReachable: true });
+    await mia.send("Hello");
+    await phone.hasShown(1);
+
+    expect(heardSeconds(phone)).toEqual([1]);
+  });
 
   test("a start that Android refuses from the background is made on return", async () => {
     const warn = jest.spyOn(console, "warn").mockImplementation(() => {});

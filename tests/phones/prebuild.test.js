@@ -360,6 +360,7 @@ test("each platform links the native libraries that its code imports, and not th
   assert.deepEqual(missing(importedBy("ios"), androidPackages), []);
   assert.deepEqual(missing(importedBy("android"), iosPackages), []);
   assert(!iosPackages.includes("react-native-notify-kit"));
+  assert(androidPackages.includes("phone-system"));
   assert(!androidPackages.includes("expo-task-manager"));
   assert(![...iosPackages, ...androidPackages].includes("expo-updates"));
 });

@@ -4,11 +4,11 @@
  * comes back with its old sound. So each version of each sound has its own.
  */
 
-import Constants from "expo-constants";
 import notifee, { AndroidImportance } from "react-native-notify-kit";
 import { probeAudio } from "../../../core/audio/audioProbe.js";
 import { groupTitle, soundTitle } from "../../../core/group/group.js";
 import { readAudio } from "../files/audioFiles";
+import phoneSystem from "../system/phoneSystem.android";
 
 const PREFIX = "group-sound.";
 
@@ -21,7 +21,7 @@ const DEFAULT_TONE = {
 
 // Spelt out because expo-file-system's `contentUri` throws when no screen is
 // open. plugins/withSoundAccess.js lets the system read this folder.
-const AUDIO_FOLDER = `content://${Constants.expoConfig.android.package}.FileSystemFileProvider/expo_files/sounds`;
+const AUDIO_FOLDER = `content://${phoneSystem.packageName()}.FileSystemFileProvider/expo_files/sounds`;
 
 const channelOf = (sound) => ({
   id: `${PREFIX}${sound.groupId}.${sound.id}.${sound.audio.slice(0, 16)}`,
@@ -53,6 +53,22 @@ export async function prepareSound(sound, groupName) {
     (await ownChannel(sound, groupName).catch(() => null)) ??
     (await createChannel(DEFAULT_TONE));
   return { trigger: { channelId } };
+}
+
+const isSilenced = ({ importance, soundURI }) =>
+  importance < AndroidImportance.DEFAULT || !soundURI;
+
+/** The names of the groups and sounds that the user has turned off or silenced in the settings. */
+export async function readSilenced() {
+  const groups = await notifee.getChannelGroups();
+  const nameOf = ({ groupId, name }) =>
+    [groups.find(({ id }) => id === groupId)?.name, name]
+      .filter(Boolean)
+      .join(": ");
+  const channels = (await notifee.getChannels())
+    .filter(({ id }) => id.startsWith(PREFIX) || id === DEFAULT_TONE.id)
+    .filter(isSilenced);
+  return [...groups.filter(({ blocked }) => blocked), ...channels].map(nameOf);
 }
 
 /** Creates what is missing or renamed, after deleting what is no longer wanted. */

@@ -11,6 +11,7 @@ import { keepSounds, prepareSound } from "./notificationSounds";
 
 // Android drops new notifications once an app shows 25, or 50 in later versions.
 const MAX_SHOWING = 20;
+const MAX_LINES = 5;
 
 export const playsInPage = false;
 export const openSystemSettings = () => Linking.openSettings();
@@ -63,14 +64,17 @@ export async function requestPermission() {
 
 const dataOf = (notification) => notification.request.content.data ?? {};
 
-/** Dismisses those that `choose` picks from ours, which it gets newest first. */
+/** Dismisses those that `choose` picks from ours, which it gets newest first, and gives them. */
 async function dismiss(choose) {
-  const ours = (await Notifications.getPresentedNotificationsAsync())
-    .filter((notification) => dataOf(notification).isBing)
-    .sort((a, b) => b.date - a.date);
-  for (const { request } of choose(ours)) {
+  const chosen = choose(
+    (await Notifications.getPresentedNotificationsAsync())
+      .filter((notification) => dataOf(notification).isBing)
+      .sort((a, b) => b.date - a.date),
+  );
+  for (const { request } of chosen) {
     await Notifications.dismissNotificationAsync(request.identifier);
   }
+  return chosen;
 }
 
 const dismissWhere = (test) =>
@@ -79,17 +83,29 @@ const dismissWhere = (test) =>
 export const dismissNotifications = (groupId) =>
   dismissWhere((id) => id === groupId).catch(console.warn);
 
+/**
+ * A group has one notification, as Android 16 bundles those that pile up and may
+ * silence the next. Gives the lines of the one that it takes away.
+ */
+async function makeRoom(groupId) {
+  const [earlier] = await dismissWhere((id) => id === groupId);
+  await dismiss((ours) => ours.slice(MAX_SHOWING - 1));
+  return earlier && dataOf(earlier).lines;
+}
+
 async function post({ groupId, title, body, subtitle, sound, silent }) {
-  const [{ name, trigger }] = await Promise.all([
+  const [{ name, trigger }, earlier = []] = await Promise.all([
     prepareSound(sound, title),
-    dismiss((ours) => ours.slice(MAX_SHOWING - 1)).catch(console.warn),
+    makeRoom(groupId).catch(console.warn),
   ]);
+  const line = subtitle ? `${body} · ${subtitle}` : body;
+  const lines = [line, ...earlier].slice(0, MAX_LINES - 1);
   const request = {
     content: {
       title,
-      body,
+      body: [body, ...earlier].join("\n"),
       ...(subtitle && { subtitle }),
-      data: { isBing: true, ...(groupId && { groupId }) },
+      data: { isBing: true, lines, ...(groupId && { groupId }) },
       sound: silent ? false : (name ?? true),
       interruptionLevel: "active",
     },

@@ -36,8 +36,9 @@ const SERVICE = {
   },
 };
 
-// The service is not sticky. The system keeps this trigger through a kill and a
-// reboot, and each firing starts the service again. It allows no shorter interval.
+// The service is not sticky. The system keeps this trigger through a kill, and each
+// firing starts the service again. It allows no shorter interval. After a restart or
+// an update, modules/phone-system fires it at once, and expects it to be the only one.
 const WATCHDOG = {
   type: TriggerType.INTERVAL,
   interval: 15,

@@ -83,6 +83,7 @@ export default function ReachabilityScreen() {
         {problems.map(({ title, detail, action }) => (
           <Notice key={title} tone="warning" {...{ title, detail, action }} />
         ))}
+        {listening && REACH.caution && <Notice {...REACH.caution} />}
       </View>
       {passed.length > 0 && (
         <Section title="This device">

@@ -29,7 +29,9 @@ async function deleteChannel(id) {
 }
 
 const getChannels = async () =>
-  [...channels.values()].filter(({ deleted }) => !deleted);
+  [...channels.values()]
+    .filter(({ deleted }) => !deleted)
+    .map((channel) => ({ ...channel, soundURI: channel.sound }));
 
 export default {
   getChannels,
@@ -51,7 +53,8 @@ export default {
   },
 
   async createChannelGroup(group) {
-    channelGroups.set(group.id, validateGroup(group));
+    const { blocked } = channelGroups.get(group.id) ?? {};
+    channelGroups.set(group.id, { ...validateGroup(group), blocked });
     return group.id;
   },
 

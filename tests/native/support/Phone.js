@@ -4,7 +4,7 @@
  */
 
 import { readGroupFile } from "../../../core/file/groupFile";
-import { mayStartService, startService } from "./androidService";
+import { isReceived, mayStartService, startService } from "./androidService";
 import createProcess from "./createProcess";
 import launch from "./launch";
 import { isAndroid } from "./system";
@@ -31,9 +31,11 @@ export default class Phone {
     return this.parts.get("disk");
   }
 
-  /** The text of every notification so far. */
+  /** The first line of every notification so far. The others repeat earlier ones. */
   get shown() {
-    return this.system.posted.map(({ request }) => request.content.body);
+    return this.system.posted.map(
+      ({ request }) => request.content.body.split("\n")[0],
+    );
   }
 
   get requests() {
@@ -96,8 +98,21 @@ export default class Phone {
   }
 
   reboot() {
-    this.kill();
     this.system.tray = [];
+    this.restartWith("BOOT_COMPLETED");
+  }
+
+  update() {
+    this.restartWith("MY_PACKAGE_REPLACED");
+  }
+
+  /** During these broadcasts Android lets a service start with no battery exemption. */
+  restartWith(broadcast) {
+    this.kill();
+    const [service] = this.system.triggers.values();
+    if (!service || !isReceived(broadcast)) return;
+    this.launch({ appState: "background" });
+    startService(this.system, this.process, service);
   }
 
   /** What the system does for the app every quarter of an hour, at best. */

@@ -4,7 +4,19 @@
  * background no start without the battery exemption.
  */
 
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+
 const DELIVERED = 3;
+const MANIFEST = join(
+  __dirname,
+  "../../../modules/phone-system/android/src/main/AndroidManifest.xml",
+);
+
+export const isReceived = (broadcast) =>
+  readFileSync(MANIFEST, "utf8").includes(
+    `"android.intent.action.${broadcast}"`,
+  );
 
 export const mayStartService = (system, app) =>
   app?.appState === "active" || !system.batteryOptimised || !!system.service;

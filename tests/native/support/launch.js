@@ -22,6 +22,8 @@ const SHARED = {
   ],
 };
 
+const ANDROID_16 = 36;
+
 function share(name) {
   const library = require(name);
   jest.doMock(name, () => library);
@@ -39,6 +41,10 @@ export default function launch(parts, process, { screen }) {
   if (screen) SHARED.screens.forEach(share);
   const app = {};
   const ownReactNative = withOverrides(reactNative, {
+    Platform: withOverrides(
+      reactNative.Platform,
+      reactNative.Platform.OS === "android" ? { Version: ANDROID_16 } : {},
+    ),
     AppState: {
       get currentState() {
         return process.appState;
@@ -55,7 +61,13 @@ export default function launch(parts, process, { screen }) {
   });
   jest.doMock("react-native", () => ownReactNative);
   jest.doMock("expo", () =>
-    withOverrides(expo, { registerRootComponent: (Root) => (app.Root = Root) }),
+    withOverrides(expo, {
+      registerRootComponent: (Root) => (app.Root = Root),
+      requireNativeModule: (name) =>
+        name === "PhoneSystem"
+          ? require("./phoneSystem").default
+          : expo.requireNativeModule(name),
+    }),
   );
   // The screens take most of a launch's time, and a test without them mounts none.
   if (screen) jest.dontMock("../../../App");

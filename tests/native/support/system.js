@@ -7,13 +7,14 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { Platform } from "react-native";
-import appConfig from "../../../app.config";
 import { probeAudio } from "../../../core/audio/audioProbe";
 import { disk, DOCUMENTS, LIBRARY } from "./disk";
 import phoneState from "./phoneState";
 
 export const DEFAULT_TONE = "the default tone";
 export const isAndroid = Platform.OS === "android";
+// Not the config's, which a later build may embed with another APP_ID.
+export const PACKAGE_NAME = "org.example.installed";
 const ANDROID_CAP = 25;
 
 export const system = phoneState("system", () => ({
@@ -34,18 +35,20 @@ export const system = phoneState("system", () => ({
   service: null,
   triggers: new Map(),
   batteryOptimised: true,
+  ringerSilent: false,
+  wakeLocks: [],
   // iOS
   allowsSound: true,
   backgroundTasks: new Map(),
 }));
 
-const PROVIDER = `content://${appConfig.android.package}.FileSystemFileProvider/expo_files`;
+const PROVIDER = `content://${PACKAGE_NAME}.FileSystemFileProvider/expo_files`;
 const GRANTED = readFileSync(
   join(__dirname, "../../../plugins/withSoundAccess.js"),
   "utf8",
 )
   .match(/"(content:.*?)"/)[1]
-  .replace("$packageName", appConfig.android.package);
+  .replace("$packageName", PACKAGE_NAME);
 
 /** Android plays nothing at all if System UI cannot read or decode the file. */
 function channelSound({ sound }) {
@@ -75,19 +78,33 @@ function soundOf({ content, trigger }) {
   }
   const own = system.channels.get(trigger?.channelId);
   const channel = own && !own.deleted ? own : { sound: "default" };
-  const muted = system.doNotDisturb && !channel.bypassDnd;
+  const muted =
+    system.ringerSilent || (system.doNotDisturb && !channel.bypassDnd);
   if (muted || content.sound === false || channel.importance < 3) return null;
   return channelSound(channel);
 }
 
+/** Android 16 bundles notifications that pile up, and some builds silence the later ones. */
+const joinsPile = ({ content }) =>
+  isAndroid &&
+  system.tray.some(({ request }) => request.content.title === content.title);
+
+function isBlocked({ trigger }) {
+  const channel = system.channels.get(trigger?.channelId);
+  return (
+    channel?.importance === 0 ||
+    system.channelGroups.get(channel?.groupId)?.blocked
+  );
+}
+
 export function present(request, { mayPlay = true } = {}) {
-  if (system.permission !== "granted") return;
+  if (system.permission !== "granted" || isBlocked(request)) return;
   const showing = system.tray.length + (system.service ? 1 : 0);
   if (isAndroid && showing >= ANDROID_CAP) return;
   const notification = { request, date: system.posted.length };
+  const sound = mayPlay && !joinsPile(request) && soundOf(request);
   system.tray.push(notification);
   system.posted.push(notification);
-  const sound = mayPlay && soundOf(request);
   if (sound) system.heard.push(sound);
 }
 

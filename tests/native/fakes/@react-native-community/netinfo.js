@@ -6,6 +6,8 @@ import phoneState from "../../support/phoneState";
 const network = phoneState("network", () => ({
   isConnected: true,
   type: "wifi",
+  isInternetReachable: true,
+  // No address: that takes ACCESS_WIFI_STATE.
   details: {},
 }));
 

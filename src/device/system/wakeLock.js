@@ -1,0 +1,6 @@
+/**
+ * wakeLock.js
+ * Only Android receives while the device sleeps.
+ */
+
+export function stayAwakeBriefly() {}
