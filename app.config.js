@@ -5,6 +5,7 @@
  */
 
 const { brandColors: colors } = require("./src/constants/colors.js");
+const { SHARED_TYPES } = require("./plugins/fileTypes.js");
 const { version } = require("./package.json");
 
 const APP_ID = process.env.APP_ID ?? "app.groupsoundboard";
@@ -69,6 +70,13 @@ module.exports = {
     [
       "expo-notifications",
       { icon: `${ICONS}/notification-icon.png`, color: colors.header },
+    ],
+    [
+      "expo-sharing",
+      {
+        // On iOS it would add an extension and an entitlement. withGroupFiles needs neither.
+        android: { enabled: true, singleShareMimeTypes: SHARED_TYPES },
+      },
     ],
     [
       "expo-splash-screen",

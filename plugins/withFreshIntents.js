@@ -7,6 +7,7 @@
 
 const { CodeGenerator, withMainActivity } = require("expo/config-plugins");
 
+// Without its type, expo-sharing no longer takes an old intent for a share.
 const EDITS = [
   {
     tag: "forget-old-intent",
@@ -14,7 +15,7 @@ const EDITS = [
     offset: 0,
     newSrc: `    val fromRecents =
       (intent.flags and android.content.Intent.FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY) != 0
-    if (savedInstanceState != null || fromRecents) intent.data = null`,
+    if (savedInstanceState != null || fromRecents) intent.setDataAndType(null, null)`,
   },
   {
     tag: "keep-new-intent",

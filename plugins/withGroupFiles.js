@@ -1,17 +1,11 @@
 /**
  * withGroupFiles.js
- * Makes `.bingbong` files open the app.
+ * Makes `.bingbong` files open the app, and puts it in an iPhone's share sheet for MP3s too.
  */
 
-const UTI = "app.groupsoundboard.bingbong";
-const MIME_TYPE = "application/x-bingbong";
+const { GUESSED_TYPES, MIME_TYPE } = require("./fileTypes");
 
-// Messengers hand over a nameless content:// URI with a type that they guessed.
-const GUESSED_TYPES = [
-  "application/octet-stream",
-  "application/zip",
-  "application/x-zip-compressed",
-];
+const UTI = "app.groupsoundboard.bingbong";
 
 // Android's `.*` stops at the first dot, so each dot earlier in a path needs its own.
 const PATH_PATTERNS = [1, 2, 3, 4, 5].map(
@@ -51,6 +45,12 @@ const infoPlist = {
       CFBundleTypeRole: "Viewer",
       LSHandlerRank: "Owner",
       LSItemContentTypes: [UTI],
+    },
+    {
+      CFBundleTypeName: "MP3",
+      CFBundleTypeRole: "Viewer",
+      LSHandlerRank: "Alternate",
+      LSItemContentTypes: ["public.mp3"],
     },
   ],
   // The system then hands over a copy, which needs no security scope to read.

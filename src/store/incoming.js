@@ -2,15 +2,18 @@
  * incoming.js
  * Reads a file or join link from anywhere into `incoming`, for the Import
  * screen: `{id, reading}`, then `{id, contents, isLink, from, movedGroupId}`,
- * `{id, backup}` or `{id, error}`.
+ * `{id, backup}`, `{id, mp3}` or `{id, error}`.
  */
 
+import { frameSize } from "../../core/audio/mp3Frames";
+import { spells } from "../../core/audio/mp3Tags";
 import { createBoard } from "../../core/board/board";
 import { isBackup } from "../../core/file/backupFile";
 import { readGroupFile } from "../../core/file/groupFile";
 import { compareChannels } from "../../core/group/channel";
 import { MAX_GROUP_FILE_BYTES } from "../../core/limits";
 import { readJoinLink } from "../../core/wire/joinLink";
+import { MAX_MP3_BYTES } from "../device/audio/clips";
 import { hashAudio } from "../device/files/audioFiles";
 import { fileAt, onFileDropped, pickFiles } from "../device/files/files";
 import { forgetLink, watchLinks } from "../device/system/links";
@@ -43,11 +46,18 @@ function place(contents) {
   return { contents: { ...contents, board } };
 }
 
-/** Content decides whether it is a backup or a group file. */
-const receiveFile = ({ read, slice, release }) =>
+const startsAsMp3 = (head) => spells(head, 0, "ID3") || frameSize(head, 0) > 0;
+
+/** Content decides whether it is a backup, an MP3 or a group file. */
+const receiveFile = ({ name = "Shared sound", read, slice, release }) =>
   receive(async () => {
     if (slice && (await isBackup(slice))) {
       return { backup: await openBackup(slice), release };
+    }
+    if (slice && startsAsMp3(await slice(0, 4))) {
+      // Now, while the other app's leave to read it lasts.
+      const bytes = await read({ maxBytes: MAX_MP3_BYTES });
+      return { mp3: { name, read: async () => bytes } };
     }
     return place(await readGroupFile(await read(LIMIT), { hashAudio }));
   });

@@ -1,7 +1,7 @@
 import { writeJoinFragment } from "../../core/wire/joinLink";
 import { DOCUMENTS, toUri } from "./support/disk";
 import Phone from "./support/Phone";
-import { createFriend, relayForTests } from "./support/relay";
+import { clip, createFriend, relayForTests } from "./support/relay";
 import { openScreens } from "./support/screens";
 import { isAndroid } from "./support/system";
 import { testOnce } from "./support/testOnce";
@@ -38,6 +38,41 @@ test("a group file opens the closed app, joins, and leaves no copy of its key be
   await until(() => screens.button("Dinner"));
 
   expect(phone.app.allGroups()[0].topicId).toBe(mia.board.topicId);
+  expect(keptForBackup()).toEqual([]);
+});
+
+/** Android keeps a shared file aside, and opens the app with a URL that only says so. */
+function share(bytes) {
+  const uri = handOver(bytes);
+  return isAndroid
+    ? { url: "groupsoundboard://expo-sharing", sharedUri: uri }
+    : { url: uri };
+}
+
+test("a group file shared to the running app opens once", async () => {
+  const screens = await openScreens(phone);
+  await until(() => phone.process.events.listenerCount("url"));
+  const { url, sharedUri = null } = share(mia.file);
+  phone.process.sharedUri = sharedUri;
+  phone.process.events.emit("url", { url });
+  await screens.press("Join as new group");
+  await screens.onBoard();
+
+  expect(phone.process.sharedUri).toBeNull();
+});
+
+test("an MP3 shared to the closed app becomes a button in the chosen group", async () => {
+  const groupId = await phone.join(mia.file);
+  const screens = await openScreens(phone, share(clip(3).bytes));
+  await screens.sees("Add this sound to");
+  await screens.press("Family");
+  await screens.sees("Shared sound");
+  await until(() => !screens.button("Save").props.accessibilityState.disabled);
+  await screens.press("Save");
+  await screens.onBoard();
+
+  const { durationMs } = phone.app.getGroup(groupId).sounds[2];
+  expect(Math.round(durationMs / 1000)).toBe(3);
   expect(keptForBackup()).toEqual([]);
 });
 

@@ -232,7 +232,7 @@ describe("Android", () => {
     );
     assert.match(
       activity,
-      /fromRecents\) intent\.data = null\s+\/\/.*\s+super\.onCreate\(/,
+      /fromRecents\) intent\.setDataAndType\(null, null\)\s+\/\/.*\s+super\.onCreate\(/,
     );
   });
 
@@ -268,6 +268,18 @@ describe("Android", () => {
     assert(valuesOf(byType, "mimeType").includes("application/zip"));
     assert.deepEqual(valuesOf(byType, "pathPattern"), []);
     assert(valuesOf(byName, "pathPattern").includes(".*\\\\.bingbong"));
+  });
+
+  test("it is in the share sheet for MP3s and group files", () => {
+    const share = filters.find(
+      ({ action }) => nameOf(action[0]) === "android.intent.action.SEND",
+    );
+    assert(valuesOf(share, "mimeType").includes("audio/mpeg"));
+    assert(valuesOf(share, "mimeType").includes("application/octet-stream"));
+    assert.match(
+      project.read(`${MAIN}/res/values/strings.xml`),
+      /"share_into_scheme"[^>]*>groupsoundboard</,
+    );
   });
 
   test("plain HTTP is refused, but for a build that is made for such a relay", async () => {
@@ -328,7 +340,7 @@ describe("iOS", () => {
     assert.equal(info.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
   });
 
-  test("join links and .bingbong files open it", () => {
+  test("join links, .bingbong files and MP3s open it", () => {
     assert(
       info.CFBundleURLTypes[0].CFBundleURLSchemes.includes("groupsoundboard"),
     );
@@ -338,6 +350,9 @@ describe("iOS", () => {
     ]);
     assert.deepEqual(info.CFBundleDocumentTypes[0].LSItemContentTypes, [
       type.UTTypeIdentifier,
+    ]);
+    assert.deepEqual(info.CFBundleDocumentTypes[1].LSItemContentTypes, [
+      "public.mp3",
     ]);
   });
 });

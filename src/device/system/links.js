@@ -4,7 +4,8 @@
  */
 
 import * as Linking from "expo-linking";
-import { Share } from "react-native";
+import { clearSharedPayloads, getSharedPayloads } from "expo-sharing";
+import { Platform, Share } from "react-native";
 
 import { normaliseRelay } from "../../../core/wire/relayAddress";
 
@@ -23,9 +24,20 @@ export const canShareLinks = true;
 
 export const shareLink = (link) => Share.share({ message: link });
 
+/** The file from Android's share sheet, once. An iPhone's sheet opens it by its URI. */
+function takeSharedFile() {
+  if (Platform.OS !== "android") return null;
+  const [payload] = getSharedPayloads();
+  if (payload) clearSharedPayloads();
+  // Any app can name a `file://` path, even one among our own private files.
+  return payload?.value.startsWith("content:") ? payload.value : null;
+}
+
 /** Calls `onJoinLink(url)` or `onFile(uri)`, for a cold start too. */
 export function watchLinks({ onJoinLink, onFile }) {
-  function open(url) {
+  function open(openedWith) {
+    // A share that comes before the screens are up brings no URL.
+    const url = takeSharedFile() ?? openedWith;
     if (/^(file|content):/.test(url)) onFile(url);
     else if (/\/join\/?([#?]|%23|$)/.test(url)) onJoinLink(url);
   }

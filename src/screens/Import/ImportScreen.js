@@ -20,6 +20,7 @@ import ImportAsNew from "./ImportAsNew";
 import ImportAsUpdate from "./ImportAsUpdate";
 import ImportBackup from "./ImportBackup";
 import ImportMoved from "./ImportMoved";
+import ImportSound from "./ImportSound";
 
 export default function ImportScreen({ navigation }) {
   const colors = useColors();
@@ -49,6 +50,7 @@ export default function ImportScreen({ navigation }) {
     );
   }
   if (incoming?.backup) return <ImportBackup key={id} {...incoming} />;
+  if (incoming?.mp3) return <ImportSound mp3={incoming.mp3} />;
   if (incoming?.movedGroupId) {
     return <ImportMoved key={id} {...incoming} onDone={showBoard} />;
   }

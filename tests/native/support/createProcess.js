@@ -17,6 +17,7 @@ function deafen(socket) {
 export default function createProcess({
   appState = "active",
   url = null,
+  sharedUri = null,
 } = {}) {
   const timers = new Map();
   const overdue = new Set();
@@ -40,6 +41,7 @@ export default function createProcess({
     hasActivity: appState === "active",
     appState,
     url,
+    sharedUri,
     events: new EventEmitter(),
     // What the app has registered with libraries, for the system to call.
     handlers: {},
