@@ -19,7 +19,7 @@ Serves the website, the sound editor, the web app and the relay on one port.
 Settings are environment variables:
   PORT         The port to listen on (8080; 0 takes any free one)
   HOST         The address to listen on (127.0.0.1; 0.0.0.0 for all)
-  DATA_DIR     The folder for the relay's database
+  DATA_DIR     The folder for the relay's database, and group-soundboard.apk
                (on Linux, ~/.local/share/group-soundboard)
   REDIS_URL    Keep the data in Redis instead, so that relays can share it
   TRUST_PROXY  The number of reverse proxies in front, or their addresses
@@ -40,8 +40,9 @@ async function start() {
   }
   const { serve } = await import("../relay/serve.js");
   const { default: staticSite } = await import("../server/staticSite.js");
-  const relay = await serve(process.env, (app) =>
-    app.register(staticSite, { root }),
+  const { default: androidApp } = await import("../server/androidApp.js");
+  const relay = await serve(process.env, (app, { dataDir }) =>
+    app.register(staticSite, { root }).register(androidApp, { dataDir }),
   );
   const { describeTrial } = await import("../server/tryIt.js");
   const trial = await describeTrial(

@@ -17,7 +17,7 @@ export async function serve(env, extend) {
   try {
     const settings = readSettings(env);
     app = await createRelay(settings);
-    await extend?.(app);
+    await extend?.(app, settings);
     const url = await listen(app, settings, "PORT");
     stopOnSignals(app);
     log.info(`Group Soundboard is listening on ${url}`);

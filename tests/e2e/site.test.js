@@ -7,6 +7,7 @@ import Fastify from "fastify";
 import { joinLink, writeJoinFragment } from "../../core/wire/joinLink.js";
 import { fingerprint, listFiles } from "../../scripts/build/files.js";
 import { distDir } from "../../server/paths.js";
+import { scratchFolder } from "../site/scratch.js";
 import { visit } from "../site/visitor.js";
 import {
   DESKTOP,
@@ -78,6 +79,23 @@ test("every button on the home page's board plays a sound of its own", async (t)
     heard.add(await page.evaluate(() => window.started));
   }
   assert.equal(heard.size, 9);
+});
+
+test("the home page offers the Android app only where the site has one", async (t) => {
+  const without = await visit(t, browser, site.url);
+  await without.waitForLoadState("networkidle");
+  assert.equal(
+    await without.getByText("Get the Android app").isVisible(),
+    false,
+  );
+
+  const DATA_DIR = scratchFolder({ "group-soundboard.apk": "PK" });
+  const own = await startSite({ env: { DATA_DIR } });
+  t.after(own.stop);
+  const page = await visit(t, browser, own.url);
+  const download = page.waitForEvent("download");
+  await link(page, "Get the Android app").click();
+  assert.equal((await download).suggestedFilename(), "group-soundboard.apk");
 });
 
 test("the home page leads to the app, which keeps to its own origin", async (t) => {

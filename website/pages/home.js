@@ -3,6 +3,7 @@
  * Fills the home page's board with some of the packs' sounds, and lists the packs.
  */
 
+import { findAndroidApp } from "../../core/wire/downloads.js";
 import { createShortcut, loadPacks } from "./catalogue.js";
 import { createTile } from "./tiles.js";
 
@@ -34,3 +35,9 @@ loadPacks("packs/").then(
   // The links to the packs lead to a page that says what went wrong.
   () => (element("samples").parentElement.hidden = true),
 );
+
+findAndroidApp(".", fetch).then((address) => {
+  if (!address) return;
+  element("android-app").querySelector("a").href = address;
+  element("android-app").hidden = false;
+});

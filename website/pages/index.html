@@ -39,7 +39,10 @@
               <li>
                 {{icon:Smartphone}}<span
                   ><b>Android app:</b> open or closed, unless Do Not Disturb is
-                  on.</span
+                  on.
+                  <span id="android-app" hidden
+                    ><a download>Get the Android app</a></span
+                  ></span
                 >
               </li>
               <li>
