@@ -27,6 +27,12 @@ const GROUP = {
   name: "Sunday dinner",
   emoji: "🍝",
 };
+const beAndroid = (page) =>
+  page.addInitScript(() =>
+    Object.defineProperty(navigator, "userAgent", {
+      value: `${navigator.userAgent} Android`,
+    }),
+  );
 const invitation = (changes) => joinLink(site.url, { ...GROUP, ...changes });
 
 const link = (page, name) => page.getByRole("link", { name }).first();
@@ -81,7 +87,7 @@ test("every button on the home page's board plays a sound of its own", async (t)
   assert.equal(heard.size, 9);
 });
 
-test("the home page offers the Android app only where the site has one", async (t) => {
+test("the home page and an invitation offer the Android app only where the site has one", async (t) => {
   const without = await visit(t, browser, site.url);
   await without.waitForLoadState("networkidle");
   assert.equal(
@@ -96,6 +102,21 @@ test("the home page offers the Android app only where the site has one", async (
   const download = page.waitForEvent("download");
   await link(page, "Get the Android app").click();
   assert.equal((await download).suggestedFilename(), "group-soundboard.apk");
+
+  async function waysIn({ url }, page) {
+    await page.goto(joinLink(url, { ...GROUP, relay: url }));
+    await page.getByRole("button", { name: "Join as new group" }).waitFor();
+    await page.waitForLoadState("networkidle");
+    return page.getByText(/(Android|phone) app$/).allTextContents();
+  }
+  assert.deepEqual(await waysIn(own, page), []);
+  await Promise.all([page, without].map(beAndroid));
+  assert.deepEqual(await waysIn(site, without), ["Open in the phone app"]);
+  await waysIn(own, page);
+  assert.equal(
+    await link(page, "Get the Android app").getAttribute("href"),
+    `${own.url}/group-soundboard.apk`,
+  );
 });
 
 test("the home page leads to the app, which keeps to its own origin", async (t) => {
@@ -108,6 +129,7 @@ test("the home page leads to the app, which keeps to its own origin", async (t) 
 
 test("a join link offers the phone app and the browser, and its key reaches no server", async (t) => {
   const page = await visit(t, browser, `${site.url}/licences/`);
+  await beAndroid(page);
   const sent = [];
   page.on("request", (request) =>
     sent.push([request.url().split("#")[0], request.headers()]),

@@ -17,6 +17,8 @@ export const siteFor = (relay) =>
 
 export const phoneAppLink = null;
 
+export const findAppToInstall = async () => null;
+
 /** A phone has no reload, so it keeps no link for one. */
 export function forgetLink() {}
 

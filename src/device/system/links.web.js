@@ -4,6 +4,7 @@
  * `#file=<address>`, in this page's own fragment.
  */
 
+import { findAndroidApp } from "../../../core/wire/downloads";
 import { writeJoinFragment } from "../../../core/wire/joinLink";
 import { normaliseRelay } from "../../../core/wire/relayAddress";
 
@@ -14,8 +15,20 @@ export const builtInRelay = normaliseRelay(site);
 
 export const siteFor = () => site;
 
-export const phoneAppLink = (invitation) =>
-  `groupsoundboard://join#${writeJoinFragment(invitation)}`;
+const isAndroid = /Android/.test(navigator.userAgent);
+// An iPad calls itself a Mac.
+const isIos =
+  /like Mac OS X|Macintosh/.test(navigator.userAgent) &&
+  navigator.maxTouchPoints > 0;
+
+/** Null on a computer, which has no phone app to open. */
+export const phoneAppLink =
+  isAndroid || isIos
+    ? (invitation) => `groupsoundboard://join#${writeJoinFragment(invitation)}`
+    : null;
+
+export const findAppToInstall = async () =>
+  isAndroid ? findAndroidApp(site, fetch) : null;
 
 export const canShareLinks = "share" in navigator;
 

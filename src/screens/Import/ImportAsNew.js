@@ -9,7 +9,6 @@
  */
 
 import Server from "lucide-react-native/icons/server";
-import Smartphone from "lucide-react-native/icons/smartphone";
 import Volume2 from "lucide-react-native/icons/volume-2";
 import { useState } from "react";
 
@@ -21,14 +20,12 @@ import { relayHost } from "../../../core/wire/relayAddress";
 import ActionButton from "../../components/ActionButton";
 import Notice from "../../components/Notice";
 import Page from "../../components/Page";
-import Row from "../../components/Row";
 import Section from "../../components/Section";
 import SwapSwitch from "../../components/SwapSwitch";
 import SwitchRow from "../../components/SwitchRow";
 import TextField from "../../components/TextField";
 import { allowAudio } from "../../device/audio/player";
 import { playsInPage } from "../../device/notifications/notifications";
-import { phoneAppLink } from "../../device/system/links";
 import { getDevice } from "../../storage/repository";
 import { useAppStore } from "../../store/appStore";
 import { defaultRelay } from "../../store/groupActions";
@@ -37,6 +34,7 @@ import { setNickname } from "../../store/sharing";
 import ImportIntoGroup from "./ImportIntoGroup";
 import ImportSummary from "./ImportSummary";
 import Invitation from "./Invitation";
+import PhoneAppSection from "./PhoneAppSection";
 import SoundList from "./SoundList";
 
 export default function ImportAsNew({ contents, isLink, from, onDone }) {
@@ -132,17 +130,7 @@ export default function ImportAsNew({ contents, isLink, from, onDone }) {
           <SwapSwitch value={swapDirectly} onChange={setSwapDirectly} />
         </Section>
       )}
-      {isLink && phoneAppLink && (
-        <Section>
-          <Row
-            role="link"
-            icon={Smartphone}
-            label="Open in the phone app"
-            href={phoneAppLink({ ...board, from })}
-            onPress={() => {}}
-          />
-        </Section>
-      )}
+      {isLink && <PhoneAppSection invitation={{ ...board, from }} />}
       <SoundList title="Sounds" sounds={board.sounds} />
     </Page>
   );
