@@ -224,3 +224,8 @@
     align-items: center;
   }
 }
+
+.limits a {
+  color: inherit;
+  font-weight: 700;
+}
