@@ -1,5 +1,7 @@
-/** expo-constants: the config that a build would embed. */
+/** expo-constants: the config that a rebuild would embed, under another APP_ID than the app's. */
 
-import expoConfig from "../../../app.config";
+import config from "../../../app.config";
 
-export default { expoConfig };
+export default {
+  expoConfig: { ...config, android: { package: "org.example.rebuilt" } },
+};

@@ -13,8 +13,7 @@ import phoneState from "./phoneState";
 
 export const DEFAULT_TONE = "the default tone";
 export const isAndroid = Platform.OS === "android";
-// Not the config's, which a later build may embed with another APP_ID.
-export const PACKAGE_NAME = "org.example.installed";
+export const PACKAGE_NAME = "app.groupsoundboard";
 const ANDROID_CAP = 25;
 
 export const system = phoneState("system", () => ({
