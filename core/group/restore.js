@@ -6,6 +6,7 @@
 import { mergeBoards } from "../board/merge.js";
 import { noteLosses } from "../board/recentlyDeleted.js";
 import { newTopic } from "../identity.js";
+import { publicKeyOf } from "../wire/keyPair.js";
 import { identityOf } from "./channel.js";
 import { locateSound, noSubscription } from "./group.js";
 import { findMember, withMember } from "./members.js";
@@ -92,7 +93,10 @@ export function restoreGroup(present, saved, old, context) {
     ...group,
     sounds: group.sounds.map((sound, at) => locateSound(group.id, sound, at)),
   };
-  return saved.shared && old.deviceTag !== device.deviceTag
+  // Anyone can write a backup in a member's name, but not with its key.
+  const pin = present && findMember(present, old.deviceTag)?.publicKey;
+  const isGenuine = !pin || pin === publicKeyOf(old.secretKey);
+  return saved.shared && isGenuine && old.deviceTag !== device.deviceTag
     ? succeed(withSelf(placed, device, randomBytes), old, now)
     : placed;
 }

@@ -13,6 +13,7 @@ import {
   openOffers,
   receiveHandover,
 } from "../../core/group/moves.js";
+import { restoreGroup } from "../../core/group/restore.js";
 import { applyCards } from "../../core/group/roster.js";
 import { isRetired, succeed, withSelf } from "../../core/group/succession.js";
 import { newDeviceTag, newKeySeed, newTopic } from "../../core/identity.js";
@@ -276,4 +277,16 @@ test("the later of two movers is told whom following lets back in", () => {
     describeOffer(seeing(ben, cards).group, plain).title,
     /back in/,
   );
+});
+
+test("a backup in a member's name, without its key, neither changes its pin nor pushes it out", () => {
+  const { group } = seeing(ben, cards);
+  const context = { id: group.id, device: ben, now, randomBytes };
+  const [forged, real] = [mal, ana].map(({ secretKey }) => {
+    const old = { ...ana.group.self, secretKey };
+    const restored = restoreGroup(group, ana.group, old, context);
+    return findMember(restored, ana.deviceTag);
+  });
+  assert.deepEqual(forged, findMember(group, ana.deviceTag));
+  assert.equal(real.inGroup, false);
 });
