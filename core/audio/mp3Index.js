@@ -78,8 +78,8 @@ function whyUnreadable(bytes) {
   const at = skipTags(bytes, 0);
   if (bytes[at] === 0xff && bytes[at + 1] >= 0xe0) {
     const layer = (bytes[at + 1] >> 1) & 3;
-    if (layer === 0) return `This is an AAC file, not an MP3. ${CONVERT}`;
-    if (layer === 2) return `This is an MP2 file, not an MP3. ${CONVERT}`;
+    if (layer === 0) return "This is an AAC file, not an MP3.";
+    if (layer === 2) return "This is an MP2 file, not an MP3.";
     if (layer === 1 && bytes[at + 2] < 0x10) {
       return `This MP3 has a free-format bitrate, which phones and browsers can't play. ${CONVERT}`;
     }
@@ -97,7 +97,7 @@ function whyUnreadable(bytes) {
  */
 export function indexMp3(bytes) {
   const format = otherFormat(bytes);
-  if (format) throw new UserError(`This is ${format}, not an MP3. ${CONVERT}`);
+  if (format) throw new UserError(`This is ${format}, not an MP3.`);
 
   const offsets = findFrames(withoutLastTag(bytes));
   if (offsets.length === 0) throw new UserError(whyUnreadable(bytes));

@@ -113,7 +113,8 @@ test("what is not a usable MP3 is refused with its cause", () => {
   refuses(ffmpeg("-f lavfi -i testsrc -frames:v 1 out.jpg"), /isn't an MP3/);
   refuses(new Uint8Array(20_000_000).fill(0xff), /isn't an MP3/);
   refuses(made("wav"), /a WAV file/);
-  refuses(made("m4a"), /an M4A/);
+  // No advice to convert it: the screen offers the web editor.
+  refuses(made("m4a"), /an M4A or MP4 file, not an MP3\.$/);
   refuses(made("ogg"), /an Ogg file/);
   refuses(made("flac"), /a FLAC file/);
   refuses(made("aac"), /an AAC file/);
