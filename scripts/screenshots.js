@@ -16,7 +16,8 @@ const image = (name) => ({ path: join(ROOT, "docs/images", `${name}.png`) });
 async function takeBoard(browser, url) {
   const pack = await fetch(`${url}/packs/group-chats.bingbong`);
   const { board, audio } = await readGroupFile(await pack.bytes());
-  const named = { ...board, name: "Game night", emoji: "🎲" };
+  const sounds = board.sounds.slice(0, 12);
+  const named = { ...board, sounds, name: "Game night", emoji: "🎲" };
   const app = await openApp(browser, url, {
     viewport: { width: 390, height: 844 },
     deviceScaleFactor: 2,

@@ -4,7 +4,7 @@
  * migrations open both, with the keys that let another device take over.
  */
 
-import { audioName } from "../../core/audio/audioName";
+import { audioName, isAudioName } from "../../core/audio/audioName";
 import {
   damagedBackup,
   readBackup,
@@ -68,8 +68,6 @@ export async function writeEverything(write) {
   );
 }
 
-const AUDIO_NAME = /^[0-9a-f]{64}\.(mp3|m4a)$/;
-
 /** A backup comes from outside, so its boards pass the checks of a group file. */
 function readGroup({ id, records, secretKey, audio }) {
   const group = groupRecords(id).decode(records);
@@ -77,7 +75,7 @@ function readGroup({ id, records, secretKey, audio }) {
   publicKeyOf(secretKey);
   const names = [...audioNamesOf(group), ...audio.map(([name]) => name)];
   const valid =
-    names.every((name) => AUDIO_NAME.test(name)) &&
+    names.every(isAudioName) &&
     group.members.every(({ deviceTag }) => isDeviceTag(deviceTag));
   if (!valid) throw new UnreadableRecord();
   return { group, secretKey, audio };
