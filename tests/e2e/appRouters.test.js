@@ -35,6 +35,7 @@ test(
 
     await cleo.joinByLink(link);
     await cleo.sees("Ask a member for the group file");
+    await ana.openNotices();
     await ana.sees("doesn't have 2 of your sounds");
     await seesOfNetwork(cleo, "It is unlikely to work from this network");
   },

@@ -2,6 +2,7 @@ import { readGroupFile } from "../../core/file/groupFile";
 import { appRecords, seedPhone } from "../support/release";
 import Phone from "./support/Phone";
 import { clip, createFriend, relayForTests } from "./support/relay";
+import { testOnce } from "./support/testOnce";
 import { until } from "./support/until";
 
 const relay = relayForTests();
@@ -151,7 +152,7 @@ describe("records of release 0.1.0", () => {
     await phone.launch().loadStored();
   });
 
-  test("lose nothing when their migration is killed half-way", async () => {
+  testOnce("lose nothing when their migration is killed half-way", async () => {
     const whole = stored(phone);
     expect(whole).toHaveLength(5);
     expect(await killedAtEachStep(muteAll, stored)).toEqual([whole]);

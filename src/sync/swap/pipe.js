@@ -9,8 +9,9 @@ import { SwapFailure } from "./attempt.js";
 
 // The largest message that every WebRTC library takes.
 export const CHUNK_BYTES = 16 * 1024;
-export const CHUNKS_AHEAD = 64;
-const CHUNKS_PER_RECEIPT = 8;
+// More would be quicker, but a friend's sound would queue behind them.
+export const CHUNKS_AHEAD = 16;
+const CHUNKS_PER_RECEIPT = 4;
 const RECEIPT = "+";
 // Chunks must be full, so a trickle cannot keep a swap alive.
 export const STALL_MS = 15000;

@@ -15,6 +15,8 @@ import { addOutline, createPeaks, outlineOf } from "./peaks.js";
 
 // Two chunks cover the first ten seconds.
 const FIRST_CHUNKS = 2;
+// The rest waits for those to be on screen, or it would hold them up.
+const HEAD_START_MS = 300;
 const REDRAW_MS = 120;
 const LONG_SECONDS = 30;
 
@@ -30,6 +32,7 @@ let busyLanes = 0;
 /** Says that a source is on screen from `seconds`, which puts that part first in the queue. */
 export function noteDrawn(id, seconds) {
   wantedTimes.set(id, seconds);
+  scans.get(id)?.onDrawn?.();
 }
 
 async function outlineChunk({ id, peaks, cuts }, number) {
@@ -95,7 +98,12 @@ async function load(id, blob) {
   const first = scan.left.slice(0, FIRST_CHUNKS).map(() => scanNext(scan));
   await Promise.all(first);
   show(scan);
-  for (let lane = busyLanes; lane < LANES; lane++) runLane();
+  new Promise((resolve) => {
+    scan.onDrawn = () => setTimeout(resolve);
+    setTimeout(resolve, HEAD_START_MS);
+  }).then(() => {
+    for (let lane = busyLanes; lane < LANES; lane++) runLane();
+  });
   return { ...sound, duration: frameCount / sound.sampleRate };
 }
 
