@@ -15,6 +15,9 @@ const LONGEST_WAIT_MS = 5 * 60 * 1000;
 // A swap may break once by chance. After this many, the file is the way.
 const BREAKS_BORNE = 2;
 
+// Drawing every step would hold up a friend's sound.
+const PROGRESS_STEP_MS = 250;
+
 const standings = new Map();
 
 /** All that a swap could change, from their card and our digest. */
@@ -25,6 +28,7 @@ class Standing {
   /** By device tag: `{hindrance, failures, notBefore, settled}`. */
   #members = new Map();
   #groupId;
+  #reportedAt = 0;
   progress = null;
 
   constructor(groupId) {
@@ -36,6 +40,7 @@ class Standing {
   }
 
   report() {
+    this.#reportedAt = Date.now();
     const hindered = Object.fromEntries(
       [...this.#members]
         .filter(([, { hindrance }]) => hindrance)
@@ -45,8 +50,10 @@ class Standing {
   }
 
   setProgress(progress) {
+    const isStep = progress && this.progress;
     this.progress = progress;
-    this.report();
+    if (!isStep || Date.now() - this.#reportedAt > PROGRESS_STEP_MS)
+      this.report();
   }
 
   /** Whether a swap with the holder of this card could bring either side anything. */
