@@ -41,12 +41,13 @@ function compareWith(group, card) {
   return { theyLack, weLack, weLead };
 }
 
-const cardsOf = (group) => activeMembers(group).filter(({ card }) => card);
+export const cardedMembers = (group) =>
+  activeMembers(group).filter(({ card }) => card);
 
 /** `{member, theyLack, weLack, weLead}` for each member with another board. */
 export function compareBoards(group) {
-  const digest = cardsOf(group).length > 0 ? boardDigest(group) : null;
-  return cardsOf(group)
+  const digest = cardedMembers(group).length > 0 ? boardDigest(group) : null;
+  return cardedMembers(group)
     .filter(({ card }) => boardDiffers(group, card, digest))
     .map((member) => ({ member, ...compareWith(group, member.card) }));
 }
@@ -58,7 +59,7 @@ export function withWaitingOver(group) {
     (card.has === null
       ? !boardDiffers(group, card)
       : compareWith(group, card).weLack === 0);
-  const isOver = group.needsFile && cardsOf(group).some(hasNothingMore);
+  const isOver = group.needsFile && cardedMembers(group).some(hasNothingMore);
   return isOver ? { ...group, needsFile: false } : group;
 }
 

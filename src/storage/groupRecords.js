@@ -28,6 +28,10 @@ export const groupIdOf = (key) =>
 const byDevice = (members, valueOf) =>
   Object.fromEntries(members.map((one) => [one.deviceTag, valueOf(one)]));
 
+const PREFERENCE_FIELDS =
+  "muted mutedUntil muteSpans playHere swapDirectly namesake".split(" ");
+const INBOX_FIELDS =
+  "activity events cursor handledNonces unread lastSentAt newSounds".split(" ");
 const CHANNEL_FIELDS = (
   "relay topicId keyB64 origin moves shared needsFile registration catchUp " +
   "ownTag knowsMembers ownCardAt lastNewcomerAt offers lastMove handovers " +
@@ -44,34 +48,12 @@ const takeFields = (data, fields) => [
 
 function split(group) {
   const { sounds, members } = group;
-  const {
-    muted,
-    mutedUntil,
-    muteSpans,
-    playHere,
-    swapDirectly,
-    namesake,
-    ...notPreferred
-  } = group;
-  const {
-    activity,
-    events,
-    cursor,
-    handledNonces,
-    unread,
-    lastSentAt,
-    newSounds,
-    ...lasting
-  } = notPreferred;
+  const [choices, notPreferred] = takeFields(group, PREFERENCE_FIELDS);
+  const [received, lasting] = takeFields(notPreferred, INBOX_FIELDS);
   const [channel, board] = takeFields(lasting, CHANNEL_FIELDS);
   return {
     preferences: {
-      muted,
-      mutedUntil,
-      muteSpans,
-      playHere,
-      swapDirectly,
-      namesake,
+      ...choices,
       mutedSounds: sounds.filter((one) => one.muted).map(({ id }) => id),
       devices: byDevice(members, ({ localName, muted }) => ({
         localName,
@@ -85,13 +67,7 @@ function split(group) {
       ),
     },
     inbox: {
-      activity,
-      events,
-      cursor,
-      handledNonces,
-      unread,
-      lastSentAt,
-      newSounds,
+      ...received,
       lastSeen: byDevice(members, ({ lastSeenAt }) => lastSeenAt),
     },
     board: {

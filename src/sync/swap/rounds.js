@@ -5,8 +5,7 @@
  */
 
 import { boardDigest } from "../../../core/board/board";
-import { boardDiffers } from "../../../core/group/comparison";
-import { activeMembers } from "../../../core/group/members";
+import { boardDiffers, cardedMembers } from "../../../core/group/comparison";
 import { openCard } from "../../../core/wire/messages";
 import { allGroups, getDevice, storedChanged } from "../../storage/repository";
 import { linkTo } from "../connections";
@@ -32,11 +31,9 @@ const RELAY_FAILURES = 5;
 // By group ID: `{group, timer, dueAt}`, with the group as last seen.
 const watched = new Map();
 
-const carded = (group) => activeMembers(group).filter(({ card }) => card);
-
 function anyNeedsSwap(group) {
   const digest = boardDigest(group);
-  return carded(group).some(({ deviceTag, card }) =>
+  return cardedMembers(group).some(({ deviceTag, card }) =>
     standingOf(group.id).needsSwap(group, deviceTag, card, digest),
   );
 }
@@ -54,7 +51,7 @@ async function findOnline(link, { topicId, keyB64 }) {
 function noteHindrances(group, hindranceOf) {
   const standing = standingOf(group.id);
   const digest = boardDigest(group);
-  for (const { deviceTag, card } of carded(group)) {
+  for (const { deviceTag, card } of cardedMembers(group)) {
     const hindrance = hindranceOf(deviceTag);
     if (!boardDiffers(group, card, digest)) standing.hinder(deviceTag, null);
     else if (hindrance) standing.hinder(deviceTag, hindrance);
@@ -123,7 +120,7 @@ function followUp(group) {
 }
 
 const cardsIn = (group) =>
-  carded(group)
+  cardedMembers(group)
     .map(({ card }) => [card.digest, card.named, card.swaps])
     .join();
 
